@@ -1,0 +1,42 @@
+const shared = {
+  roots: ['<rootDir>/__tests__'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+// Packages published only as ES modules, which Jest has to compile.
+const moduleOnly = [
+  '@squawk',
+  'cookie',
+  'content-disposition',
+  'is-network-error',
+  'lineclip',
+  'metar-taf-parser',
+  'p-limit',
+  'p-retry',
+  'quick-lru',
+  's2-pmtiles',
+  's2-tilejson',
+  'yocto-queue',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.native\\.test\\.ts$'],
+      transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: [`^(?!.*/node_modules/(${moduleOnly.join('|')})/).*/node_modules/`],
+      // Reading a global through Jest's sandbox is slow enough to dominate numeric code.
+      sandboxInjectedGlobals: ['Math'],
+    },
+    {
+      ...shared,
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['**/*.native.test.ts?(x)'],
+    },
+  ],
+};

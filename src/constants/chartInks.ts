@@ -1,0 +1,21 @@
+/** Marks drawn over a chart or a plate. Each has a light or dark edge, so it reads on any ink. */
+export const ink = {
+  light: '#FFFFFF',
+  dark: '#14181F',
+  casing: 'rgba(20,24,31,0.8)',
+  halo: 'rgba(255,255,255,0.85)',
+  shadow: 'rgba(0,0,0,0.16)',
+  ownship: '#007AFF',
+  ownshipStale: '#8E8E93',
+  accuracy: 'rgba(0,122,255,0.14)',
+  accuracyRim: 'rgba(0,122,255,0.5)',
+  placed: '#FF9F0A',
+  course: '#E000C8',
+  danger: '#FF3B30',
+  caution: '#FF9F0A',
+} as const;
+
+export const backdropInk = {
+  day: { sea: '#C5DCEA', land: '#ECE8DF', coast: '#8FB2C9', border: '#B3AB9E' },
+  night: { sea: '#0E1622', land: '#1F2230', coast: '#34465C', border: '#484C60' },
+} as const;

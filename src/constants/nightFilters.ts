@@ -1,0 +1,23 @@
+// Rec. 709 weights of red, green and blue in brightness.
+const LUMA = [0.2126, 0.7152, 0.0722];
+
+/**
+ * A 4 by 5 colour matrix that sets where black and white land, and scales colour apart from
+ * brightness. Hues stay as they are, so blue airspace is still blue and magenta still magenta.
+ */
+function relight(black: number, white: number, chroma: number): number[] {
+  const rows = LUMA.flatMap((_, row) => [
+    ...LUMA.map(
+      (weight, column) => (white - black - chroma) * weight + (row === column ? chroma : 0),
+    ),
+    0,
+    black,
+  ]);
+  return [...rows, 0, 0, 0, 1, 0];
+}
+
+/** For charts printed in colour. */
+export const NIGHT_DIMMED = relight(0, 0.4, 0.46);
+
+/** For ink on white paper: enroute charts and plates. */
+export const NIGHT_INVERTED = relight(0.8, 0.07, 0.8);

@@ -1,0 +1,5 @@
+import type { Manifest } from './packages';
+
+export interface PackageApi {
+  fetchManifest(): Promise<Manifest>;
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { boundsSchema } from './geo';
+import { instantSchema } from './time';
+
+export const CHART_LAYERS = [
+  'sectional',
+  'ifrLow',
+  'ifrHigh',
+  'wac',
+  'tac',
+  'terrain',
+  'canadaTopo',
+] as const;
+export type ChartLayer = (typeof CHART_LAYERS)[number];
+
+export const PACKAGE_KINDS = ['database', ...CHART_LAYERS, 'plates', 'diagrams'] as const;
+export type PackageKind = (typeof PACKAGE_KINDS)[number];
+
+export const MANIFEST_FORMAT = 1;
+
+const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
+/** One edition of one package, as the manifest offers it. */
+export const packageListingSchema = z.object({
+  /** Names the file on the phone too, so it can hold no path. */
+  id: z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,119}$/),
+  kind: z.enum(PACKAGE_KINDS),
+  region: z.string().min(1),
+  cycle: z.string(),
+  effectiveAt: instantSchema,
+  expiresAt: instantSchema.nullable(),
+  sizeBytes: z.int().positive(),
+  /** Relative to the manifest. */
+  url: z.string(),
+  checksum: sha256Schema,
+  chunkBytes: z.int().positive(),
+  chunkChecksums: z.array(sha256Schema),
+  /** The version of the file's own layout. */
+  format: z.int().positive(),
+  /** Null where a package is not tied to a place. */
+  bounds: boundsSchema.nullable(),
+  /** The ground that a sheet really covers, longitude first, where that is less than its bounds. */
+  outline: z.array(z.tuple([z.number(), z.number()])).optional(),
+  /** The zooms of a tile package, counted in 512 px tiles. */
+  zooms: z.object({ min: z.int(), max: z.int() }).optional(),
+  /** A sheet that still has its collar, and so is drawn under its neighbours. */
+  beneath: z.boolean().optional(),
+  credit: z.string().optional(),
+});
+export type PackageListing = z.infer<typeof packageListingSchema>;
+
+export const manifestSchema = z.object({
+  format: z.literal(MANIFEST_FORMAT),
+  latestAppVersion: z.string().nullable(),
+  packages: z.array(packageListingSchema),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export type PackageStatus = 'notInstalled' | 'downloading' | 'installed' | 'outdated' | 'failed';
+
+/** An edition that is whole and verified on the phone. */
+export interface InstalledPackage extends Omit<PackageListing, 'chunkChecksums'> {
+  /** Its name in the FileStore. */
+  localPath: string;
+}

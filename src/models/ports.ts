@@ -1,0 +1,83 @@
+import type { DeviceLink } from './devices';
+import type { GeocodeApi } from './geocode';
+import type { PackageApi } from './packageApi';
+import type { Fix } from './position';
+import type { OrientationLock } from './settings';
+import type { FileStore } from './storage';
+import type { WeatherApi } from './weather';
+
+export type Cancel = () => void;
+
+export interface Clock {
+  /** Wall time in epoch milliseconds, for cycles and report ages. */
+  now(): number;
+  /** Milliseconds that ignore changes to the wall clock, for timeouts. */
+  monotonic(): number;
+  after(delayMs: number, task: () => void): Cancel;
+  every(periodMs: number, task: () => void): Cancel;
+}
+
+/** Holds small strings only. */
+export interface KeyValueStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+}
+
+export type PermissionState = 'undetermined' | 'granted' | 'denied';
+
+export interface LocationSource {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Rejects when the phone cannot give fixes, as when its location switch is off. */
+  watch(onFix: (fix: Fix) => void): Promise<Cancel>;
+}
+
+export interface Connection {
+  /** A receiver's Wi-Fi is a connection but not the internet, so it is not online. */
+  online: boolean;
+  metered: boolean;
+}
+
+export interface NetworkStatus {
+  current(): Connection;
+  onChange(listener: (connection: Connection) => void): Cancel;
+}
+
+export type SqlValue = string | number | null;
+
+export interface SqlDatabase {
+  all<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface SqlReader {
+  /** Opens a file of the FileStore in place, for reading. */
+  open(localPath: string): Promise<SqlDatabase>;
+}
+
+export type HapticKind = 'selection' | 'tap' | 'success' | 'warning';
+
+export interface Handset {
+  appVersion: string;
+  keepAwake(): Cancel;
+  lockOrientation(lock: OrientationLock): void;
+  haptic(kind: HapticKind): void;
+  openSystemSettings(): void;
+  onForegroundChange(listener: (inForeground: boolean) => void): Cancel;
+}
+
+export type DataApi = PackageApi & WeatherApi & GeocodeApi;
+
+export interface Ports {
+  api: DataApi;
+  clock: Clock;
+  files: FileStore;
+  handset: Handset;
+  keyValues: KeyValueStore;
+  links: DeviceLink[];
+  location: LocationSource;
+  network: NetworkStatus;
+  sql: SqlReader;
+}

@@ -1,0 +1,24 @@
+export type AirportTab = 'info' | 'runways' | 'frequencies' | 'weather' | 'notams';
+
+/** The two views that stay mounted in flight. */
+export type FlightTabs = {
+  Map: undefined;
+  /** With no airport, Plates is as it was left. */
+  Plates: { airportIdent: string; open: 'list' | 'diagram' } | undefined;
+};
+
+/** Pages that open over the map on a phone, and beside it on a large display. */
+export type Pages = {
+  Search: undefined;
+  Nearest: undefined;
+  /** With no airport: the active one, else the nearest. */
+  AirportInfo: { airportIdent: string; tab?: AirportTab } | undefined;
+  Weather: undefined;
+  Downloads: { intent: 'firstRun' | 'updateAll' } | undefined;
+  Coverage: undefined;
+  Devices: undefined;
+  GpsStatus: undefined;
+  Settings: undefined;
+  Help: undefined;
+  HelpTopic: { topicId: string };
+};

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { CHART_LAYERS } from './packages';
+import { instantSchema } from './time';
+
+/** Each field falls back by itself, so one damaged value costs no other. */
+export const settingsSchema = z.object({
+  distanceUnit: z.enum(['nm', 'sm']).catch('nm'),
+  orientation: z.enum(['northUp', 'trackUp']).catch('northUp'),
+  orientationLock: z.enum(['free', 'portrait', 'landscape']).catch('free'),
+  appearance: z.enum(['system', 'day', 'night']).catch('system'),
+  layer: z.enum(CHART_LAYERS).catch('sectional'),
+  defaultLayer: z.enum(['lastUsed', ...CHART_LAYERS]).catch('lastUsed'),
+  showObstacles: z.boolean().catch(true),
+  obstacleCaution: z.boolean().catch(true),
+  showTerrainWarning: z.boolean().catch(false),
+  showTfrs: z.boolean().catch(true),
+  showCategoryDots: z.boolean().catch(false),
+  showTraffic: z.boolean().catch(true),
+  showRangeRings: z.boolean().catch(true),
+  noticeAcceptedAt: instantSchema.nullable().catch(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type DistanceUnit = Settings['distanceUnit'];
+export type OrientationLock = Settings['orientationLock'];
+export type SwitchSetting = {
+  [Name in keyof Settings]: Settings[Name] extends boolean ? Name : never;
+}[keyof Settings];

@@ -1,0 +1,126 @@
+import type { Box, Viewport } from '@/models/camera';
+import type { Point } from '@/models/geo';
+import { wrap180 } from './angles';
+import { placeUnder, planeToScreen, pointGap, screenToPlane, withCamera } from './camera';
+import { clamp } from './clamp';
+import { glidePose, isGliding, type Glide } from './glide';
+
+// Time constants: each motion closes 63% of what is left in this long.
+const FLING_MS = 280;
+const MOVE_MS = 90;
+const TURN_MS = 260;
+
+const STOPPED_PT_PER_MS = 0.01;
+// Further than this the view jumps, rather than load every tile on the way.
+const MAX_SLIDE_PT = 2000;
+
+export interface CameraLimits {
+  minScale: number;
+  maxScale: number;
+  /** Where on the plane the middle of the screen may be. */
+  extent: Box;
+}
+
+/** Carries a point of the plane, or the airplane, to a spot on the screen. */
+export interface Tether {
+  subject: Point | 'ownship';
+  to: Point;
+  /** Where on the screen the subject has got to. Null before the first frame. */
+  at: Point | null;
+}
+
+/** Everything that moves the view without a finger. */
+export interface Motion {
+  view: Viewport;
+  limits: CameraLimits;
+  /** Screen points per millisecond. */
+  fling: Point | null;
+  tether: Tether | null;
+  scaleGoal: number | null;
+  /** Null holds the present bearing. */
+  bearingGoal: number | 'track' | null;
+  glide: Glide | null;
+  /** False once another frame would change nothing. */
+  moving: boolean;
+}
+
+export function confine(view: Viewport, { extent }: CameraLimits): Viewport {
+  'worklet';
+  return {
+    ...view,
+    x: view.wraps ? view.x - Math.floor(view.x) : clamp(view.x, extent.x, extent.x + extent.width),
+    y: clamp(view.y, extent.y, extent.y + extent.height),
+  };
+}
+
+export function panBy({ view, limits }: Motion, dx: number, dy: number): Viewport {
+  'worklet';
+  return confine(
+    placeUnder(view, view, { x: view.width / 2 + dx, y: view.height / 2 + dy }),
+    limits,
+  );
+}
+
+export function zoomAbout({ view, limits }: Motion, factor: number, screen: Point): Viewport {
+  'worklet';
+  const scale = clamp(view.scale * factor, limits.minScale, limits.maxScale);
+  return confine(placeUnder({ ...view, scale }, screenToPlane(view, screen), screen), limits);
+}
+
+/** The part of a gap to close in this frame: all of it, once it is too small to see. */
+function eased(gap: number, elapsedMs: number, timeConstantMs: number, unseen: number): number {
+  'worklet';
+  return Math.abs(gap) < unseen ? gap : gap * (1 - Math.exp(-elapsedMs / timeConstantMs));
+}
+
+function pull(from: Point, to: Point, elapsedMs: number): Point {
+  'worklet';
+  const gap = pointGap(from, to);
+  const step = gap > MAX_SLIDE_PT ? gap : eased(gap, elapsedMs, MOVE_MS, 0.25);
+  if (step === gap) return to;
+  return { x: from.x + ((to.x - from.x) * step) / gap, y: from.y + ((to.y - from.y) * step) / gap };
+}
+
+/** One frame on. */
+export function advance(motion: Motion, elapsedMs: number): Motion {
+  'worklet';
+  const { limits, bearingGoal } = motion;
+  let { view, fling, tether, scaleGoal } = motion;
+  const glide = motion.glide && { ...motion.glide, ageMs: motion.glide.ageMs + elapsedMs };
+  const pose = glide && glidePose(glide);
+
+  if (fling) {
+    const kept = Math.exp(-elapsedMs / FLING_MS);
+    view = panBy(motion, fling.x * FLING_MS * (1 - kept), fling.y * FLING_MS * (1 - kept));
+    fling = { x: fling.x * kept, y: fling.y * kept };
+    if (Math.hypot(fling.x, fling.y) < STOPPED_PT_PER_MS) fling = null;
+  }
+
+  const subject = tether && (tether.subject === 'ownship' ? pose : tether.subject);
+  const subjectAt = subject && (tether?.at ?? planeToScreen(view, subject));
+
+  const upDeg = bearingGoal === 'track' ? (pose?.angleDeg ?? 0) : (bearingGoal ?? view.bearingDeg);
+  const turnLeft = wrap180(upDeg - view.bearingDeg);
+  const turn = eased(turnLeft, elapsedMs, TURN_MS, 0.02);
+  const goal = clamp(scaleGoal ?? view.scale, limits.minScale, limits.maxScale);
+  const zoomLeft = Math.log(goal / view.scale);
+  const zoom = eased(zoomLeft, elapsedMs, MOVE_MS, 0.001);
+  if (zoom === zoomLeft) scaleGoal = null;
+  view = withCamera(view, {
+    x: view.x,
+    y: view.y,
+    scale: zoom === zoomLeft ? goal : view.scale * Math.exp(zoom),
+    bearingDeg: wrap180(turn === turnLeft ? upDeg : view.bearingDeg + turn),
+  });
+  let settled = turn === turnLeft && zoom === zoomLeft && !fling;
+
+  if (tether && subject && subjectAt) {
+    const at = pull(subjectAt, tether.to, elapsedMs);
+    view = confine(placeUnder(view, subject, at), limits);
+    settled &&= at === tether.to;
+    tether = settled && tether.subject !== 'ownship' ? null : { ...tether, at };
+  }
+
+  const moving = !settled || (glide !== null && isGliding(glide));
+  return { view, limits, fling, tether, scaleGoal, bearingGoal, glide, moving };
+}

@@ -1,0 +1,65 @@
+import { HOUR_MS } from '@/constants/units';
+import type { GroundProjection, Point } from '@/models/geo';
+import type { Position } from '@/models/position';
+import { trueDeg, wrap180 } from './angles';
+import { planeDirection } from './planeDirection';
+
+// A late fix is bridged for this long. After that the airplane waits where it is.
+const MAX_COAST_MS = 1500;
+const BLEND_MS = 600;
+
+/** Where the airplane is drawn. Its angle is clockwise from the plane's top; null is unknown. */
+export interface Pose extends Point {
+  angleDeg: number | null;
+}
+
+/** A fix on the plane, with its velocity in plane units per millisecond. */
+export interface PlaneFix extends Pose {
+  velocity: Point;
+}
+
+/** The airplane carried on from its last fix, while the jump that the fix made fades out. */
+export interface Glide {
+  fix: PlaneFix;
+  ageMs: number;
+  jump: { x: number; y: number; angleDeg: number };
+}
+
+export function toPlaneFix(ground: GroundProjection, position: Position): PlaneFix {
+  const { trackDeg, groundSpeedKt } = position;
+  const { perNm, angleDeg } = planeDirection(ground, position, trackDeg ?? trueDeg(0));
+  const nmPerMs = trackDeg === null ? 0 : (groundSpeedKt ?? 0) / HOUR_MS;
+  return {
+    ...ground.toPlane(position),
+    angleDeg: trackDeg === null ? null : angleDeg,
+    velocity: { x: perNm.x * nmPerMs, y: perNm.y * nmPerMs },
+  };
+}
+
+export function glidePose({ fix, ageMs, jump }: Glide): Pose {
+  'worklet';
+  const coastMs = Math.min(ageMs, MAX_COAST_MS);
+  const share = Math.max(0, 1 - ageMs / BLEND_MS);
+  return {
+    x: fix.x + fix.velocity.x * coastMs + jump.x * share,
+    y: fix.y + fix.velocity.y * coastMs + jump.y * share,
+    angleDeg: fix.angleDeg === null ? null : fix.angleDeg + jump.angleDeg * share,
+  };
+}
+
+export function isGliding({ ageMs }: Glide): boolean {
+  'worklet';
+  return ageMs < MAX_COAST_MS;
+}
+
+export function glideTo(previous: Glide | null, fix: PlaneFix): Glide {
+  'worklet';
+  const from = previous ? glidePose(previous) : fix;
+  const x = from.x - fix.x;
+  const y = from.y - fix.y;
+  const angleDeg =
+    from.angleDeg === null || fix.angleDeg === null ? 0 : wrap180(from.angleDeg - fix.angleDeg);
+  // Sliding across more than flight explains would draw the airplane where it never was.
+  const isFlight = Math.hypot(x, y) <= Math.hypot(fix.velocity.x, fix.velocity.y) * MAX_COAST_MS;
+  return { fix, ageMs: 0, jump: isFlight ? { x, y, angleDeg } : { x: 0, y: 0, angleDeg: 0 } };
+}

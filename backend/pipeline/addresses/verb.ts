@@ -1,0 +1,5 @@
+import type { Verb } from '../verb';
+
+export const addressesVerb: Verb = (program) => {
+  program.command('addresses');
+};

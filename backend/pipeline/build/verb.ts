@@ -1,0 +1,5 @@
+import type { Verb } from '../verb';
+
+export const buildVerb: Verb = (program) => {
+  program.command('build');
+};

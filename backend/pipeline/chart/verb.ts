@@ -1,0 +1,5 @@
+import type { Verb } from '../verb';
+
+export const chartVerb: Verb = (program) => {
+  program.command('chart');
+};

@@ -1,0 +1,23 @@
+import { Command } from 'commander';
+import { runCommand } from '../runCommand';
+import { addressesVerb } from './addresses/verb';
+import { buildVerb } from './build/verb';
+import { chartVerb } from './chart/verb';
+import { databaseVerb } from './database/verb';
+import { georefVerb } from './georef/verb';
+import { platesVerb } from './plates/verb';
+import { terrainVerb } from './terrain/verb';
+
+const program = new Command('packages').description('Builds the packages that Isogon downloads');
+const verbs = [
+  chartVerb,
+  databaseVerb,
+  platesVerb,
+  georefVerb,
+  terrainVerb,
+  addressesVerb,
+  buildVerb,
+];
+for (const addVerb of verbs) addVerb(program, { now: Date.now });
+
+runCommand(() => program.parseAsync());

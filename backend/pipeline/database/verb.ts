@@ -1,0 +1,5 @@
+import type { Verb } from '../verb';
+
+export const databaseVerb: Verb = (program) => {
+  program.command('database');
+};

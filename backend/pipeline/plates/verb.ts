@@ -1,0 +1,5 @@
+import type { Verb } from '../verb';
+
+export const platesVerb: Verb = (program) => {
+  program.command('plates');
+};

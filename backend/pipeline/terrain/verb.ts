@@ -1,0 +1,5 @@
+import type { Verb } from '../verb';
+
+export const terrainVerb: Verb = (program) => {
+  program.command('terrain');
+};

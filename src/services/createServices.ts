@@ -1,0 +1,63 @@
+import type { Ports } from '@/models/ports';
+import { createTimeStore } from '@/stores/timeStore';
+import { createActivePointService } from './activePoint/activePointService';
+import { createAirportService } from './airports/airportService';
+import { createChartService } from './charts/chartService';
+import { createDatabaseService } from './database/databaseService';
+import { createDeviceService } from './devices/deviceService';
+import { createDrawingService } from './drawings/drawingService';
+import { createMapService } from './map/mapService';
+import { createObstacleService } from './obstacles/obstacleService';
+import { createInternalGps } from './ownship/internalGps';
+import { createOwnshipService } from './ownship/ownshipService';
+import { createPackageService } from './packages/packageService';
+import { createPlateService } from './plates/plateService';
+import { createPressService } from './press/pressService';
+import { createSearchService } from './search/searchService';
+import { createSettingsService } from './settings/settingsService';
+import { createTerrainService } from './terrain/terrainService';
+import { createToastService } from './toasts/toastService';
+import { createTrafficService } from './traffic/trafficService';
+import { createWeatherService } from './weather/weatherService';
+
+interface Assembly<Parts> {
+  parts: Parts;
+  add<Name extends string, Part>(
+    name: Name,
+    create: (parts: Parts) => Part,
+  ): Assembly<Parts & Record<Name, Part>>;
+}
+
+function assemble<Parts extends object>(parts: Parts): Assembly<Parts> {
+  return {
+    parts,
+    add: <Name extends string, Part>(name: Name, create: (parts: Parts) => Part) =>
+      assemble({ ...parts, ...({ [name]: create(parts) } as Record<Name, Part>) }),
+  };
+}
+
+/** Each factory names what it needs, and may need only the ports and the services above it. */
+export function createServices(ports: Ports) {
+  return assemble({ ...ports, time: createTimeStore(ports.clock) })
+    .add('settings', createSettingsService)
+    .add('toasts', createToastService)
+    .add('map', createMapService)
+    .add('ownship', createOwnshipService)
+    .add('internalGps', createInternalGps)
+    .add('packages', createPackageService)
+    .add('charts', createChartService)
+    .add('database', createDatabaseService)
+    .add('activePoint', createActivePointService)
+    .add('airports', createAirportService)
+    .add('search', createSearchService)
+    .add('press', createPressService)
+    .add('drawings', createDrawingService)
+    .add('terrain', createTerrainService)
+    .add('obstacles', createObstacleService)
+    .add('plates', createPlateService)
+    .add('weather', createWeatherService)
+    .add('traffic', createTrafficService)
+    .add('devices', createDeviceService).parts;
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,3 @@
+export function createPressService(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTerrainService(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTrafficService(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createWeatherService(): object {
+  return {};
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadow } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { PanelCoverContext, usePanelLayout } from '@/hooks/usePanelLayout';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+interface PanelStackProps {
+  /** The flight view first, then the open pages. */
+  screens: { key: string; content: ReactNode }[];
+}
+
+/** The stack on a large display: pages open in a floating panel, and the chart stays live beside it. */
+export function PanelStack({ screens: [flight, ...pages] }: PanelStackProps): ReactNode {
+  const styles = useStyles();
+  const { margin, panelWidth } = usePanelLayout();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const place = {
+    top: top + margin,
+    bottom: Math.max(bottom, margin),
+    left: left + margin,
+    width: panelWidth,
+  };
+  return (
+    <View style={styles.fill}>
+      <PanelCoverContext value={pages.length > 0 ? panelWidth + margin : 0}>
+        {flight.content}
+      </PanelCoverContext>
+      <SafeAreaInsetsContext value={NO_INSETS}>
+        {pages.map(({ key, content }, index) => (
+          <View key={key} style={[styles.panel, place, index < pages.length - 1 && styles.covered]}>
+            {content}
+          </View>
+        ))}
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  panel: {
+    position: 'absolute',
+    borderRadius: radius.panel,
+    borderCurve: 'continuous',
+    backgroundColor: colors.page,
+    boxShadow: shadow.high,
+    overflow: 'hidden',
+  },
+  covered: { display: 'none' },
+}));

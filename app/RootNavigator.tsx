@@ -1,0 +1,62 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactNode } from 'react';
+import { SetupFlow } from '@/components/setup/SetupFlow';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useSetting } from '@/hooks/useSetting';
+import { useTheme } from '@/hooks/useTheme';
+import { FlightNavigator } from './FlightNavigator';
+import { PAGES } from './pages';
+import { PanelStack } from './PanelStack';
+import { ScreenFrame } from './ScreenFrame';
+
+const Stack = createNativeStackNavigator();
+
+const AFTER_SETUP: InitialState = {
+  routes: [{ name: 'Flight' }, { name: 'Downloads', params: { intent: 'firstRun' } }],
+};
+
+export function RootNavigator(): ReactNode {
+  const { colors, isNight } = useTheme();
+  const isLarge = usePanelLayout().form === 'large';
+  const needsSetup = useSetting('noticeAcceptedAt') === null;
+  const [isFirstRun] = useState(needsSetup);
+  const theme = useMemo(() => {
+    const base = isNight ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page, card: colors.page } };
+  }, [colors, isNight]);
+
+  if (needsSetup) return <SetupFlow />;
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={isFirstRun ? AFTER_SETUP : undefined}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, descriptors, children }) =>
+          isLarge ? (
+            <PanelStack
+              screens={state.routes.map(({ key }) => ({ key, content: descriptors[key].render() }))}
+            />
+          ) : (
+            <>{children}</>
+          )
+        }
+      >
+        <Stack.Screen name="Flight" component={FlightNavigator} />
+        <Stack.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
+          {Object.entries(PAGES).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

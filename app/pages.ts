@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import { AirportInfoPage } from '@/components/airports/AirportInfoPage';
+import { NearestPage } from '@/components/airports/NearestPage';
+import { SearchPage } from '@/components/airports/SearchPage';
+import { DevicesPage } from '@/components/devices/DevicesPage';
+import { GpsStatusPage } from '@/components/devices/GpsStatusPage';
+import { CoveragePage } from '@/components/downloads/CoveragePage';
+import { DownloadsPage } from '@/components/downloads/DownloadsPage';
+import { HelpPage } from '@/components/help/HelpPage';
+import { HelpTopicPage } from '@/components/help/HelpTopicPage';
+import { SettingsPage } from '@/components/settings/SettingsPage';
+import { WeatherPage } from '@/components/weather/WeatherPage';
+import type { Pages } from '@/models/routes';
+
+export const PAGES: Record<keyof Pages, ComponentType> = {
+  Search: SearchPage,
+  Nearest: NearestPage,
+  AirportInfo: AirportInfoPage,
+  Weather: WeatherPage,
+  Downloads: DownloadsPage,
+  Coverage: CoveragePage,
+  Devices: DevicesPage,
+  GpsStatus: GpsStatusPage,
+  Settings: SettingsPage,
+  Help: HelpPage,
+  HelpTopic: HelpTopicPage,
+};

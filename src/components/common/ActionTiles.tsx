@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CHART_TARGET } from '@/constants/layout';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface TileAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** A place's actions in a row of equal tiles. The first is the main one. */
+export function ActionTiles({ actions }: { actions: TileAction[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {actions.map(({ label, icon, ...press }, index) => {
+        const color = index === 0 ? 'onFill' : 'accent';
+        return (
+          <Touchable
+            key={label}
+            aria-label={label}
+            style={[styles.tile, index === 0 && styles.main]}
+            {...press}
+          >
+            <Icon name={icon} color={color} />
+            <Text variant="label" color={color} centered>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: space.sm },
+  tile: {
+    flex: 1,
+    minHeight: CHART_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+    borderWidth: 1.5,
+    borderColor: colors.accentWash,
+    backgroundColor: colors.accentWash,
+  },
+  main: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '@/constants/layout';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TONES } from './tones';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  tone: 'caution' | 'danger';
+  message: string;
+  actions?: { label: string; spokenLabel?: string; onPress: () => void }[];
+  onDismiss?: () => void;
+}
+
+export function Banner({ tone, message, actions = [], onDismiss }: BannerProps): ReactNode {
+  const { fill, onFill } = TONES[tone];
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}>
+      <Icon name="warning" size={18} color={onFill} />
+      <Text variant="detail" weight="semibold" color={onFill} style={styles.message}>
+        {message}
+      </Text>
+      {actions.map(({ label, spokenLabel = label, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={spokenLabel}
+          hitSlop={4}
+          style={styles.action}
+          onPress={onPress}
+        >
+          <Text variant="detail" weight="bold" color={onFill} style={styles.link}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+      {onDismiss && (
+        <Touchable aria-label="Dismiss" hitSlop={4} style={styles.action} onPress={onDismiss}>
+          <Icon name="close" color={onFill} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TARGET,
+    paddingLeft: 14,
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+  },
+  message: { flex: 1, padding: space.sm },
+  action: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChoiceProps<Value extends string> {
+  label: string;
+  /** Each value with its name, in order. */
+  options: Record<Value, string>;
+  value: Value;
+  onChange: (value: Value) => void;
+  asTabs?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A row of cells, one of which is chosen. */
+export function Choice<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  asTabs,
+  style,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={asTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.row, style]}>
+      {(Object.keys(options) as Value[]).map((option) => {
+        const chosen = option === value;
+        return (
+          <Touchable
+            key={option}
+            role={asTabs ? 'tab' : 'radio'}
+            aria-selected={asTabs ? chosen : undefined}
+            aria-checked={asTabs ? undefined : chosen}
+            style={[styles.cell, !asTabs && styles.equal, chosen && styles.chosen]}
+            onPress={() => onChange(option)}
+          >
+            <Text
+              variant="detail"
+              weight={chosen ? 'semibold' : 'medium'}
+              color={chosen ? 'accent' : 'text'}
+              centered
+            >
+              {options[option]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.xs,
+    borderRadius: radius.row,
+    backgroundColor: colors.card,
+  },
+  cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.badge },
+  equal: { flexBasis: 0 },
+  chosen: { backgroundColor: colors.accentWash },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { radius, shadow, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  confirm?: { label: string; onPress: () => void; tone?: Tone };
+  closeLabel?: string;
+  onClose: () => void;
+}
+
+/** A question that follows the pilot's own tap. Nothing opens one by itself in flight. */
+export function Dialog({
+  title,
+  message,
+  confirm,
+  closeLabel = 'Cancel',
+  onClose,
+}: DialogProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onClose={onClose} style={styles.anchor}>
+      <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+        <Text variant="subheading" role="heading" centered>
+          {title}
+        </Text>
+        <Text color="secondary" centered style={styles.message}>
+          {message}
+        </Text>
+        {confirm && <Button large {...confirm} />}
+        <Button large look="tinted" label={closeLabel} onPress={onClose} />
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  anchor: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  card: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 380,
+    borderRadius: radius.panel,
+    backgroundColor: colors.card,
+    boxShadow: shadow.high,
+  },
+  content: { gap: space.sm, padding: space.xl },
+  message: { marginBottom: space.sm },
+}));

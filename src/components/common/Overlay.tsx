@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useTheme } from '@/hooks/useTheme';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  /** Leaves what is behind undimmed. */
+  clear?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Above everything while it is mounted. A tap outside, or the back button, closes it. */
+export function Overlay({ label, onClose, clear, style, children }: OverlayProps): ReactNode {
+  const backgroundColor = useTheme().colors[clear ? 'clear' : 'scrim'];
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.root, style]}>
+        <Pressable
+          role="button"
+          aria-label={`Close ${label}`}
+          style={[styles.scrim, { backgroundColor }]}
+          onPress={onClose}
+        />
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});

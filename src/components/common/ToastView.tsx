@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { CHART_TARGET } from '@/constants/layout';
+import { radius, shadow, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { useServices } from '@/hooks/useServices';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function ToastView(): ReactNode {
+  const styles = useStyles();
+  const { toasts } = useServices();
+  const toast = useStore(toasts.store, (state) => state.toast);
+  if (!toast) return null;
+
+  function act(): void {
+    toasts.dismiss();
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View role="status" aria-live="polite" style={styles.toast}>
+      <Text variant="detail" weight="medium" color="onFill" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && (
+        <Touchable style={styles.action} onPress={act}>
+          <Text weight="semibold" color="toastAction">
+            {toast.action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    minHeight: CHART_TARGET,
+    borderRadius: radius.card,
+    backgroundColor: colors.toast,
+    boxShadow: shadow.high,
+  },
+  message: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingRight: space.lg },
+}));

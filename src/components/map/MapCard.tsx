@@ -1,0 +1,34 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useServices } from '@/hooks/useServices';
+import type { MapCardRef } from '@/services/map/mapService';
+import { Banner } from '../common/Banner';
+import { CrashGuard } from '../common/CrashGuard';
+import { PressCard } from '../tools/PressCard';
+import { TrafficCard } from '../traffic/TrafficCard';
+import { StationCard } from '../weather/StationCard';
+import { TfrCard } from '../weather/TfrCard';
+
+const CARDS: Record<MapCardRef['kind'], ComponentType<{ id: string }>> = {
+  press: PressCard,
+  tfr: TfrCard,
+  station: StationCard,
+  traffic: TrafficCard,
+};
+
+/** Takes the dock's place, with no backdrop, so that the chart stays within reach. */
+export function MapCard({ kind, id }: MapCardRef): ReactNode {
+  const { map } = useServices();
+  const Card = CARDS[kind];
+  useBackButton(map.closeCard);
+  return (
+    <CrashGuard
+      key={kind}
+      fallback={() => (
+        <Banner tone="danger" message="This card could not be shown" onDismiss={map.closeCard} />
+      )}
+    >
+      <Card id={id} />
+    </CrashGuard>
+  );
+}

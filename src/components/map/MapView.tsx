@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { usePackagesInUse } from '@/hooks/usePackagesInUse';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import type { InstalledPackage } from '@/models/packages';
+import { formatDuration } from '@/utils/format';
+import { mercator } from '@/utils/mercator';
+import { ObstacleLayer } from '../obstacles/ObstacleLayer';
+import { PlateLayer } from '../plates/PlateLayer';
+import type { SurfaceHandle } from '../surface/createSurface';
+import { OwnshipLayer } from '../surface/OwnshipLayer';
+import { Surface } from '../surface/Surface';
+import { useSurfaceTouch } from '../surface/surfaceHooks';
+import { TerrainLayers } from '../terrain/TerrainLayers';
+import { ToolLayers } from '../tools/ToolLayers';
+import { TrafficLayer } from '../traffic/TrafficLayer';
+import { WeatherLayers } from '../weather/WeatherLayers';
+import { BackdropLayer } from './BackdropLayer';
+import { ChartTiles } from './ChartTiles';
+import { MapPart } from './MapPart';
+
+const TRACK_LINE_MINUTES = 2;
+
+const OVERLAYS = {
+  Terrain: TerrainLayers,
+  'Plate overlay': PlateLayer,
+  TFRs: WeatherLayers,
+  'Course and notes': ToolLayers,
+  Obstacles: ObstacleLayer,
+  Traffic: TrafficLayer,
+};
+
+interface MapViewProps {
+  surface: SurfaceHandle;
+  onUnreadable: (packages: InstalledPackage[]) => void;
+}
+
+function MapOwnship(): ReactNode {
+  const { ownship, time, map } = useServices();
+  const { position, lastKnown } = useStore(ownship.store);
+  const staleNote = useStore(time, ({ now }) =>
+    !position && lastKnown ? `${formatDuration(now - lastKnown.receivedAt)} ago` : null,
+  );
+  useSurfaceTouch('ownship', { onPan: () => map.setFollowing(false) });
+  return (
+    <OwnshipLayer
+      position={position ?? lastKnown?.position ?? null}
+      staleNote={staleNote}
+      trackMinutes={TRACK_LINE_MINUTES}
+    />
+  );
+}
+
+/** The chart and all that is drawn on it. */
+export const MapView = memo(function MapView({ surface, onUnreadable }: MapViewProps): ReactNode {
+  const layer = useSetting('layer');
+  const charts = usePackagesInUse(layer);
+  const isFocused = useIsFocused();
+  const { form } = usePanelLayout();
+  return (
+    <Surface
+      surface={surface}
+      label="Moving map"
+      ground={mercator}
+      visible={isFocused || form === 'large'}
+    >
+      <MapPart name="Coastline">
+        <BackdropLayer under={charts} />
+      </MapPart>
+      <MapPart name="Chart">
+        {layer !== 'terrain' && <ChartTiles kind={layer} onUnreadable={onUnreadable} />}
+      </MapPart>
+      {Object.entries(OVERLAYS).map(([name, Layer]) => (
+        <MapPart key={name} name={name}>
+          <Layer />
+        </MapPart>
+      ))}
+      <MapOwnship />
+    </Surface>
+  );
+});

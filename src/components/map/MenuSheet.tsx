@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import type { Pages } from '@/models/routes';
+import type { IconName } from '../common/Icon';
+import { Sheet } from '../common/Sheet';
+import { Emblem } from '../common/StateView';
+import { Text } from '../common/Text';
+import type { Tone } from '../common/tones';
+import { Touchable } from '../common/Touchable';
+
+type Destination = keyof Pages | 'Plates';
+
+const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[] = [
+  { to: 'Search', label: 'Search', icon: 'search', tone: 'accent' },
+  { to: 'Nearest', label: 'Nearest', icon: 'navigate', tone: 'accent' },
+  { to: 'Plates', label: 'Plates', icon: 'document-text', tone: 'accent' },
+  { to: 'AirportInfo', label: 'Airport Info', icon: 'information-circle', tone: 'accent' },
+  { to: 'Weather', label: 'Weather', icon: 'partly-sunny', tone: 'caution' },
+  { to: 'Downloads', label: 'Downloads', icon: 'cloud-download', tone: 'good' },
+  { to: 'Devices', label: 'Devices', icon: 'radio', tone: 'good' },
+  { to: 'GpsStatus', label: 'GPS Status', icon: 'cellular', tone: 'good' },
+  { to: 'Settings', label: 'Settings', icon: 'settings-sharp', tone: 'neutral' },
+  { to: 'Help', label: 'Help', icon: 'help-buoy', tone: 'neutral' },
+];
+
+export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { openPage, showPlates } = useNavigator();
+  const width = usePanelLayout().form === 'upright' ? '25%' : '20%';
+
+  function go(to: Destination): void {
+    onClose();
+    if (to === 'Plates') showPlates();
+    else openPage(to);
+  }
+
+  return (
+    <Sheet title="Menu" onClose={onClose}>
+      <View style={styles.grid}>
+        {SHORTCUTS.map(({ to, label, ...emblem }) => (
+          <Touchable
+            key={to}
+            aria-label={label}
+            style={[styles.shortcut, { width }]}
+            onPress={() => go(to)}
+          >
+            <Emblem size={56} {...emblem} />
+            <Text variant="caption" weight="medium" centered>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, paddingBottom: space.sm },
+  shortcut: { alignItems: 'center', gap: 6 },
+});

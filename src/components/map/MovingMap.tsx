@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { backdropInk } from '@/constants/chartInks';
+import { makeStyles } from '@/hooks/makeStyles';
+import { useServices } from '@/hooks/useServices';
+import type { Box } from '@/models/camera';
+import type { InstalledPackage } from '@/models/packages';
+import { createSurface } from '../surface/createSurface';
+import { MapControls } from './MapControls';
+import { MapView } from './MapView';
+import { MAP_LIMITS, useMapCamera } from './useMapCamera';
+
+export function MovingMap(): ReactNode {
+  const styles = useStyles();
+  const { map } = useServices();
+  const [surface] = useState(() =>
+    createSurface({ camera: map.view.getState().camera, limits: MAP_LIMITS, wraps: true }),
+  );
+  const [clearArea, setClearArea] = useState<Box | null>(null);
+  const [unreadable, setUnreadable] = useState<InstalledPackage[]>([]);
+  useMapCamera(surface, clearArea);
+
+  return (
+    <View style={styles.map}>
+      <MapView surface={surface} onUnreadable={setUnreadable} />
+      <MapControls surface={surface} unreadable={unreadable} onClearArea={setClearArea} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ isNight }) => ({
+  map: {
+    flex: 1,
+    overflow: 'hidden',
+    userSelect: 'none',
+    backgroundColor: backdropInk[isNight ? 'night' : 'day'].land,
+  },
+}));

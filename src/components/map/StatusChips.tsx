@@ -1,0 +1,85 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
+import { usePackagesInUse } from '@/hooks/usePackagesInUse';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import type { InstalledPackage } from '@/models/packages';
+import { sheetsInView, toSheets } from '@/services/charts/wantedTiles';
+import { isMagneticModelOld } from '@/utils/magnetic';
+import { Chip } from '../common/Chip';
+import { ExpiredChip } from '../common/ExpiredChip';
+import { SimulatedChip } from '../common/SimulatedChip';
+import { Through } from '../common/Through';
+import { PlateChips } from '../plates/PlateChips';
+import type { SurfaceHandle } from '../surface/createSurface';
+import { useRestingView } from '../surface/surfaceHooks';
+import { PlacedChip } from '../tools/PlacedChip';
+import { TfrChip } from '../weather/TfrChip';
+import { MapPart } from './MapPart';
+
+interface StatusChipsProps {
+  surface: SurfaceHandle;
+  unreadable: InstalledPackage[];
+}
+
+function StaleChartChip({ surface }: { surface: SurfaceHandle }): ReactNode {
+  const charts = usePackagesInUse(useSetting('layer'));
+  const sheets = useMemo(() => toSheets(charts), [charts]);
+  const shown = sheetsInView(sheets, useRestingView(surface), 0).map(({ source }) => source);
+  return <ExpiredChip subject="Chart" editions={shown} overChart />;
+}
+
+export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNode {
+  const { map, time } = useServices();
+  const { openPage } = useNavigator();
+  const broken = useStore(map.store, (state) => state.broken);
+  const modelIsOld = useStore(time, ({ now }) => isMagneticModelOld(now));
+  const layer = useSetting('layer');
+  return (
+    <Through style={styles.row}>
+      <SimulatedChip overChart />
+      <StaleChartChip surface={surface} />
+      <ExpiredChip subject="Database" editions={usePackagesInUse('database')} overChart />
+      {unreadable.map(({ id, region }) => (
+        <Chip
+          key={id}
+          overChart
+          tone="danger"
+          icon="alert-circle"
+          label={`${region} chart is damaged`}
+          onPress={() => openPage('Downloads')}
+        />
+      ))}
+      {broken.map(({ name, retry }) => (
+        <Chip
+          key={name}
+          overChart
+          tone="danger"
+          icon="refresh"
+          label={`${name} failed`}
+          onPress={retry}
+        />
+      ))}
+      <MapPart name="Placed position">
+        <PlacedChip />
+      </MapPart>
+      <MapPart name="TFR status">
+        <TfrChip surface={surface} />
+      </MapPart>
+      <MapPart name="Plate shortcuts">
+        <PlateChips />
+      </MapPart>
+      {layer === 'canadaTopo' && (
+        <Chip overChart tone="caution" label="Not an aeronautical chart" />
+      )}
+      {modelIsOld && <Chip overChart tone="caution" icon="compass" label="Old magnetic model" />}
+    </Through>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import type { SwitchSetting } from '@/models/settings';
+import type { IconName } from '../common/Icon';
+import { SwitchRow } from '../common/ListRow';
+import type { Tone } from '../common/tones';
+
+const SWITCHES: Record<
+  SwitchSetting,
+  { title: string; detail: string; icon: IconName; iconTone: Tone }
+> = {
+  showTfrs: {
+    title: 'TFRs',
+    detail: 'Active in red, upcoming in amber',
+    icon: 'ban',
+    iconTone: 'danger',
+  },
+  showTraffic: {
+    title: 'Traffic',
+    detail: 'From an ADS-B receiver',
+    icon: 'airplane',
+    iconTone: 'accent',
+  },
+  showObstacles: {
+    title: 'Obstacles',
+    detail: 'Over 500 ft AGL, within 200 ft of your altitude',
+    icon: 'triangle',
+    iconTone: 'danger',
+  },
+  showTerrainWarning: {
+    title: 'Terrain warning',
+    detail: 'Colors ground less than 1,000 ft below you',
+    icon: 'image',
+    iconTone: 'caution',
+  },
+  showCategoryDots: {
+    title: 'Flight categories',
+    detail: 'VFR, MVFR, IFR or LIFR at each station',
+    icon: 'partly-sunny',
+    iconTone: 'good',
+  },
+  showRangeRings: {
+    title: 'Range rings',
+    detail: 'Around the airplane, following the zoom',
+    icon: 'disc',
+    iconTone: 'neutral',
+  },
+  obstacleCaution: {
+    title: 'Obstacle caution',
+    detail: 'Warns of a tall obstacle ahead that tops out above you',
+    icon: 'warning',
+    iconTone: 'caution',
+  },
+};
+
+export const MAP_OVERLAYS: SwitchSetting[] = [
+  'showTfrs',
+  'showTraffic',
+  'showObstacles',
+  'showTerrainWarning',
+  'showCategoryDots',
+  'showRangeRings',
+];
+
+export function SettingSwitch({
+  name,
+  explained,
+}: {
+  name: SwitchSetting;
+  explained?: boolean;
+}): ReactNode {
+  const { settings } = useServices();
+  const { detail, ...label } = SWITCHES[name];
+  return (
+    <SwitchRow
+      {...label}
+      detail={explained ? detail : undefined}
+      on={useSetting(name)}
+      onChange={(on) => settings.change({ [name]: on })}
+    />
+  );
+}

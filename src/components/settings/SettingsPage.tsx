@@ -1,0 +1,119 @@
+import { useState, type ReactNode } from 'react';
+import { KIND_NAMES } from '@/constants/packageKinds';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { CHART_LAYERS } from '@/models/packages';
+import type { Settings } from '@/models/settings';
+import { Choice } from '../common/Choice';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow, OptionRow } from '../common/ListRow';
+import { Page } from '../common/Page';
+import { Sheet } from '../common/Sheet';
+import { MAP_OVERLAYS, SettingSwitch } from './SettingSwitch';
+
+type ChoiceSetting = 'distanceUnit' | 'orientation' | 'orientationLock' | 'appearance';
+
+interface ChoiceGroupProps<Name extends ChoiceSetting> {
+  name: Name;
+  title: string;
+  footer?: string;
+  options: Record<Settings[Name], string>;
+}
+
+const DEFAULT_LAYER_NAMES = { lastUsed: 'Last used', ...KIND_NAMES };
+
+function ChoiceGroup<Name extends ChoiceSetting>({
+  name,
+  title,
+  footer,
+  options,
+}: ChoiceGroupProps<Name>): ReactNode {
+  const { settings } = useServices();
+  return (
+    <ListGroup title={title} footer={footer}>
+      <Choice
+        label={title}
+        options={options}
+        value={useSetting(name)}
+        onChange={(value) => settings.change({ [name]: value })}
+      />
+    </ListGroup>
+  );
+}
+
+function DefaultLayerRow(): ReactNode {
+  const { settings } = useServices();
+  const [choosing, setChoosing] = useState(false);
+  const current = useSetting('defaultLayer');
+
+  function choose(defaultLayer: Settings['defaultLayer']): void {
+    settings.change(
+      defaultLayer === 'lastUsed' ? { defaultLayer } : { defaultLayer, layer: defaultLayer },
+    );
+    setChoosing(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        title="Default layer"
+        icon="layers"
+        value={DEFAULT_LAYER_NAMES[current]}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Sheet title="Default layer" onClose={() => setChoosing(false)}>
+          <ListGroup footer="The chart that the map shows when Isogon starts.">
+            {(['lastUsed', ...CHART_LAYERS] as const).map((layer) => (
+              <OptionRow
+                key={layer}
+                title={DEFAULT_LAYER_NAMES[layer]}
+                chosen={layer === current}
+                onPress={() => choose(layer)}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function SettingsPage(): ReactNode {
+  return (
+    <Page title="Settings">
+      <ChoiceGroup
+        name="appearance"
+        title="Appearance"
+        footer="Night dims the charts and inverts the plates."
+        options={{ system: 'System', day: 'Day', night: 'Night' }}
+      />
+      <ChoiceGroup
+        name="distanceUnit"
+        title="Units"
+        footer="Heights are always in feet. Radio calls and autopilot output are always nautical."
+        options={{ nm: 'Nautical (nm, kt)', sm: 'Statute (sm, mph)' }}
+      />
+      <ChoiceGroup
+        name="orientation"
+        title="Map orientation"
+        footer="Below 3 kt the map stays North Up."
+        options={{ northUp: 'North Up', trackUp: 'Track Up' }}
+      />
+      <ChoiceGroup
+        name="orientationLock"
+        title="Screen rotation"
+        options={{ free: 'Automatic', portrait: 'Portrait', landscape: 'Landscape' }}
+      />
+      <ListGroup title="Map">
+        <DefaultLayerRow />
+        {MAP_OVERLAYS.map((name) => (
+          <SettingSwitch key={name} name={name} explained />
+        ))}
+      </ListGroup>
+      <ListGroup title="Cautions" footer="Obstacles of 500 ft AGL or less are never marked.">
+        <SettingSwitch name="obstacleCaution" explained />
+      </ListGroup>
+    </Page>
+  );
+}

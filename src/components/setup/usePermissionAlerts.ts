@@ -1,0 +1,5 @@
+import type { MapAlert } from '@/models/mapAlert';
+
+export function usePermissionAlerts(): MapAlert[] {
+  return [];
+}

@@ -1,0 +1,108 @@
+import { Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { useCallback, useEffect } from 'react';
+import { AIRPLANE_OUTLINE } from '@/constants/symbols';
+import { ink } from '@/constants/chartInks';
+import { TRACK_UP_MIN_KT } from '@/constants/thresholds';
+import { METRES_PER_NM } from '@/constants/units';
+import type { Position } from '@/models/position';
+import { trueDeg } from '@/utils/angles';
+import { planeToScreen } from '@/utils/camera';
+import { toPlaneFix } from '@/utils/glide';
+import { planeDirection } from '@/utils/planeDirection';
+import { drawPill, makePill, useLabelFont } from './labels';
+import type { Painter } from './painter';
+import { fillPaint, strokePaint } from './paints';
+import { usePainter, useSurface } from './surfaceHooks';
+
+const AIRPLANE = Skia.Path.MakeFromSVGString(AIRPLANE_OUTLINE)!;
+const SYMBOL_RADIUS = 20;
+const TICK_REACH = 6;
+const NOTE_DROP = 36;
+
+const LIVE = fillPaint(ink.ownship);
+const STALE = fillPaint(ink.ownshipStale);
+const OUTLINE = strokePaint(ink.light, 4);
+const SHADOW = strokePaint(ink.shadow, 7);
+const ACCURACY = [fillPaint(ink.accuracy), strokePaint(ink.accuracyRim, 1)];
+const TRACK_LINE = [strokePaint(ink.halo, 4), strokePaint(ink.dark, 1.5)];
+const CROSSHAIR = [strokePaint(ink.casing, 6), strokePaint(ink.placed, 3)];
+
+interface OwnshipLayerProps {
+  /** Null draws nothing. */
+  position: Position | null;
+  /** Marks the position as old: it is drawn gray and still, over this note. */
+  staleNote?: string | null;
+  /** How many minutes of flight the track line shows. */
+  trackMinutes: number;
+}
+
+function drawCrosshair(canvas: SkCanvas): void {
+  'worklet';
+  for (const paint of CROSSHAIR) {
+    canvas.drawCircle(0, 0, 13, paint);
+    for (const side of [-1, 1]) {
+      canvas.drawLine(6 * side, 0, SYMBOL_RADIUS * side, 0, paint);
+      canvas.drawLine(0, 6 * side, 0, SYMBOL_RADIUS * side, paint);
+    }
+  }
+}
+
+function drawTrackLine(canvas: SkCanvas, minutePt: number, minutes: number): void {
+  'worklet';
+  if (minutePt * minutes <= SYMBOL_RADIUS) return;
+  for (const paint of TRACK_LINE) {
+    canvas.drawLine(0, 0, 0, -minutePt * minutes, paint);
+    for (let minute = 1; minute <= minutes; minute++) {
+      canvas.drawLine(-TICK_REACH, -minutePt * minute, TICK_REACH, -minutePt * minute, paint);
+    }
+  }
+}
+
+/** The airplane, gliding between fixes, on the map or on a georeferenced plate. */
+export function OwnshipLayer({
+  position,
+  staleNote = null,
+  trackMinutes,
+}: OwnshipLayerProps): null {
+  const { surface, ground } = useSurface();
+  const font = useLabelFont();
+  const isLive = staleNote === null;
+
+  useEffect(() => {
+    const shown = position && (isLive ? position : { ...position, groundSpeedKt: null });
+    surface.setFix(shown && ground && toPlaneFix(ground, shown));
+  }, [surface, ground, position, isLive]);
+  useEffect(() => () => surface.setFix(null), [surface]);
+
+  const makePainter = useCallback((): Painter | null => {
+    if (!position || !ground) return null;
+    const { unitsPerNm } = planeDirection(ground, position, trueDeg(0));
+    const speedKt = isLive ? (position.groundSpeedKt ?? 0) : 0;
+    const minuteUnits = speedKt >= TRACK_UP_MIN_KT ? (speedKt / 60) * unitsPerNm : 0;
+    const accuracyUnits = isLive ? ((position.accuracyM ?? 0) / METRES_PER_NM) * unitsPerNm : 0;
+    const isPlaced = position.source === 'manual';
+    const body = [SHADOW, OUTLINE, isLive ? LIVE : STALE];
+    const note = font && staleNote !== null ? makePill(font, staleNote) : null;
+
+    return (canvas, frame) => {
+      'worklet';
+      if (!frame.ownship) return;
+      const { x, y } = planeToScreen(frame, frame.ownship);
+      const { angleDeg } = frame.ownship;
+      canvas.translate(x, y);
+      if (isPlaced) return drawCrosshair(canvas);
+      if (note) drawPill(canvas, note, { x: 0, y: NOTE_DROP });
+      if (accuracyUnits * frame.scale > 4) {
+        for (const paint of ACCURACY) canvas.drawCircle(0, 0, accuracyUnits * frame.scale, paint);
+      }
+      // With no track, an airplane would point somewhere that nobody measured.
+      if (angleDeg === null) return body.forEach((paint) => canvas.drawCircle(0, 0, 9, paint));
+      canvas.rotate(angleDeg - frame.bearingDeg, 0, 0);
+      drawTrackLine(canvas, minuteUnits * frame.scale, trackMinutes);
+      for (const paint of body) canvas.drawPath(AIRPLANE, paint);
+    };
+  }, [position, ground, font, staleNote, isLive, trackMinutes]);
+  usePainter('ownship', makePainter);
+
+  return null;
+}

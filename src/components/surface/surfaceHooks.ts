@@ -1,0 +1,105 @@
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Viewport } from '@/models/camera';
+import type { GroundProjection } from '@/models/geo';
+import type { Cancel } from '@/models/ports';
+import { errorMessage } from '@/utils/errorMessage';
+import type { SurfaceHandle } from './createSurface';
+import { PAINT_ORDER, type Own, type Painter, type PaintLevel, type SkiaResource } from './painter';
+import type { TouchHandlers } from './touch';
+
+interface SurfaceScope {
+  surface: SurfaceHandle;
+  ground: GroundProjection | null;
+}
+
+/** Prepares a painter on the JavaScript thread. Null draws nothing. */
+export type PainterMaker = (own: Own) => Painter | null;
+
+export const SurfaceContext = createContext<SurfaceScope | null>(null);
+
+export function useSurface(): SurfaceScope {
+  const scope = useContext(SurfaceContext);
+  if (!scope) throw new Error('A layer needs a Surface above it');
+  return scope;
+}
+
+/** The view where it last came to rest, so that a gesture renders nothing. Its width is 0 before layout. */
+export function useRestingView(surface: SurfaceHandle): Viewport {
+  const [resting] = useState({ view: surface.sighting.getState().view });
+  return useStore(surface.sighting, ({ view, atRest }) =>
+    atRest ? (resting.view = view) : resting.view,
+  );
+}
+
+/** Calls back with the view now, if it is laid out, and with each later sighting. */
+export function watchView({ sighting }: SurfaceHandle, onView: (view: Viewport) => void): Cancel {
+  const report = ({ view }: { view: Viewport }): void => void (view.width > 0 && onView(view));
+  report(sighting.getState());
+  return sighting.subscribe(report);
+}
+
+/**
+ * A layer that is fed without React. `start` must be memoised; each call of `show` replaces what
+ * the layer draws. A painter that throws fails the component, for the nearest guard to report.
+ */
+export function usePainterFeed(
+  level: PaintLevel,
+  start: (show: (make: PainterMaker) => void) => Cancel | void,
+): void {
+  const { surface } = useSurface();
+  const [failure, setFailure] = useState<string | null>(null);
+  if (failure !== null) throw new Error(failure);
+
+  useEffect(() => {
+    let remove: Cancel | null = null;
+    const stop = start((make) => {
+      remove?.();
+      remove = null;
+      const owned: SkiaResource[] = [];
+      try {
+        const paint = make((resource) => (owned.push(resource), resource));
+        const order = PAINT_ORDER.indexOf(level);
+        remove = paint && surface.addLayer({ order, paint, owned, onFailure: setFailure });
+      } catch (error) {
+        setFailure(errorMessage(error));
+      }
+    });
+    return () => {
+      stop?.();
+      remove?.();
+    };
+  }, [surface, level, start]);
+}
+
+/** A layer that is prepared again whenever the memoised `make` changes. */
+export function usePainter(level: PaintLevel, make: PainterMaker): void {
+  usePainterFeed(
+    level,
+    useCallback((show) => show(make), [make]),
+  );
+}
+
+/** A layer that is also prepared again for each sighting, to cull to the view or record for it. */
+export function useViewPainter(
+  level: PaintLevel,
+  make: (own: Own, view: Viewport) => Painter | null,
+): void {
+  const { surface } = useSurface();
+  usePainterFeed(
+    level,
+    useCallback(
+      (show) => watchView(surface, (view) => show((own) => make(own, view))),
+      [surface, make],
+    ),
+  );
+}
+
+export function useSurfaceTouch(level: PaintLevel, handlers: TouchHandlers): void {
+  const { touchHandlers } = useSurface().surface;
+  useEffect(() => {
+    const entry = { order: PAINT_ORDER.indexOf(level), current: handlers };
+    touchHandlers.add(entry);
+    return () => void touchHandlers.delete(entry);
+  });
+}

@@ -1,0 +1,82 @@
+import { createPicture, type SkPicture } from '@shopify/react-native-skia';
+import { useEffect, useMemo } from 'react';
+import { PixelRatio } from 'react-native';
+import {
+  makeMutable,
+  useFrameCallback,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { viewShift } from '@/utils/camera';
+import { advance } from '@/utils/cameraMotion';
+import { glidePose } from '@/utils/glide';
+import type { Sighting, SurfaceHandle } from './createSurface';
+import type { Frame } from './painter';
+import { frameShift, recordFrame, type Scene } from './scene';
+
+/** How far the view may move before JavaScript hears of it. Layers prepare this much margin. */
+export const SIGHTING_STEP_PT = 48;
+
+// A stalled thread must not turn into one great leap of a fling.
+const LONGEST_FRAME_MS = 250;
+
+interface FrameLoop {
+  picture: SharedValue<SkPicture>;
+  onFrame: (info: FrameInfo) => void;
+}
+
+function createFrameLoop({ shared, sighting }: SurfaceHandle): FrameLoop {
+  const { motion, scene, touching } = shared;
+  const halfPixelPt = 0.5 / PixelRatio.get();
+  const picture = makeMutable(createPicture(() => undefined));
+  const drawn = makeMutable<{ frame: Frame; scene: Scene; spent: SkPicture } | null>(null);
+  const told = makeMutable(sighting.getState());
+  const tell = (latest: Sighting): void => sighting.setState(latest);
+
+  function drawIfChanged(frame: Frame): void {
+    'worklet';
+    const last = drawn.get();
+    if (last?.scene === scene.get() && frameShift(last.frame, frame) < halfPixelPt) return;
+    // The canvas may still replay the picture that is being replaced, so it is freed a frame late.
+    last?.spent.dispose();
+    drawn.set({ frame, scene: scene.get(), spent: picture.get() });
+    picture.set(recordFrame(scene.get().layers, frame));
+  }
+
+  function tellIfChanged(latest: Sighting, stepPt: number): void {
+    'worklet';
+    const { view, atRest } = told.get();
+    const resized = view.width !== latest.view.width || view.height !== latest.view.height;
+    if (!resized && atRest === latest.atRest && viewShift(view, latest.view) < stepPt) return;
+    told.set(latest);
+    scheduleOnRN(tell, latest);
+  }
+
+  function onFrame({ timeSincePreviousFrame }: FrameInfo): void {
+    'worklet';
+    if (motion.get().view.width === 0) return;
+    if (!motion.get().moving && drawn.get()?.scene === scene.get()) return;
+    const next = advance(motion.get(), Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS));
+    motion.set(next);
+
+    const { view, glide, fling, scaleGoal, tether, moving } = next;
+    drawIfChanged({
+      ...view,
+      ownship: glide && glidePose(glide),
+      wetStroke: scene.get().wetStroke,
+    });
+    const atRest = !touching.get() && !fling && scaleGoal === null && tether?.at === tether?.to;
+    tellIfChanged({ view, atRest }, atRest && !moving && !tether ? halfPixelPt : SIGHTING_STEP_PT);
+  }
+
+  return { picture, onFrame };
+}
+
+/** Moves the camera and records the picture on the UI thread, with no React render. */
+export function useFrameLoop(surface: SurfaceHandle, running: boolean): SharedValue<SkPicture> {
+  const { picture, onFrame } = useMemo(() => createFrameLoop(surface), [surface]);
+  const loop = useFrameCallback(onFrame, false);
+  useEffect(() => loop.setActive(running), [loop, running]);
+  return picture;
+}

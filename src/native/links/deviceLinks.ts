@@ -1,0 +1,5 @@
+import type { DeviceLink } from '@/models/devices';
+
+export function createDeviceLinks(): DeviceLink[] {
+  return [];
+}

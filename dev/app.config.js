@@ -1,0 +1,3 @@
+const { name, slug, version, backgroundColor } = require('../app.json').expo;
+
+module.exports = { name, slug, version, backgroundColor, platforms: ['web'] };

@@ -1,0 +1,53 @@
+import { registerRootComponent } from 'expo';
+import type { PackageKind } from '@/models/packages';
+import { createDataApi } from '@/native/api/dataApi';
+import { createKeyValueStore } from '@/native/keyValues';
+import { createServices, type Services } from '@/services/createServices';
+import { AppRoot } from '../app/AppRoot';
+import { createBrowserFileStore } from './fakes/files';
+import { createFakeGeocodeApi } from './fakes/geocodeApi';
+import { createReplayLinks } from './fakes/links';
+import { createFakePackageApi } from './fakes/packageApi';
+import { createFakeHandset, createFakeLocation, createFakeNetwork } from './fakes/phone';
+import { createBrowserSqlReader } from './fakes/sql';
+import { createFakeWeatherApi } from './fakes/weatherApi';
+import { installPackages } from './installPackages';
+import { DevPanel } from './panel/DevPanel';
+import { createWorld, type DevWorld } from './world';
+
+declare global {
+  /** For the browser's console and the browser tests. */
+  var isogon: { world: DevWorld; services: Services; install(kinds: PackageKind[]): Promise<void> };
+}
+
+const world = createWorld();
+const files = createBrowserFileStore(world);
+const apiUrl =
+  new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_DEV_API_URL;
+
+const services = createServices({
+  api: apiUrl
+    ? createDataApi(apiUrl, world.fetch)
+    : {
+        ...createFakePackageApi(world),
+        ...createFakeWeatherApi(world),
+        ...createFakeGeocodeApi(world),
+      },
+  clock: world.clock,
+  files,
+  handset: createFakeHandset(world),
+  keyValues: createKeyValueStore(),
+  links: createReplayLinks(world),
+  location: createFakeLocation(world),
+  network: createFakeNetwork(world),
+  sql: createBrowserSqlReader(files),
+});
+
+globalThis.isogon = { world, services, install: (kinds) => installPackages(services, kinds) };
+
+registerRootComponent(() => (
+  <>
+    <AppRoot services={services} />
+    <DevPanel world={world} />
+  </>
+));

@@ -1,0 +1,8 @@
+import type { SampleMaker } from '../sampleMaker';
+
+export const databaseMaker: SampleMaker = {
+  name: 'database',
+  kinds: [],
+  sources: ['dev/samples/database'],
+  make: async () => {},
+};

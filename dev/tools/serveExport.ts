@@ -1,0 +1,14 @@
+import { resolve } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import Fastify from 'fastify';
+import { runCommand } from '../../backend/runCommand';
+import { preparePublicFolder, runExpo } from './prepare';
+
+// The browser tests and benchmarks run on an optimised build, which loads several times faster.
+runCommand(async () => {
+  await preparePublicFolder();
+  await runExpo(['export', 'dev', '--platform', 'web', '--no-minify']);
+  const server = Fastify();
+  await server.register(fastifyStatic, { root: resolve('dev/dist') });
+  console.log(await server.listen({ host: '127.0.0.1', port: Number(process.argv[2] ?? 0) }));
+});

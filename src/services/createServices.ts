@@ -11,6 +11,7 @@ import { createObstacleService } from './obstacles/obstacleService';
 import { createInternalGps } from './ownship/internalGps';
 import { createOwnshipService } from './ownship/ownshipService';
 import { createPackageService } from './packages/packageService';
+import { createPlateLibrary } from './plateLibrary/plateLibrary';
 import { createPlateService } from './plates/plateService';
 import { createPressService } from './press/pressService';
 import { createSearchService } from './search/searchService';
@@ -54,6 +55,7 @@ export function createServices(ports: Ports) {
     .add('drawings', createDrawingService)
     .add('terrain', createTerrainService)
     .add('obstacles', createObstacleService)
+    .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)
     .add('weather', createWeatherService)
     .add('traffic', createTrafficService)

@@ -1,0 +1,88 @@
+import { KIND_NAMES } from '@/constants/packageKinds';
+import type { InstalledPackage } from '@/models/packages';
+import { PLATE_CATEGORIES, type Plate, type PlatePackageKind } from '@/models/plates';
+import { covers } from '@/utils/bounds';
+import { errorMessage } from '@/utils/errorMessage';
+import { plateRegion, type PlateAirport } from '@/utils/plateRegion';
+import type { PackageService } from '../packages/packageService';
+import { readAirportPlates, readPageImage, type PlateArchive } from './readPlateArchive';
+
+const KINDS: PlatePackageKind[] = ['plates', 'diagrams'];
+
+export interface LibraryPlate extends Plate {
+  /** The package that it came from, which gives its dates. */
+  edition: InstalledPackage;
+}
+
+/** The airport truly has no plates only if all three are empty. */
+export interface AirportPlates {
+  /** By category, and within one in the FAA's order. */
+  plates: LibraryPlate[];
+  /** Packages that would hold more, and are not installed. */
+  missing: { kind: PlatePackageKind; region: string }[];
+  /** Installed packages that failed, each with a sentence for the pilot. */
+  unreadable: { edition: InstalledPackage; message: string }[];
+}
+
+export interface PlateLibrary {
+  /** From the editions in use now. Ask again when `packages.inUse` changes. */
+  platesOf(airport: PlateAirport): Promise<AirportPlates>;
+  /** The encoded image of one page. Rejects with a sentence for the pilot. */
+  pageImage(plate: LibraryPlate, pageIndex: number): Promise<Uint8Array>;
+}
+
+const byCategory = (plates: LibraryPlate[]): LibraryPlate[] =>
+  PLATE_CATEGORIES.flatMap((category) => plates.filter((plate) => plate.category === category));
+
+const failure = ({ kind, region }: InstalledPackage, cause: unknown): string =>
+  `${KIND_NAMES[kind]} for ${region} cannot be read (${errorMessage(cause)}). ` +
+  'Delete the package and download it again.';
+
+export function createPlateLibrary({
+  packages,
+}: {
+  packages: Pick<PackageService, 'inUse' | 'reader'>;
+}): PlateLibrary {
+  const archiveOf = (edition: InstalledPackage): PlateArchive => ({
+    sizeBytes: edition.sizeBytes,
+    read: (offset, length) => packages.reader(edition).read(offset, length),
+  });
+
+  return {
+    async platesOf(airport) {
+      const found: AirportPlates = { plates: [], missing: [], unreadable: [] };
+      const { faaId } = airport;
+      const region = plateRegion(airport);
+      if (faaId === null || region === null) return found;
+
+      const installed = packages.inUse.getState().packages;
+      for (const kind of KINDS) {
+        const ofKind = installed.filter((edition) => edition.kind === kind);
+        const home = ofKind.find((edition) => edition.region === region);
+        // The FAA files a few border airports under the state of the city that they serve.
+        const neighbours = ofKind.filter((edition) => edition !== home && covers(edition, airport));
+        let plates: Plate[] | null = null;
+        for (const edition of home ? [home, ...neighbours] : neighbours) {
+          try {
+            plates = await readAirportPlates(archiveOf(edition), faaId);
+          } catch (cause) {
+            found.unreadable.push({ edition, message: failure(edition, cause) });
+          }
+          if (plates === null) continue;
+          found.plates.push(...plates.map((plate) => ({ ...plate, edition })));
+          break;
+        }
+        if (plates === null && !home) found.missing.push({ kind, region });
+      }
+      return { ...found, plates: byCategory(found.plates) };
+    },
+
+    async pageImage({ edition, pages }, pageIndex) {
+      try {
+        return await readPageImage(archiveOf(edition), pages[pageIndex].imagePath);
+      } catch (cause) {
+        throw new Error(failure(edition, cause), { cause });
+      }
+    },
+  };
+}

@@ -1,4 +1,35 @@
+import { resolve } from 'node:path';
+import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 import type { ServerContext } from '../context';
+import { createManifestCache } from './manifestCache';
 
-export const packageRoutes: FastifyPluginAsync<ServerContext> = async () => {};
+/**
+ * How the pipeline names a package: its id, then the start of its checksum. Such a file never
+ * changes. Drafts, the address index and anything in another folder have no such name.
+ */
+const PACKAGE_FILE = /^[A-Za-z0-9][A-Za-z0-9-]*-[0-9a-f]{12}\.[a-z0-9]+$/;
+
+export const packageRoutes: FastifyPluginAsync<ServerContext> = async (server, { settings }) => {
+  const root = resolve(settings.PACKAGES_DIR);
+  const currentManifest = createManifestCache(root);
+  await server.register(fastifyStatic, { root, serve: false, immutable: true, maxAge: '1y' });
+
+  server.get('/manifest', ({ headers }, reply) => {
+    const { etag, json, gzipped } = currentManifest();
+    reply.headers({ etag, 'cache-control': 'public, no-cache', vary: 'accept-encoding' });
+    if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+    reply.type('application/json');
+    return headers['accept-encoding']?.includes('gzip')
+      ? reply.header('content-encoding', 'gzip').send(gzipped)
+      : reply.send(json);
+  });
+
+  // One update is hundreds of ranged requests, and a flight school shares one address.
+  server.get<{ Params: { '*': string } }>(
+    '/*',
+    { config: { rateLimit: false } },
+    ({ params }, reply) =>
+      PACKAGE_FILE.test(params['*']) ? reply.sendFile(params['*']) : reply.callNotFound(),
+  );
+};

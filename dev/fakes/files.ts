@@ -1,6 +1,60 @@
 import type { FileStore } from '@/models/storage';
 import type { DevWorld } from '../world';
 
+function nullIfAbsent(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+/**
+ * The browser's private file system keeps a write only once its file is closed. So a package is a
+ * folder with a file for each write, named by its offset, and a reload loses as little as a kill.
+ */
 export function createBrowserFileStore({ controls }: DevWorld): FileStore {
-  return { freeBytes: async () => controls.getState().freeBytes };
+  const root = navigator.storage.getDirectory();
+
+  async function joinPieces(name: string): Promise<Blob> {
+    const folder = await (await root).getDirectoryHandle(name);
+    const pieces: File[] = [];
+    for await (const piece of folder.values()) {
+      pieces.push(await (piece as FileSystemFileHandle).getFile());
+    }
+    return new Blob(pieces.sort((a, b) => Number(a.name) - Number(b.name)));
+  }
+
+  return {
+    freeBytes: async () => controls.getState().freeBytes,
+    sizeOf: (name) => joinPieces(name).then(({ size }) => size, nullIfAbsent),
+
+    async openToRead(name) {
+      const whole = await joinPieces(name);
+      return {
+        read: async (offset, length) =>
+          new Uint8Array(await whole.slice(offset, offset + length).arrayBuffer()),
+        close: async () => undefined,
+      };
+    },
+
+    async openToWrite(name) {
+      if (!controls.getState().storageWritable) throw new Error('Permission denied');
+      const folder = await (await root).getDirectoryHandle(name, { create: true });
+      return {
+        async write(offset, bytes) {
+          if (bytes.length > controls.getState().freeBytes) throw new Error('The disk is full');
+          const piece = await folder.getFileHandle(String(offset), { create: true });
+          const stream = await piece.createWritable();
+          await stream.write(bytes as Uint8Array<ArrayBuffer>);
+          await stream.close();
+        },
+        close: async () => undefined,
+      };
+    },
+
+    async remove(name) {
+      await (await root).removeEntry(name, { recursive: true }).catch(nullIfAbsent);
+    },
+
+    sha256: async (bytes) =>
+      new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>)),
+  };
 }

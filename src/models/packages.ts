@@ -18,6 +18,9 @@ export type PackageKind = (typeof PACKAGE_KINDS)[number];
 
 export const MANIFEST_FORMAT = 1;
 
+// A chunk is held in memory until it is verified.
+const MOST_CHUNK_BYTES = 16 * 1024 * 1024;
+
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** One edition of one package, as the manifest offers it. */
@@ -33,7 +36,7 @@ export const packageListingSchema = z.object({
   /** Relative to the manifest. */
   url: z.string(),
   checksum: sha256Schema,
-  chunkBytes: z.int().positive(),
+  chunkBytes: z.int().positive().max(MOST_CHUNK_BYTES),
   chunkChecksums: z.array(sha256Schema),
   /** The version of the file's own layout. */
   format: z.int().positive(),
@@ -59,7 +62,18 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export type PackageStatus = 'notInstalled' | 'downloading' | 'installed' | 'outdated' | 'failed';
 
 /** An edition that is whole and verified on the phone. */
-export interface InstalledPackage extends Omit<PackageListing, 'chunkChecksums'> {
+export const installedPackageSchema = packageListingSchema.omit({ chunkChecksums: true }).extend({
   /** Its name in the FileStore. */
-  localPath: string;
-}
+  localPath: z.string(),
+});
+export type InstalledPackage = z.infer<typeof installedPackageSchema>;
+
+/** An edition that the pilot has asked for, and that is not yet whole. */
+export const downloadSchema = z.object({
+  listing: packageListingSchema,
+  state: z.enum(['queued', 'paused', 'failed']),
+  /** Why it failed, in words fit to show. */
+  problem: z.string().nullable(),
+  mayUseMobileData: z.boolean(),
+});
+export type Download = z.infer<typeof downloadSchema>;

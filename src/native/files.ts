@@ -1,6 +1,56 @@
-import { Paths } from 'expo-file-system';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from '@/models/storage';
 
+/** Not in the cache folder, which the system may empty on the night before a flight. */
+export const packageFolder = (): Directory => new Directory(Paths.document, 'packages');
+
 export function createFileStore(): FileStore {
-  return { freeBytes: async () => Paths.availableDiskSpace };
+  const folder = packageFolder();
+  const fileOf = (name: string): File => new File(folder, name);
+
+  return {
+    freeBytes: async () => Paths.availableDiskSpace,
+
+    async sizeOf(name) {
+      const file = fileOf(name);
+      return file.exists ? file.size : null;
+    },
+
+    async openToRead(name) {
+      const handle = fileOf(name).open(FileMode.ReadOnly);
+      return {
+        async read(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+        close: async () => handle.close(),
+      };
+    },
+
+    async openToWrite(name) {
+      const file = fileOf(name);
+      if (!file.exists) file.create({ intermediates: true });
+      const handle = file.open(FileMode.ReadWrite);
+      return {
+        async write(offset, bytes) {
+          handle.offset = offset;
+          handle.writeBytes(bytes);
+        },
+        close: async () => handle.close(),
+      };
+    },
+
+    async remove(name) {
+      const file = fileOf(name);
+      if (file.exists) file.delete();
+    },
+
+    async sha256(bytes) {
+      // Reads and digests are synchronous, so a run of them would hold up fixes and touches.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+      return new Uint8Array(hash);
+    },
+  };
 }

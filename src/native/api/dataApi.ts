@@ -7,5 +7,5 @@ import { createWeatherApi } from './weatherApi';
 /** The client of our backend. `apiUrl` has no trailing slash. */
 export function createDataApi(apiUrl: string | undefined, send: typeof fetch = fetch): DataApi {
   const http = createHttpClient(apiUrl, send);
-  return { ...createPackageApi(http), ...createWeatherApi(http), ...createGeocodeApi(http) };
+  return { ...createPackageApi(http, send), ...createWeatherApi(http), ...createGeocodeApi(http) };
 }

@@ -1,7 +1,16 @@
-import { createStore } from 'zustand/vanilla';
-import type { InstalledPackage } from '@/models/packages';
+import { LARGE_DOWNLOAD_BYTES } from '@/constants/downloads';
+import type { PackageApi } from '@/models/packageApi';
+import type { Download, InstalledPackage, PackageListing } from '@/models/packages';
+import type { Ports } from '@/models/ports';
 import type { RangeReader } from '@/models/storage';
 import type { Readable } from '@/stores/readable';
+import type { TimeStore } from '@/stores/timeStore';
+import { createCatalog, type CatalogState } from './catalog';
+import { createDownloadQueue, type QueueProgress } from './downloadQueue';
+import { seriesOf, totalBytes } from './editions';
+import { createLibrary } from './library';
+import { createStorageCheck, type StorageState } from './storageCheck';
+import { gateFor, type Gate } from './updateGate';
 
 export interface PackageService {
   /**
@@ -11,11 +20,103 @@ export interface PackageService {
   inUse: Readable<{ packages: InstalledPackage[] }>;
   /** Reads a package in place. The service opens, shares and closes the file. */
   reader(edition: InstalledPackage): RangeReader;
+  /** Every whole edition on the phone, the next cycle's too. */
+  installed: Readable<{ editions: InstalledPackage[] }>;
+  catalog: Readable<CatalogState>;
+  queue: Readable<{ downloads: Download[] }>;
+  progress: Readable<QueueProgress>;
+  storage: Readable<StorageState>;
+  refreshCatalog(): Promise<void>;
+  checkStorage(): Promise<void>;
+  /** What must be updated before these. A database that is on its way counts. */
+  gate(listings: PackageListing[]): Gate | null;
+  /**
+   * Starts, resumes or retries. Resolves when nothing more can be fetched; a failure is in `queue`.
+   * Unless allowed, a large request waits for Wi-Fi.
+   */
+  download(listings: PackageListing[], options?: { overMobileData: boolean }): Promise<void>;
+  pause(ids: string[]): void;
+  /** Gives these downloads up, and deletes what they had fetched. */
+  cancel(ids: string[]): Promise<void>;
+  /** Deletes every edition of a package, whole or partial. */
+  remove(series: string): Promise<void>;
 }
 
-export function createPackageService(): PackageService {
+type PackageParts = Pick<Ports, 'files' | 'keyValues' | 'clock' | 'network' | 'handset'> & {
+  api: PackageApi;
+  time: TimeStore;
+};
+
+const REFUSALS: Record<Gate['needs'], string> = {
+  app: 'Update the app first',
+  database: 'Update the aviation database first',
+};
+
+export function createPackageService(parts: PackageParts): PackageService {
+  const library = createLibrary(parts);
+  const catalog = createCatalog(parts);
+  const storage = createStorageCheck(parts);
+
+  const gateNow = (listings: PackageListing[]): Gate | null =>
+    gateFor(listings, {
+      installed: library.installed.getState().editions,
+      manifest: catalog.store.getState().manifest,
+      appVersion: parts.handset.appVersion,
+      now: parts.clock.now(),
+    });
+
+  const queue = createDownloadQueue({
+    ...parts,
+    library,
+    refusalOf(listing) {
+      const gate = gateNow([listing]);
+      return gate && REFUSALS[gate.needs];
+    },
+  });
+
+  const requested = (matches: (download: Download) => boolean): PackageListing[] =>
+    queue.store
+      .getState()
+      .downloads.filter(matches)
+      .map(({ listing }) => listing);
+
+  /** The server may have rebuilt an edition since it was asked for. */
+  const latestBuildOf = (listing: PackageListing): PackageListing =>
+    catalog.store.getState().manifest?.packages.find(({ id }) => id === listing.id) ?? listing;
+
+  library.installed.subscribe(() => void storage.check());
+
   return {
-    inUse: createStore(() => ({ packages: [] })),
-    reader: ({ id }) => ({ read: () => Promise.reject(new Error(`${id} is not installed`)) }),
+    inUse: library.inUse,
+    reader: library.reader,
+    installed: library.installed,
+    catalog: catalog.store,
+    queue: queue.store,
+    progress: queue.progress,
+    storage: storage.store,
+    refreshCatalog: catalog.refresh,
+    checkStorage: storage.check,
+    pause: queue.pause,
+    cancel: queue.cancel,
+
+    gate: (listings) =>
+      gateNow([
+        ...listings,
+        ...requested(({ listing, state }) => listing.kind === 'database' && state === 'queued'),
+      ]),
+
+    download: (listings, options) =>
+      queue.add(
+        listings.map(latestBuildOf),
+        options?.overMobileData ?? totalBytes(listings) <= LARGE_DOWNLOAD_BYTES,
+      ),
+
+    remove(series) {
+      const partial = requested(({ listing }) => seriesOf(listing) === series);
+      void queue.cancel(partial.map(({ id }) => id));
+      const { editions } = library.installed.getState();
+      const whole = editions.filter((edition) => seriesOf(edition) === series);
+      return library.discard(whole.map(({ localPath }) => localPath));
+    },
   };
 }

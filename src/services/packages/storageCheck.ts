@@ -1,0 +1,45 @@
+import { createStore } from 'zustand/vanilla';
+import type { Ports } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
+
+const PROBE_FILE = 'write-probe';
+
+/** Null until it is known. */
+export interface StorageState {
+  writable: boolean | null;
+  freeBytes: number | null;
+}
+
+export interface StorageCheck {
+  store: Readable<StorageState>;
+  check(): Promise<void>;
+}
+
+/** Neither system prompts for an app's own folder, so a trial write stands for the permission. */
+export function createStorageCheck({
+  files,
+  handset,
+}: Pick<Ports, 'files' | 'handset'>): StorageCheck {
+  const store = createStore<StorageState>(() => ({ writable: null, freeBytes: null }));
+  let checking = Promise.resolve();
+
+  async function writeProbe(): Promise<void> {
+    const file = await files.openToWrite(PROBE_FILE);
+    await file.write(0, new Uint8Array(1)).finally(() => file.close());
+    await files.remove(PROBE_FILE);
+  }
+
+  async function measure(): Promise<void> {
+    const [probe, free] = await Promise.allSettled([writeProbe(), files.freeBytes()]);
+    store.setState({
+      writable: probe.status === 'fulfilled',
+      freeBytes: free.status === 'fulfilled' ? free.value : null,
+    });
+  }
+
+  const check = (): Promise<void> => (checking = checking.then(measure));
+
+  void check();
+  handset.onForegroundChange((inForeground) => void (inForeground && check()));
+  return { store, check };
+}

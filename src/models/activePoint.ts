@@ -1,8 +1,19 @@
+import { z } from 'zod';
 import type { WaypointKind } from './airports';
-import type { LatLon } from './geo';
+import { latLonSchema } from './geo';
 
-export interface ActivePoint extends LatLon {
-  label: string | null;
+const WAYPOINT_KINDS: WaypointKind[] = ['airport', 'navaid', 'visualWaypoint', 'fix'];
+
+export const activePointSchema = latLonSchema.extend({
+  label: z.string().nullable(),
   /** Set when the point is one of the database's. */
-  waypoint: { kind: WaypointKind; ident: string } | null;
-}
+  waypoint: z.object({ kind: z.enum(WAYPOINT_KINDS), ident: z.string() }).nullable(),
+});
+export type ActivePoint = z.infer<typeof activePointSchema>;
+
+export const activeCourseSchema = z.object({
+  point: activePointSchema.nullable(),
+  /** The live fix from which the course runs, never a placed position. Null until there is one. */
+  origin: latLonSchema.extend({ simulated: z.boolean() }).nullable(),
+});
+export type ActiveCourse = z.infer<typeof activeCourseSchema>;

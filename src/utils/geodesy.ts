@@ -43,3 +43,11 @@ export function greatCirclePoints(from: LatLon, to: LatLon, steps: number): LatL
   const stepNm = distanceNm(from, to) / steps;
   return Array.from({ length: steps + 1 }, (_, step) => destination(from, bearing, step * stepNm));
 }
+
+/** How far a place lies from the great circle through a course: positive to the right of it. */
+export function crossTrackNm(from: LatLon, to: LatLon, place: LatLon): number {
+  // Measured from the far end, where the bearing to `place` is well defined as the course begins.
+  const offCourse = (initialBearing(to, from) - initialBearing(to, place)) * RAD;
+  const arc = distanceNm(to, place) / EARTH_RADIUS_NM;
+  return EARTH_RADIUS_NM * Math.asin(Math.sin(arc) * Math.sin(offCourse));
+}

@@ -1,14 +1,56 @@
-import { createStore } from 'zustand/vanilla';
-import type { ActivePoint } from '@/models/activePoint';
+import { activeCourseSchema, type ActiveCourse, type ActivePoint } from '@/models/activePoint';
+import type { Ports } from '@/models/ports';
+import type { Position } from '@/models/position';
 import type { Readable } from '@/stores/readable';
+import { createStoredStore } from '@/stores/storedStore';
+import { formatLatLon } from '@/utils/format';
+import type { OwnshipService } from '../ownship/ownshipService';
+import type { ToastService } from '../toasts/toastService';
 
 export interface ActivePointService {
-  store: Readable<{ point: ActivePoint | null }>;
-  /** Sets or clears the point, and offers Undo in a toast. */
+  /** It survives a restart. */
+  store: Readable<ActiveCourse>;
+  /** Sets or clears the point, and offers Undo in a toast. The course starts at the present fix. */
   set(point: ActivePoint | null): void;
 }
 
-export function createActivePointService(): ActivePointService {
-  const store = createStore<{ point: ActivePoint | null }>(() => ({ point: null }));
-  return { store, set: (point) => store.setState({ point }) };
+interface Needs extends Pick<Ports, 'keyValues'> {
+  ownship: Pick<OwnshipService, 'store'>;
+  toasts: Pick<ToastService, 'show'>;
+}
+
+const FORMAT = { key: 'activePoint', version: 1, schema: activeCourseSchema };
+
+function originAt(fix: Position | null): ActiveCourse['origin'] {
+  return fix && { lat: fix.lat, lon: fix.lon, simulated: fix.source === 'simulator' };
+}
+
+export function createActivePointService({
+  keyValues,
+  ownship,
+  toasts,
+}: Needs): ActivePointService {
+  const store = createStoredStore(keyValues, FORMAT, { point: null, origin: null });
+
+  // A course begun in a simulator means nothing to the real airplane, nor the other way round.
+  ownship.store.subscribe(({ fix }) => {
+    const { point, origin } = store.getState();
+    const here = originAt(fix);
+    if (point && here && here.simulated !== origin?.simulated) store.setState({ origin: here });
+  });
+
+  return {
+    store,
+    set(point) {
+      const before = store.getState();
+      if (!point && !before.point) return;
+      store.setState({ point, origin: point && originAt(ownship.store.getState().fix) });
+      toasts.show({
+        message: point
+          ? `Active point: ${point.label ?? formatLatLon(point)}`
+          : 'Active point cleared',
+        action: { label: 'Undo', onPress: () => store.setState(before) },
+      });
+    },
+  };
 }

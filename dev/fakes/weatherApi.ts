@@ -3,5 +3,6 @@ import type { WeatherApi } from '@/models/weather';
 import type { DevWorld } from '../world';
 
 export function createFakeWeatherApi(_world: DevWorld): WeatherApi {
-  return { fetchWeather: () => Promise.reject(new ApiError('noServer')) };
+  const missing = (): Promise<never> => Promise.reject(new ApiError('noServer'));
+  return { fetchWeather: missing, fetchTfrs: missing, fetchNotams: missing };
 }

@@ -6,6 +6,11 @@ export interface HttpClient {
   /** A path or a relative URL on the backend. Throws when no server is set. */
   urlOf(path: string): string;
   getJson<Body>(path: string, query: Record<string, string>, schema: ZodType<Body>): Promise<Body>;
+  getJsonWithHeaders<Body>(
+    path: string,
+    query: Record<string, string>,
+    schema: ZodType<Body>,
+  ): Promise<[Body, Headers]>;
 }
 
 export function createHttpClient(apiUrl: string | undefined, send: typeof fetch): HttpClient {
@@ -14,13 +19,13 @@ export function createHttpClient(apiUrl: string | undefined, send: typeof fetch)
     return `${apiUrl}/${path}`;
   }
 
-  async function getText(url: string): Promise<string> {
+  async function getText(url: string): Promise<[string, Headers]> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), API_TIMEOUT_MS);
     try {
       const response = await send(url, { signal: controller.signal, credentials: 'omit' });
       if (!response.ok) throw new ApiError('refused', response.status);
-      return await response.text();
+      return [await response.text(), response.headers];
     } catch (error) {
       if (error instanceof ApiError) throw error;
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable');
@@ -29,16 +34,19 @@ export function createHttpClient(apiUrl: string | undefined, send: typeof fetch)
     }
   }
 
+  const getJsonWithHeaders: HttpClient['getJsonWithHeaders'] = async (path, query, schema) => {
+    const search = new URLSearchParams(query).toString();
+    const [text, headers] = await getText(urlOf(search ? `${path}?${search}` : path));
+    try {
+      return [schema.parse(JSON.parse(text)), headers];
+    } catch {
+      throw new ApiError('notData');
+    }
+  };
+
   return {
     urlOf,
-    async getJson(path, query, schema) {
-      const search = new URLSearchParams(query).toString();
-      const text = await getText(urlOf(search ? `${path}?${search}` : path));
-      try {
-        return schema.parse(JSON.parse(text));
-      } catch {
-        throw new ApiError('notData');
-      }
-    },
+    getJsonWithHeaders,
+    getJson: async (path, query, schema) => (await getJsonWithHeaders(path, query, schema))[0],
   };
 }

@@ -1,0 +1,36 @@
+import { bodyWords, type Conditions, readConditions } from './conditions';
+
+export interface Metar extends Conditions {
+  temperatureC: number | null;
+  dewpointC: number | null;
+  altimeterInHg: number | null;
+}
+
+/** Where a forecast is appended to the observation. Military colour states are followed by one. */
+const TREND = /^(?:TEMPO|BECMG|NOSIG|INTER|FM\d{4}|(?:BLACK)?(?:BLU|WHT|GRN|YLO|AMB|RED)\S*)$/;
+const TEMPERATURES = /^(M?\d\d)\/(M?\d\d)?\/*$/;
+const ALTIMETER = /^([AQ])(\d{4})$/;
+const HPA_PER_IN_HG = 33.8639;
+
+const celsius = (group: string | undefined): number | null =>
+  group ? Number(group.replace('M', '-')) || 0 : null;
+
+export function decodeMetar(raw: string): Metar {
+  const words = bodyWords(raw);
+  const conditionWords: string[] = [];
+  let temperatures: RegExpExecArray | null = null;
+  let altimeterInHg: number | null = null;
+
+  for (const word of words.slice(/^(?:METAR|SPECI)$/.test(words[0]) ? 2 : 1)) {
+    if (TREND.test(word)) break;
+    let match: RegExpExecArray | null;
+    if ((match = TEMPERATURES.exec(word))) temperatures ??= match;
+    else if (!(match = ALTIMETER.exec(word))) conditionWords.push(word);
+    else if (match[1] === 'A') altimeterInHg = Number(match[2]) / 100;
+    else altimeterInHg ??= Number(match[2]) / HPA_PER_IN_HG;
+  }
+  const { wind, visibility, weather, clouds } = readConditions(conditionWords);
+  const temperatureC = celsius(temperatures?.[1]);
+  const dewpointC = celsius(temperatures?.[2]);
+  return { wind, visibility, weather, clouds, temperatureC, dewpointC, altimeterInHg };
+}

@@ -1,0 +1,58 @@
+import type { Bounds, LatLon, LonLatRing } from '@/models/geo';
+import type { Notam, TfrArea } from '@/models/weather';
+import { trueDeg, wrap180 } from '../angles';
+import { boundsOverlap } from '../bounds';
+import { destination } from '../geodesy';
+
+const CIRCLE_SIDES = 72;
+
+/** Its sides touch the circle from outside, so no part of the circle is left undrawn. */
+export function circleRing(centre: LatLon, radiusNm: number): LonLatRing {
+  const cornerNm = radiusNm / Math.cos(Math.PI / CIRCLE_SIDES);
+  return Array.from({ length: CIRCLE_SIDES }, (_, side) => {
+    const { lat, lon } = destination(centre, trueDeg((-side * 360) / CIRCLE_SIDES), cornerNm);
+    return [lon, lat];
+  });
+}
+
+// Five decimals are about a metre.
+const rounded = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
+
+/** Closes the ring if it is open. One with under three corners gives an area with no outline. */
+export function tfrArea(ring: LonLatRing, properties: TfrArea['properties']): TfrArea {
+  const closed: LonLatRing = ring.map(([lon, lat]) => [rounded(lon), rounded(lat)]);
+  if (String(closed[0]) !== String(closed[closed.length - 1])) closed.push(closed[0]);
+  return {
+    type: 'Feature',
+    geometry: closed.length < 4 ? null : { type: 'Polygon', coordinates: [closed] },
+    properties,
+  };
+}
+
+export function shapeOf(areas: TfrArea[]): Notam['shape'] {
+  return areas.some((area) => area.geometry)
+    ? { type: 'FeatureCollection', features: areas }
+    : null;
+}
+
+export function ringsOf({ shape }: Notam): LonLatRing[] {
+  return shape?.features.flatMap(({ geometry }) => geometry?.coordinates ?? []) ?? [];
+}
+
+/** For rings less than 180° wide, which may cross 180°. */
+export function ringBounds(ring: LonLatRing): Bounds {
+  const origin = ring[0][0];
+  const offsets = ring.map(([lon]) => wrap180(lon - origin));
+  const lats = ring.map(([, lat]) => lat);
+  return {
+    west: wrap180(origin + Math.min(...offsets)),
+    south: Math.min(...lats),
+    east: wrap180(origin + Math.max(...offsets)),
+    north: Math.max(...lats),
+  };
+}
+
+/** A TFR with no shape could be anywhere. */
+export function mayTouch(tfr: Notam, bounds: Bounds): boolean {
+  return !tfr.shape || ringsOf(tfr).some((ring) => boundsOverlap(ringBounds(ring), bounds));
+}

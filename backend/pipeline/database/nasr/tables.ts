@@ -1,0 +1,42 @@
+import type { LatLon } from '@/models/geo';
+import { placeIn, readCsv, type CsvRow } from '../../csv';
+import { findInput, withInputs } from '../../inputs';
+
+export interface NasrTables {
+  has(table: string): boolean;
+  read<const Column extends string>(
+    table: string,
+    columns: readonly Column[],
+    take: (row: CsvRow<Column>) => void,
+  ): Promise<void>;
+}
+
+export const SITE = ['SITE_NO', 'SITE_TYPE_CODE'] as const;
+export const PLACE = ['LAT_DECIMAL', 'LONG_DECIMAL'] as const;
+
+/** What joins the airport tables. A site number alone repeats across types. */
+export const siteOf = (row: CsvRow<(typeof SITE)[number]>): string =>
+  row.SITE_NO + row.SITE_TYPE_CODE;
+
+export function placeOf(row: CsvRow<(typeof PLACE)[number]>): LatLon {
+  const place = placeIn(row, ...PLACE);
+  if (!place) throw new Error('it has no position');
+  return place;
+}
+
+/** Lends the CSV tables of the FAA's 28-day NASR subscription. */
+export function withNasr<Result>(
+  path: string,
+  use: (tables: NasrTables) => Promise<Result>,
+): Promise<Result> {
+  return withInputs(path, (files) =>
+    use({
+      has: (table) => findInput(files, `${table}.csv`) !== undefined,
+      async read(table, columns, take) {
+        const file = findInput(files, `${table}.csv`);
+        if (!file) throw new Error(`${path} has no ${table}.csv`);
+        await readCsv(file, { columns, encoding: 'latin1' }, take);
+      },
+    }),
+  );
+}

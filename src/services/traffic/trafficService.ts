@@ -1,3 +1,140 @@
-export function createTrafficService(): object {
-  return {};
+import { createStore } from 'zustand/vanilla';
+import { FIX_LIFETIME_MS } from '@/constants/thresholds';
+import { TRAFFIC_LIFETIME_MS } from '@/constants/traffic';
+import type { Ports } from '@/models/ports';
+import type { Position } from '@/models/position';
+import type { OwnReport, Target, Threat, Traffic } from '@/models/traffic';
+import type { Readable } from '@/stores/readable';
+import { wrap360 } from '@/utils/angles';
+import { distanceNm, initialBearing } from '@/utils/geodesy';
+import type { OwnshipService } from '../ownship/ownshipService';
+import { createClimbMeter } from './climbMeter';
+import { assessThreat, ENCOUNTER_RANGE_NM, relativeHeight, type OwnState } from './encounter';
+import { judgeEcho, type EchoVerdict } from './ownEcho';
+
+const PUBLISH_MS = 500;
+const MAX_TARGETS = 1000;
+// Keeps an alert from flickering at the edge of its zone.
+const THREAT_HOLD_MS = 4000;
+const URGENCY: Record<Threat, number> = { none: 0, caution: 1, danger: 2 };
+
+export interface TrafficService {
+  /** The most urgent first, then the nearest. It changes at most twice a second. */
+  store: Readable<{ targets: Target[] }>;
+  report(traffic: Traffic): void;
+  reportOwn(own: OwnReport): void;
+  /** Drops what a device gave, as when it is switched off. */
+  forget(from: 'adsb' | 'sim'): void;
+}
+
+interface Track {
+  report: Traffic;
+  arrivedAt: number;
+  echo: EchoVerdict;
+  isJudged: boolean;
+  threat: Threat;
+  threatAt: number;
+}
+
+type Needs = Pick<Ports, 'clock' | 'handset'> & { ownship: Pick<OwnshipService, 'store'> };
+
+/** ADS-B and TIS-B share ICAO addresses. Every other source numbers its own targets. */
+function targetId({ source, address }: Traffic): string {
+  return source === 'adsb' || source === 'tisb' ? address : `${source}:${address}`;
+}
+
+function clockHour(fix: Position | null, report: Traffic): number | null {
+  if (!fix || fix.trackDeg === null) return null;
+  return Math.round(wrap360(initialBearing(fix, report) - fix.trackDeg) / 30) || 12;
+}
+
+const byUrgency = (a: Target, b: Target): number =>
+  URGENCY[b.threat] - URGENCY[a.threat] || (a.distanceNm ?? 0) - (b.distanceNm ?? 0);
+
+export function createTrafficService({ clock, handset, ownship }: Needs): TrafficService {
+  const store = createStore<{ targets: Target[] }>(() => ({ targets: [] }));
+  const tracks = new Map<string, Track>();
+  const measureClimb = createClimbMeter();
+  let ownReport: (OwnReport & { arrivedAt: number }) | null = null;
+
+  function ownState(now: number): OwnState {
+    const { fix, origin } = ownship.store.getState();
+    const pressureAltitudeFt =
+      ownReport && now - ownReport.arrivedAt < FIX_LIFETIME_MS
+        ? ownReport.pressureAltitudeFt
+        : null;
+    const gauge = pressureAltitudeFt === null ? String(origin) : 'pressure';
+    const climbFpm = measureClimb(gauge, pressureAltitudeFt ?? fix?.altitudeFtMsl ?? null, now);
+    return { fix, pressureAltitudeFt, climbFpm };
+  }
+
+  function toTarget(id: string, track: Track, own: OwnState, now: number): Target {
+    const { report } = track;
+    const ageMs = now - track.arrivedAt;
+    const nm = own.fix && distanceNm(own.fix, report);
+    const threat =
+      nm !== null && nm < ENCOUNTER_RANGE_NM ? assessThreat(report, ageMs, own) : 'none';
+    if (URGENCY[threat] >= URGENCY[track.threat] || now - track.threatAt >= THREAT_HOLD_MS) {
+      track.threat = threat;
+      track.threatAt = now;
+    }
+    return {
+      id,
+      report,
+      distanceNm: nm,
+      clockHour: clockHour(own.fix, report),
+      height: relativeHeight(report, own),
+      threat: track.threat,
+      ageMs,
+    };
+  }
+
+  function publish(): void {
+    const now = clock.monotonic();
+    const own = ownState(now);
+    const targets: Target[] = [];
+    tracks.forEach((track, id) => {
+      if (now - track.arrivedAt >= TRAFFIC_LIFETIME_MS) return void tracks.delete(id);
+      const target = toTarget(id, track, own, now);
+      // Once a report: an echo that falls silent would otherwise come to light as we fly on.
+      if (!track.isJudged && own.fix) track.echo = judgeEcho(track.echo, target, own.fix, now);
+      track.isJudged = true;
+      if (track.echo !== 'echo' && id !== ownReport?.icaoAddress) targets.push(target);
+    });
+    for (const { id } of targets.sort(byUrgency).splice(MAX_TARGETS)) tracks.delete(id);
+
+    const shown = store.getState().targets;
+    if (targets.length === 0 && shown.length === 0) return;
+    if (URGENCY[targets[0]?.threat ?? 'none'] > URGENCY[shown[0]?.threat ?? 'none']) {
+      handset.haptic('warning');
+    }
+    store.setState({ targets });
+  }
+
+  clock.every(PUBLISH_MS, publish);
+
+  // A sleeping phone stops its monotonic clock, which would pass old targets off as fresh.
+  handset.onForegroundChange(() => {
+    tracks.clear();
+    ownReport &&= { ...ownReport, pressureAltitudeFt: null };
+  });
+
+  return {
+    store,
+    report(report) {
+      const id = targetId(report);
+      const arrivedAt = clock.monotonic();
+      const { echo = 'unjudged', threat = 'none', threatAt = arrivedAt } = tracks.get(id) ?? {};
+      tracks.set(id, { report, arrivedAt, echo, isJudged: false, threat, threatAt });
+    },
+    reportOwn(own) {
+      ownReport = { ...own, arrivedAt: clock.monotonic() };
+    },
+    forget(from) {
+      if (from === 'adsb') ownReport = null;
+      tracks.forEach(({ report }, id) => {
+        if ((report.source === 'simulator') === (from === 'sim')) tracks.delete(id);
+      });
+    },
+  };
 }

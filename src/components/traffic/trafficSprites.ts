@@ -1,0 +1,144 @@
+import {
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkRect,
+  type SkRSXform,
+} from '@shopify/react-native-skia';
+import { PixelRatio } from 'react-native';
+import { ink } from '@/constants/chartInks';
+import { trafficInk } from '@/constants/traffic';
+import { RADIANS_PER_DEGREE } from '@/constants/units';
+import type { Point } from '@/models/geo';
+import { fillPaint, strokePaint } from '../surface/paints';
+
+const ARROWHEAD = 'M0-11L9 10L0 5L-9 10Z';
+const DIAMOND = 'M0-9L9 0L0 9L-9 0Z';
+const THREAT_GROWTH = 28 / 22;
+
+const LOOKS = {
+  none: { color: trafficInk.airborne, size: 1 },
+  onGround: { color: trafficInk.onGround, size: 0.7 },
+  caution: { color: ink.caution, size: 1 },
+  danger: { color: ink.danger, size: THREAT_GROWTH },
+};
+export type Look = keyof typeof LOOKS;
+const LOOK_NAMES = Object.keys(LOOKS) as Look[];
+
+/** From fresh to nearly gone. */
+export const FADE_OPACITIES = [1, 0.62, 0.38];
+
+// The sheet has a column for each look and fade: an arrowhead, a diamond, then a long line.
+const CELL = 36;
+const LINE_WIDTH = 6;
+export const LONGEST_LINE_PT = 240;
+const PIXELS_PER_PT = Math.max(2, Math.ceil(PixelRatio.get()));
+
+const PLAIN = Skia.Paint();
+
+export interface Mark extends Point {
+  look: Look;
+  fade: number;
+  /** Clockwise from the top of the screen. Null where the track is unknown. */
+  angleDeg: number | null;
+  linePt: number;
+}
+
+function drawColumn(canvas: SkCanvas, look: Look): void {
+  const { color, size } = LOOKS[look];
+  for (const paint of [strokePaint(ink.casing, 3.5), strokePaint(color, 1.75)]) {
+    canvas.drawLine(0, 2.5 * CELL, 0, 3 * CELL + LONGEST_LINE_PT, paint);
+  }
+  [ARROWHEAD, DIAMOND].forEach((outline, row) => {
+    const path = Skia.Path.MakeFromSVGString(outline)!;
+    canvas.save();
+    canvas.translate(0, (row + 0.5) * CELL);
+    canvas.scale(size, size);
+    for (const paint of [strokePaint(ink.halo, 5), strokePaint(ink.dark, 3), fillPaint(color)]) {
+      canvas.drawPath(path, paint);
+    }
+    canvas.restore();
+  });
+}
+
+/** Every symbol on one image, so that any number of targets is one draw. */
+export function makeSpriteSheet(): SkImage {
+  const columns = LOOK_NAMES.length * FADE_OPACITIES.length;
+  const surface = Skia.Surface.Make(
+    columns * CELL * PIXELS_PER_PT,
+    (3 * CELL + LONGEST_LINE_PT) * PIXELS_PER_PT,
+  )!;
+  const canvas = surface.getCanvas();
+  const veil = Skia.Paint();
+  canvas.scale(PIXELS_PER_PT, PIXELS_PER_PT);
+  canvas.translate(CELL / 2, 0);
+  for (const look of LOOK_NAMES) {
+    for (const opacity of FADE_OPACITIES) {
+      veil.setAlphaf(opacity);
+      canvas.saveLayer(veil, { x: -CELL / 2, y: 0, width: CELL, height: surface.height() });
+      drawColumn(canvas, look);
+      canvas.restore();
+      canvas.translate(CELL, 0);
+    }
+  }
+  const sheet = surface.makeImageSnapshot();
+  surface.dispose();
+  return sheet;
+}
+
+/** A piece of a mark's column, and how far down it the mark's own position lies. */
+interface Cut {
+  top: number;
+  width: number;
+  height: number;
+  pivot: number;
+}
+
+function drawCuts(
+  canvas: SkCanvas,
+  sheet: SkImage,
+  marks: Mark[],
+  cutOf: (mark: Mark) => Cut,
+): void {
+  const sources: SkRect[] = [];
+  const placings: Omit<SkRSXform, 'set' | 'dispose' | '__typename__' | symbol>[] = [];
+  for (const mark of marks) {
+    const { top, width, height, pivot } = cutOf(mark);
+    const column = LOOK_NAMES.indexOf(mark.look) * FADE_OPACITIES.length + mark.fade;
+    const cos = Math.cos((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
+    const sin = Math.sin((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
+    sources.push({
+      x: ((column + 0.5) * CELL - width / 2) * PIXELS_PER_PT,
+      y: top * PIXELS_PER_PT,
+      width: width * PIXELS_PER_PT,
+      height: height * PIXELS_PER_PT,
+    });
+    placings.push({
+      scos: cos / PIXELS_PER_PT,
+      ssin: sin / PIXELS_PER_PT,
+      tx: mark.x - (cos * width) / 2 + sin * pivot,
+      ty: mark.y - (sin * width) / 2 - cos * pivot,
+    });
+  }
+  // Skia reads these four numbers from any object, which spares a native object for each symbol.
+  if (marks.length > 0) canvas.drawAtlas(sheet, sources, placings as SkRSXform[], PLAIN);
+}
+
+export function drawSymbols(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): void {
+  drawCuts(canvas, sheet, marks, ({ angleDeg }) => ({
+    top: angleDeg === null ? CELL : 0,
+    width: CELL,
+    height: CELL,
+    pivot: CELL / 2,
+  }));
+}
+
+export function drawTrendLines(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): void {
+  const moving = marks.filter(({ linePt }) => linePt > CELL / 3);
+  drawCuts(canvas, sheet, moving, ({ linePt }) => ({
+    top: 3 * CELL,
+    width: LINE_WIDTH,
+    height: linePt,
+    pivot: linePt,
+  }));
+}

@@ -1,0 +1,36 @@
+import { TRAFFIC_TREND_FPM } from '@/constants/traffic';
+import type { DistanceUnit } from '@/models/settings';
+import type { RelativeHeight, Target } from '@/models/traffic';
+import { formatDistance, formatWhole } from '@/utils/format';
+
+const hundredsOf = ({ aboveFt }: RelativeHeight): number => Math.round(Math.abs(aboveFt) / 100);
+
+/** "+03↑" is 300 ft above and climbing. "~" marks a height that is only approximate. */
+export function heightTag({ height, report }: Target): string {
+  if (!report.airborne) return 'GND';
+  const climbFpm = report.climbFpm ?? 0;
+  const arrow = Math.abs(climbFpm) < TRAFFIC_TREND_FPM ? '' : climbFpm > 0 ? '↑' : '↓';
+  if (!height) return `ALT?${arrow}`;
+  const hundreds = hundredsOf(height);
+  const sign = hundreds === 0 ? '' : height.aboveFt > 0 ? '+' : '−';
+  return `${height.approximate ? '~' : ''}${sign}${String(hundreds).padStart(2, '0')}${arrow}`;
+}
+
+function heightInWords(height: RelativeHeight | null): string {
+  if (!height) return 'altitude unknown';
+  const feet = hundredsOf(height) * 100;
+  const words =
+    feet === 0 ? 'same altitude' : `${formatWhole(feet)} ${height.aboveFt > 0 ? 'above' : 'below'}`;
+  return height.approximate ? `about ${words}` : words;
+}
+
+/** "2 o'clock, 1.5 nm, 300 above", less whatever is not known. */
+export function whereToLook(target: Target, unit: DistanceUnit): string {
+  return [
+    target.clockHour !== null && `${target.clockHour} o'clock`,
+    target.distanceNm !== null && formatDistance(target.distanceNm, unit),
+    target.report.airborne ? heightInWords(target.height) : 'on the ground',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

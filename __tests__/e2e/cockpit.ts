@@ -1,9 +1,10 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type JSHandle, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import type { SurfaceHandle } from '@/components/surface/createSurface';
 import type { LatLon, Point } from '@/models/geo';
 import type { PackageKind } from '@/models/packages';
 import type { Settings } from '@/models/settings';
-import { planeToScreen, withCamera } from '@/utils/camera';
+import { planeToScreen } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
 import type { DevControls } from '../../dev/world';
 
@@ -108,19 +109,28 @@ export class Cockpit {
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
 
-  /** The map's view, once it has stopped moving. */
-  async restingView() {
-    const read = () =>
-      this.page.evaluate(() => JSON.stringify(isogon.services.map.view.getState().camera));
-    let before;
-    let camera = await read();
-    while (camera !== before) {
-      await this.page.waitForTimeout(1200);
-      await this.frames(3);
-      [before, camera] = [camera, await read()];
-    }
-    const size = await this.page.getByRole('img', { name: 'Moving map' }).boundingBox();
-    return withCamera({ ...size!, wraps: true }, JSON.parse(camera));
+  /** The handle behind the map or the plate on show, found by its label. */
+  surface(name: string | RegExp): Promise<JSHandle<SurfaceHandle>> {
+    return this.page.getByRole('img', { name }).evaluateHandle((element) => {
+      const key = Object.keys(element).find((field) => field.startsWith('__reactFiber'))!;
+      let fiber = Reflect.get(element, key);
+      while (!fiber.memoizedProps?.surface) fiber = fiber.return;
+      return fiber.memoizedProps.surface;
+    });
+  }
+
+  /** A surface's view, once it has stopped moving. */
+  async restingView(name: string | RegExp = 'Moving map') {
+    return (await this.surface(name)).evaluate(async ({ shared }) => {
+      let before = '';
+      for (let stillFrames = 0; stillFrames < 6;) {
+        await new Promise(requestAnimationFrame);
+        const { view } = shared.motion.get();
+        stillFrames = view.width > 0 && JSON.stringify(view) === before ? stillFrames + 1 : 0;
+        before = JSON.stringify(view);
+      }
+      return shared.motion.get().view;
+    });
   }
 
   async screenPointOf(place: LatLon) {

@@ -1,19 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { copyFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { makeSamples } from '../samples/makeSamples';
 
-export const PUBLIC_FOLDER = resolve('dev/public');
-
-const EXPO_SETTINGS = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  // A browser needs neither the phone debugger's download nor announcements on the local network.
-  EXPO_UNSTABLE_HEADLESS: '1',
-  // Metro's lazy bundles fail to rebuild after an edit to the file that imports them.
-  EXPO_NO_METRO_LAZY: '1',
-};
+const PUBLIC_FOLDER = resolve('dev/public');
 
 /** Puts what the page fetches, Skia and the sample packages, where the web server finds it. */
 export async function preparePublicFolder(): Promise<void> {
@@ -22,17 +11,4 @@ export async function preparePublicFolder(): Promise<void> {
     `${PUBLIC_FOLDER}/canvaskit.wasm`,
   );
   await makeSamples(`${PUBLIC_FOLDER}/samples`, Date.now());
-}
-
-export async function runExpo(
-  words: string[],
-  settings: Record<string, string> = {},
-): Promise<void> {
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...words], {
-    stdio: ['inherit', process.stderr, 'inherit'],
-    env: { ...process.env, ...EXPO_SETTINGS, ...settings },
-  });
-  process.once('SIGTERM', () => expo.kill());
-  const [code] = await once(expo, 'exit');
-  if (code) throw new Error(`expo ${words[0]} stopped with code ${code}`);
 }

@@ -2,7 +2,8 @@ import { resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { runCommand } from '../../backend/runCommand';
-import { preparePublicFolder, runExpo } from './prepare';
+import { preparePublicFolder } from './prepare';
+import { runExpo } from './runExpo';
 
 // The browser tests and benchmarks run on an optimised build, which loads several times faster.
 runCommand(async () => {

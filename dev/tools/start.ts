@@ -5,7 +5,8 @@ import { manifestPath } from '../../backend/pipeline/manifestFile';
 import { runCommand } from '../../backend/runCommand';
 import { createServer } from '../../backend/server/createServer';
 import { loadSettings } from '../../backend/settings';
-import { preparePublicFolder, runExpo } from './prepare';
+import { preparePublicFolder } from './prepare';
+import { runExpo } from './runExpo';
 
 const { packages, port } = new Command('npm run dev --')
   .description('Runs Isogon in a browser, on sample data')

@@ -1,0 +1,70 @@
+import { Geodesic } from 'geographiclib-geodesic';
+import { planeToScreen, pointGap, withCamera } from '@/utils/camera';
+import { advance } from '@/utils/cameraMotion';
+import { glidePose, glideTo, toPlaneFix } from '@/utils/glide';
+import { mercator } from '@/utils/mercator';
+import { motionAt, PHONE } from './views';
+
+const READING_SCALE = 2 ** 19;
+
+function flown({ lat, lon }, courseDeg, seconds) {
+  const { lat2, lon2, azi2 } = Geodesic.WGS84.Direct(
+    lat,
+    lon,
+    courseDeg,
+    (150 * 1852 * seconds) / 3600,
+  );
+  return { lat: lat2, lon: lon2, trackDeg: (azi2 + 360) % 360, groundSpeedKt: 150 };
+}
+
+test.each([
+  ['from St. Louis', { lat: 38.7487, lon: -90.37 }, 65],
+  ['from Adak across 180°', { lat: 51.88, lon: -176.65 }, 280],
+])(
+  'case D (first): two hours at 150 kt %s stay within a pixel of the chart',
+  (_, start, course) => {
+    const spot = { x: 195, y: 600 };
+    let motion = {
+      ...motionAt(
+        withCamera(PHONE, { ...mercator.toPlane(start), scale: READING_SCALE, bearingDeg: 0 }),
+      ),
+      tether: { subject: 'ownship', to: spot, at: spot },
+      bearingGoal: 'track',
+    };
+    let worstPt = 0;
+    for (let second = 0; second < 7200; second++) {
+      motion.glide = glideTo(motion.glide, toPlaneFix(mercator, flown(start, course, second)));
+      for (const since of [0.5, 1]) {
+        motion = advance(motion, 500);
+        const truly = planeToScreen(
+          motion.view,
+          mercator.toPlane(flown(start, course, second + since)),
+        );
+        const drawn = planeToScreen(motion.view, glidePose(motion.glide));
+        worstPt = Math.max(worstPt, pointGap(drawn, truly), pointGap(drawn, spot));
+      }
+    }
+    expect(worstPt).toBeLessThan(1 / 3);
+  },
+);
+
+describe('between fixes', () => {
+  const start = { lat: 47, lon: -122 };
+  const fixAfter = (seconds) => toPlaneFix(mercator, flown(start, 90, seconds));
+  const gapPt = (a, b) => pointGap(a, b) * READING_SCALE;
+
+  test('a late fix does not make the airplane jump', () => {
+    const before = { ...glideTo(null, fixAfter(0)), ageMs: 1400 };
+    expect(gapPt(glidePose(glideTo(before, fixAfter(1))), glidePose(before))).toBeLessThan(1e-6);
+  });
+
+  test('the airplane does not fly on by itself when fixes stop', () => {
+    const silent = { ...glideTo(null, fixAfter(0)), ageMs: 60_000 };
+    expect(gapPt(glidePose(silent), fixAfter(1.5))).toBeLessThan(0.05);
+  });
+
+  test('a fix from somewhere else is shown at once, not slid to', () => {
+    const elsewhere = fixAfter(600);
+    expect(gapPt(glidePose(glideTo(glideTo(null, fixAfter(0)), elsewhere)), elsewhere)).toBe(0);
+  });
+});

@@ -1,5 +1,8 @@
 import type { LatLon } from './geo';
 
+/** The version of the database file's layout. */
+export const DATABASE_FORMAT = 1;
+
 export type FacilityType =
   'airport' | 'heliport' | 'seaplaneBase' | 'ultralight' | 'gliderport' | 'balloonport';
 
@@ -27,10 +30,24 @@ export interface Airport extends AirportIds, LatLon {
   fuel: string[] | null;
 }
 
+/** A field with what a list shows of it. */
+export interface AirportListing extends Airport {
+  isMilitary: boolean;
+  /** Of the runways that suit its type: a landplane field's water lanes and helipads do not count. */
+  longestRunwayFt: number | null;
+  longestRunwaySurface: string | null;
+  towerMhz: number | null;
+  ctafMhz: number | null;
+  unicomMhz: number | null;
+}
+
 export interface RunwayEnd {
   id: string;
   surveyed: LatLon | null;
   rightTraffic: boolean | null;
+  displacedThresholdFt: number | null;
+  /** Approach and visual aids: "ILS, PAPI, REIL". */
+  aids: string | null;
 }
 
 export interface Runway {
@@ -38,23 +55,69 @@ export interface Runway {
   ids: string;
   lengthFt: number | null;
   widthFt: number | null;
+  /** In words: "Asphalt", "Turf/gravel". */
   surface: string | null;
+  condition: string | null;
   lighted: boolean | null;
+  /** In words: "Medium intensity". */
+  lights: string | null;
   ends: RunwayEnd[];
 }
 
+/** In the order in which a flight uses them. */
+export const FREQUENCY_TYPES = [
+  'ATIS',
+  'ASOS',
+  'AWOS',
+  'Clearance',
+  'Ground',
+  'Ramp',
+  'Tower',
+  'CTAF',
+  'UNICOM',
+  'Approach/Departure',
+  'Departure',
+  'Approach',
+  'Center',
+  'Class B',
+  'Class C',
+  'TRSA',
+  'Flight Service',
+  'Emergency',
+  'Departure procedures',
+  'Arrival procedures',
+  'Other',
+] as const;
+export type FrequencyType = (typeof FREQUENCY_TYPES)[number];
+
 export interface Frequency {
   airportIdent: string;
-  type: string;
+  type: FrequencyType;
+  /** The sector, runway or purpose. Often empty. */
   description: string;
   mhz: number;
 }
 
-export interface AirportDetails extends Airport {
+export type NoteTopic =
+  | 'attendance'
+  | 'towerHours'
+  | 'lighting'
+  | 'pattern'
+  | 'fuel'
+  | 'services'
+  | 'contacts'
+  | 'runways'
+  | 'frequencies'
+  | 'general';
+
+export type AirportNotes = Partial<Record<NoteTopic, string[]>>;
+
+export interface AirportDetails extends AirportListing {
   directoryText: string;
+  notes: AirportNotes;
   runways: Runway[];
   frequencies: Frequency[];
-  /** The frequency on which to call the field: its tower, else its CTAF. */
+  /** The frequency on which to call the field: its tower, else its CTAF, else its UNICOM. */
   contact: Frequency | null;
 }
 
@@ -71,4 +134,11 @@ export interface Waypoint extends LatLon {
   isPublic: boolean;
   /** A VOR's declared variation, east positive. */
   stationVariationDeg: number | null;
+}
+
+/** A navaid or a fix, with what a list shows of it. */
+export interface WaypointListing extends Waypoint {
+  state: string | null;
+  /** As tuned: MHz, or kHz for an NDB. */
+  frequency: number | null;
 }

@@ -1,8 +1,27 @@
+import type { PackageListing } from '@/models/packages';
+import { editionInEffect } from '@/utils/cycles';
+import { readNasr } from '../../../backend/pipeline/database/nasr/readNasr';
+import { publishDatabase } from '../../../backend/pipeline/database/writeDatabase';
 import type { SampleMaker } from '../sampleMaker';
+import { readSquawkAirports, squawkTables } from './squawkTables';
+import { SAMPLE_WAYPOINTS } from './waypoints';
+
+export async function publishSampleDatabase(
+  folder: string,
+  now: number,
+  airports = readSquawkAirports(),
+): Promise<PackageListing> {
+  const effectiveDay = editionInEffect('database', now).effectiveAt.slice(0, 10);
+  return publishDatabase(folder, {
+    ...(await readNasr(squawkTables(airports, effectiveDay))),
+    waypoints: SAMPLE_WAYPOINTS,
+    credit: 'Sample, from FAA data',
+  });
+}
 
 export const databaseMaker: SampleMaker = {
   name: 'database',
-  kinds: [],
-  sources: ['dev/samples/database'],
-  make: async () => {},
+  kinds: ['database'],
+  sources: ['dev/samples/database', 'backend/pipeline/database'],
+  make: async (folder, now) => void (await publishSampleDatabase(folder, now)),
 };

@@ -7,6 +7,9 @@ const settingsSchema = z.object({
   PACKAGES_DIR: z.string().default('packages'),
   CACHE_DIR: z.string().default('cache'),
   UPSTREAM_MIRROR: z.url().optional(),
+  UPSTREAM_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
+  TRUSTED_PROXIES: z.string().optional(),
   NMS_CLIENT_ID: z.string().optional(),
   NMS_CLIENT_SECRET: z.string().optional(),
 });

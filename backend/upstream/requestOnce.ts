@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@/constants/units';
+import { HOUR_MS, SECOND_MS } from '@/constants/units';
 import { errorMessage } from '@/utils/errorMessage';
 import { formatBytes } from '@/utils/format';
 import { UpstreamError } from './upstreamError';
@@ -70,7 +70,7 @@ function checkAnswer(url: string, { status, headers }: Response, request: Upstre
     throw new UpstreamError(url, `answered with status ${status}`, {
       status,
       transient: status === 408 || status === 429 || status >= 500,
-      retryAfterMs: (Number(headers.get('retry-after')) || 0) * SECOND_MS,
+      retryAfterMs: Math.min((Number(headers.get('retry-after')) || 0) * SECOND_MS, HOUR_MS),
     });
   }
   if (!request.allowHtml && headers.get('content-type')?.includes('text/html'))

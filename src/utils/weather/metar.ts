@@ -12,6 +12,10 @@ const TEMPERATURES = /^(M?\d\d)\/(M?\d\d)?\/*$/;
 const ALTIMETER = /^([AQ])(\d{4})$/;
 const HPA_PER_IN_HG = 33.8639;
 
+// From a US observer on a mountain, this is a layer below the station. From a sensor it is unknown.
+const NO_HEIGHT = /^(?:FEW|SCT|BKN|OVC)\/{3}$/;
+const isByUsObserver = (raw: string): boolean => /\dSM\s/.test(raw) && !raw.includes(' AUTO ');
+
 const celsius = (group: string | undefined): number | null =>
   group ? Number(group.replace('M', '-')) || 0 : null;
 
@@ -23,6 +27,7 @@ export function decodeMetar(raw: string): Metar {
 
   for (const word of words.slice(/^(?:METAR|SPECI)$/.test(words[0]) ? 2 : 1)) {
     if (TREND.test(word)) break;
+    if (NO_HEIGHT.test(word) && isByUsObserver(raw)) continue;
     let match: RegExpExecArray | null;
     if ((match = TEMPERATURES.exec(word))) temperatures ??= match;
     else if (!(match = ALTIMETER.exec(word))) conditionWords.push(word);

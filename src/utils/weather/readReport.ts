@@ -22,11 +22,16 @@ const WINDS_USE_MS = 3 * HOUR_MS;
 /** ADS-B ends a text that was too long to send with this mark. */
 export const isCutOff = (text: string): boolean => text.includes('(INCMPL)');
 
-function tafValidity(raw: string, near: number): [from: number, to: number] | null {
+export const windsValidity = (validAt: number): WeatherReport['valid'] => ({
+  from: toInstant(validAt - WINDS_USE_MS),
+  to: toInstant(validAt + WINDS_USE_MS),
+});
+
+function tafValidity(raw: string, near: number): WeatherReport['valid'] {
   const match = TAF_VALIDITY.exec(raw);
   const from = match && resolveDayTime(match[1], near);
   const to = match && resolveDayTime(match[2], near);
-  return from && to ? [from, to] : null;
+  return from && to ? { from: toInstant(from), to: toInstant(to) } : null;
 }
 
 /**
@@ -43,10 +48,10 @@ export function readReport(text: string, { source, receivedAt }: Receipt): Weath
   let at = dayTime ? resolveDayTime(dayTime, receivedAt) : null;
   let valid = kind === 'taf' ? tafValidity(raw, receivedAt) : null;
   // Some military TAFs have no issue time, and winds give only the time that they are valid for.
-  if (valid && at === null) at = Math.min(valid[0], receivedAt);
+  if (valid && at === null) at = Math.min(Date.parse(valid.from), receivedAt);
   if (at === null) return null;
   if (kind === 'winds') {
-    valid = [at - WINDS_USE_MS, at + WINDS_USE_MS];
+    valid = windsValidity(at);
     at = Math.min(at, receivedAt);
   }
 
@@ -59,6 +64,6 @@ export function readReport(text: string, { source, receivedAt }: Receipt): Weath
     source,
     flightCategory: kind === 'metar' ? flightCategory(decodeMetar(raw)) : null,
     place: null,
-    valid: valid && { from: toInstant(valid[0]), to: toInstant(valid[1]) },
+    valid,
   };
 }

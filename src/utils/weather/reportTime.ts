@@ -20,3 +20,6 @@ export function resolveDayTime(digits: string, near: number): number | null {
   }
   return closest;
 }
+
+/** DDHHMM. */
+export const toDayTime = (at: number): string => toInstant(at).slice(8, 16).replace(/\D/g, '');

@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
+import { SECOND_MS } from '@/constants/units';
+import type { Clock } from '@/models/ports';
+import { CONFIRMED_HEADER } from '@/models/weather';
+import { toInstant } from '@/utils/weather/reportTime';
+import type { Feed } from './feed';
+
+interface ReadyAnswer {
+  json: Buffer;
+  gzipped?: Promise<Buffer>;
+  headers: Record<string, string>;
+}
+
+/** How long the first requests wait for the first pulls. The app gives up at 8 s. */
+const WARM_UP_MS = 5 * SECOND_MS;
+const MAX_CACHED_BYTES = 32e6;
+/** What an entry costs beside its body, so that many empty answers are bounded too. */
+const ENTRY_BYTES = 1000;
+const MIN_GZIP_BYTES = 1400;
+
+/** Answers from feeds alone. Each answer is built once, until one of them changes. */
+export function feedRoute(
+  feeds: Feed<unknown>[],
+  clock: Clock,
+  answer: (query: unknown) => unknown[],
+): RouteHandlerMethod {
+  const answers = new Map<string, ReadyAnswer>();
+  let cachedBytes = 0;
+  let builtFrom: unknown[] = [];
+  let warmingUp: Promise<void> | undefined;
+  let isWarm = false;
+
+  function warmUp(): Promise<void> {
+    return new Promise<void>((resolve) => {
+      const cancel = clock.after(WARM_UP_MS, resolve);
+      void Promise.all(feeds.map((feed) => feed.start()))
+        .then(cancel)
+        .then(resolve);
+    }).then(() => void (isWarm = true));
+  }
+
+  function build(query: unknown): ReadyAnswer {
+    const json = Buffer.from(JSON.stringify(answer(query)));
+    const confirmed = feeds
+      .map(({ name, snapshot }) => {
+        const { confirmedAt } = snapshot();
+        return `${name}=${confirmedAt === null ? 'never' : toInstant(confirmedAt)}`;
+      })
+      .join(', ');
+    // The tag covers the confirmations, since not every cache renews headers on a 304.
+    const digest = createHash('sha1').update(confirmed).update(json).digest('base64url');
+    const headers = {
+      'content-type': 'application/json; charset=utf-8',
+      'cache-control': 'public, max-age=0, s-maxage=30',
+      vary: 'accept-encoding',
+      etag: `W/"${digest}"`,
+      [CONFIRMED_HEADER]: confirmed,
+    };
+    return { json, headers };
+  }
+
+  function readyAnswer({ url, query }: FastifyRequest): ReadyAnswer {
+    const changed = feeds.some((feed, index) => feed.snapshot() !== builtFrom[index]);
+    if (changed || cachedBytes > MAX_CACHED_BYTES) {
+      answers.clear();
+      cachedBytes = 0;
+      builtFrom = feeds.map((feed) => feed.snapshot());
+    }
+    let ready = answers.get(url);
+    if (!ready) {
+      answers.set(url, (ready = build(query)));
+      cachedBytes += ENTRY_BYTES + url.length + ready.json.length;
+    }
+    return ready;
+  }
+
+  function send(request: FastifyRequest, reply: FastifyReply): unknown {
+    const ready = readyAnswer(request);
+    const { 'if-none-match': knownTags, 'accept-encoding': encodings } = request.headers;
+    reply.headers(ready.headers);
+    if (knownTags?.includes(ready.headers.etag)) return reply.code(304).send();
+    if (ready.json.length < MIN_GZIP_BYTES || !encodings?.includes('gzip')) return ready.json;
+    reply.header('content-encoding', 'gzip');
+    return (ready.gzipped ??= promisify(gzip)(ready.json));
+  }
+
+  return (request, reply) =>
+    isWarm ? send(request, reply) : (warmingUp ??= warmUp()).then(() => send(request, reply));
+}

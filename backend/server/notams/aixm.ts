@@ -1,0 +1,113 @@
+import { type LatLon, latLonSchema } from '@/models/geo';
+import type { Notam } from '@/models/weather';
+import { isTfrText, notamIdentity, readNotamTime } from '@/utils/weather/readNotam';
+import { toInstant } from '@/utils/weather/reportTime';
+import { hasEnded } from '@/utils/weather/schedule';
+import type { XmlLayout, XmlRecord } from '../feeds/xmlRecords';
+
+export interface NmsNotice {
+  /** The NMS's own key. Notices' numbers are reused. */
+  key: string;
+  icaoLocation: string | null;
+  place: LatLon | null;
+  notam: Notam;
+}
+
+export interface NmsMessage extends NmsNotice {
+  isCancelled: boolean;
+}
+
+const MESSAGE = 'AIXMBasicMessage';
+const FIELDS = [
+  'series',
+  'number',
+  'year',
+  'issued',
+  'location',
+  'icaoLocation',
+  'effectiveStart',
+  'effectiveEnd',
+  'text',
+  'simpleText',
+  'pos',
+  'canceled',
+] as const;
+type Field = (typeof FIELDS)[number];
+
+/** `!FDC 6/8279 FDC CANCEL 6/8279 GPT` withdraws notice 6/8279 of GPT. */
+const CANCELLATION = /^!\S+ \S+ \S+ CANCEL (\d+\/\d+)\s+(\w+)/;
+
+function toMessage(key: string, fields: XmlRecord<Field>): NmsMessage | null {
+  const { series = '', number, year = '', effectiveEnd } = fields;
+  const location = fields.location?.trim();
+  const text = (fields.simpleText ?? fields.text)?.replaceAll('\r', '').trim();
+  const startAt = readNotamTime(fields.effectiveStart);
+  const issuedAt = Date.parse(fields.issued ?? '') || startAt;
+  if (!location || !text || !issuedAt) return null;
+
+  const endAt = readNotamTime(effectiveEnd);
+  const [lat, lon] = (fields.pos ?? '').split(' ').map(parseFloat);
+  return {
+    key,
+    icaoLocation: fields.icaoLocation ?? null,
+    place: latLonSchema.safeParse({ lat, lon }).data ?? null,
+    isCancelled: fields.canceled !== undefined,
+    notam: {
+      id: notamIdentity(text)?.id ?? `${location} ${series}${number}/${year.slice(2)}`,
+      location,
+      title: null,
+      text,
+      issuedAt: toInstant(issuedAt),
+      startAt: toInstant(startAt ?? issuedAt),
+      endAt: endAt === null ? null : toInstant(endAt),
+      endIsEstimate: effectiveEnd?.endsWith('EST') ?? false,
+      isTfr: isTfrText(text),
+      shape: null,
+      source: 'internet',
+    },
+  };
+}
+
+/** Collects messages from the bulk file or from single updates, and the time that the file gives. */
+export function aixmReader(): XmlLayout<Field> & { messages: NmsMessage[]; madeAt(): number } {
+  const messages: NmsMessage[] = [];
+  let key = '';
+  let madeAt = NaN;
+  return {
+    messages,
+    madeAt: () => madeAt,
+    record: MESSAGE,
+    fields: FIELDS,
+    onOpen(name, attributes) {
+      if (name === 'FeatureCollection') madeAt = Date.parse(attributes.timeStamp);
+      if (name !== MESSAGE) return;
+      const [, id = ''] = Object.entries(attributes).find(([label]) => label.endsWith(':id')) ?? [];
+      key = structuredClone(id);
+    },
+    onRecord(fields) {
+      const message = toMessage(key, fields);
+      if (message) messages.push(message);
+    },
+  };
+}
+
+/** The notices in force after these messages, which may repeat ones already applied. */
+export function applyMessages(held: NmsNotice[], messages: NmsMessage[], now: number): NmsNotice[] {
+  const notices = new Map(held.map((notice) => [notice.key, notice]));
+  const cancelledKeys = new Set<string>();
+  const cancelledAt = new Map<string, string>();
+
+  for (const { isCancelled, ...notice } of messages) {
+    const { text, issuedAt } = notice.notam;
+    const target = CANCELLATION.exec(text)?.slice(1).join();
+    if (target && issuedAt > (cancelledAt.get(target) ?? '')) cancelledAt.set(target, issuedAt);
+    if (target || isCancelled) cancelledKeys.add(notice.key);
+    else notices.set(notice.key, notice);
+  }
+  return [...notices.values()].filter(
+    ({ key, notam }) =>
+      !cancelledKeys.has(key) &&
+      notam.issuedAt > (cancelledAt.get([notam.id, notam.location].join()) ?? '') &&
+      !hasEnded(notam, now),
+  );
+}

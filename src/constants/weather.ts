@@ -1,0 +1,6 @@
+import { HOUR_MS } from './units';
+
+/** Weather and NOTAMs older than this are marked stale. */
+export const STALE_AFTER_MS = 2 * HOUR_MS;
+
+export const PIREP_RADIUS_NM = 100;

@@ -6,6 +6,7 @@ import { chartVerb } from './chart/verb';
 import { databaseVerb } from './database/verb';
 import { georefVerb } from './georef/verb';
 import { platesVerb } from './plates/verb';
+import { removeScratchInUse } from './scratch';
 import { terrainVerb } from './terrain/verb';
 
 const program = new Command('packages').description('Builds the packages that Isogon downloads');
@@ -19,5 +20,8 @@ const verbs = [
   buildVerb,
 ];
 for (const addVerb of verbs) addVerb(program, { now: Date.now });
+
+process.on('exit', removeScratchInUse);
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 
 runCommand(() => program.parseAsync());

@@ -1,11 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PackageListing } from '@/models/packages';
-import { updateManifest } from './manifestFile';
+import { readManifest, updateManifest } from './manifestFile';
+import { nameKey } from './nameKey';
+import { removingAfter } from './scratch';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
+const LONGEST_REGION = 100;
 
 type Digests = Pick<PackageListing, 'sizeBytes' | 'checksum' | 'chunkBytes' | 'chunkChecksums'>;
 
@@ -17,13 +20,12 @@ export function packageId({
   region,
   cycle,
 }: Pick<PackageFacts, 'kind' | 'region' | 'cycle'>): string {
-  const words = region
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[a-z0-9]+/g);
+  const words = nameKey(region);
   if (!words) throw new Error(`The region "${region}" needs a Latin letter or a digit`);
-  return [kind, ...words, cycle].join('-');
+  if (words.length > LONGEST_REGION) {
+    throw new Error(`A region's name can have at most ${LONGEST_REGION} letters`);
+  }
+  return [kind, ...words.split(' '), cycle].join('-');
 }
 
 async function digestFile(path: string): Promise<Digests> {
@@ -47,9 +49,11 @@ export async function publishPackage(
   extension: string,
   write: (path: string) => Promise<PackageFacts>,
 ): Promise<PackageListing> {
+  // A damaged manifest stops the work before it starts.
+  readManifest(folder);
   await mkdir(folder, { recursive: true });
   const draft = join(folder, `.draft-${randomUUID()}`);
-  try {
+  return removingAfter(draft, async () => {
     const facts = await write(draft);
     const digests = await digestFile(draft);
     const id = packageId(facts);
@@ -61,7 +65,5 @@ export async function publishPackage(
       packages: [...manifest.packages.filter((other) => other.id !== id), listing],
     }));
     return listing;
-  } finally {
-    await rm(draft, { force: true });
-  }
+  });
 }

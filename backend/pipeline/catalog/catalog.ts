@@ -1,0 +1,105 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parse } from 'csv-parse/sync';
+import type { Bounds, LatLon, Point } from '@/models/geo';
+import { wrap180 } from '@/utils/angles';
+import { boundsOfPlaces } from '../boundsOfPlaces';
+import { nameKey } from '../nameKey';
+
+export type FaaChartKind = 'sectional' | 'tac' | 'wac' | 'ifrLow' | 'ifrHigh';
+
+/** Corners joined by lines that are straight on the paper. */
+export type Shape = { places: LatLon[] } | { pixels: Point[] };
+
+/** What is known of a printed sheet before its file is opened. */
+export interface SheetLayout {
+  /** The box of its face, or only the area that it serves where the face is not given in degrees. */
+  bounds: Bounds;
+  /** The map inside the neatline. Null where its edges are unknown. */
+  face: Shape | null;
+  /** The neatline on the FAA's whole sheet, where that is known more exactly than the face. */
+  frame?: Point[];
+  /** Printed over the face, but not a picture of the ground there. */
+  insets: Shape[];
+  /** Its neighbours do not overlap it, so any trim would leave a gap. */
+  meetsEdgeToEdge?: boolean;
+}
+
+export interface CatalogSheet extends SheetLayout {
+  kind: FaaChartKind;
+  region: string;
+  /** The names of the FAA's zip and of the GeoTIFF in it, without extensions. */
+  zip: string;
+  file: string;
+  /** Of a smaller scale than the sheets that it overlaps. */
+  beneath: boolean;
+}
+
+// A chord this long strays 7 m from its parallel.
+const PARALLEL_STEP_DEG = 0.25;
+
+const readTable = (name: string): Record<string, string>[] =>
+  parse(readFileSync(join(__dirname, name)), { columns: true });
+
+const pairs = (text: string): number[][] =>
+  text.split('; ').map((pair) => pair.split(' ').map(Number));
+
+const placesIn = (text: string): LatLon[] => pairs(text).map(([lon, lat]) => ({ lon, lat }));
+
+function pixelsIn(text: string): Point[] {
+  const corners = pairs(text).map(([x, y]) => ({ x, y }));
+  const [first, last] = corners;
+  if (corners.length > 2) return corners;
+  return [first, { x: last.x, y: first.y }, last, { x: first.x, y: last.y }];
+}
+
+/** Adds corners to each side that runs along one of the parallels, which are arcs on the paper. */
+export function alongParallels(corners: LatLon[], parallels: number[]): LatLon[] {
+  return corners.flatMap((from, index) => {
+    const to = corners[(index + 1) % corners.length];
+    if (from.lat !== to.lat || !parallels.includes(from.lat)) return from;
+    const span = wrap180(to.lon - from.lon);
+    const steps = Math.max(4, Math.ceil(Math.abs(span) / PARALLEL_STEP_DEG));
+    return Array.from({ length: steps }, (_, step) => ({
+      lat: from.lat,
+      lon: wrap180(from.lon + (span * step) / steps),
+    }));
+  });
+}
+
+function faceOf(row: Record<string, string>): Pick<SheetLayout, 'bounds' | 'face' | 'frame'> {
+  const frame = row.frame ? pixelsIn(row.frame) : undefined;
+  if (!row.corners) {
+    return { bounds: boundsOfPlaces(placesIn(row.area)), face: frame ? { pixels: frame } : null };
+  }
+  const places = alongParallels(placesIn(row.corners), row.parallel ? [Number(row.parallel)] : []);
+  return { bounds: boundsOfPlaces(places), face: { places }, frame };
+}
+
+const insetRows = readTable('insets.csv');
+
+export const CATALOG: CatalogSheet[] = readTable('sheets.csv').map((row) => ({
+  kind: row.kind as FaaChartKind,
+  region: row.region,
+  zip: row.zip,
+  file: row.file,
+  beneath: row.beneath === 'yes',
+  ...faceOf(row),
+  insets: insetRows
+    .filter(({ file }) => file === row.file)
+    .map(({ unit, corners }) =>
+      unit === 'pixels' ? { pixels: pixelsIn(corners) } : { places: placesIn(corners) },
+    ),
+}));
+
+/** A file may carry more words after the FAA's name, as "St_Louis_SEC_northwest.tif" does. */
+export function sheetOfFile(kind: string, fileName: string): CatalogSheet | undefined {
+  const key = `${nameKey(fileName)} `;
+  return CATALOG.filter((sheet) => sheet.kind === kind && key.startsWith(`${nameKey(sheet.file)} `))
+    .sort((a, b) => a.file.length - b.file.length)
+    .pop();
+}
+
+export function sheetsNamed(region: string): CatalogSheet[] {
+  return CATALOG.filter((sheet) => nameKey(sheet.region) === nameKey(region));
+}

@@ -1,0 +1,65 @@
+import { fromFile, type GeoTIFFImage } from 'geotiff';
+import proj4 from 'proj4';
+import type { GroundProjection } from '@/models/geo';
+import { wrap180 } from '@/utils/angles';
+import { coordinateSystem } from './coordinateSystem';
+
+const PIXEL_IS_POINT = 2;
+
+/** Its plane is the image, with (0, 0) at the outer corner of the first pixel. */
+export interface Georeference extends GroundProjection {
+  width: number;
+  height: number;
+}
+
+/** East is a·x + b·y + c and north is d·x + e·y + f. IFR sheets are rotated, so all six matter. */
+async function readAffine({ fileDirectory }: GeoTIFFImage): Promise<number[] | null> {
+  const matrix = await fileDirectory.loadValue('ModelTransformation');
+  if (matrix) return [0, 1, 3, 4, 5, 7].map((index) => matrix[index]);
+  const scale = await fileDirectory.loadValue('ModelPixelScale');
+  const tiepoint = await fileDirectory.loadValue('ModelTiepoint');
+  if (!scale || !tiepoint) return null;
+  const [x, y, , east, north] = tiepoint;
+  return [scale[0], 0, east - x * scale[0], 0, -scale[1], north + y * scale[1]];
+}
+
+async function georeferenceOf(image: GeoTIFFImage): Promise<Georeference | null> {
+  const keys: Record<string, number> | null = image.getGeoKeys();
+  const affine = await readAffine(image);
+  if (!keys || !affine) return null;
+
+  const system = coordinateSystem((name) => keys[`${name}GeoKey`]);
+  const projection = proj4(system);
+  const [a, b, c, d, e, f] = affine;
+  const determinant = a * e - b * d;
+  const shift = keys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
+  return {
+    width: image.getWidth(),
+    height: image.getHeight(),
+    toPlane({ lat, lon }) {
+      const [east, north] =
+        system === 'EPSG:4326' ? [c + wrap180(lon - c), lat] : projection.forward([lon, lat]);
+      return {
+        x: (e * (east - c) - b * (north - f)) / determinant + shift,
+        y: (a * (north - f) - d * (east - c)) / determinant + shift,
+      };
+    },
+    toGround(point) {
+      const [x, y] = [point.x - shift, point.y - shift];
+      const [lon, lat] = projection.inverse([a * x + b * y + c, d * x + e * y + f]);
+      return { lat, lon: wrap180(lon) };
+    },
+  };
+}
+
+/** Null for a plain picture. */
+export async function readGeoreference(path: string): Promise<Georeference | null> {
+  const tiff = await fromFile(path).catch((cause: unknown) => {
+    throw new Error('it is not a TIFF', { cause });
+  });
+  try {
+    return await georeferenceOf(await tiff.getImage());
+  } finally {
+    await tiff.close();
+  }
+}

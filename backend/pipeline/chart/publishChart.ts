@@ -1,0 +1,66 @@
+import { KIND_NAMES } from '@/constants/packageKinds';
+import type { ChartLayer, PackageListing } from '@/models/packages';
+import type { Edition } from '@/utils/cycles';
+import { boundsOfPlaces } from '../boundsOfPlaces';
+import { withScratch } from '../scratch';
+import { publishTiles } from '../tileArchive';
+import { cutSheets } from './cutSheets';
+import { openSheet, type Sheet, type SheetFile } from './sheet';
+import { openTileFolder } from './tileFolder';
+
+export type ChartKind = Exclude<ChartLayer, 'terrain'>;
+
+export interface ChartEdition extends Edition {
+  kind: ChartKind;
+  region: string;
+  /** To be drawn under its neighbours even though its collar is cut off. */
+  beneath?: boolean;
+}
+
+// The second sentence is the wording that the licence asks for.
+const NRCAN_CREDIT =
+  'Natural Resources Canada. Contains information licensed under the Open Government Licence – Canada.';
+
+const creditOf = ({ kind }: ChartEdition): { credit?: string } =>
+  kind === 'canadaTopo' ? { credit: NRCAN_CREDIT } : {};
+
+const labelOf = ({ kind, region }: ChartEdition): string => `${KIND_NAMES[kind]} ${region}`;
+
+/** Publishes GeoTIFFs as one package. `gather` may put them in the scratch folder that it is given. */
+export function publishSheets(
+  out: string,
+  { beneath, ...chart }: ChartEdition,
+  gather: (scratch: string) => Promise<SheetFile[]>,
+): Promise<PackageListing> {
+  return withScratch(async (scratch) => {
+    const files = await gather(scratch);
+    const sheets: Sheet[] = [];
+    for (const file of files) sheets.push(await openSheet(file, scratch));
+
+    const bounds = boundsOfPlaces(
+      sheets.flatMap(({ face: { bounds: box } }) => [
+        { lat: box.south, lon: box.west },
+        { lat: box.north, lon: box.east },
+      ]),
+    );
+    const hasCollar = files.some(({ layout }) => !layout?.face);
+    const facts = {
+      ...chart,
+      ...creditOf(chart),
+      bounds,
+      ...(sheets.length === 1 && { outline: sheets[0].face.outline }),
+      ...((beneath || hasCollar) && { beneath: true }),
+    };
+    return publishTiles(out, facts, (addTile) => cutSheets(labelOf(chart), sheets, addTile));
+  });
+}
+
+export async function publishTileFolder(
+  out: string,
+  chart: ChartEdition,
+  folder: string,
+): Promise<PackageListing> {
+  const { bounds, copy } = await openTileFolder(folder);
+  const facts = { ...chart, ...creditOf(chart), bounds };
+  return publishTiles(out, facts, (addTile) => copy(labelOf(chart), addTile));
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import type { Point } from '@/models/geo';
+import { clamp } from '@/utils/clamp';
+import { errorMessage } from '@/utils/errorMessage';
+import type { SheetLayout } from '../catalog/catalog';
+import { findFace, type Face } from './face';
+import { readGeoreference, type Georeference } from './georeference';
+import { asPixels, type Patch, type PixelBox } from './pixelBox';
+
+// Twice the FAA's largest sheet.
+const MOST_PIXELS = 600e6;
+const SCRATCH_TILE_PX = 128;
+
+// sharp's cache would keep deleted scratch files open, and so keep their disk space.
+sharp.cache(false);
+
+export interface SheetFile {
+  /** What messages call it. */
+  name: string;
+  path: string;
+  layout?: SheetLayout;
+}
+
+export interface Sheet {
+  image: Georeference;
+  face: Face;
+  /** As much of the box as is on the paper, transparent off the face. Null if none of it is. */
+  read(box: PixelBox): Promise<Patch | null>;
+}
+
+/** The columns of a box at which one of its rows enters and leaves a polygon, in order. */
+function crossings(polygon: Point[], box: PixelBox, row: number): number[] {
+  const y = box.top + row + 0.5;
+  const columns: number[] = [];
+  let from = polygon[polygon.length - 1];
+  for (const to of polygon) {
+    if (from.y > y !== to.y > y) {
+      const x = from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y);
+      columns.push(clamp(Math.round(x) - box.left, 0, box.width));
+    }
+    from = to;
+  }
+  return columns.sort((a, b) => a - b);
+}
+
+function clearOffFace(patch: Patch, { edge, insets }: Face): void {
+  for (let row = 0; row < patch.height; row++) {
+    const ends = [0, ...crossings(edge, patch, row), patch.width];
+    for (const inset of insets) ends.push(...crossings(inset, patch, row));
+    const start = row * patch.width;
+    for (let index = 0; index < ends.length; index += 2) {
+      patch.pixels.fill(0, start + ends[index], start + ends[index + 1]);
+    }
+  }
+}
+
+async function unpack({ path, layout }: SheetFile, scratch: string): Promise<Sheet> {
+  const image = await readGeoreference(path);
+  if (!image) throw new Error('it has no georeferencing');
+  if (image.width * image.height > MOST_PIXELS) {
+    throw new Error(`it has more than ${MOST_PIXELS / 1e6} million pixels`);
+  }
+  const face = findFace(image, layout);
+
+  // The FAA's strips can be read only from the top. A tiled copy can be read anywhere, so the sheet
+  // is never held in memory.
+  const copy = join(scratch, `${randomUUID()}.tif`);
+  // libtiff warns of the GeoTIFF tags, which it does not know.
+  await sharp(path, { limitInputPixels: false, failOn: 'error', ignoreIcc: true })
+    .tiff({
+      compression: 'none',
+      tile: true,
+      tileWidth: SCRATCH_TILE_PX,
+      tileHeight: SCRATCH_TILE_PX,
+    })
+    .toFile(copy);
+
+  const read: Sheet['read'] = async (box) => {
+    const left = Math.max(0, box.left);
+    const top = Math.max(0, box.top);
+    const width = Math.min(image.width, box.left + box.width) - left;
+    const height = Math.min(image.height, box.top + box.height) - top;
+    if (!(width > 0 && height > 0)) return null;
+    const rgba = await sharp(copy, { limitInputPixels: false, sequentialRead: false })
+      .extract({ left, top, width, height })
+      .ensureAlpha()
+      .raw()
+      .toBuffer();
+    const patch = { left, top, width, height, pixels: asPixels(rgba) };
+    clearOffFace(patch, face);
+    return patch;
+  };
+  return { image, face, read };
+}
+
+/** Checks a GeoTIFF against its layout and unpacks it into the scratch folder. */
+export function openSheet(file: SheetFile, scratch: string): Promise<Sheet> {
+  return unpack(file, scratch).catch((cause: unknown) => {
+    throw new Error(`${file.name} cannot be used: ${errorMessage(cause)}`, { cause });
+  });
+}

@@ -9,3 +9,12 @@ export const STALL_MS = 20_000;
 
 /** The pauses between tries that gain nothing. After the last try, the download has failed. */
 export const RETRY_DELAYS_MS = [500, 3000];
+
+/** The newest layout of a package file that this version of the app can read. */
+export const NEWEST_PACKAGE_FORMAT = 1;
+
+/** How far "this area" reaches. */
+export const AREA_RADIUS_NM = 25;
+
+export const OUTDATED_WARNING =
+  'Outdated charts can misplace the aircraft. Update the app and the database first, then the charts.';

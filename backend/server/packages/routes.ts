@@ -25,11 +25,7 @@ export const packageRoutes: FastifyPluginAsync<ServerContext> = async (server, {
       : reply.send(json);
   });
 
-  // One update is hundreds of ranged requests, and a flight school shares one address.
-  server.get<{ Params: { '*': string } }>(
-    '/*',
-    { config: { rateLimit: false } },
-    ({ params }, reply) =>
-      PACKAGE_FILE.test(params['*']) ? reply.sendFile(params['*']) : reply.callNotFound(),
+  server.get<{ Params: { '*': string } }>('/*', ({ params }, reply) =>
+    PACKAGE_FILE.test(params['*']) ? reply.sendFile(params['*']) : reply.callNotFound(),
   );
 };

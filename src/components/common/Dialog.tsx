@@ -11,6 +11,7 @@ interface DialogProps {
   title: string;
   message: string;
   confirm?: { label: string; onPress: () => void; tone?: Tone };
+  alternative?: { label: string; onPress: () => void };
   closeLabel?: string;
   onClose: () => void;
 }
@@ -20,6 +21,7 @@ export function Dialog({
   title,
   message,
   confirm,
+  alternative,
   closeLabel = 'Cancel',
   onClose,
 }: DialogProps): ReactNode {
@@ -34,6 +36,7 @@ export function Dialog({
           {message}
         </Text>
         {confirm && <Button large {...confirm} />}
+        {alternative && <Button large look="tinted" {...alternative} />}
         <Button large look="tinted" label={closeLabel} onPress={onClose} />
       </ScrollView>
     </Overlay>

@@ -18,6 +18,7 @@ interface StateViewProps extends Omit<EmblemProps, 'size'> {
   /** What happened, and what to do next. */
   message: string;
   action?: { label: string; onPress: () => void };
+  children?: ReactNode;
 }
 
 /** An icon in a tinted circle. */
@@ -31,7 +32,13 @@ export function Emblem({ icon, tone = 'accent', size = 72 }: EmblemProps): React
 }
 
 /** What a screen shows when it is empty or has failed. */
-export function StateView({ title, message, action, ...emblem }: StateViewProps): ReactNode {
+export function StateView({
+  title,
+  message,
+  action,
+  children,
+  ...emblem
+}: StateViewProps): ReactNode {
   return (
     <View style={styles.state}>
       <Emblem {...emblem} />
@@ -42,6 +49,7 @@ export function StateView({ title, message, action, ...emblem }: StateViewProps)
         {message}
       </Text>
       {action && <Button large {...action} />}
+      {children}
     </View>
   );
 }

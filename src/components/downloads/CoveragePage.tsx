@@ -1,6 +1,127 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SIDEWAYS_CARD_WIDTH } from '@/constants/layout';
+import { KIND_NAMES } from '@/constants/packageKinds';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { usePackageEntries } from '@/hooks/usePackageEntries';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import type { LatLon } from '@/models/geo';
+import type { PackageKind } from '@/models/packages';
+import { packageAt } from '@/services/packages/coverage';
+import { mercator } from '@/utils/mercator';
+import { Chip } from '../common/Chip';
 import { Page } from '../common/Page';
+import { Text } from '../common/Text';
+import { BackdropLayer } from '../map/BackdropLayer';
+import { MAP_LIMITS } from '../map/useMapCamera';
+import { createSurface } from '../surface/createSurface';
+import { Surface } from '../surface/Surface';
+import { AreaButton } from './AreaButton';
+import { NoCatalog } from './CatalogStatus';
+import { CoverageLayer } from './CoverageLayer';
+import { PackageCard } from './PackageCard';
+import { useRoughPlace } from './useRoughPlace';
+
+const TITLE = 'Coverage';
+
+// Scales are screen points across the whole world. It opens on about three sectionals.
+const LIMITS = { ...MAP_LIMITS, minScale: 2 ** 10, maxScale: 2 ** 16 };
+const OPENING_SCALE = 2 ** 12.8;
 
 export function CoveragePage(): ReactNode {
-  return <Page title="Coverage">{null}</Page>;
+  const styles = useStyles();
+  const { map } = useServices();
+  const entries = usePackageEntries();
+  const isFocused = useIsFocused();
+  const sideways = usePanelLayout().form === 'sideways';
+  const [place, setPlace] = useState<LatLon | null>(useRoughPlace());
+  const [chosenKind, setChosenKind] = useState<PackageKind>(useSetting('layer'));
+  const [surface] = useState(() => {
+    const { camera } = map.view.getState();
+    const view = place
+      ? { ...mercator.toPlane(place), scale: OPENING_SCALE }
+      : { ...camera, scale: Math.min(camera.scale, OPENING_SCALE) };
+    return createSurface({ camera: { ...view, bearingDeg: 0 }, limits: LIMITS, wraps: true });
+  });
+
+  const kinds = [...new Set(entries.map(({ kind }) => kind))].filter((kind) => kind !== 'database');
+  const kind = kinds.find((offered) => offered === chosenKind) ?? kinds[0];
+  const sheets = useMemo(() => entries.filter((entry) => entry.kind === kind), [entries, kind]);
+  const picked = place ? packageAt(sheets, kind, place) : undefined;
+
+  if (kinds.length === 0) {
+    return (
+      <Page title={TITLE}>
+        <NoCatalog />
+      </Page>
+    );
+  }
+  return (
+    <Page title={TITLE} subtitle="Tap the map to pick a sheet" scrolls={false}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
+        {kinds.map((offered) => (
+          <Chip
+            key={offered}
+            label={KIND_NAMES[offered]}
+            selected={offered === kind}
+            onPress={() => setChosenKind(offered)}
+          />
+        ))}
+      </ScrollView>
+      <View style={[styles.body, sideways && styles.sideBySide]}>
+        <View style={styles.map}>
+          <Surface surface={surface} label="Coverage map" ground={mercator} visible={isFocused}>
+            <BackdropLayer />
+            <CoverageLayer sheets={sheets} picked={picked} tapped={place} onTap={setPlace} />
+          </Surface>
+        </View>
+        <ScrollView
+          tabIndex={0}
+          style={sideways ? styles.beside : styles.below}
+          contentContainerStyle={styles.offers}
+        >
+          {picked ? (
+            <PackageCard entry={picked} />
+          ) : (
+            <Text color="secondary" centered style={styles.hint}>
+              {place
+                ? `No ${KIND_NAMES[kind]} package covers that place. Tap inside an outline.`
+                : 'Tap where you fly. Green sheets are on this phone, and red ones are outdated.'}
+            </Text>
+          )}
+          {place && <AreaButton entries={entries} place={place} />}
+        </ScrollView>
+      </View>
+    </Page>
+  );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  chipRow: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+  body: { flex: 1, gap: space.md, padding: space.lg, paddingTop: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  map: {
+    flex: 1,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    overflow: 'hidden',
+    userSelect: 'none',
+  },
+  // A set size, so that the map does not shift under the finger as the offer changes.
+  below: { flexGrow: 0, height: 162 },
+  beside: { flexGrow: 0, width: SIDEWAYS_CARD_WIDTH, maxWidth: '48%' },
+  offers: { gap: space.sm },
+  hint: { padding: space.lg },
+}));

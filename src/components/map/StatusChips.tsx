@@ -13,6 +13,7 @@ import { Chip } from '../common/Chip';
 import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
 import { Through } from '../common/Through';
+import { DownloadsChip } from '../downloads/DownloadsChip';
 import { PlateChips } from '../plates/PlateChips';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
@@ -72,6 +73,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <MapPart name="Plate shortcuts">
         <PlateChips />
       </MapPart>
+      <DownloadsChip />
       {layer === 'canadaTopo' && (
         <Chip overChart tone="caution" label="Not an aeronautical chart" />
       )}

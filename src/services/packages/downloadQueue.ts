@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { downloadSchema, type Download, type PackageListing } from '@/models/packages';
 import type { Connection, Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
@@ -18,9 +19,15 @@ const FORMAT = {
 };
 
 export interface QueueProgress {
-  activeId: string | null;
-  /** By edition id. */
+  activeFile: string | null;
+  /** What has arrived of each file, by its name. */
   bytes: Record<string, number | undefined>;
+}
+
+interface Attempt {
+  name: string;
+  transfer?: Transfer;
+  stopped: boolean;
 }
 
 export interface DownloadQueue {
@@ -28,6 +35,8 @@ export interface DownloadQueue {
   progress: Readable<QueueProgress>;
   /** Also resumes and retries. Resolves when nothing more can be fetched. */
   add(listings: PackageListing[], mayUseMobileData: boolean): Promise<void>;
+  /** Swaps each listing for what is now offered in its place. */
+  relist(latestOf: (listing: PackageListing) => PackageListing): void;
   pause(ids: string[]): void;
   cancel(ids: string[]): Promise<void>;
 }
@@ -36,6 +45,7 @@ interface QueueParts extends TransferPorts, Pick<Ports, 'keyValues' | 'network' 
   library: Library;
   /** Why an edition may not be fetched when its turn comes, if it may not. */
   refusalOf(listing: PackageListing): string | null;
+  onFailure(): void;
 }
 
 export function connectionAllows({ mayUseMobileData }: Download, connection: Connection): boolean {
@@ -44,105 +54,104 @@ export function connectionAllows({ mayUseMobileData }: Download, connection: Con
 
 const isDatabase = ({ listing }: Download): boolean => listing.kind === 'database';
 
+const nameOf = ({ listing }: Download): string => fileNameOf(listing);
+
 /** Fetches one edition at a time, databases first. It outlives screens, and the app itself. */
 export function createDownloadQueue(parts: QueueParts): DownloadQueue {
-  const { keyValues, files, clock, network, handset, library, refusalOf } = parts;
+  const { keyValues, files, clock, network, handset, library, refusalOf, onFailure } = parts;
   const store = createStoredStore(keyValues, FORMAT, { downloads: [] });
-  const progress = createStore<QueueProgress>(() => ({ activeId: null, bytes: {} }));
-  let active: { name: string; transfer?: Transfer; stopped: boolean } | null = null;
+  const progress = createStore<QueueProgress>(() => ({ activeFile: null, bytes: {} }));
+  let active: Attempt | null = null;
   let work = restore();
 
   const all = (): Download[] => store.getState().downloads;
   const runnable = (): Download[] =>
     all().filter((item) => item.state === 'queued' && connectionAllows(item, network.current()));
 
-  function setBytes(id: string, count: number | undefined): void {
-    progress.setState(({ bytes }) => ({ bytes: { ...bytes, [id]: count } }));
+  function setBytes(name: string, count: number | undefined): void {
+    progress.setState(({ bytes }) => ({ bytes: { ...bytes, [name]: count } }));
   }
 
-  function mark(ids: string[], state: Download['state'], problem: string | null = null): void {
-    if (ids.length === 0) return;
-    const marked = (item: Download): Download =>
-      ids.includes(item.listing.id) ? { ...item, state, problem } : item;
-    store.setState({ downloads: all().map(marked) });
+  /** The last of each edition is kept, in the place of the first. */
+  function setList(wanted: Download[]): void {
+    const missing = wanted.filter(({ listing }) => !library.holds(listing));
+    const unique = [...new Map(missing.map((item) => [item.listing.id, item])).values()];
+    const downloads = [...unique.filter(isDatabase), ...unique.filter((item) => !isDatabase(item))];
+    if (!shallow(downloads, all())) store.setState({ downloads });
   }
 
-  function drop(isUnwanted: (listing: PackageListing) => boolean): PackageListing[] {
-    const dropped = all().filter(({ listing }) => isUnwanted(listing));
-    if (dropped.length === 0) return [];
-    store.setState({ downloads: all().filter((item) => !dropped.includes(item)) });
-    for (const { listing } of dropped) setBytes(listing.id, undefined);
-    return dropped.map(({ listing }) => listing);
-  }
+  const changed = (matches: (item: Download) => boolean, change: Partial<Download>): Download[] =>
+    all().map((item) => (matches(item) ? { ...item, problem: null, ...change } : item));
 
   async function restore(): Promise<void> {
     await library.reconcile();
-    drop(library.holds);
-    await Promise.allSettled(
-      all().map(async ({ listing }) =>
-        setBytes(listing.id, (await files.sizeOf(fileNameOf(listing))) ?? 0),
-      ),
-    );
+    setList(all());
+    const measure = async (name: string): Promise<void> =>
+      setBytes(name, (await files.sizeOf(name)) ?? 0);
+    await Promise.allSettled(all().map(nameOf).map(measure));
   }
 
   async function fetchEdition(listing: PackageListing): Promise<void> {
-    const attempt: typeof active = (active = { name: fileNameOf(listing), stopped: false });
-    let bytes = progress.getState().bytes[listing.id];
+    const name = fileNameOf(listing);
+    const attempt: Attempt = (active = { name, stopped: false });
+    let bytes = progress.getState().bytes[name];
     let shownAt = -Infinity;
-    progress.setState({ activeId: listing.id });
+    progress.setState({ activeFile: name });
     try {
       const refusal = refusalOf(listing);
       if (refusal) throw new Error(refusal);
-      await library.reserve(attempt.name);
+      await library.reserve(name);
       if (attempt.stopped) return;
       attempt.transfer = startTransfer(parts, listing, (count) => {
         bytes = count;
-        if (attempt.stopped || clock.monotonic() - shownAt < PROGRESS_PERIOD_MS) return;
+        if (clock.monotonic() - shownAt < PROGRESS_PERIOD_MS) return;
         shownAt = clock.monotonic();
-        setBytes(listing.id, count);
+        setBytes(name, count);
       });
       await attempt.transfer.done;
       if (attempt.stopped) return;
       const replacing = library.install(listing);
-      drop(library.holds);
+      setList(all());
       await replacing;
     } catch (error) {
-      if (!attempt.stopped) mark([listing.id], 'failed', errorMessage(error));
+      if (attempt.stopped) return;
+      onFailure();
+      const problem = errorMessage(error);
+      setList(changed((item) => nameOf(item) === name, { state: 'failed', problem }));
     } finally {
       active = null;
-      progress.setState({ activeId: null });
-      if (isListed(attempt.name, all())) setBytes(listing.id, bytes);
+      progress.setState({ activeFile: null });
+      setBytes(name, all().map(nameOf).includes(name) ? bytes : undefined);
     }
   }
 
-  const isListed = (name: string, downloads: Download[]): boolean =>
-    downloads.some(({ listing }) => fileNameOf(listing) === name);
+  async function discardUnlisted(downloads: Download[]): Promise<void> {
+    const listed = new Set(all().map(nameOf));
+    const partial = downloads.filter(({ listing }) => !library.holds(listing));
+    const unwanted = partial.map(nameOf).filter((name) => !listed.has(name));
+    for (const name of unwanted) setBytes(name, undefined);
+    if (unwanted.length > 0) await library.discard(unwanted);
+  }
 
-  /** Brings the transfers into line with the list. A partial file is deleted once it is closed. */
-  function advance(abandoned: PackageListing[] = []): Promise<void> {
-    if (active && !isListed(active.name, runnable())) {
+  /** Changes the list, and brings the transfers and the partial files into line with it. */
+  function pursue(wanted: Download[]): Promise<void> {
+    const before = all();
+    setList(wanted);
+    if (active && !runnable().map(nameOf).includes(active.name)) {
       active.stopped = true;
       active.transfer?.stop();
     }
-    const discard = async (): Promise<void> => {
-      const names = abandoned.filter((listing) => !library.holds(listing)).map(fileNameOf);
-      const unwanted = names.filter((name) => !isListed(name, all()));
-      if (unwanted.length > 0) await library.discard(unwanted);
-    };
-    const discarding = active?.stopped ? active.transfer?.done.then(discard, discard) : undefined;
-    work = Promise.all([work, discarding ?? discard()]).then(async () => {
+    const fileClosed = Promise.allSettled([active?.stopped && active.transfer?.done]);
+    const discarded = fileClosed.then(() => discardUnlisted(before));
+    work = Promise.allSettled([work, discarded]).then(async () => {
       for (let [next] = runnable(); next; [next] = runnable()) await fetchEdition(next.listing);
     });
     return work;
   }
 
   function retryFailed(): void {
-    const failed = all().filter(({ state }) => state === 'failed' && network.current().online);
-    mark(
-      failed.map(({ listing }) => listing.id),
-      'queued',
-    );
-    void advance();
+    const { online } = network.current();
+    void pursue(changed(({ state }) => online && state === 'failed', { state: 'queued' }));
   }
 
   retryFailed();
@@ -154,36 +163,31 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
     progress,
 
     add(listings, mayUseMobileData) {
-      const wanted = new Map(
-        listings.filter((listing) => !library.holds(listing)).map((item) => [item.id, item]),
-      );
-      const rebuilt = drop(
-        ({ id, checksum }) => (wanted.get(id)?.checksum ?? checksum) !== checksum,
-      );
-      const byId = new Map(all().map((item) => [item.listing.id, item]));
-      wanted.forEach((listing, id) =>
-        byId.set(id, {
+      const added = listings.map((listing): Download => ({
+        listing,
+        state: 'queued',
+        problem: null,
+        mayUseMobileData,
+      }));
+      return pursue([...all(), ...added]);
+    },
+
+    relist(latestOf) {
+      const relisted = (item: Download): Download => {
+        const listing = latestOf(item.listing);
+        if (fileNameOf(listing) === nameOf(item)) return item;
+        return {
+          ...item,
           listing,
-          state: 'queued',
           problem: null,
-          mayUseMobileData: mayUseMobileData || (byId.get(id)?.mayUseMobileData ?? false),
-        }),
-      );
-      const downloads = [...byId.values()];
-      store.setState({
-        downloads: [
-          ...downloads.filter(isDatabase),
-          ...downloads.filter((item) => !isDatabase(item)),
-        ],
-      });
-      return advance(rebuilt);
+          state: item.state === 'paused' ? 'paused' : 'queued',
+        };
+      };
+      void pursue(all().map(relisted));
     },
 
-    pause(ids) {
-      mark(ids, 'paused');
-      void advance();
-    },
-
-    cancel: (ids) => advance(drop(({ id }) => ids.includes(id))),
+    pause: (ids) =>
+      void pursue(changed(({ listing }) => ids.includes(listing.id), { state: 'paused' })),
+    cancel: (ids) => pursue(all().filter(({ listing }) => !ids.includes(listing.id))),
   };
 }

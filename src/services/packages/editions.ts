@@ -1,5 +1,5 @@
 import type { InstalledPackage, PackageListing } from '@/models/packages';
-import { hasStarted } from '@/utils/cycles';
+import { hasExpired, hasStarted } from '@/utils/cycles';
 
 /** What an offered edition and an installed one have in common. */
 export type AnyEdition = Omit<PackageListing, 'chunkChecksums'>;
@@ -13,6 +13,9 @@ export const fileNameOf = ({ id, checksum }: AnyEdition): string =>
   `${id}-${checksum.slice(0, 12)}.package`;
 
 export const startOf = ({ effectiveAt }: AnyEdition): number => Date.parse(effectiveAt);
+
+export const isValidAt = (edition: AnyEdition, at: number): boolean =>
+  edition.expiresAt === null || (hasStarted(edition, at) && !hasExpired(edition, at));
 
 export const totalBytes = (editions: AnyEdition[]): number =>
   editions.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);

@@ -7,7 +7,7 @@ import type { Readable } from '@/stores/readable';
 import type { TimeStore } from '@/stores/timeStore';
 import { createCatalog, type CatalogState } from './catalog';
 import { createDownloadQueue, type QueueProgress } from './downloadQueue';
-import { seriesOf, totalBytes } from './editions';
+import { editionAt, groupBySeries, seriesOf, startOf, totalBytes } from './editions';
 import { createLibrary } from './library';
 import { createStorageCheck, type StorageState } from './storageCheck';
 import { gateFor, type Gate } from './updateGate';
@@ -68,6 +68,8 @@ export function createPackageService(parts: PackageParts): PackageService {
   const queue = createDownloadQueue({
     ...parts,
     library,
+    // The cause may be a file that the server has replaced, or a full disk.
+    onFailure: () => void Promise.all([catalog.refresh(), storage.check()]),
     refusalOf(listing) {
       const gate = gateNow([listing]);
       return gate && REFUSALS[gate.needs];
@@ -80,10 +82,21 @@ export function createPackageService(parts: PackageParts): PackageService {
       .downloads.filter(matches)
       .map(({ listing }) => listing);
 
-  /** The server may have rebuilt an edition since it was asked for. */
-  const latestBuildOf = (listing: PackageListing): PackageListing =>
-    catalog.store.getState().manifest?.packages.find(({ id }) => id === listing.id) ?? listing;
+  /** The server may have rebuilt an edition, or moved on a cycle, since it was asked for. */
+  function latestOf(listing: PackageListing): PackageListing {
+    const offered = catalog.store.getState().manifest?.packages ?? [];
+    const [series] = groupBySeries(
+      offered.filter(
+        (other) => other.kind === listing.kind && seriesOf(other) === seriesOf(listing),
+      ),
+    ).values();
+    const latest = series && editionAt(series, Math.max(parts.clock.now(), startOf(listing)));
+    return latest && startOf(latest) >= startOf(listing) ? latest : listing;
+  }
 
+  catalog.store.subscribe(
+    (now, before) => now.manifest !== before.manifest && queue.relist(latestOf),
+  );
   library.installed.subscribe(() => void storage.check());
 
   return {
@@ -107,7 +120,7 @@ export function createPackageService(parts: PackageParts): PackageService {
 
     download: (listings, options) =>
       queue.add(
-        listings.map(latestBuildOf),
+        listings.map(latestOf),
         options?.overMobileData ?? totalBytes(listings) <= LARGE_DOWNLOAD_BYTES,
       ),
 

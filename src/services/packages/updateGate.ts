@@ -1,6 +1,6 @@
+import { NEWEST_PACKAGE_FORMAT } from '@/constants/downloads';
 import type { InstalledPackage, Manifest, PackageListing } from '@/models/packages';
-import { hasExpired, hasStarted } from '@/utils/cycles';
-import { seriesOf, startOf, type AnyEdition } from './editions';
+import { isValidAt, seriesOf, startOf, type AnyEdition } from './editions';
 
 export interface GateFacts {
   installed: InstalledPackage[];
@@ -10,7 +10,7 @@ export interface GateFacts {
 }
 
 export type Gate =
-  | { needs: 'app'; version: string }
+  | { needs: 'app' }
   /** With no `databases`, the server does not offer the cycle that is needed. */
   | { needs: 'database'; databases: PackageListing[] };
 
@@ -27,22 +27,23 @@ export function newerAppVersion(manifest: Manifest | null, appVersion: string): 
 }
 
 const isDatabaseAt = (at: number) => (edition: AnyEdition) =>
-  edition.kind === 'database' && hasStarted(edition, at) && !hasExpired(edition, at);
+  edition.kind === 'database' && isValidAt(edition, at);
 
 /**
  * What has to be updated before these editions may be fetched. A first download and the database
- * itself always may, and a database among them counts as installed, since it goes first.
+ * itself need only be readable. A database among them counts as installed, since it goes first.
  */
 export function gateFor(
   wanted: PackageListing[],
   { installed, manifest, appVersion, now }: GateFacts,
 ): Gate | null {
+  if (wanted.some(({ format }) => format > NEWEST_PACKAGE_FORMAT)) return { needs: 'app' };
+
   const held = new Set(installed.map(seriesOf));
   const updates = wanted.filter((item) => item.kind !== 'database' && held.has(seriesOf(item)));
   if (updates.length === 0) return null;
 
-  const version = newerAppVersion(manifest, appVersion);
-  if (version) return { needs: 'app', version };
+  if (newerAppVersion(manifest, appVersion)) return { needs: 'app' };
 
   const moments = [...new Set(updates.map((update) => Math.max(now, startOf(update))))];
   const unmet = moments.filter((at) => ![...installed, ...wanted].some(isDatabaseAt(at)));

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import type { Download, PackageListing } from '@/models/packages';
+import { allUpdates, type PackageEntry } from '@/services/packages/overview';
+import { formatBytes, formatCount } from '@/utils/format';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { FooterBar } from './FooterBar';
+import { withSize } from './packageWords';
+import { STAGE_NAMES, useDownloadBytes, useDownloadStage } from './useDownloadProgress';
+import { useDownloadRequest } from './useDownloadRequest';
+
+interface QueueSummaryProps {
+  downloads: Download[];
+  onResume: (listings: PackageListing[]) => void;
+}
+
+function QueueSummary({ downloads, onResume }: QueueSummaryProps): ReactNode {
+  const { packages } = useServices();
+  const stage = useDownloadStage(downloads);
+  const { done, total } = useDownloadBytes(downloads);
+  const listings = downloads.map(({ listing }) => listing);
+  const isStopped = stage === 'paused' || stage === 'failed' || stage === 'metered';
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <Text variant="detail" weight="semibold">
+          {STAGE_NAMES[stage === 'queued' ? 'active' : stage]}
+        </Text>
+        <Text variant="caption" color="secondary" numeric>
+          {formatCount(downloads.length, 'package')} · {formatBytes(total - done)} to go
+          {stage === 'active' && '. Keep Isogon open'}
+        </Text>
+      </View>
+      {isStopped ? (
+        <Button
+          look="tinted"
+          label={stage === 'failed' ? 'Retry all' : 'Resume all'}
+          onPress={() => onResume(listings)}
+        />
+      ) : (
+        <Button
+          look="tinted"
+          label="Pause all"
+          onPress={() => packages.pause(listings.map(({ id }) => id))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The queue as a whole, and Update all for whatever is not yet in it. */
+export function QueueBar({ entries }: { entries: PackageEntry[] }): ReactNode {
+  const { downloads } = useStore(useServices().packages.queue);
+  const { request, prompt } = useDownloadRequest();
+  const updates = allUpdates(entries);
+  const asked = new Set(downloads.map(({ listing }) => listing.id));
+  const offersUpdates = updates.some(({ id }) => !asked.has(id));
+  if (downloads.length === 0 && !offersUpdates) return null;
+  return (
+    <FooterBar>
+      {downloads.length > 0 && <QueueSummary downloads={downloads} onResume={request} />}
+      {offersUpdates && (
+        <Button
+          large
+          icon="sync"
+          label={withSize('Update all', updates)}
+          onPress={() => request(updates)}
+        />
+      )}
+      {prompt}
+    </FooterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,183 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '@/constants/layout';
+import { space, type ColorName } from '@/constants/theme';
+import { useConnection } from '@/hooks/useConnection';
+import { useMinute } from '@/hooks/usePackageEntries';
+import { useServices } from '@/hooks/useServices';
+import type { LatLon } from '@/models/geo';
+import { totalBytes } from '@/services/packages/editions';
+import type { PackageEntry } from '@/services/packages/overview';
+import type { Verdict } from '@/services/packages/readiness';
+import { formatBytes } from '@/utils/format';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Icon, type IconName } from '../common/Icon';
+import { Hairline } from '../common/ListGroup';
+import { RoundButton } from '../common/RoundButton';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useDownloadRequest } from './useDownloadRequest';
+import { useReadiness } from './useReadiness';
+
+// The FAA publishes a cycle about 20 days early, and nothing further ahead can be put right.
+const MOST_DAYS_AHEAD = 28;
+
+const MARKS: Record<Verdict['state'], { name: IconName; color: ColorName }> = {
+  ready: { name: 'checkmark-circle', color: 'good' },
+  lacking: { name: 'alert-circle', color: 'danger' },
+  unknown: { name: 'help-circle', color: 'secondary' },
+};
+
+function Answer({ verdicts }: { verdicts: Verdict[] }): ReactNode {
+  const lacking = verdicts.filter(({ state }) => state === 'lacking').length;
+  if (lacking > 0) return <Badge tone="danger" label={`${lacking} to fix`} />;
+  const isReady = verdicts.every(({ state }) => state === 'ready');
+  return isReady ? <Badge tone="good" label="Ready" /> : <Badge label="Not sure" />;
+}
+
+function VerdictRow({
+  title,
+  state,
+  detail,
+  children,
+}: Verdict & { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View role="group" aria-label={`${title}: ${state}`} style={styles.row}>
+      <Icon size={22} {...MARKS[state]} />
+      <View style={styles.fill}>
+        <Text variant="detail" weight="medium">
+          {title}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function DayStepper({
+  days,
+  onChange,
+}: {
+  days: number;
+  onChange: (days: number) => void;
+}): ReactNode {
+  const date = format(addDays(useMinute(), days), 'EEE d MMM');
+  const name = ['Today', 'Tomorrow'][days];
+  return (
+    <View style={styles.row}>
+      <RoundButton
+        icon="chevron-back"
+        label="Day before"
+        disabled={days === 0}
+        onPress={() => onChange(days - 1)}
+      />
+      <Text variant="detail" weight="semibold" centered aria-live="polite" style={styles.fill}>
+        {name ? `${name}, ${date}` : date}
+      </Text>
+      <RoundButton
+        icon="chevron-forward"
+        label="Day after"
+        disabled={days === MOST_DAYS_AHEAD}
+        onPress={() => onChange(days + 1)}
+      />
+    </View>
+  );
+}
+
+function TfrFix({ route }: { route: LatLon[] }): ReactNode {
+  const { weather, toasts } = useServices();
+  const [checking, setChecking] = useState(false);
+
+  async function check(): Promise<void> {
+    setChecking(true);
+    await weather.refreshAlong(route);
+    setChecking(false);
+    const { confirmedAt, stale } = weather.tfrsAlong(route);
+    if (confirmedAt === null || stale) toasts.show({ message: 'Could not check for TFRs' });
+  }
+
+  if (!useConnection().online) return <Badge label="Needs internet" />;
+  return (
+    <Button
+      look="tinted"
+      label="Check"
+      spokenLabel="Check TFRs"
+      disabled={checking}
+      onPress={check}
+    />
+  );
+}
+
+interface ReadyCardProps {
+  entries: PackageEntry[];
+  startsOpen: boolean;
+}
+
+export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(startsOpen);
+  const [daysAhead, setDaysAhead] = useState(0);
+  const { subject, route, packages, tfrs } = useReadiness(entries, isOpen ? daysAhead : 0);
+  const { request, prompt } = useDownloadRequest();
+  const onTheWay = entries
+    .flatMap(({ downloads }) => downloads)
+    .flatMap(({ listing, state }) => (state === 'queued' ? listing.id : []));
+
+  function fixOf({ title, fix }: (typeof packages)[number]): ReactNode {
+    if (fix.length === 0) return null;
+    if (fix.every(({ id }) => onTheWay.includes(id)))
+      return <Badge tone="accent" label="On its way" />;
+    const size = formatBytes(totalBytes(fix));
+    return (
+      <Button
+        look="tinted"
+        icon="arrow-down"
+        label={size}
+        spokenLabel={`Get ${title}, ${size}`}
+        onPress={() => request(fix)}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-expanded={isOpen} style={styles.row} onPress={() => setIsOpen(!isOpen)}>
+        <View style={styles.fill}>
+          <Text variant="subheading">Ready to fly?</Text>
+          <Text variant="caption" color="secondary">
+            {subject}
+          </Text>
+        </View>
+        <Answer verdicts={[...packages, tfrs]} />
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={17} color="secondary" />
+      </Touchable>
+      {isOpen && (
+        <>
+          {packages.map((item) => (
+            <VerdictRow key={item.title} {...item}>
+              {fixOf(item)}
+            </VerdictRow>
+          ))}
+          <VerdictRow title="TFRs" {...tfrs}>
+            {tfrs.state === 'lacking' && <TfrFix route={route} />}
+          </VerdictRow>
+          <Hairline inset={0} />
+          <DayStepper days={daysAhead} onChange={setDaysAhead} />
+        </>
+      )}
+      {prompt}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TARGET },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import type { PackageStatus } from '@/models/packages';
+import { startOf, totalBytes, type AnyEdition } from '@/services/packages/editions';
+import type { PackageEntry } from '@/services/packages/overview';
+import { hasExpired, hasStarted } from '@/utils/cycles';
+import { formatBytes, formatUtcDay, formatZulu } from '@/utils/format';
+import type { Tone } from '../common/tones';
+
+const BADGES: Record<PackageStatus, { label: string; tone: Tone }> = {
+  notInstalled: { label: 'Not installed', tone: 'neutral' },
+  downloading: { label: 'Downloading', tone: 'accent' },
+  installed: { label: 'Installed', tone: 'good' },
+  outdated: { label: 'Outdated', tone: 'danger' },
+  failed: { label: 'Failed', tone: 'caution' },
+};
+
+/** An expired package stays red until its update is whole. */
+export function badgeOf({ status, expired, downloads }: PackageEntry): {
+  label: string;
+  tone: Tone;
+} {
+  if (expired) return BADGES.outdated;
+  const isPaused = status === 'downloading' && downloads.every(({ state }) => state === 'paused');
+  return isPaused ? { label: 'Paused', tone: 'neutral' } : BADGES[status];
+}
+
+/** "Download · 12 MB". */
+export const withSize = (label: string, editions: AnyEdition[]): string =>
+  `${label} · ${formatBytes(totalBytes(editions))}`;
+
+export const describeEdition = ({ sizeBytes, cycle }: AnyEdition): string =>
+  `${formatBytes(sizeBytes)} · Cycle ${cycle}`;
+
+export function describeValidity(edition: AnyEdition, now: number): string {
+  if (edition.expiresAt === null) return 'Does not expire';
+  if (!hasStarted(edition, now)) return `Not valid until ${formatUtcDay(edition.effectiveAt)}`;
+  const verb = hasExpired(edition, now) ? 'Expired' : 'Valid until';
+  return `${verb} ${formatUtcDay(edition.expiresAt)}`;
+}
+
+const describeTakeover = ({ effectiveAt }: AnyEdition): string =>
+  `takes over on ${formatUtcDay(effectiveAt)} at ${formatZulu(effectiveAt)}`;
+
+/** What is to become of an installed package, if anything. */
+export function describeOutlook(entry: PackageEntry, now: number): string | null {
+  const { installed, wanted, edition, withdrawn, expired } = entry;
+  if (installed.length === 0) return null;
+  const [update] = wanted;
+  if (update) {
+    const offer = `cycle ${update.cycle} (${formatBytes(totalBytes(wanted))})`;
+    if (startOf(update) === startOf(edition))
+      return `Update replaces it with a corrected ${offer}.`;
+    return hasStarted(update, now)
+      ? `Update replaces it with ${offer}.`
+      : `Update adds ${offer}, which ${describeTakeover(update)}.`;
+  }
+  const next = installed.find((other) => startOf(other) > startOf(edition));
+  if (next) return `Cycle ${next.cycle} is on this phone, and ${describeTakeover(next)}.`;
+  if (withdrawn) return 'No longer offered. It stays until you delete it.';
+  return expired ? 'No newer edition was offered at the last check.' : null;
+}

@@ -7,7 +7,7 @@ export interface PixelBox {
   height: number;
 }
 
-/** Part of an image. Each pixel is one word: red in the low byte, alpha in the high. */
+/** Part of an image. */
 export interface Patch extends PixelBox {
   pixels: Int32Array;
 }
@@ -26,5 +26,6 @@ export function pixelBox(points: Point[], margin = 0): PixelBox {
   };
 }
 
+/** One word a pixel, red lowest and alpha highest, so a pixel of half alpha or more is negative. */
 export const asPixels = (rgba: Uint8Array): Int32Array =>
   new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);

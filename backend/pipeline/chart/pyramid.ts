@@ -39,7 +39,6 @@ function averageAtEdge(four: number[]): number {
 }
 
 function average(a: number, b: number, c: number, d: number): number {
-  // The sign bit is set from half alpha up.
   if ((a | b | c | d) >= 0) return 0;
   if ((a & b & c & d) >= 0) return averageAtEdge([a, b, c, d]);
   const redBlue = (a & RED_BLUE) + (b & RED_BLUE) + (c & RED_BLUE) + (d & RED_BLUE) + 0x20002;

@@ -11,7 +11,6 @@ import { asPixels, type Patch, type PixelBox } from './pixelBox';
 
 // Twice the FAA's largest sheet.
 const MOST_PIXELS = 600e6;
-const SCRATCH_TILE_PX = 128;
 
 // sharp's cache would keep deleted scratch files open, and so keep their disk space.
 sharp.cache(false);
@@ -64,17 +63,12 @@ async function unpack({ path, layout }: SheetFile, scratch: string): Promise<She
   }
   const face = findFace(image, layout);
 
-  // The FAA's strips can be read only from the top. A tiled copy can be read anywhere, so the sheet
-  // is never held in memory.
-  const copy = join(scratch, `${randomUUID()}.tif`);
+  // Compressed strips can be read only from the top. A copy in libvips's own raw format can be read
+  // anywhere, so the sheet is never held in memory.
+  const copy = join(scratch, `${randomUUID()}.v`);
   // libtiff warns of the GeoTIFF tags, which it does not know.
   await sharp(path, { limitInputPixels: false, failOn: 'error', ignoreIcc: true })
-    .tiff({
-      compression: 'none',
-      tile: true,
-      tileWidth: SCRATCH_TILE_PX,
-      tileHeight: SCRATCH_TILE_PX,
-    })
+    .ensureAlpha()
     .toFile(copy);
 
   const read: Sheet['read'] = async (box) => {
@@ -85,7 +79,6 @@ async function unpack({ path, layout }: SheetFile, scratch: string): Promise<She
     if (!(width > 0 && height > 0)) return null;
     const rgba = await sharp(copy, { limitInputPixels: false, sequentialRead: false })
       .extract({ left, top, width, height })
-      .ensureAlpha()
       .raw()
       .toBuffer();
     const patch = { left, top, width, height, pixels: asPixels(rgba) };

@@ -11,60 +11,68 @@ const SIDE = TILE_PIXELS;
 const CELL_PX = 32;
 const CELLS = SIDE / CELL_PX;
 
-const OPAQUE = 0xff << 24;
-const RED_BLUE = 0x00ff00ff;
-const GREEN = 0x0000ff00;
+// Positions on a patch are counted in 65,536ths of a pixel, which keeps the inner loop in integers.
+const ONE = 0x10000;
 
 /** Mixes two colours in 256ths, with red and blue sharing one multiplication. */
 function mix(from: number, to: number, share: number): number {
   const rest = 256 - share;
-  const redBlue = Math.imul(from & RED_BLUE, rest) + Math.imul(to & RED_BLUE, share) + 0x800080;
-  const green = (from & GREEN) * rest + (to & GREEN) * share + 0x8000;
-  return ((redBlue >>> 8) & RED_BLUE) | ((green >>> 8) & GREEN);
+  const redBlue = Math.imul(from & 0xff00ff, rest) + Math.imul(to & 0xff00ff, share) + 0x800080;
+  const green = Math.imul(from & 0xff00, rest) + Math.imul(to & 0xff00, share) + 0x8000;
+  return ((redBlue >> 8) & 0xff00ff) | ((green >> 8) & 0xff00);
 }
 
-/** Bilinear, but the nearest pixel at the face's edge, so that nothing beyond it bleeds in. */
-function sample({ pixels, width, height }: Patch, x: number, y: number): number {
-  const fineX = Math.floor(x * 256 - 127.5);
-  const fineY = Math.floor(y * 256 - 127.5);
-  const column = fineX >> 8;
-  const row = fineY >> 8;
-  if (column >= 0 && row >= 0 && column < width - 1 && row < height - 1) {
-    const at = row * width + column;
-    const topLeft = pixels[at];
-    const topRight = pixels[at + 1];
-    const bottomLeft = pixels[at + width];
-    const bottomRight = pixels[at + width + 1];
-    if ((topLeft & topRight & bottomLeft & bottomRight & OPAQUE) === OPAQUE) {
-      const top = mix(topLeft, topRight, fineX & 255);
-      const bottom = mix(bottomLeft, bottomRight, fineX & 255);
-      return mix(top, bottom, fineY & 255) | OPAQUE;
+/**
+ * Paints one row of a cell from a line across the patch. Sampling is bilinear, but takes the nearest
+ * pixel at the face's edge, so that nothing beyond it bleeds in.
+ */
+function paintSpan(tile: Int32Array, start: number, patch: Patch, from: Point, to: Point): void {
+  const { pixels } = patch;
+  const width = patch.width | 0;
+  const height = patch.height | 0;
+  const stepX = Math.round(((to.x - from.x) / CELL_PX) * ONE) | 0;
+  const stepY = Math.round(((to.y - from.y) / CELL_PX) * ONE) | 0;
+  let x = Math.round((from.x - patch.left - 0.5) * ONE + stepX / 2) | 0;
+  let y = Math.round((from.y - patch.top - 0.5) * ONE + stepY / 2) | 0;
+
+  for (let at = start, end = start + CELL_PX; at < end; at++) {
+    const column = x >> 16;
+    const row = y >> 16;
+    let colour = 0;
+    if (column >= 0 && row >= 0 && column < width - 1 && row < height - 1) {
+      const first = (Math.imul(row, width) + column) | 0;
+      const topLeft = pixels[first];
+      const topRight = pixels[first + 1];
+      const bottomLeft = pixels[first + width];
+      const bottomRight = pixels[first + width + 1];
+      if ((topLeft & topRight & bottomLeft & bottomRight) < 0) {
+        const top = mix(topLeft, topRight, (x >> 8) & 255);
+        const bottom = mix(bottomLeft, bottomRight, (x >> 8) & 255);
+        colour = mix(top, bottom, (y >> 8) & 255) | 0xff000000;
+      }
     }
+    if (colour === 0) colour = pixelAt(patch, (x + ONE / 2) >> 16, (y + ONE / 2) >> 16);
+    if (colour < 0) tile[at] = colour | 0xff000000;
+    x = (x + stepX) | 0;
+    y = (y + stepY) | 0;
   }
-  if (x < 0 || y < 0 || x >= width || y >= height) return 0;
-  const nearest = pixels[(y | 0) * width + (x | 0)];
-  // The sign bit is set from half alpha up.
-  return nearest < 0 ? nearest | OPAQUE : 0;
+}
+
+function pixelAt({ pixels, width, height }: Patch, column: number, row: number): number {
+  const isInside = column >= 0 && row >= 0 && column < width && row < height;
+  return isInside ? pixels[row * width + column] : 0;
 }
 
 function paintRow(tile: Int32Array, row: number, grid: Point[], patch: Patch): void {
   const firstNode = Math.floor(row / CELL_PX) * (CELLS + 1);
   const down = ((row % CELL_PX) + 0.5) / CELL_PX;
-  let startX = 0;
-  let startY = 0;
-  for (let node = 0, at = row * SIDE; node <= CELLS; node++) {
+  let from: Point | undefined;
+  for (let node = 0; node <= CELLS; node++) {
     const above = grid[firstNode + node];
     const below = grid[firstNode + node + CELLS + 1];
-    const endX = above.x + (below.x - above.x) * down - patch.left;
-    const endY = above.y + (below.y - above.y) * down - patch.top;
-    const stepX = (endX - startX) / CELL_PX;
-    const stepY = (endY - startY) / CELL_PX;
-    for (let along = 0.5; node > 0 && along < CELL_PX; along++, at++) {
-      const colour = sample(patch, startX + stepX * along, startY + stepY * along);
-      if (colour !== 0) tile[at] = colour;
-    }
-    startX = endX;
-    startY = endY;
+    const to = { x: above.x + (below.x - above.x) * down, y: above.y + (below.y - above.y) * down };
+    if (from) paintSpan(tile, row * SIDE + (node - 1) * CELL_PX, patch, from, to);
+    from = to;
   }
 }
 

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { InkTools } from './ink/InkTools';
 
-export function DrawTools(_props: { inOneRow: boolean }): ReactNode {
-  return null;
+export function DrawTools({ inOneRow }: { inOneRow: boolean }): ReactNode {
+  const { drawings, map } = useServices();
+  useBackButton(useCallback(() => map.setDrawing(false), [map]));
+  return <InkTools drawing={drawings.onChart(useSetting('layer'))} inOneRow={inOneRow} />;
 }

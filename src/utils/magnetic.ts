@@ -16,11 +16,11 @@ export function isMagneticModelOld(now: number): boolean {
 const modelsByDay = new Map<number, ReturnType<typeof geomagnetism.model>>();
 
 /** East positive. Past the model's end its last values are held. */
-export function variationDeg({ lat, lon }: LatLon, now: number): number {
+export function variationDeg({ lat, lon }: LatLon, now: number, heightKm = 0): number {
   const day = Math.floor(clamp(now, FIRST_MODEL_DAY, LAST_MODEL_DAY) / DAY_MS);
   const model = modelsByDay.get(day) ?? geomagnetism.model(new Date(day * DAY_MS));
   modelsByDay.set(day, model);
-  return model.point([lat, lon]).decl;
+  return model.point([lat, lon, heightKm]).decl;
 }
 
 export function toMagnetic(bearing: TrueDeg, place: LatLon, now: number): MagneticDeg {

@@ -1,5 +1,75 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { CHART_TARGET } from '@/constants/layout';
+import { space } from '@/constants/theme';
+import { usePosition } from '@/hooks/usePosition';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { courseStart } from '@/services/activePoint/course';
+import { formatBearing, formatDistance, formatTimeEnRoute } from '@/utils/format';
+import { crossTrackNm } from '@/utils/geodesy';
+import { measureLeg } from '@/utils/legs';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { CourseIndicator } from './CourseIndicator';
 
+/** The strip's row for the active point. A tap opens that point's card. */
 export function ActivePointRow(): ReactNode {
-  return null;
+  const { activePoint, press, clock } = useServices();
+  const course = useStore(activePoint.store);
+  const position = usePosition();
+  const unit = useSetting('distanceUnit');
+  const { point } = course;
+  if (!point) return null;
+
+  const leg = position && measureLeg(position, point, clock.now());
+  const nm = leg?.nm ?? null;
+  const start = courseStart(course, position);
+
+  return (
+    <View role="group" aria-label="Active point" style={styles.row}>
+      <Touchable style={styles.guidance} onPress={() => void press.onMap.show(point)}>
+        <View style={styles.figures}>
+          <Text
+            variant="row"
+            weight="bold"
+            color="stripCourse"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {point.label ?? 'Point'}
+          </Text>
+          <Text variant="row" weight="bold" color="stripText" numeric>
+            {formatBearing(leg?.course ?? null)}
+          </Text>
+          <Text variant="row" weight="bold" color="stripText" numeric>
+            {formatDistance(nm, unit)}
+          </Text>
+          <Text variant="detail" weight="semibold" color="stripLabel" numeric>
+            {formatTimeEnRoute(nm, position?.groundSpeedKt ?? null)}
+          </Text>
+        </View>
+        <CourseIndicator
+          rightOfCourseNm={position && start && crossTrackNm(start, point, position)}
+        />
+      </Touchable>
+      <Touchable
+        aria-label="Clear active point"
+        style={styles.clear}
+        onPress={() => activePoint.set(null)}
+      >
+        <Icon name="close-circle" size={22} color="stripLabel" />
+      </Touchable>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', minHeight: CHART_TARGET },
+  guidance: { flex: 1, justifyContent: 'center', gap: 3, paddingLeft: 22, paddingBottom: 2 },
+  figures: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  name: { flex: 1 },
+  clear: { width: CHART_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useServices } from '@/hooks/useServices';
+import { isMagneticModelOld } from '@/utils/magnetic';
+import { ActionTiles, type TileAction } from '../../common/ActionTiles';
+import { Glass } from '../../common/Glass';
+import { RoundButton } from '../../common/RoundButton';
+import { Grabber } from '../../common/Sheet';
+import { Text } from '../../common/Text';
+import { useReveal } from './useReveal';
+
+const EXPANDED_SHARE = 0.6;
+
+interface CardFrameProps {
+  label: string;
+  title: string;
+  subtitle?: string | null;
+  badge?: ReactNode;
+  actions: TileAction[];
+  /** What a drag up shows. */
+  more: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A title, two lines and a row of actions, with the rest a drag away. */
+export function CardFrame({
+  label,
+  title,
+  subtitle,
+  badge,
+  actions,
+  more,
+  onClose,
+  children,
+}: CardFrameProps): ReactNode {
+  const reveal = useReveal(onClose);
+  const { height } = useWindowDimensions();
+  const maxHeight = usePanelLayout().form === 'sideways' ? height : EXPANDED_SHARE * height;
+  const modelIsOld = useStore(useServices().time, ({ now }) => isMagneticModelOld(now));
+  const tappedOnly = actions.map((action) => ({
+    ...action,
+    onPress: () => void (reveal.wasDragged() || action.onPress()),
+  }));
+
+  return (
+    <Glass role="region" aria-label={label} style={[styles.shrinks, { maxHeight }]}>
+      <GestureDetector gesture={reveal.headerDrag}>
+        <View collapsable={false}>
+          <Grabber />
+          <View style={styles.header}>
+            <Text
+              variant="subheading"
+              weight="bold"
+              role="heading"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {title}
+              {subtitle && (
+                <Text variant="detail" weight="medium" color="secondary">
+                  {`  ${subtitle}`}
+                </Text>
+              )}
+            </Text>
+            {badge}
+            <RoundButton
+              label={reveal.expanded ? 'Show less' : 'Show more'}
+              icon={reveal.expanded ? 'chevron-down' : 'chevron-up'}
+              onPress={() => reveal.wasDragged() || reveal.toggle()}
+            />
+            <RoundButton label="Close" onPress={() => reveal.wasDragged() || onClose()} />
+          </View>
+        </View>
+      </GestureDetector>
+      <GestureDetector gesture={reveal.bodyDrag}>
+        <View collapsable={false} style={styles.shrinks}>
+          <ScrollView scrollEnabled={reveal.expanded} contentContainerStyle={styles.body}>
+            <View style={styles.lines}>
+              {children}
+              {modelIsOld && (
+                <Text variant="caption" weight="semibold" color="caution">
+                  Bearings use an old magnetic model. Update Isogon.
+                </Text>
+              )}
+            </View>
+            <ActionTiles actions={tappedOnly} />
+            <Animated.View aria-hidden={!reveal.expanded} style={[styles.window, reveal.style]}>
+              <View style={styles.more} onLayout={reveal.measure}>
+                {reveal.wanted && more}
+              </View>
+            </Animated.View>
+          </ScrollView>
+        </View>
+      </GestureDetector>
+    </Glass>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -6,
+    paddingLeft: space.lg,
+    paddingRight: 6,
+  },
+  title: { flex: 1, marginRight: space.xs },
+  body: { paddingHorizontal: space.md, paddingBottom: space.md },
+  lines: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.sm },
+  window: { overflow: 'hidden' },
+  more: {
+    position: 'absolute',
+    left: space.xs,
+    right: space.xs,
+    gap: space.sm,
+    paddingTop: space.sm,
+  },
+});

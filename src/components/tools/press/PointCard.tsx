@@ -1,0 +1,169 @@
+import { useMemo, type ReactNode } from 'react';
+import { useAirport } from '@/hooks/useAirport';
+import { usePosition } from '@/hooks/usePosition';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import type { AirportDetails, Frequency } from '@/models/airports';
+import type { Position } from '@/models/position';
+import { arrivalFacts, type Fact } from '@/services/press/arrivalFacts';
+import { placeOf, type PressedPoint, type PressSession } from '@/services/press/pressSession';
+import { positionCall, radialDeg, spokenName } from '@/services/press/radioCall';
+import {
+  formatBearing,
+  formatDistance,
+  formatLatLon,
+  formatMhz,
+  formatTimeEnRoute,
+} from '@/utils/format';
+import { distanceNm } from '@/utils/geodesy';
+import { measureLeg } from '@/utils/legs';
+import { reciprocal } from '@/utils/magnetic';
+import { Badge } from '../../common/Badge';
+import { Button } from '../../common/Button';
+import { Text } from '../../common/Text';
+import { MapPart } from '../../map/MapPart';
+import { GroundElevation } from '../../terrain/GroundElevation';
+import { TerrainProfile } from '../../terrain/TerrainProfile';
+import { AirportCategory } from '../../weather/AirportCategory';
+import { CandidateChips } from './CandidateChips';
+import { CardFrame } from './CardFrame';
+import { Facts } from './Facts';
+import { FigureLine } from './FigureLine';
+import { RadioCall } from './RadioCall';
+import { usePointActions } from './usePointActions';
+
+const TILES_AT_REST = 3;
+
+function AirportBadge({ airport }: { airport: AirportDetails }): ReactNode {
+  if (!airport.isOpen) return <Badge filled tone="danger" label="Closed" />;
+  if (!airport.isPublic)
+    return <Badge tone="caution" label={airport.isMilitary ? 'Military' : 'Private'} />;
+  return (
+    <MapPart name="Airport weather">
+      <AirportCategory airport={airport} />
+    </MapPart>
+  );
+}
+
+interface ReadingsProps {
+  point: PressedPoint;
+  position: Position;
+  contact: Frequency | null;
+}
+
+function Readings({ point, position, contact }: ReadingsProps): ReactNode {
+  const now = useServices().clock.now();
+  const unit = useSetting('distanceUnit');
+  const { waypoint } = point;
+  const { nm, course } = measureLeg(position, placeOf(point), now);
+  const from = course === null ? null : reciprocal(course);
+  const radial = waypoint && radialDeg(waypoint, position);
+  const frequency = contact && { label: contact.type, value: formatMhz(contact.mhz) };
+  const altitudeTag = position.altitudeFtMsl === null ? null : 'GPS';
+  return (
+    <>
+      <FigureLine
+        text={`to: ${formatBearing(course)} ${formatDistance(nm, unit)} / from: ${formatBearing(from)}`}
+        timeEnRoute={formatTimeEnRoute(nm, position.groundSpeedKt)}
+      />
+      <RadioCall
+        words={positionCall(
+          position,
+          placeOf(point),
+          waypoint ? spokenName(waypoint) : 'this point',
+          now,
+        )}
+        tag={position.source === 'manual' ? 'PLACED' : altitudeTag}
+        dial={radial === null ? frequency : { label: 'Radial', value: formatBearing(radial) }}
+      />
+    </>
+  );
+}
+
+function NoPosition(): ReactNode {
+  return (
+    <>
+      <Text variant="subheading">No position to measure from</Text>
+      <Text variant="detail" color="secondary">
+        Place one, or long-press a second point.
+      </Text>
+    </>
+  );
+}
+
+// DME reads in nautical miles, whatever the display unit.
+function radialFacts({ waypoint }: PressedPoint, position: Position | null): Fact[] {
+  const radial = waypoint && position && radialDeg(waypoint, position);
+  if (!waypoint || !position || radial === null) return [];
+  const distance = formatDistance(distanceNm(waypoint, position), 'nm');
+  return [
+    {
+      label: 'You are on',
+      value: `${waypoint.ident} radial ${formatBearing(radial)}, ${distance}`,
+    },
+  ];
+}
+
+/** One pressed point, measured from the airplane. */
+export function PointCard({
+  session,
+  point,
+}: {
+  session: PressSession;
+  point: PressedPoint;
+}): ReactNode {
+  const position = usePosition();
+  const actions = usePointActions(point, session.clear);
+  const { waypoint } = point;
+  const place = placeOf(point);
+  const loaded = useAirport(waypoint?.kind === 'airport' ? waypoint.ident : null);
+  const airport = loaded.status === 'ready' ? loaded.value : null;
+  const failure = loaded.status === 'failed' ? loaded.message : point.failure;
+  const route = useMemo(() => position && [position, place], [position, place]);
+  const navaidType = waypoint?.kind === 'navaid' && waypoint.type;
+
+  const more = (
+    <>
+      <CandidateChips point={point} onChoose={(chosen) => session.choose(0, chosen)} />
+      {failure && (
+        <Text variant="detail" color="caution">
+          Airports and navaids are unknown here. {failure}
+        </Text>
+      )}
+      <Facts
+        facts={[
+          ...radialFacts(point, position),
+          ...(airport ? arrivalFacts(airport) : []),
+          { label: 'Position', value: formatLatLon(place) },
+        ]}
+      />
+      <MapPart name="Terrain profile">
+        {!airport && <GroundElevation place={place} />}
+        {route && <TerrainProfile route={route} />}
+      </MapPart>
+      {actions.slice(TILES_AT_REST).map((action) => (
+        <Button key={action.label} large look="tinted" {...action} />
+      ))}
+    </>
+  );
+
+  return (
+    <CardFrame
+      label="Pressed point"
+      title={waypoint?.ident ?? point.label ?? 'Point'}
+      subtitle={waypoint?.name ?? formatLatLon(place)}
+      badge={
+        airport ? <AirportBadge airport={airport} /> : navaidType && <Badge label={navaidType} />
+      }
+      actions={actions.slice(0, TILES_AT_REST)}
+      more={more}
+      onClose={session.clear}
+    >
+      {position ? (
+        <Readings point={point} position={position} contact={airport?.contact ?? null} />
+      ) : (
+        <NoPosition />
+      )}
+    </CardFrame>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { PressSession } from '@/services/press/pressSession';
+import { PointCard } from './PointCard';
+import { RouteCard } from './RouteCard';
+
+/** A session's card: nothing until a point is pressed. It shrinks to the height that it is given. */
+export function SessionCard({ session }: { session: PressSession }): ReactNode {
+  const points = useStore(session.store, (state) => state.points);
+  if (points.length === 0) return null;
+  if (points.length === 1) return <PointCard session={session} point={points[0]} />;
+  return <RouteCard session={session} points={points} />;
+}

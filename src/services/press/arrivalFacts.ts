@@ -1,0 +1,35 @@
+import type { AirportDetails, FrequencyType } from '@/models/airports';
+import { formatFeet, formatMhz } from '@/utils/format';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+const WEATHER_RADIOS: FrequencyType[] = ['ATIS', 'ASOS', 'AWOS'];
+
+/** What a pilot needs on the way in. What is not published is left out, but for the elevation. */
+export function arrivalFacts(airport: AirportDetails): Fact[] {
+  const { contact, ctafMhz, frequencies, patternAltitudeFtMsl, runways } = airport;
+  const facts: Fact[] = [];
+  const add = (label: string, values: string[]): void => {
+    if (values.length > 0) facts.push({ label, value: [...new Set(values)].join(', ') });
+  };
+
+  if (contact) add(contact.type, [formatMhz(contact.mhz)]);
+  if (ctafMhz !== null && contact?.type !== 'CTAF') add('CTAF', [formatMhz(ctafMhz)]);
+  for (const radio of WEATHER_RADIOS) {
+    add(
+      radio,
+      frequencies.flatMap(({ type, mhz }) => (type === radio ? formatMhz(mhz) : [])),
+    );
+  }
+  add('Field elevation', [formatFeet(airport.elevationFt)]);
+  if (patternAltitudeFtMsl !== null)
+    add('Pattern altitude', [`${formatFeet(patternAltitudeFtMsl)} MSL`]);
+  add(
+    'Right traffic',
+    runways.flatMap(({ ends }) => ends).flatMap(({ id, rightTraffic }) => (rightTraffic ? id : [])),
+  );
+  return facts;
+}

@@ -1,0 +1,44 @@
+import type { LatLon, MagneticDeg } from '@/models/geo';
+import type { DistanceUnit } from '@/models/settings';
+import { DASH, formatBearing, formatDistance, formatTimeEnRoute } from './format';
+import { distanceNm, initialBearing } from './geodesy';
+import { toMagnetic } from './magnetic';
+
+// Closer than 30 ft, the direction from one place to the other is noise.
+const SAME_PLACE_NM = 0.005;
+
+export interface Leg {
+  nm: number;
+  /** The initial great-circle course, by the variation at its start. Null with nowhere to go. */
+  course: MagneticDeg | null;
+}
+
+export function measureLeg(from: LatLon, to: LatLon, now: number): Leg {
+  const nm = distanceNm(from, to);
+  return {
+    nm,
+    course: nm < SAME_PLACE_NM ? null : toMagnetic(initialBearing(from, to), from, now),
+  };
+}
+
+/** Each stop of a route with the one after it. */
+export function consecutivePairs<Stop>(stops: Stop[]): [from: Stop, to: Stop][] {
+  return stops.slice(1).map((to, index) => [stops[index], to]);
+}
+
+/** "12.4 nm · 087°/267° · 6 min". Over a long leg the course back is not the reciprocal. */
+export function describeLeg(
+  from: LatLon,
+  to: LatLon,
+  { now, unit, speedKt }: { now: number; unit: DistanceUnit; speedKt: number | null },
+): string {
+  const { nm, course } = measureLeg(from, to, now);
+  const courses = `${formatBearing(course)}/${formatBearing(measureLeg(to, from, now).course)}`;
+  return [
+    formatDistance(nm, unit),
+    course === null ? DASH : courses,
+    formatTimeEnRoute(nm, speedKt),
+  ]
+    .filter((part) => part !== DASH)
+    .join(' · ');
+}

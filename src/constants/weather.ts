@@ -4,3 +4,6 @@ import { HOUR_MS } from './units';
 export const STALE_AFTER_MS = 2 * HOUR_MS;
 
 export const PIREP_RADIUS_NM = 100;
+
+/** How far round the airplane "no TFRs here" reaches. */
+export const TFR_RADIUS_NM = 100;

@@ -3,12 +3,15 @@ import type { Notam, WeatherReport } from '@/models/weather';
 import { isCutOff } from './readReport';
 import { ringsOf } from './tfrAreas';
 
+export const stationKey = (stationId: string, kind: string, cutOff: boolean): string =>
+  `${stationId} ${kind}${cutOff ? ' cut off' : ''}`;
+
 /** Reports with one key replace each other. A cut-off text has its own, so it replaces no whole one. */
 export function reportKey({ kind, stationId, raw, observedAt, valid }: WeatherReport): string {
   // The sources head a PIREP differently, and agree from its location on.
   if (kind === 'pirep') return `${observedAt} ${raw.replace(/^.*?\/OV|\s/g, '')}`;
   if (kind === 'winds') return `${stationId} winds ${valid?.from}`;
-  return `${stationId} ${kind}${isCutOff(raw) ? ' cut off' : ''}`;
+  return stationKey(stationId, kind, isCutOff(raw));
 }
 
 /** A garbled day would otherwise outrank every true report that follows it. */

@@ -1,0 +1,74 @@
+import { createStore } from 'zustand/vanilla';
+import { MINUTE_MS, SECOND_MS } from '@/constants/units';
+import type { Cancel, Ports } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
+import { readStored, type StoredFormat, writeStored } from '@/stores/storedStore';
+import { errorMessage } from '@/utils/errorMessage';
+
+export interface CacheNeeds extends Pick<Ports, 'clock' | 'handset' | 'keyValues'> {
+  onSaveFailure(message: string): void;
+}
+
+interface SavedCache<State, Heard> {
+  store: Readable<State>;
+  /** Applies and saves at once, as an answer from the internet may be the last before take-off. */
+  update(change: (state: State) => State): void;
+  /** ADS-B sends many small things a second, so they are applied in batches and saved seldom. */
+  hear(item: Heard): void;
+}
+
+interface CacheShape<State, Saved, Heard> {
+  format: StoredFormat<Saved>;
+  restore(saved: Saved | undefined): State;
+  toSaved(state: State): Saved;
+  addHeard(state: State, items: Heard[]): State;
+}
+
+const BATCH_MS = SECOND_MS / 2;
+const SAVE_HEARD_MS = MINUTE_MS / 2;
+
+export function createSavedCache<State, Saved, Heard>(
+  { clock, handset, keyValues, onSaveFailure }: CacheNeeds,
+  { format, restore, toSaved, addHeard }: CacheShape<State, Saved, Heard>,
+): SavedCache<State, Heard> {
+  const store = createStore<State>(() => restore(readStored(keyValues, format)));
+  let heard: Heard[] = [];
+  let cancelSave: Cancel | null = null;
+
+  function applyHeard(): void {
+    if (heard.length === 0) return;
+    const items = heard;
+    heard = [];
+    store.setState(addHeard(store.getState(), items), true);
+    cancelSave ??= clock.after(SAVE_HEARD_MS, save);
+  }
+
+  function save(): void {
+    cancelSave?.();
+    cancelSave = null;
+    try {
+      writeStored(keyValues, format, toSaved(store.getState()));
+    } catch (error) {
+      onSaveFailure(errorMessage(error));
+    }
+  }
+
+  handset.onForegroundChange(() => {
+    applyHeard();
+    if (cancelSave) save();
+  });
+
+  return {
+    store,
+    update(change) {
+      applyHeard();
+      const next = change(store.getState());
+      if (next === store.getState()) return;
+      store.setState(next, true);
+      save();
+    },
+    hear(item) {
+      if (heard.push(item) === 1) clock.after(BATCH_MS, applyHeard);
+    },
+  };
+}

@@ -1,0 +1,121 @@
+import { RADIANS_PER_DEGREE } from '@/constants/units';
+import type { Bounds, LatLon } from '@/models/geo';
+import type { Notam, WeatherReport } from '@/models/weather';
+import { wrap180 } from '@/utils/angles';
+import { ringContains } from '@/utils/bounds';
+import { clamp } from '@/utils/clamp';
+import { distanceNm } from '@/utils/geodesy';
+import { groupBy } from '@/utils/groupBy';
+import { hasExpired, isReportStale, isStale } from '@/utils/weather/age';
+import { stationKey } from '@/utils/weather/merge';
+import { nextSpan } from '@/utils/weather/schedule';
+import { mayTouch, ringsOf } from '@/utils/weather/tfrAreas';
+import type { Reports } from './reportCache';
+import type { TfrState } from './tfrCache';
+import { checkedAt, pointsAlong } from './tfrCoverage';
+
+export interface TfrCheck {
+  /** Epoch milliseconds. Null when some of the way has never been checked. */
+  confirmedAt: number | null;
+  stale: boolean;
+  /** Drawn TFRs near the way that have not ended. */
+  count: number;
+}
+
+const WINDS_REACH_NM = 150;
+
+/** The whole report if there is one, else a cut-off copy. */
+export function stationReport(
+  reports: Reports,
+  stationId: string | null,
+  kind: 'metar' | 'taf',
+): WeatherReport | undefined {
+  if (!stationId) return undefined;
+  return (
+    reports.get(stationKey(stationId, kind, false)) ??
+    reports.get(stationKey(stationId, kind, true))
+  );
+}
+
+/** A later report that came cut off, and so is shown beside the whole one. */
+export function laterCutOff(
+  reports: Reports,
+  { stationId, kind, observedAt }: WeatherReport,
+): WeatherReport | undefined {
+  const report = reports.get(stationKey(stationId, kind, true));
+  return report && report.observedAt > observedAt ? report : undefined;
+}
+
+/** One station's forecasts in time order: the nearest with a current one, else the nearest. */
+export function windsNear(reports: Reports, place: LatLon, now: number): WeatherReport[] {
+  const away = (report: WeatherReport): number =>
+    report.place ? distanceNm(place, report.place) : Infinity;
+  const inReach = [...reports.values()].filter(
+    (report) => report.kind === 'winds' && away(report) <= WINDS_REACH_NM,
+  );
+  const current = inReach.filter((report) => !isReportStale(report, now));
+  const [nearest] = (current.length > 0 ? current : inReach).sort((a, b) => away(a) - away(b));
+  const forecasts = (
+    groupBy(inReach, ({ stationId }) => stationId).get(nearest?.stationId) ?? []
+  ).sort((a, b) => Date.parse(a.valid?.from ?? '') - Date.parse(b.valid?.from ?? ''));
+  const unexpired = forecasts.filter((report) => !hasExpired(report, now));
+  return unexpired.length > 0 ? unexpired : forecasts.slice(-1);
+}
+
+/** Those within reach of the way, and those with no position. Stale ones follow the rest. */
+export function pirepsAlong(
+  reports: Reports,
+  route: LatLon[],
+  reachNm: number,
+  now: number,
+): WeatherReport[] {
+  const points = pointsAlong(route, reachNm / 2);
+  return [...reports.values()]
+    .filter(
+      ({ kind, place }) =>
+        kind === 'pirep' && (!place || points.some((point) => distanceNm(point, place) <= reachNm)),
+    )
+    .map((report) => ({
+      report,
+      stale: Number(isReportStale(report, now)),
+      away: report.place ? distanceNm(route[0], report.place) : Number.MAX_VALUE,
+    }))
+    .sort((a, b) => a.stale - b.stale || a.away - b.away)
+    .map(({ report }) => report);
+}
+
+export function checkTfrs({ tfrs, areas }: TfrState, boxes: Bounds[], now: number): TfrCheck {
+  const times = boxes.map((box) => checkedAt(areas, box));
+  const confirmedAt =
+    times.length > 0 && times.every((at) => at !== null) ? Math.min(...times) : null;
+  const near = tfrs.filter(
+    (tfr) => tfr.shape && nextSpan(tfr, now) && boxes.some((box) => mayTouch(tfr, box)),
+  );
+  return {
+    confirmedAt,
+    stale: confirmedAt !== null && isStale(confirmedAt, now),
+    count: near.length,
+  };
+}
+
+/** The point of a TFR's outline that is nearest to a place, or the place itself from inside. */
+export function nearestPartOf(tfr: Notam, place: LatLon): LatLon {
+  const rings = ringsOf(tfr);
+  if (rings.some((ring) => ringContains(ring, place))) return place;
+  const shrink = Math.cos(place.lat * RADIANS_PER_DEGREE);
+  let nearest = { x: Infinity, y: Infinity };
+  for (const ring of rings) {
+    const corners = ring.map(([lon, lat]) => ({
+      x: wrap180(lon - place.lon) * shrink,
+      y: lat - place.lat,
+    }));
+    for (let index = 1; index < corners.length; index++) {
+      const [a, b] = [corners[index - 1], corners[index]];
+      const [dx, dy] = [b.x - a.x, b.y - a.y];
+      const share = clamp(-(a.x * dx + a.y * dy) / (dx * dx + dy * dy) || 0, 0, 1);
+      const point = { x: a.x + share * dx, y: a.y + share * dy };
+      if (Math.hypot(point.x, point.y) < Math.hypot(nearest.x, nearest.y)) nearest = point;
+    }
+  }
+  return { lat: place.lat + nearest.y, lon: wrap180(place.lon + nearest.x / shrink) };
+}

@@ -75,7 +75,7 @@ export interface Plate {
   amendment: string | null;
   /** YYYY-MM-DD. */
   amendedOn: string | null;
-  /** One or more, continuation pages included. */
+  /** Continuation pages included. The library hands out no plate without any. */
   pages: PlatePage[];
   /** The index of the page to show first. Null in a file of many airports that names this one nowhere. */
   openAt: number | null;
@@ -87,4 +87,5 @@ export interface Plate {
   geoRef: GeoRef | null;
 }
 
-export type PlatePackageKind = 'plates' | 'diagrams';
+export const PLATE_PACKAGE_KINDS = ['plates', 'diagrams'] as const;
+export type PlatePackageKind = (typeof PLATE_PACKAGE_KINDS)[number];

@@ -1,23 +1,28 @@
 import { KIND_NAMES } from '@/constants/packageKinds';
 import type { InstalledPackage } from '@/models/packages';
-import { PLATE_CATEGORIES, type Plate, type PlatePackageKind } from '@/models/plates';
+import {
+  PLATE_CATEGORIES,
+  PLATE_PACKAGE_KINDS,
+  type Plate,
+  type PlatePackageKind,
+} from '@/models/plates';
 import { covers } from '@/utils/bounds';
 import { errorMessage } from '@/utils/errorMessage';
 import { plateRegion, type PlateAirport } from '@/utils/plateRegion';
 import type { PackageService } from '../packages/packageService';
 import { readAirportPlates, readPageImage, type PlateArchive } from './readPlateArchive';
 
-const KINDS: PlatePackageKind[] = ['plates', 'diagrams'];
-
 export interface LibraryPlate extends Plate {
   /** The package that it came from, which gives its dates. */
   edition: InstalledPackage;
 }
 
-/** The airport truly has no plates only if all three are empty. */
+/** The airport truly has no plates only if all of these are empty. */
 export interface AirportPlates {
   /** By category, and within one in the FAA's order. */
   plates: LibraryPlate[];
+  /** The names of plates that the FAA lists, but whose PDFs were absent or bad at the build. */
+  leftOut: string[];
   /** Packages that would hold more, and are not installed. */
   missing: { kind: PlatePackageKind; region: string }[];
   /** Installed packages that failed, each with a sentence for the pilot. */
@@ -50,13 +55,13 @@ export function createPlateLibrary({
 
   return {
     async platesOf(airport) {
-      const found: AirportPlates = { plates: [], missing: [], unreadable: [] };
+      const found: AirportPlates = { plates: [], leftOut: [], missing: [], unreadable: [] };
       const { faaId } = airport;
       const region = plateRegion(airport);
       if (faaId === null || region === null) return found;
 
       const installed = packages.inUse.getState().packages;
-      for (const kind of KINDS) {
+      for (const kind of PLATE_PACKAGE_KINDS) {
         const ofKind = installed.filter((edition) => edition.kind === kind);
         const home = ofKind.find((edition) => edition.region === region);
         // The FAA files a few border airports under the state of the city that they serve.
@@ -69,7 +74,10 @@ export function createPlateLibrary({
             found.unreadable.push({ edition, message: failure(edition, cause) });
           }
           if (plates === null) continue;
-          found.plates.push(...plates.map((plate) => ({ ...plate, edition })));
+          for (const plate of plates) {
+            if (plate.pages.length > 0) found.plates.push({ ...plate, edition });
+            else found.leftOut.push(plate.name);
+          }
           break;
         }
         if (plates === null && !home) found.missing.push({ kind, region });

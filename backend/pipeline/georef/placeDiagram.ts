@@ -1,0 +1,90 @@
+import { RADIANS_PER_DEGREE } from '@/constants/units';
+import type { Box } from '@/models/camera';
+import type { LatLon } from '@/models/geo';
+import type { Lambert } from '@/models/plates';
+import { applyAffine, invertAffine } from '@/utils/affine';
+import { lambertProjection } from '@/utils/lambert';
+import { pageProjection } from '@/utils/platePlacement';
+import type { SurveyedAirport } from '../database/nasr/survey';
+import type { Linework } from '../plates/pdf/linework';
+import { findDrawnRunways, stripBetween, type Strip } from './drawnRunways';
+import type { Transform } from './embedded';
+import { findGridStrokes, measureGrid, type GridPiece } from './grid';
+import { miss, sum } from './leastSquares';
+import { findRunwayFits, type RunwayFit } from './runwayFits';
+
+// Two ends fit whatever they are, so then the grid alone must show that neither has moved.
+const GRID_LIMIT_M = { twoEnds: 12, moreEnds: 30 };
+const LEAST_GRID_LINES = 3;
+const LEAST_GRID_SHARE = 0.6;
+const EXACT_RUNWAY_M = 5;
+const SQUARE_TO_PAGE_DEG = 1;
+const SAME_FIT_PT = 3;
+
+export const lambertAt = ({ lat, lon }: LatLon): Lambert => ({
+  originLat: lat,
+  originLon: lon,
+  parallels: [lat, lat],
+});
+
+function surveyedStrips({ runways }: SurveyedAirport, lambert: Lambert): Strip[] {
+  const { toPlane } = lambertProjection(lambert);
+  return runways.flatMap(({ ends: [from, to] }) =>
+    from?.surveyed && to?.surveyed
+      ? stripBetween(toPlane(from.surveyed), toPlane(to.surveyed))
+      : [],
+  );
+}
+
+function gridAgrees({ ends, metresPerPt }: RunwayFit, pieces: GridPiece[]): boolean {
+  const limitM = GRID_LIMIT_M[ends > 2 ? 'moreEnds' : 'twoEnds'];
+  const lengthOf = (some: GridPiece[]): number => sum(some, ({ lengthPt }) => lengthPt);
+  const lines = (['lat', 'lon'] as const).map((axis) => {
+    const printed = pieces.filter((piece) => piece.axis === axis);
+    const right = printed.filter(({ missPt }) => missPt * metresPerPt <= limitM);
+    const agrees = lengthOf(right) >= LEAST_GRID_SHARE * lengthOf(printed);
+    return agrees ? new Set(right.map(({ degrees }) => degrees)).size : 0;
+  });
+  return Math.min(...lines) > 0 && lines[0] + lines[1] >= LEAST_GRID_LINES;
+}
+
+/** For a misprinted grid. Equal parallels also fit upside down, but the FAA prints north up or left. */
+function runwaysSuffice({ toPage, wholeRunways }: RunwayFit): boolean {
+  const northDeg = Math.atan2(toPage.b, -toPage.e) / RADIANS_PER_DEGREE;
+  return (
+    wholeRunways.filter((missM) => missM <= EXACT_RUNWAY_M).length >= 2 &&
+    [0, -90].some((usual) => Math.abs(northDeg - usual) <= SQUARE_TO_PAGE_DEG)
+  );
+}
+
+function isSameFit(one: RunwayFit, other: RunwayFit, drawn: Strip[]): boolean {
+  const toGround = invertAffine(one.toPage);
+  return drawn
+    .flatMap(({ ends }) => ends)
+    .every((point) => miss(other.toPage, [applyAffine(toGround, point), point]) <= SAME_FIT_PT);
+}
+
+/** Fits the drawn runways to the surveyed ones. Throws unless something else confirms it. */
+export function placeDiagram(linework: Linework, frame: Box, airport: SurveyedAirport): Transform {
+  const lambert = lambertAt(airport);
+  const surveyed = surveyedStrips(airport, lambert);
+  if (surveyed.length === 0) throw new Error(`${airport.faaId} has no surveyed runway ends`);
+  const drawn = findDrawnRunways(linework.shapes);
+  if (drawn.length === 0) throw new Error('it has no georeferencing and shows no paved runway');
+
+  const fits = findRunwayFits(surveyed, drawn);
+  if (fits.length === 0) throw new Error(`its runways do not match those of ${airport.faaId}`);
+  const grid = findGridStrokes(linework.strokes, frame);
+  const [best, ...rivals] = fits
+    .filter(
+      (fit) =>
+        runwaysSuffice(fit) ||
+        gridAgrees(fit, measureGrid(grid, pageProjection({ ...fit, lambert }))),
+    )
+    .sort((a, b) => b.ends - a.ends);
+  if (!best) throw new Error(`its grid does not confirm the runways of ${airport.faaId}`);
+  if (!rivals.every((rival) => isSameFit(best, rival, drawn))) {
+    throw new Error(`the runways of ${airport.faaId} fit it in more than one way`);
+  }
+  return { lambert, toPage: best.toPage };
+}

@@ -2,6 +2,7 @@ import type { Ports } from '@/models/ports';
 import { createTimeStore } from '@/stores/timeStore';
 import { createActivePointService } from './activePoint/activePointService';
 import { createAirportService } from './airports/airportService';
+import { createAutopilotService } from './autopilot/autopilotService';
 import { createChartService } from './charts/chartService';
 import { createDatabaseService } from './database/databaseService';
 import { createDeviceService } from './devices/deviceService';
@@ -59,7 +60,8 @@ export function createServices(ports: Ports) {
     .add('plates', createPlateService)
     .add('weather', createWeatherService)
     .add('traffic', createTrafficService)
-    .add('devices', createDeviceService).parts;
+    .add('devices', createDeviceService)
+    .add('autopilot', createAutopilotService).parts;
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,110 @@
+import { DLAC_ALPHABET } from '@/services/devices/fisb/dlac';
+import type { Cylinder, Overlay, Vertex } from '@/services/devices/fisb/overlays';
+import {
+  TEXT_HEADER_BYTES,
+  TWGO_FORMATS,
+  TWGO_HEADER_BYTES,
+  type ReportRef,
+} from '@/services/devices/fisb/twgo';
+import { DATA_VALID, PRODUCTS, UPLINK_HEADER_BYTES } from '@/services/devices/fisb/uplink';
+import { packBits, padBytes, type BitField } from './bitFields';
+import { uplinkFrame } from './gdl90Frames';
+
+const SEGMENT_BYTES = 400;
+const IN_FORCE = 15;
+const CANCELLED = 13;
+
+const dlac = (text: string): number[] =>
+  packBits([...text].map((letter) => [DLAC_ALPHABET.indexOf(letter), 6]));
+
+/** One product as a frame of an uplink. `segment` is its file id, total and index. */
+export function apdu(product: number, payload: number[], segment: BitField[] = []): number[] {
+  const header = packBits([[product, 14], [segment.length > 0 ? 1 : 0, 1], [0, 13], ...segment]);
+  return [...packBits([[header.length + payload.length, 9]]), ...header, ...payload];
+}
+
+export function uplinkOf(...apdus: number[][]): Uint8Array {
+  const header = padBytes([], UPLINK_HEADER_BYTES);
+  header[DATA_VALID.byte] = DATA_VALID.mask;
+  return uplinkFrame([...header, ...apdus.flat()]);
+}
+
+export const weatherApdu = (text: string): number[] => apdu(PRODUCTS.textWeather, dlac(text));
+
+function noticeUplinks(report: ReportRef, format: number, records: number[][]): Uint8Array[] {
+  const header = padBytes(
+    [format << 4, records.length << 4, ...dlac(report.location)],
+    TWGO_HEADER_BYTES,
+  );
+  const body = records.flat();
+  const total = Math.ceil(body.length / SEGMENT_BYTES);
+  return Array.from({ length: total }, (_, index) => {
+    const part = body.slice(index * SEGMENT_BYTES, (index + 1) * SEGMENT_BYTES);
+    const segment: BitField[] = [
+      [report.number, 10],
+      [total, 9],
+      [index + 1, 9],
+    ];
+    return uplinkOf(apdu(PRODUCTS.notams, [...header, ...part], total > 1 ? segment : []));
+  });
+}
+
+/** An empty text renews the notice, and null cancels it. */
+export function noticeTextUplinks(report: ReportRef, text: string | null): Uint8Array[] {
+  const words = dlac(text ?? '');
+  const heading = packBits([
+    [TEXT_HEADER_BYTES + words.length, 16],
+    [report.number, 14],
+    [report.year, 7],
+    [text === null ? 0 : 1, 1],
+  ]);
+  return noticeUplinks(report, TWGO_FORMATS.text, [[...heading, ...words]]);
+}
+
+function timeBytes(at: number | null): number[] {
+  const date = new Date(at ?? NaN);
+  return at === null
+    ? []
+    : [date.getUTCMonth() + 1, date.getUTCDate(), date.getUTCHours(), date.getUTCMinutes()];
+}
+
+const angles = (degrees: number[], width: number): BitField[] =>
+  degrees.map((angle) => [(angle * 2 ** width) / 360, width]);
+
+const vertexBytes = ({ lon, lat, feet }: Vertex): number[] =>
+  packBits([...angles([lon, lat], 19), [feet / 100, 10]]);
+
+const cylinderBytes = ({ lon, lat, floorFt, topFt, radiusNm }: Cylinder): number[] =>
+  packBits([
+    ...angles([lon, lat, lon, lat], 18),
+    [floorFt / 500, 7],
+    [topFt / 500, 7],
+    [radiusNm * 5, 9],
+    [radiusNm * 5, 9],
+    [0, 8],
+  ]);
+
+export function noticeShapeUplinks(report: ReportRef, overlays: Partial<Overlay>[]): Uint8Array[] {
+  const records = overlays.map((overlay) => {
+    const { startAt = null, endAt = null, vertices = [], cylinders = [] } = overlay;
+    const rest = [
+      ...timeBytes(startAt),
+      ...timeBytes(endAt),
+      ...vertices.flatMap(vertexBytes),
+      ...cylinders.flatMap(cylinderBytes),
+    ];
+    const heading = packBits([
+      [11 + rest.length, 10],
+      [report.number, 14],
+      [report.year, 7],
+      [0, 37],
+      [overlay.cancelled ? CANCELLED : IN_FORCE, 4],
+      [(endAt === null ? 0 : 2) | (startAt === null ? 0 : 1), 2],
+      [1, 2],
+      [(cylinders.length > 0 ? 7 : 3) + (overlay.reference === 'AGL' ? 1 : 0), 4],
+      [vertices.length + cylinders.length - 1, 8],
+    ]);
+    return [...heading, ...rest];
+  });
+  return noticeUplinks(report, TWGO_FORMATS.graphics, records);
+}

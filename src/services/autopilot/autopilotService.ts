@@ -1,0 +1,83 @@
+import { createStore } from 'zustand/vanilla';
+import { SECOND_MS } from '@/constants/units';
+import type { ActivePoint } from '@/models/activePoint';
+import type { LatLon } from '@/models/geo';
+import type { Cancel, Ports } from '@/models/ports';
+import type { Position } from '@/models/position';
+import type { Readable } from '@/stores/readable';
+import type { ActivePointService } from '../activePoint/activePointService';
+import type { DeviceService } from '../devices/deviceService';
+import type { OwnshipService, OwnshipState } from '../ownship/ownshipService';
+import { autopilotSentences } from './sentences';
+
+export interface AutopilotState {
+  /** The point that the pilot has agreed to steer to. */
+  steeringTo: ActivePoint | null;
+  /** An active point that awaits the pilot's word. Until then the steering stays as it was. */
+  proposed: ActivePoint | null;
+}
+
+export interface AutopilotService {
+  store: Readable<AutopilotState>;
+  /** Steers direct to the proposed point, from where the airplane is now. */
+  acceptProposed(): void;
+}
+
+interface Needs extends Pick<Ports, 'clock'> {
+  activePoint: ActivePointService;
+  devices: Pick<DeviceService, 'store' | 'sendToAutopilot'>;
+  ownship: Pick<OwnshipService, 'store'>;
+}
+
+const IDLE: AutopilotState = { steeringTo: null, proposed: null };
+
+/** Only a real GPS may fly the airplane: never a placed position, and never a simulator. */
+export function steerableFix({ fix }: OwnshipState): Position | null {
+  return fix?.source === 'simulator' ? null : fix;
+}
+
+export function createAutopilotService({
+  clock,
+  activePoint,
+  devices,
+  ownship,
+}: Needs): AutopilotService {
+  const store = createStore<AutopilotState>(() => IDLE);
+  let legOrigin: LatLon | null = null;
+  let stopSending: Cancel | null = null;
+
+  function send(): void {
+    const point = store.getState().steeringTo;
+    const leg = point && legOrigin && { origin: legOrigin, point };
+    const fix = steerableFix(ownship.store.getState());
+    devices.sendToAutopilot(autopilotSentences(fix, leg, clock.now()));
+  }
+
+  function followActivePoint(): void {
+    const { point, origin } = activePoint.store.getState();
+    const { steeringTo } = store.getState();
+    if (!point || !stopSending) return store.setState(IDLE);
+    const isAgreed = point.lat === steeringTo?.lat && point.lon === steeringTo.lon;
+    if (isAgreed) legOrigin = origin?.simulated ? null : origin;
+    store.setState({ proposed: isAgreed ? null : point });
+  }
+
+  activePoint.store.subscribe(followActivePoint);
+  devices.store.subscribe(({ autopilot }, before) => {
+    if (autopilot.enabled === before.autopilot.enabled) return;
+    stopSending?.();
+    stopSending = autopilot.enabled ? clock.every(SECOND_MS, send) : null;
+    followActivePoint();
+  });
+
+  return {
+    store,
+    acceptProposed() {
+      const { proposed } = store.getState();
+      if (!proposed) return;
+      store.setState({ steeringTo: proposed });
+      // Setting it again starts the course here, so the map draws the line that will be flown.
+      activePoint.set(proposed);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { DAY_MS } from '@/constants/units';
+import type { Fix } from '@/models/position';
+import type { Satellite } from '@/models/sky';
+import type { OwnReport, Traffic } from '@/models/traffic';
+import type { Notam, WeatherReport } from '@/models/weather';
+
+/** Where a decoder sends what it reads. A listener names only what it wants. */
+export interface DecoderListener {
+  /** Wall time, which supplies the dates that the protocols leave out. */
+  now(): number;
+  /** The device's own clock. */
+  onTime?(at: number): void;
+  /** Valid fixes only, one for each instant. */
+  onFix?(fix: Fix): void;
+  /** The last fix again, with what a later sentence about the same instant added. */
+  onFixRevised?(fix: Fix): void;
+  /** From a protocol that only simulators speak. */
+  onSimulatedFix?(fix: Fix): void;
+  onOwnReport?(own: OwnReport): void;
+  onSatellites?(satellites: Satellite[]): void;
+  onTraffic?(traffic: Traffic): void;
+  /** A ground station was heard, whether or not it had anything to say. */
+  onUplink?(): void;
+  onWeather?(report: WeatherReport): void;
+  onNotam?(notam: Notam): void;
+  onNotamCancelled?(id: string): void;
+}
+
+export interface MessageCounts {
+  good: number;
+  damaged: number;
+}
+
+export interface FormatDecoder {
+  counts: MessageCounts;
+  /** The bytes may start and end anywhere in a message. */
+  push(bytes: Uint8Array): void;
+  /** Gives up whatever was being held back for the bytes to come. */
+  finish(): void;
+}
+
+/** The instant closest to `near` at which a UTC clock shows this time of day. */
+export function nearestTimeOfDay(msAfterMidnight: number, near: number): number {
+  return msAfterMidnight + Math.round((near - msAfterMidnight) / DAY_MS) * DAY_MS;
+}
+
+/** Receivers without a fix report exactly 0, 0, whatever else they claim. NaN fails too. */
+export function isRealPlace(lat: number, lon: number): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+}
+
+/** A blank or garbled field is unknown, not zero. */
+export function numberIn(field: string | undefined): number | null {
+  const value = field?.trim() ? Number(field) : NaN;
+  return Number.isFinite(value) ? value : null;
+}

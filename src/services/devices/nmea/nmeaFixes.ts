@@ -1,0 +1,120 @@
+import { DEVICE_FIX_PRIORITY_MS } from '@/constants/thresholds';
+import { DAY_MS, HOUR_MS, METRES_PER_FOOT, MINUTE_MS, SECOND_MS } from '@/constants/units';
+import type { LatLon } from '@/models/geo';
+import type { Fix } from '@/models/position';
+import { trueDeg } from '@/utils/angles';
+import { isRealPlace, nearestTimeOfDay, numberIn, type DecoderListener } from '../decoding';
+
+// Dead reckoning, a typed position and a unit's demo mode are no fix.
+const FALSE_MODES = ['N', 'E', 'M', 'S'];
+const MEASURED_QUALITIES = [1, 2, 3, 4, 5, 9];
+
+// The sentences give no accuracy, only the geometry that multiplies a typical ranging error.
+const METRES_PER_HDOP = 5;
+const SATELLITES_FOR_ALTITUDE = 4;
+const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
+const ROLLOVER_MATCH_MS = 30 * DAY_MS;
+
+type Motion = Pick<Fix, 'groundSpeedKt' | 'trackDeg'>;
+type Height = Pick<Fix, 'altitudeFt' | 'accuracyM'>;
+
+const NO_MOTION: Motion = { groundSpeedKt: null, trackDeg: null };
+const NO_HEIGHT: Height = { altitudeFt: null, accuracyM: null };
+
+function readAngle(digits: string, hemisphere: string, [positive, negative]: string): number {
+  const match = /^(\d{1,3})([0-5]\d(?:\.\d*)?)$/.exec(digits);
+  const sign = hemisphere === positive ? 1 : hemisphere === negative ? -1 : NaN;
+  return match ? sign * (Number(match[1]) + Number(match[2]) / 60) : NaN;
+}
+
+function readPlace(fields: string[], at: number): LatLon | null {
+  const lat = readAngle(fields[at], fields[at + 1], 'NS');
+  const lon = readAngle(fields[at + 2], fields[at + 3], 'EW');
+  return isRealPlace(lat, lon) ? { lat, lon } : null;
+}
+
+function readTimeOfDay(digits: string): number | null {
+  const match = /^([01]\d|2[0-3])([0-5]\d)([0-6]\d(?:\.\d*)?)$/.exec(digits);
+  if (!match) return null;
+  const [hours, minutes, seconds] = match.slice(1).map(Number);
+  return hours * HOUR_MS + minutes * MINUTE_MS + Math.round(seconds * SECOND_MS);
+}
+
+/** An old receiver's date slips by 1,024 weeks, which is put right where that explains it. */
+function readDate(digits: string, now: number): number | null {
+  const match = /^(0[1-9]|[12]\d|3[01])(0[1-9]|1[0-2])(\d\d)$/.exec(digits);
+  if (!match) return null;
+  const [day, month, year] = match.slice(1).map(Number);
+  const stated = Date.UTC(year + (year < 80 ? 2000 : 1900), month - 1, day);
+  const rolled = stated + Math.round((now - stated) / WEEK_ROLLOVER_MS) * WEEK_ROLLOVER_MS;
+  return Math.abs(rolled - now) < ROLLOVER_MATCH_MS ? rolled : stated;
+}
+
+/** RMC has the motion and GGA the altitude. Either makes a fix, with the other's recent values. */
+export function createNmeaFixes(
+  listener: DecoderListener,
+): Record<'RMC' | 'GGA', (fields: string[]) => void> {
+  let motion = { value: NO_MOTION, at: -Infinity };
+  let height = { value: NO_HEIGHT, at: -Infinity };
+  let last: { at: number; from: string } | null = null;
+
+  /** Compares times of day alone, since only RMC has the date. */
+  const gapMs = (a: number, b: number): number => Math.abs(nearestTimeOfDay(a % DAY_MS, b) - b);
+
+  function timeOf(timeField: string, dateField = ''): number {
+    const timeOfDay = readTimeOfDay(timeField);
+    if (timeOfDay === null) return listener.now();
+    const date = readDate(dateField, listener.now());
+    if (date !== null) return date + timeOfDay;
+    const isSameRun = last !== null && gapMs(timeOfDay, last.at) < MINUTE_MS;
+    return nearestTimeOfDay(timeOfDay, isSameRun ? last!.at : listener.now());
+  }
+
+  function report(place: LatLon, at: number, from: string): void {
+    const fix: Fix = {
+      ...place,
+      ...(gapMs(motion.at, at) < DEVICE_FIX_PRIORITY_MS ? motion.value : NO_MOTION),
+      ...(gapMs(height.at, at) < DEVICE_FIX_PRIORITY_MS ? height.value : NO_HEIGHT),
+      altitudeDatum: 'msl',
+      at,
+    };
+    const isRevision = last !== null && last.from !== from && gapMs(last.at, at) === 0;
+    last = { at, from: isRevision ? last!.from : from };
+    listener.onTime?.(at);
+    if (isRevision) listener.onFixRevised?.(fix);
+    else listener.onFix?.(fix);
+  }
+
+  return {
+    RMC(fields) {
+      const place = readPlace(fields, 3);
+      if (!place || fields[2] !== 'A' || FALSE_MODES.includes(fields[12])) return;
+      const track = numberIn(fields[8]);
+      motion = {
+        value: {
+          groundSpeedKt: numberIn(fields[7]),
+          trackDeg: track === null ? null : trueDeg(track),
+        },
+        at: timeOf(fields[1], fields[9]),
+      };
+      report(place, motion.at, 'RMC');
+    },
+    GGA(fields) {
+      const place = readPlace(fields, 2);
+      if (!place || !MEASURED_QUALITIES.includes(Number(fields[6]))) return;
+      // With three satellites a receiver repeats an old altitude.
+      const isFlat = (numberIn(fields[7]) || Infinity) < SATELLITES_FOR_ALTITUDE;
+      const altitude = isFlat ? null : numberIn(fields[9]);
+      const hdop = numberIn(fields[8]);
+      height = {
+        value: {
+          altitudeFt:
+            altitude === null || fields[10] === 'F' ? altitude : altitude / METRES_PER_FOOT,
+          accuracyM: hdop ? hdop * METRES_PER_HDOP : null,
+        },
+        at: timeOf(fields[1]),
+      };
+      report(place, height.at, 'GGA');
+    },
+  };
+}

@@ -6,8 +6,6 @@ const EXPO_SETTINGS = {
   EXPO_NO_TELEMETRY: '1',
   // A browser needs neither the phone debugger's download nor announcements on the local network.
   EXPO_UNSTABLE_HEADLESS: '1',
-  // Metro's lazy bundles fail to rebuild after an edit to the file that imports them.
-  EXPO_NO_METRO_LAZY: '1',
 };
 
 export async function runExpo(

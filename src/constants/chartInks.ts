@@ -12,6 +12,7 @@ export const ink = {
   placed: '#FF9F0A',
   course: '#E000C8',
   danger: '#FF3B30',
+  dangerWash: 'rgba(255,59,48,0.15)',
   caution: '#FF9F0A',
 } as const;
 

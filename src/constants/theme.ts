@@ -4,6 +4,7 @@ const bothThemes = {
   dangerFill: '#C5221F',
   goodFill: '#187A33',
   neutralFill: '#5E5E63',
+  lowIfrFill: '#B0189E',
   onFill: '#FFFFFF',
   cautionFill: '#FF9F0A',
   onCaution: '#1C1C1E',

@@ -1,4 +1,5 @@
 export type AirportTab = 'info' | 'runways' | 'frequencies' | 'weather' | 'notams';
+export type WeatherTab = 'airports' | 'winds' | 'pireps' | 'tfrs';
 
 /** The two views that stay mounted in flight. */
 export type FlightTabs = {
@@ -13,7 +14,7 @@ export type Pages = {
   Nearest: undefined;
   /** With no airport: the active one, else the nearest. */
   AirportInfo: { airportIdent: string; tab?: AirportTab } | undefined;
-  Weather: undefined;
+  Weather: { tab: WeatherTab } | undefined;
   Downloads: { intent: 'firstRun' | 'updateAll' } | undefined;
   Coverage: undefined;
   Devices: undefined;

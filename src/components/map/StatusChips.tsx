@@ -18,6 +18,7 @@ import { PlateChips } from '../plates/PlateChips';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 import { PlacedChip } from '../tools/PlacedChip';
+import { TrafficChip } from '../traffic/TrafficChip';
 import { TfrChip } from '../weather/TfrChip';
 import { MapPart } from './MapPart';
 
@@ -73,6 +74,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <MapPart name="Plate shortcuts">
         <PlateChips />
       </MapPart>
+      <TrafficChip />
       <DownloadsChip />
       {layer === 'canadaTopo' && (
         <Chip overChart tone="caution" label="Not an aeronautical chart" />

@@ -95,7 +95,7 @@ export function CoveragePage(): ReactNode {
             <Text color="secondary" centered style={styles.hint}>
               {place
                 ? `No ${KIND_NAMES[kind]} package covers that place. Tap inside an outline.`
-                : 'Tap where you fly. Green sheets are on this phone, and red ones are outdated.'}
+                : 'Tap where you fly. Green sheets are installed, and red ones are outdated.'}
             </Text>
           )}
           {place && <AreaButton entries={entries} place={place} />}
@@ -119,8 +119,8 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
     userSelect: 'none',
   },
-  // A set size, so that the map does not shift under the finger as the offer changes.
-  below: { flexGrow: 0, height: 162 },
+  // Room for a card and a button, so that the map seldom shifts as the offer changes.
+  below: { flexGrow: 0, minHeight: 160, maxHeight: '55%' },
   beside: { flexGrow: 0, width: SIDEWAYS_CARD_WIDTH, maxWidth: '48%' },
   offers: { gap: space.sm },
   hint: { padding: space.lg },

@@ -52,7 +52,7 @@ function PickRow({ entry, purpose, picked, onChange }: PickRowProps): ReactNode 
       <View style={styles.fill}>
         <Text weight="medium">{entry.name}</Text>
         <Text variant="caption" color="secondary">
-          {purpose} · {formatBytes(entry.edition.sizeBytes)}
+          {formatBytes(entry.edition.sizeBytes)} · {purpose}
         </Text>
       </View>
     </>
@@ -124,7 +124,9 @@ export function FirstDownloads({ entries, onBrowse }: FirstDownloadsProps): Reac
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Text color="secondary">Download once, then fly with no internet.</Text>
+        <Text color="secondary" style={styles.lead}>
+          Download once, then fly with no internet.
+        </Text>
         <PermissionBanners />
         <ListGroup title="To get flying" footer={chart ? undefined : noChartNote}>
           {essentials.map(rowOf)}
@@ -166,5 +168,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 9,
   },
+  lead: { marginBottom: space.sm },
   fill: { flex: 1 },
 });

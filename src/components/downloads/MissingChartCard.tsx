@@ -56,10 +56,7 @@ export function MissingChartCard({ kind, place }: { kind: ChartLayer; place: Lat
   const entry = packageAt(underWay, kind, place) ?? packageAt(entries, kind, place);
 
   if (entry) {
-    const message = [
-      'This chart is not on your phone yet.',
-      entry.downloads.length === 0 && trouble,
-    ];
+    const message = ['This chart is not installed yet.', entry.downloads.length === 0 && trouble];
     return (
       <Notice title={entry.name} message={message.filter(Boolean).join(' ')}>
         <PackageOffer entry={entry} />

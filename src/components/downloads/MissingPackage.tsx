@@ -30,7 +30,7 @@ export function MissingPackage({
     <StateView
       icon={KIND_ICONS[kind]}
       title={name}
-      message={`This package is not on your phone. ${trouble ?? advice}`}
+      message={`This package is not installed. ${trouble ?? advice}`}
       action={entry ? undefined : retry}
     >
       {entry && (

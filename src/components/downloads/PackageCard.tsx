@@ -43,6 +43,7 @@ function DeleteButton({ entry }: { entry: PackageEntry }): ReactNode {
         tone="danger"
         label="Delete"
         spokenLabel={`Delete ${name}`}
+        style={useStyles().action}
         onPress={() => setAsking(true)}
       />
       {asking && (
@@ -95,6 +96,7 @@ export const PackageCard = memo(function PackageCard({
               tone={isInstalled ? 'caution' : 'accent'}
               label={verb}
               spokenLabel={`${verb} ${name}`}
+              style={styles.action}
               onPress={() => request(wanted)}
             />
           )}
@@ -126,5 +128,6 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   name: { flex: 1 },
+  action: { paddingHorizontal: space.md },
   facts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));

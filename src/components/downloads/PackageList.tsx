@@ -106,7 +106,7 @@ export function PackageList({ entries, query, header, footer }: PackageListProps
       ),
     );
     return [
-      ...section('On this phone', entries.filter(isMine).map(cardOf)),
+      ...section('On this device', entries.filter(isMine).map(cardOf)),
       ...section(place ? 'For this area' : 'Start here', near),
       ...section('More to download', groups),
     ];

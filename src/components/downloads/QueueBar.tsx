@@ -23,16 +23,17 @@ function QueueSummary({ downloads, onResume }: QueueSummaryProps): ReactNode {
   const stage = useDownloadStage(downloads);
   const { done, total } = useDownloadBytes(downloads);
   const listings = downloads.map(({ listing }) => listing);
+  const isRunning = stage === 'active' || stage === 'queued';
   const isStopped = stage === 'paused' || stage === 'failed' || stage === 'metered';
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.half]}>
       <View style={styles.fill}>
         <Text variant="detail" weight="semibold">
-          {STAGE_NAMES[stage === 'queued' ? 'active' : stage]}
+          {STAGE_NAMES[isRunning ? 'active' : stage]}
         </Text>
         <Text variant="caption" color="secondary" numeric>
-          {formatCount(downloads.length, 'package')} · {formatBytes(total - done)} to go
-          {stage === 'active' && '. Keep Isogon open'}
+          {formatBytes(total - done)} to go ·{' '}
+          {isRunning ? 'Keep Isogon open' : formatCount(downloads.length, 'package')}
         </Text>
       </View>
       {isStopped ? (
@@ -62,15 +63,18 @@ export function QueueBar({ entries }: { entries: PackageEntry[] }): ReactNode {
   if (downloads.length === 0 && !offersUpdates) return null;
   return (
     <FooterBar>
-      {downloads.length > 0 && <QueueSummary downloads={downloads} onResume={request} />}
-      {offersUpdates && (
-        <Button
-          large
-          icon="sync"
-          label={withSize('Update all', updates)}
-          onPress={() => request(updates)}
-        />
-      )}
+      <View style={[styles.row, styles.wrapping]}>
+        {downloads.length > 0 && <QueueSummary downloads={downloads} onResume={request} />}
+        {offersUpdates && (
+          <Button
+            large
+            icon="sync"
+            style={styles.half}
+            label={withSize('Update all', updates)}
+            onPress={() => request(updates)}
+          />
+        )}
+      </View>
       {prompt}
     </FooterBar>
   );
@@ -78,5 +82,7 @@ export function QueueBar({ entries }: { entries: PackageEntry[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrapping: { flexWrap: 'wrap' },
+  half: { flexGrow: 1, flexBasis: 280 },
   fill: { flex: 1 },
 });

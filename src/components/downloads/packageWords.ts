@@ -54,7 +54,7 @@ export function describeOutlook(entry: PackageEntry, now: number): string | null
       : `Update adds ${offer}, which ${describeTakeover(update)}.`;
   }
   const next = installed.find((other) => startOf(other) > startOf(edition));
-  if (next) return `Cycle ${next.cycle} is on this phone, and ${describeTakeover(next)}.`;
+  if (next) return `Cycle ${next.cycle} is downloaded, and ${describeTakeover(next)}.`;
   if (withdrawn) return 'No longer offered. It stays until you delete it.';
   return expired ? 'No newer edition was offered at the last check.' : null;
 }

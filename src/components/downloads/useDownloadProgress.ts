@@ -15,7 +15,7 @@ export const STAGE_NAMES = {
   failed: 'Failed',
 } as const;
 
-export type Stage = keyof typeof STAGE_NAMES;
+type Stage = keyof typeof STAGE_NAMES;
 
 function idleStageOf(downloads: Download[], connection: Connection): Stage {
   const queued = downloads.filter(({ state }) => state === 'queued');

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { KIND_NAMES } from '@/constants/packageKinds';
 import { MINUTE_MS } from '@/constants/units';
+import { useDatabaseEdition } from '@/hooks/useAirport';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useMinute } from '@/hooks/usePackageEntries';
 import { useServices } from '@/hooks/useServices';
@@ -48,8 +49,8 @@ function judgeTfrs(
 
 /** The regions of the airports at the ends of a route. Null while no database can say. */
 function usePlateRegions(route: LatLon[]): string[] | null {
-  const { airports, database } = useServices();
-  const edition = useStore(database.store, (state) => state.edition);
+  const { airports } = useServices();
+  const edition = useDatabaseEdition();
   const regions = useLoaded(
     useCallback(async () => {
       if (!edition) return null;

@@ -111,7 +111,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
       await attempt.transfer.done;
       if (attempt.stopped) return;
       const replacing = library.install(listing);
-      setList(all());
+      setList(all().filter((item) => nameOf(item) !== name));
       await replacing;
     } catch (error) {
       if (attempt.stopped) return;

@@ -25,8 +25,10 @@ export interface Library {
   discard(names: string[]): Promise<void>;
   /** Waits for deletions under way, and calls off any that is still due for this file. */
   reserve(name: string): Promise<void>;
-  /** At launch: forgets files that are gone or cut short, and deletes replaced editions. */
+  /** At launch: forgets files that are gone or cut short, and finishes any deletion. */
   reconcile(): Promise<void>;
+  /** Deletes the editions that a later one had taken over from before this launch. */
+  discardReplaced(): Promise<void>;
 }
 
 const FORMAT = {
@@ -57,6 +59,7 @@ export function createLibrary({
   const record = createStoredStore(keyValues, FORMAT, { editions: [], discarded: [] });
   const inUse = createStore<{ packages: InstalledPackage[] }>(() => ({ packages: [] }));
   const openFiles = createOpenFiles(files);
+  const launchedAt = clock.now();
   let names = new Set<string>();
   let choiceHolds = { from: 0, until: 0 };
   let deleting = Promise.resolve();
@@ -140,9 +143,12 @@ export function createLibrary({
         const size = sizes[index];
         return size.status === 'fulfilled' && size.value !== sizeBytes;
       });
-      const whole = editions.filter((edition) => !lost.includes(edition));
-      const unwanted = namesOf([...lost, ...superseded(whole, clock.now())]);
-      if (unwanted.length + discarded.length > 0) await discard(unwanted);
+      if (lost.length + discarded.length > 0) await discard(namesOf(lost));
+    },
+
+    async discardReplaced() {
+      const replaced = superseded(record.getState().editions, Math.min(launchedAt, clock.now()));
+      if (replaced.length > 0) await discard(namesOf(replaced));
     },
   };
 }

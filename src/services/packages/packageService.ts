@@ -94,9 +94,12 @@ export function createPackageService(parts: PackageParts): PackageService {
     return latest && startOf(latest) >= startOf(listing) ? latest : listing;
   }
 
-  catalog.store.subscribe(
-    (now, before) => now.manifest !== before.manifest && queue.relist(latestOf),
-  );
+  catalog.store.subscribe(({ manifest }, before) => {
+    if (manifest === before.manifest) return;
+    queue.relist(latestOf);
+    // Only with the server in reach, so that a wrong clock costs nothing that cannot be fetched.
+    void library.discardReplaced();
+  });
   library.installed.subscribe(() => void storage.check());
 
   return {

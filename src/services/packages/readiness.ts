@@ -127,7 +127,7 @@ export function checkReadiness(entries: PackageEntry[], trip: Trip): Readiness {
   return {
     database,
     charts: alongTheWay(ofKind(enRouteLayer(layer))),
-    plates: plateNeeds ? judge(plateNeeds, trip) : unknown('Needs the aviation database'),
+    plates: plateNeeds ? judge(plateNeeds, trip) : unknown('Waiting for the aviation database'),
     terrain: alongTheWay(ofKind('terrain')),
   };
 }

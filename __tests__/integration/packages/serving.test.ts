@@ -1,0 +1,92 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createDataApi } from '@/native/api/dataApi';
+import { fileNameOf } from '@/services/packages/editions';
+import { startTransfer } from '@/services/packages/transfer';
+import { editionInEffect } from '@/utils/cycles';
+import { systemClock } from '@/utils/systemClock';
+import { publishPackage } from '../../../backend/pipeline/publish';
+import { scratchFolder, startBackend } from '../../support/commands';
+import { nodeFileStore } from '../../support/nodeStorage';
+
+const scratch = scratchFolder();
+const folder = join(scratch.path, 'packages');
+// More than one request's worth, and not a whole number of chunks.
+const content = randomBytes(18_000_001);
+
+const publish = (region: string, bytes: Buffer) =>
+  publishPackage(folder, 'pmtiles', async (path) => {
+    writeFileSync(path, bytes);
+    const dates = editionInEffect('ifrLow', Date.parse('2027-01-07'));
+    return { kind: 'ifrLow', region, format: 1, bounds: null, ...dates };
+  });
+
+let backend: Awaited<ReturnType<typeof startBackend>>;
+let listing: Awaited<ReturnType<typeof publish>>;
+const get = (path: string, headers = {}) => fetch(`${backend.url}/${path}`, { headers });
+
+beforeAll(async () => {
+  listing = await publish('L-1', content);
+  backend = await startBackend({ PACKAGES_DIR: folder });
+});
+
+afterAll(async () => {
+  await backend.stop();
+  scratch.remove();
+});
+
+test('the app’s client fetches a whole, verified package from the backend', async () => {
+  const api = createDataApi(backend.url);
+  const [offered] = (await api.fetchManifest()).packages;
+  const ports = { api, files: nodeFileStore(scratch.path), clock: systemClock };
+  await startTransfer(ports, offered, () => {}).done;
+  const fetched = readFileSync(join(scratch.path, fileNameOf(offered)));
+  expect(fetched.equals(content)).toBe(true);
+  expect(createHash('sha256').update(fetched).digest('hex')).toBe(offered.checksum);
+});
+
+test('a package is served in ranges, at its address relative to the manifest, to be kept for ever', async () => {
+  const part = await fetch(new URL(listing.url, `${backend.url}/manifest`), {
+    headers: { range: 'bytes=1000-1009' },
+  });
+  expect(part.status).toBe(206);
+  expect(part.headers.get('content-range')).toBe('bytes 1000-1009/18000001');
+  expect(part.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+  expect(Buffer.from(await part.arrayBuffer())).toEqual(content.subarray(1000, 1010));
+  expect((await get(listing.url, { range: 'bytes=18000001-' })).status).toBe(416);
+});
+
+test('the manifest is revalidated, and shows a new package without a restart', async () => {
+  const { headers } = await get('manifest');
+  const unchanged = { 'if-none-match': headers.get('etag') };
+  expect(headers.get('cache-control')).toContain('no-cache');
+  expect((await get('manifest', unchanged)).status).toBe(304);
+
+  const added = await publish('L-2', Buffer.from('new'));
+  expect((await (await get('manifest', unchanged)).json()).packages).toEqual([listing, added]);
+  expect(await (await get(added.url)).text()).toBe('new');
+});
+
+test('nothing but packages is served', async () => {
+  const lookAlike = 'notes-0123456789ab.txt';
+  const others = [
+    '.draft-0123456789ab',
+    'addresses.sqlite',
+    `inner/${lookAlike}`,
+    `../${lookAlike}`,
+  ];
+  mkdirSync(join(folder, 'inner'));
+  for (const name of others) writeFileSync(join(folder, name), 'private');
+  for (const path of ['', 'inner/', ...others, ...others.map(encodeURIComponent)]) {
+    const response = await get(path);
+    expect([path, response.status]).toEqual([path, 404]);
+    expect(response.headers.get('cache-control') ?? '').not.toContain('immutable');
+  }
+});
+
+test('with no server set, the client says so', async () => {
+  const api = createDataApi(undefined);
+  await expect(api.fetchManifest()).rejects.toMatchObject({ failure: 'noServer' });
+  await expect(api.streamPackage(listing, 0).read()).rejects.toMatchObject({ failure: 'noServer' });
+});

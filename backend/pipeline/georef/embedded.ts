@@ -15,6 +15,8 @@ import { fitAffine, miss, type Pair } from './leastSquares';
 export type Transform = Pick<Placement, 'lambert' | 'toPage'>;
 
 const MOST_MISS_PT = 0.1;
+// By its radius and flattening, since it goes by several names. WGS 84 differs by 0.1 mm.
+const GRS_80 = /,\s*6378137(\.0*)?\s*,\s*298\.25722/;
 
 function numbersAt(dictionary: PDFDict, key: string): number[] {
   const array = dictionary.lookup(PDFName.of(key), PDFArray);
@@ -22,7 +24,7 @@ function numbersAt(dictionary: PDFDict, key: string): number[] {
 }
 
 function lambertIn(wkt: string): Lambert {
-  if (!/Lambert_Conformal_Conic/i.test(wkt) || !/GRS[_ ]1980|WGS[_ ](19)?84/i.test(wkt)) {
+  if (!/Lambert_Conformal_Conic/i.test(wkt) || !GRS_80.test(wkt)) {
     throw new Error('its embedded projection is not a Lambert conic on NAD 83 or WGS 84');
   }
   const parameter = (name: string): number =>

@@ -25,12 +25,12 @@ const files = createBrowserFileStore(world);
 const apiUrl =
   new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_DEV_API_URL;
 
-const services = createServices({
+const services: Services = createServices({
   api: apiUrl
     ? createDataApi(apiUrl, world.fetch)
     : {
         ...createFakePackageApi(world),
-        ...createFakeWeatherApi(world),
+        ...createFakeWeatherApi(world, (id) => services.airports.details(id)),
         ...createFakeGeocodeApi(world),
       },
   clock: world.clock,

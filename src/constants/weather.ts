@@ -1,3 +1,5 @@
+import type { FlightCategory } from '@/models/weather';
+import type { ColorName } from './theme';
 import { HOUR_MS } from './units';
 
 /** Weather and NOTAMs older than this are marked stale. */
@@ -7,3 +9,10 @@ export const PIREP_RADIUS_NM = 100;
 
 /** How far round the airplane "no TFRs here" reaches. */
 export const TFR_RADIUS_NM = 100;
+
+export const CATEGORY_FILLS: Record<FlightCategory, ColorName> = {
+  VFR: 'goodFill',
+  MVFR: 'accentFill',
+  IFR: 'dangerFill',
+  LIFR: 'lowIfrFill',
+};

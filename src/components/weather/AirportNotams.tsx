@@ -1,6 +1,74 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { useAirportNotams, useIsFetching, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
+import { notamLocation } from '@/services/weather/prefetch';
+import { formatAge, isStale } from '@/utils/weather/age';
+import { groupNotams } from '@/utils/weather/notamGroups';
+import { formatWhen } from '@/utils/weather/wording';
+import { Banner } from '../common/Banner';
+import { ListGroup } from '../common/ListGroup';
+import { LoadingView, StateView } from '../common/StateView';
+import { FetchNotice } from './FetchNotice';
+import { NotamRow } from './notices/NotamRow';
 
-export function AirportNotams(_props: { airport: Airport }): ReactNode {
-  return null;
+function NoNotams({
+  airport,
+  checkedAt,
+}: {
+  airport: Airport;
+  checkedAt: number | null;
+}): ReactNode {
+  const now = useWeatherNow();
+  const location = notamLocation(airport);
+  const fetching = useIsFetching('notams', location);
+  if (checkedAt !== null) {
+    const stale = isStale(checkedAt, now);
+    return (
+      <StateView
+        icon={stale ? 'time' : 'checkmark-circle'}
+        tone={stale ? 'caution' : 'good'}
+        title={`None as of ${formatWhen(checkedAt, now)}`}
+        message={`The FAA listed no NOTAMs for ${airport.ident} ${formatAge(checkedAt, now)}.${stale ? ' That is stale, so check again before you fly.' : ''}`}
+      />
+    );
+  }
+  if (fetching) return <LoadingView label="Getting NOTAMs" />;
+  const cause = location
+    ? `No list has been received for ${airport.ident}.`
+    : 'Isogon has NOTAMs for US airports only.';
+  return (
+    <StateView
+      icon="help-circle"
+      tone="caution"
+      title="NOTAMs unknown"
+      message={`${cause} Get them from Flight Service before you fly.`}
+    />
+  );
 }
+
+export function AirportNotams({ airport }: { airport: Airport }): ReactNode {
+  const { notams, checkedAt } = useAirportNotams(airport);
+  return (
+    <View style={styles.groups}>
+      <FetchNotice of="notams" />
+      {notams.length === 0 && <NoNotams airport={airport} checkedAt={checkedAt} />}
+      {notams.length > 0 && checkedAt === null && (
+        <Banner
+          tone="caution"
+          message="This list may not be whole. ADS-B leaves out NOTAMs over 30 days old."
+        />
+      )}
+      {groupNotams(notams).map(([title, group]) => (
+        <ListGroup key={title} title={`${title} · ${group.length}`}>
+          {group.map((notam) => (
+            <NotamRow key={notam.id} notam={notam} />
+          ))}
+        </ListGroup>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ groups: { flexGrow: 1, gap: space.md } });

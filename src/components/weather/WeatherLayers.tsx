@@ -1,5 +1,15 @@
 import type { ReactNode } from 'react';
+import { MapPart } from '../map/MapPart';
+import { StationLayer } from './map/StationLayer';
+import { TfrLayer } from './map/TfrLayer';
 
 export function WeatherLayers(): ReactNode {
-  return null;
+  return (
+    <>
+      <TfrLayer />
+      <MapPart name="Weather dots">
+        <StationLayer />
+      </MapPart>
+    </>
+  );
 }

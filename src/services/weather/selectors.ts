@@ -1,11 +1,11 @@
-import { RADIANS_PER_DEGREE } from '@/constants/units';
+import type { Airport } from '@/models/airports';
 import type { Bounds, LatLon } from '@/models/geo';
 import type { Notam, WeatherReport } from '@/models/weather';
-import { wrap180 } from '@/utils/angles';
 import { ringContains } from '@/utils/bounds';
-import { clamp } from '@/utils/clamp';
+import { pointGap } from '@/utils/camera';
 import { distanceNm } from '@/utils/geodesy';
-import { groupBy } from '@/utils/groupBy';
+import { mercator } from '@/utils/mercator';
+import { nearestOnOutline } from '@/utils/polygon';
 import { hasExpired, isReportStale, isStale } from '@/utils/weather/age';
 import { stationKey } from '@/utils/weather/merge';
 import { nextSpan } from '@/utils/weather/schedule';
@@ -55,9 +55,9 @@ export function windsNear(reports: Reports, place: LatLon, now: number): Weather
   );
   const current = inReach.filter((report) => !isReportStale(report, now));
   const [nearest] = (current.length > 0 ? current : inReach).sort((a, b) => away(a) - away(b));
-  const forecasts = (
-    groupBy(inReach, ({ stationId }) => stationId).get(nearest?.stationId) ?? []
-  ).sort((a, b) => Date.parse(a.valid?.from ?? '') - Date.parse(b.valid?.from ?? ''));
+  const forecasts = inReach
+    .filter(({ stationId }) => stationId === nearest.stationId)
+    .sort((a, b) => Date.parse(a.valid?.from ?? '') - Date.parse(b.valid?.from ?? ''));
   const unexpired = forecasts.filter((report) => !hasExpired(report, now));
   return unexpired.length > 0 ? unexpired : forecasts.slice(-1);
 }
@@ -102,20 +102,27 @@ export function checkTfrs({ tfrs, areas }: TfrState, boxes: Bounds[], now: numbe
 export function nearestPartOf(tfr: Notam, place: LatLon): LatLon {
   const rings = ringsOf(tfr);
   if (rings.some((ring) => ringContains(ring, place))) return place;
-  const shrink = Math.cos(place.lat * RADIANS_PER_DEGREE);
-  let nearest = { x: Infinity, y: Infinity };
-  for (const ring of rings) {
-    const corners = ring.map(([lon, lat]) => ({
-      x: wrap180(lon - place.lon) * shrink,
-      y: lat - place.lat,
-    }));
-    for (let index = 1; index < corners.length; index++) {
-      const [a, b] = [corners[index - 1], corners[index]];
-      const [dx, dy] = [b.x - a.x, b.y - a.y];
-      const share = clamp(-(a.x * dx + a.y * dy) / (dx * dx + dy * dy) || 0, 0, 1);
-      const point = { x: a.x + share * dx, y: a.y + share * dy };
-      if (Math.hypot(point.x, point.y) < Math.hypot(nearest.x, nearest.y)) nearest = point;
-    }
-  }
-  return { lat: place.lat + nearest.y, lon: wrap180(place.lon + nearest.x / shrink) };
+  const target = mercator.toPlane(place);
+  const [edge] = rings
+    .map((ring) =>
+      nearestOnOutline(
+        ring.map(([lon, lat]) => mercator.toPlane({ lat, lon })),
+        target,
+      ),
+    )
+    .sort((a, b) => pointGap(a, target) - pointGap(b, target));
+  return mercator.toGround(edge);
+}
+
+/** Of a field's neighbours, nearest first: the first with a current METAR, else with any. */
+export function bestLender(
+  reports: Reports,
+  neighbours: Airport[],
+  now: number,
+): Airport | undefined {
+  const metars = neighbours.map(({ weatherStationId }) =>
+    stationReport(reports, weatherStationId, 'metar'),
+  );
+  const current = metars.findIndex((metar) => metar && !isReportStale(metar, now));
+  return neighbours[current] ?? neighbours[metars.findIndex(Boolean)] ?? neighbours[0];
 }

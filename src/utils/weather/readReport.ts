@@ -5,7 +5,7 @@ import { decodeMetar } from './metar';
 import { resolveDayTime, toInstant } from './reportTime';
 
 const HEADING =
-  /^(METAR|SPECI|TAF|PIREP|WINDS)(?:[.\s]+(?:AMD|COR)(?=\s+[A-Z]))*\s+(\w{2,5})\s+(?:(\d{6})Z)?/;
+  /^(METAR|SPECI|TAF|PIREP|WINDS)(?:[.\s]+(?:AMD|COR)(?=\s+[A-Z]))*\s+(\S+)\s+(?:(\d{6})Z)?/;
 const TAF_VALIDITY = /\s(\d{4})\/(\d{4})\s/;
 
 const KINDS: Record<string, WeatherReport['kind']> = {
@@ -42,8 +42,10 @@ export function readReport(text: string, { source, receivedAt }: Receipt): Weath
   const raw = text.trim().replace(/=$/, '');
   const heading = HEADING.exec(raw);
   if (!heading) return null;
-  const [, type, stationId, dayTime] = heading;
+  const [, type, location, dayTime] = heading;
   const kind = KINDS[type];
+  // ADS-B makes up a PIREP's location from its free text.
+  const stationId = (kind === 'pirep' && /(\w+) UU?A\b/.exec(raw)?.[1]) || location;
 
   let at = dayTime ? resolveDayTime(dayTime, receivedAt) : null;
   let valid = kind === 'taf' ? tafValidity(raw, receivedAt) : null;

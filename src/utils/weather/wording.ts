@@ -1,6 +1,17 @@
 import { DAY_MS } from '@/constants/units';
+import type { LatLon } from '@/models/geo';
+import type { DistanceUnit } from '@/models/settings';
 import type { AltitudeLimit, Notam, TfrArea, TfrPeriod } from '@/models/weather';
-import { DASH, formatBearing, formatFeet, formatUtcDay, formatZulu } from '../format';
+import { compassPoint } from '../compassPoint';
+import {
+  DASH,
+  formatBearing,
+  formatDistance,
+  formatFeet,
+  formatUtcDay,
+  formatZulu,
+} from '../format';
+import { distanceNm, initialBearing } from '../geodesy';
 import { ceilingFt, type Conditions, type Visibility, type Wind } from './conditions';
 import type { Span } from './schedule';
 
@@ -146,4 +157,23 @@ export function tfrTitle({ id, title, text, shape }: Notam): string {
   return [/^(VIP|TFR|UAS)/.test(kind) ? kind : capitalised(kind.toLowerCase()), ...place].join(
     ': ',
   );
+}
+
+/** The altitudes of a TFR's areas, where they all agree. */
+export function formatExtent({ shape }: Notam): string {
+  const areas = shape?.features.map(({ properties }) => properties) ?? [];
+  if (areas.length === 1) return formatLimits(areas[0]);
+  const limits = new Set(areas.map(formatLimits));
+  return `${areas.length} areas${limits.size === 1 ? `, ${[...limits][0].replace('Surface', 'surface')}` : ' at different altitudes'}`;
+}
+
+export function formatStatus(span: Span | null, now: number): string {
+  if (!span) return 'Ended';
+  if (span.from > now) return `From ${formatSpan(span, now)}`;
+  return `Active until ${span.to === Infinity ? 'further notice' : formatWhen(span.to, now)}`;
+}
+
+/** "12.4 nm NE". */
+export function formatAway(from: LatLon, to: LatLon, unit: DistanceUnit): string {
+  return `${formatDistance(distanceNm(from, to), unit)} ${compassPoint(initialBearing(from, to))}`;
 }

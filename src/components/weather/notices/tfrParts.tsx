@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWeatherNow } from '@/hooks/useWeather';
+import type { Notam, TfrArea } from '@/models/weather';
+import { isCutOff } from '@/utils/weather/readReport';
+import { nextAreaSpan, nextSpan } from '@/utils/weather/schedule';
+import { formatLimits, formatPeriod, formatStatus, formatValidity } from '@/utils/weather/wording';
+import { Badge } from '../../common/Badge';
+import { Text } from '../../common/Text';
+
+export function TfrBadge({ tfr }: { tfr: Notam }): ReactNode {
+  const now = useWeatherNow();
+  const span = nextSpan(tfr, now);
+  if (!span) return <Badge label="Ended" />;
+  return span.from <= now ? (
+    <Badge filled tone="danger" label="Active" />
+  ) : (
+    <Badge filled tone="caution" label="Upcoming" />
+  );
+}
+
+const areaName = ({ properties }: TfrArea, index: number): string =>
+  properties.name ?? `Area ${index + 1}`;
+
+/** Each area's altitudes, and whether it is active now. */
+export function TfrAreas({ tfr }: { tfr: Notam }): ReactNode {
+  const now = useWeatherNow();
+  return tfr.shape?.features.map((area, index, areas) => (
+    <View key={index} accessible>
+      <Text variant={areas.length > 1 ? 'body' : 'heading'} weight="bold">
+        {formatLimits(area.properties)}
+      </Text>
+      <Text variant="detail">
+        {[
+          areas.length > 1 && areaName(area, index),
+          formatStatus(nextAreaSpan(tfr, area, now), now),
+          !area.geometry && 'Not drawn',
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+    </View>
+  ));
+}
+
+/** The whole schedule, then the notice as issued. */
+export function TfrText({ tfr }: { tfr: Notam }): ReactNode {
+  const now = useWeatherNow();
+  const areas = tfr.shape?.features ?? [];
+  const hours = areas.map(
+    ({ properties }) =>
+      properties.schedule.map((period) => formatPeriod(period, tfr, now)).join('\n') ||
+      formatValidity(tfr, now),
+  );
+  const schedule =
+    new Set(hours).size > 1
+      ? areas.map((area, index) => `${areaName(area, index)}: ${hours[index]}`).join('\n')
+      : hours[0];
+  return (
+    <>
+      <Text variant="detail" weight="semibold">
+        {schedule ?? formatValidity(tfr, now)}
+      </Text>
+      {isCutOff(tfr.text) && (
+        <Text variant="detail" weight="semibold" color="caution">
+          This text is not whole. Ask Flight Service for the rest.
+        </Text>
+      )}
+      <Text variant="report">{tfr.text.replace(/\s+/g, ' ')}</Text>
+    </>
+  );
+}

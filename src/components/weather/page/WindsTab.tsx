@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { useWeatherNow } from '@/hooks/useWeather';
+import { windsNear } from '@/services/weather/selectors';
+import { formatAway } from '@/utils/weather/wording';
+import { Card } from '../../common/Card';
+import { StateView } from '../../common/StateView';
+import { Text } from '../../common/Text';
+import { WindsTable } from '../reports/WindsTable';
+import type { Focus } from './useFocus';
+
+/** Over the airplane and over the active point. */
+export function WindsTab({ here, active }: Focus): ReactNode {
+  const reports = useStore(useServices().weather.reportStore);
+  const now = useWeatherNow();
+  const unit = useSetting('distanceUnit');
+  const stations = (active ? [here, active] : [here])
+    .map((place) => windsNear(reports, place, now))
+    .filter(([first], index, all) => first && first !== all[index - 1]?.[0]);
+
+  if (stations.length === 0)
+    return (
+      <StateView
+        icon="layers"
+        tone="neutral"
+        title="No winds aloft received"
+        message="They come from the internet, or in flight from an ADS-B receiver."
+      />
+    );
+  return stations.map((forecasts) => {
+    const [{ stationId, place }] = forecasts;
+    const away = place && (
+      <Text variant="detail" color="secondary" numeric>
+        {formatAway(here, place, unit)}
+      </Text>
+    );
+    return (
+      <Card key={stationId} title={`Over ${stationId}`} icon="layers-outline" accessory={away}>
+        <WindsTable forecasts={forecasts} />
+      </Card>
+    );
+  });
+}

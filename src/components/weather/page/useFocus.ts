@@ -1,0 +1,66 @@
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import { useDatabaseEdition, useFirstPosition } from '@/hooks/useAirport';
+import { type Loaded, useLoaded } from '@/hooks/useLoaded';
+import { useServices } from '@/hooks/useServices';
+import { useCoarsePosition, useWanted } from '@/hooks/useWeather';
+import type { ActivePoint } from '@/models/activePoint';
+import type { Airport } from '@/models/airports';
+import type { LatLon } from '@/models/geo';
+import { mercator } from '@/utils/mercator';
+
+export interface NearbyAirports {
+  /** The active airport, or the station nearest to another kind of active point. */
+  atActive: Airport | null;
+  nearest: Airport[];
+}
+
+/** Where the Weather page is about. */
+export interface Focus {
+  /** The airplane, or the middle of the map when no position is known. */
+  here: LatLon;
+  hereName: 'you' | 'the map’s center';
+  active: ActivePoint | null;
+  airports: Loaded<NearbyAirports>;
+}
+
+const NEAREST_COUNT = 8;
+
+export function useFocus(): Focus {
+  const { activePoint, airports: directory, map } = useServices();
+  const [mapCentre] = useState(() => mercator.toGround(map.view.getState().camera));
+  const position = useCoarsePosition(0.5);
+  const [openedAt] = useState(position ?? mapCentre);
+  // The list is chosen once, so that it does not reorder while it is read.
+  const anchor = useFirstPosition() ?? openedAt;
+  const active = useStore(activePoint.store, (state) => state.point);
+  const edition = useDatabaseEdition();
+
+  const airports = useLoaded(
+    useCallback(async () => {
+      if (!edition) return { atActive: null, nearest: [] };
+      const stationsNear = (place: LatLon, count: number): Promise<Airport[]> =>
+        directory.nearest(place, count, { withWeather: true });
+      const field =
+        active?.waypoint?.kind === 'airport'
+          ? await directory.details(active.waypoint.ident)
+          : null;
+      const atActive = field ?? (active && (await stationsNear(active, 1))[0]) ?? null;
+      const nearest = await stationsNear(anchor, NEAREST_COUNT);
+      return { atActive, nearest: nearest.filter(({ ident }) => ident !== atActive?.ident) };
+    }, [directory, edition, anchor, active]),
+  );
+  const listed =
+    airports.status === 'ready' ? [airports.value.atActive, ...airports.value.nearest] : [];
+  useWanted(
+    'stations',
+    listed.map((airport) => airport?.weatherStationId ?? null),
+  );
+
+  return {
+    here: position ?? mapCentre,
+    hereName: position ? 'you' : 'the map’s center',
+    active,
+    airports,
+  };
+}

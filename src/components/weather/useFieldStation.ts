@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { useWanted, useWeatherNow } from '@/hooks/useWeather';
+import type { Airport } from '@/models/airports';
+import { bestLender } from '@/services/weather/selectors';
+import { formatAway } from '@/utils/weather/wording';
+
+export interface FieldStation {
+  /** Null while neighbours are looked up, and when there is none. */
+  stationId: string | null;
+  isLoading: boolean;
+  /** Says whose weather it is, when it is not the field's own. */
+  borrowedFrom: string | null;
+}
+
+const NEIGHBOURS = 3;
+
+export function useFieldStation(airport: Airport): FieldStation {
+  const { airports, weather } = useServices();
+  const unit = useSetting('distanceUnit');
+  const now = useWeatherNow();
+  const { lat, lon, weatherStationId: own } = airport;
+  const lookup = useLoaded(
+    useCallback(
+      async () => (own ? [] : airports.nearest({ lat, lon }, NEIGHBOURS, { withWeather: true })),
+      [airports, own, lat, lon],
+    ),
+  );
+  const neighbours = lookup.status === 'ready' ? lookup.value : [];
+  useWanted(
+    'stations',
+    neighbours.map(({ weatherStationId }) => weatherStationId),
+  );
+  const lender = useStore(weather.reportStore, (reports) => bestLender(reports, neighbours, now));
+
+  if (!lender)
+    return { stationId: own, isLoading: !own && lookup.status === 'loading', borrowedFrom: null };
+  const borrowedFrom = `${lender.weatherStationId} ${lender.name}, ${formatAway(airport, lender, unit)}`;
+  return { stationId: lender.weatherStationId, isLoading: false, borrowedFrom };
+}

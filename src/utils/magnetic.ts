@@ -4,8 +4,8 @@ import type { LatLon, MagneticDeg, TrueDeg } from '@/models/geo';
 import { wrap360 } from './angles';
 import { clamp } from './clamp';
 
-// The span of the library's models, the last of which is WMM2025. It throws outside them.
-const FIRST_MODEL_DAY = Date.UTC(2014, 11, 16);
+// The span of WMM2025, after which the library throws. A clock that is set before it is wrong.
+const FIRST_MODEL_DAY = Date.UTC(2024, 10, 14);
 const LAST_MODEL_DAY = Date.UTC(2029, 10, 13);
 
 export function isMagneticModelOld(now: number): boolean {

@@ -18,7 +18,8 @@ export function arrivalFacts(airport: AirportDetails): Fact[] {
 
   if (contact) add(contact.type, [formatMhz(contact.mhz)]);
   if (ctafMhz !== null && contact?.type !== 'CTAF') add('CTAF', [formatMhz(ctafMhz)]);
-  for (const radio of WEATHER_RADIOS) {
+  const radio = WEATHER_RADIOS.find((name) => frequencies.some(({ type }) => type === name));
+  if (radio) {
     add(
       radio,
       frequencies.flatMap(({ type, mhz }) => (type === radio ? formatMhz(mhz) : [])),

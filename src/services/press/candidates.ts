@@ -10,9 +10,9 @@ const MOST_OTHERS = 4;
 const NAVAID_HANDICAP = 0.35;
 const MINOR_FIELD_HANDICAP = 0.7;
 
-/** Null for what is only offered: helipads, test signals and the fixes that no VFR chart shows. */
+/** Null for what is only offered: helipads, and the fixes that no VFR chart shows. */
 function handicap({ kind, type, isPublic }: Waypoint): number | null {
-  if (kind === 'fix' || type === 'heliport' || type === 'VOT') return null;
+  if (kind === 'fix' || type === 'heliport') return null;
   if (kind !== 'airport') return NAVAID_HANDICAP;
   return type === 'airport' && isPublic ? 0 : MINOR_FIELD_HANDICAP;
 }

@@ -13,11 +13,13 @@ const OVER_STATION_NM = 0.05;
 const SPOKEN: Record<string, string> = {
   exec: 'Executive',
   fld: 'Field',
+  intcntl: 'Intercontinental',
   intl: 'International',
   meml: 'Memorial',
   muni: 'Municipal',
   ntl: 'National',
   rgnl: 'Regional',
+  trml: 'Terminal',
 };
 const CONTRACTION = new RegExp(`\\b(${Object.keys(SPOKEN).join('|')})\\b`, 'gi');
 

@@ -64,7 +64,7 @@ export function CardFrame({
               {title}
               {subtitle && (
                 <Text variant="detail" weight="medium" color="secondary">
-                  {`  ${subtitle}`}
+                  {`\u2002${subtitle}`}
                 </Text>
               )}
             </Text>

@@ -26,7 +26,7 @@ export function FigureLine({ text, timeEnRoute }: FigureLineProps): ReactNode {
               variant="heading"
               weight="medium"
               color="secondary"
-              style={styles.words}
+              style={part === ' ' ? styles.gap : styles.words}
             >
               {part}
             </Text>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
   },
   // The heading's line height stays, since a phone takes a line's height from its first run.
   words: { fontSize: typography.detail.fontSize, letterSpacing: 0 },
+  gap: { letterSpacing: space.xs },
 });

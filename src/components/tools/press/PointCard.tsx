@@ -120,7 +120,12 @@ export function PointCard({
   const airport = loaded.status === 'ready' ? loaded.value : null;
   const failure = loaded.status === 'failed' ? loaded.message : point.failure;
   const route = useMemo(() => position && [position, place], [position, place]);
-  const navaidType = waypoint?.kind === 'navaid' && waypoint.type;
+
+  function badge(): ReactNode {
+    if (failure) return <Badge tone="caution" label="No data" />;
+    if (airport) return <AirportBadge airport={airport} />;
+    return waypoint?.kind === 'navaid' && waypoint.type && <Badge label={waypoint.type} />;
+  }
 
   const more = (
     <>
@@ -152,9 +157,7 @@ export function PointCard({
       label="Pressed point"
       title={waypoint?.ident ?? point.label ?? 'Point'}
       subtitle={waypoint?.name ?? formatLatLon(place)}
-      badge={
-        airport ? <AirportBadge airport={airport} /> : navaidType && <Badge label={navaidType} />
-      }
+      badge={badge()}
       actions={actions.slice(0, TILES_AT_REST)}
       more={more}
       onClose={session.clear}

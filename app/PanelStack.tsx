@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
@@ -12,11 +12,13 @@ interface PanelStackProps {
   screens: { key: string; content: ReactNode }[];
 }
 
-/** The stack on a large display: pages open in a floating panel, and the chart stays live beside it. */
+/** The stack on a tablet: where there is room, pages open in a panel beside the live chart. */
 export function PanelStack({ screens: [flight, ...pages] }: PanelStackProps): ReactNode {
   const styles = useStyles();
-  const { margin, panelWidth } = usePanelLayout();
-  const { top, bottom, left } = useSafeAreaInsets();
+  const { form, margin, panelWidth } = usePanelLayout();
+  const insets = useSafeAreaInsets();
+  const { top, bottom, left } = insets;
+  const floats = form === 'large';
   const place = {
     top: top + margin,
     bottom: Math.max(bottom, margin),
@@ -25,12 +27,18 @@ export function PanelStack({ screens: [flight, ...pages] }: PanelStackProps): Re
   };
   return (
     <View style={styles.fill}>
-      <PanelCoverContext value={pages.length > 0 ? panelWidth + margin : 0}>
+      <PanelCoverContext value={floats && pages.length > 0 ? panelWidth + margin : 0}>
         {flight.content}
       </PanelCoverContext>
-      <SafeAreaInsetsContext value={NO_INSETS}>
+      <SafeAreaInsetsContext value={floats ? NO_INSETS : insets}>
         {pages.map(({ key, content }, index) => (
-          <View key={key} style={[styles.panel, place, index < pages.length - 1 && styles.covered]}>
+          <View
+            key={key}
+            style={[
+              floats ? [styles.panel, place] : StyleSheet.absoluteFill,
+              index < pages.length - 1 && styles.covered,
+            ]}
+          >
             {content}
           </View>
         ))}

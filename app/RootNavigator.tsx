@@ -5,11 +5,12 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { SetupFlow } from '@/components/setup/SetupFlow';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
+import type { FlightTabs } from '@/models/routes';
 import { FlightNavigator } from './FlightNavigator';
 import { PAGES } from './pages';
 import { PanelStack } from './PanelStack';
@@ -23,7 +24,8 @@ const AFTER_SETUP: InitialState = {
 
 export function RootNavigator(): ReactNode {
   const { colors, isNight } = useTheme();
-  const isLarge = usePanelLayout().form === 'large';
+  const { isTablet } = usePanelLayout();
+  const lastTab = useRef<keyof FlightTabs>('Map');
   const needsSetup = useSetting('noticeAcceptedAt') === null;
   const [isFirstRun] = useState(needsSetup);
   const theme = useMemo(() => {
@@ -41,7 +43,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, descriptors, children }) =>
-          isLarge ? (
+          isTablet ? (
             <PanelStack
               screens={state.routes.map(({ key }) => ({ key, content: descriptors[key].render() }))}
             />
@@ -50,7 +52,7 @@ export function RootNavigator(): ReactNode {
           )
         }
       >
-        <Stack.Screen name="Flight" component={FlightNavigator} />
+        <Stack.Screen name="Flight">{() => <FlightNavigator lastTab={lastTab} />}</Stack.Screen>
         <Stack.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
           {Object.entries(PAGES).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

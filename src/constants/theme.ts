@@ -24,6 +24,8 @@ const day = {
   ...bothThemes,
   page: '#F2EFE9',
   card: '#FFFFFF',
+  /** What a plate lies on. */
+  desk: '#DEDFE3',
   text: '#1C1C1E',
   secondary: '#5E5E63',
   /** Inks for text and glyphs on a page, a card or their own wash. */
@@ -51,6 +53,7 @@ const night: Palette = {
   ...bothThemes,
   page: '#1C1C2E',
   card: '#252538',
+  desk: '#050507',
   text: '#F2F2F7',
   secondary: '#ABABC2',
   accent: '#66B0FF',

@@ -1,25 +1,33 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { FlightTabs, Pages } from '@/models/routes';
+import { useServices } from './useServices';
 
 export interface Navigator {
   openPage<Name extends keyof Pages>(name: Name, params?: Pages[Name]): void;
   back(): void;
   /** Closes every page. */
   showMap(): void;
-  showPlates(params?: FlightTabs['Plates']): void;
+  /** With no airport, Plates is as it was left. */
+  showPlates(wanted?: { airportIdent: string; open: 'list' | 'diagram' }): void;
 }
 
 export function useNavigator(): Navigator {
   const navigation = useNavigation();
+  const { plates } = useServices();
   return useMemo(() => {
-    const showTab = (screen: keyof FlightTabs, params?: object): void =>
-      navigation.dispatch(StackActions.popTo('Flight', { screen, params }));
+    const showTab = (screen: keyof FlightTabs): void =>
+      navigation.dispatch(StackActions.popTo('Flight', { screen }));
     return {
       openPage: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
       back: () => navigation.goBack(),
       showMap: () => showTab('Map'),
-      showPlates: (params) => showTab('Plates', params),
+      showPlates(wanted) {
+        if (wanted)
+          plates.showList({ airport: wanted.airportIdent, openDiagram: wanted.open === 'diagram' });
+        else plates.enter();
+        showTab('Plates');
+      },
     };
-  }, [navigation]);
+  }, [navigation, plates]);
 }

@@ -4,8 +4,7 @@ export type WeatherTab = 'airports' | 'winds' | 'pireps' | 'tfrs';
 /** The two views that stay mounted in flight. */
 export type FlightTabs = {
   Map: undefined;
-  /** With no airport, Plates is as it was left. */
-  Plates: { airportIdent: string; open: 'list' | 'diagram' } | undefined;
+  Plates: undefined;
 };
 
 /** Pages that open over the map on a phone, and beside it on a large display. */

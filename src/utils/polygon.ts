@@ -1,3 +1,4 @@
+import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import { clamp } from './clamp';
 
@@ -26,4 +27,10 @@ export function nearestOnOutline(corners: Point[], { x, y }: Point): Point {
       nearest = point;
   });
   return nearest;
+}
+
+export function boxAround(corners: Point[]): Box {
+  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }

@@ -18,11 +18,20 @@ interface PageProps {
   pinned?: ReactNode;
   /** False when the child is a list that scrolls and pads itself. */
   scrolls?: boolean;
+  /** For a page that is not a screen of its own. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
 /** The frame of every page: its title, Close, the safe area and the keyboard. */
-export function Page({ title, subtitle, pinned, scrolls = true, children }: PageProps): ReactNode {
+export function Page({
+  title,
+  subtitle,
+  pinned,
+  scrolls = true,
+  onClose,
+  children,
+}: PageProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { back } = useNavigator();
@@ -53,7 +62,7 @@ export function Page({ title, subtitle, pinned, scrolls = true, children }: Page
             )}
           </View>
           <SimulatedChip />
-          <RoundButton label="Close" onPress={back} />
+          <RoundButton label="Close" onPress={onClose ?? back} />
         </View>
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {scrolls ? (

@@ -11,13 +11,17 @@ const byUrgency = (a: MapAlert, b: MapAlert): number =>
   ALERT_KINDS.indexOf(a.kind) - ALERT_KINDS.indexOf(b.kind);
 
 /** The most urgent alert, with a count that opens the others. */
-export function AlertSlot(): ReactNode {
+export function AlertSlot({
+  kinds = ALERT_KINDS,
+}: {
+  kinds?: readonly MapAlert['kind'][];
+}): ReactNode {
   const raised = [
     ...useDeviceAlerts(),
     ...useObstacleAlerts(),
     ...usePositionAlerts(),
     ...usePermissionAlerts(),
-  ];
+  ].filter(({ kind }) => kinds.includes(kind));
   const [dismissed, setDismissed] = useState<string[]>([]);
   const [showsAll, setShowsAll] = useState(false);
 

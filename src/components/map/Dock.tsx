@@ -2,34 +2,18 @@ import type { ReactNode } from 'react';
 import { CHART_TARGET } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
+import { useFlightView } from '@/hooks/useFlightView';
 import { useNavigator } from '@/hooks/useNavigator';
+import { BarButton } from '../common/BarButton';
 import { Glass } from '../common/Glass';
-import { Icon, type IconName } from '../common/Icon';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-
-function Shortcut({
-  label,
-  icon,
-  onPress,
-}: {
-  label: string;
-  icon: IconName;
-  onPress: () => void;
-}): ReactNode {
-  return (
-    <Touchable aria-label={label} style={useStyles().shortcut} onPress={onPress}>
-      <Icon name={icon} color="accent" />
-      <Text variant="label" color="accent">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 export function Dock(): ReactNode {
   const styles = useStyles();
   const { openPage, showPlates } = useNavigator();
+  const { sideBySide } = useFlightView();
   return (
     <Glass corner="round" role="navigation" aria-label="Dock" style={styles.dock}>
       <Touchable aria-label="Search" style={styles.search} onPress={() => openPage('Search')}>
@@ -38,8 +22,10 @@ export function Dock(): ReactNode {
           Search
         </Text>
       </Touchable>
-      <Shortcut label="Nearest" icon="navigate" onPress={() => openPage('Nearest')} />
-      <Shortcut label="Plates" icon="document-text" onPress={() => showPlates()} />
+      <BarButton leads label="Nearest" icon="navigate" onPress={() => openPage('Nearest')} />
+      {!sideBySide && (
+        <BarButton leads label="Plates" icon="document-text" onPress={() => showPlates()} />
+      )}
     </Glass>
   );
 }
@@ -55,13 +41,5 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.lg,
     borderRadius: radius.round,
     backgroundColor: colors.neutralWash,
-  },
-  shortcut: {
-    minWidth: 70,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.round,
-    backgroundColor: colors.accentWash,
   },
 }));

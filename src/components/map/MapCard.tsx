@@ -4,6 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import type { MapCardRef } from '@/services/map/mapService';
 import { Banner } from '../common/Banner';
 import { CrashGuard } from '../common/CrashGuard';
+import { PlateOverlayCard } from '../plates/PlateOverlayCard';
 import { PressCard } from '../tools/PressCard';
 import { TrafficCard } from '../traffic/TrafficCard';
 import { StationCard } from '../weather/StationCard';
@@ -14,6 +15,7 @@ const CARDS: Record<MapCardRef['kind'], ComponentType<{ id: string }>> = {
   tfr: TfrCard,
   station: StationCard,
   traffic: TrafficCard,
+  plate: PlateOverlayCard,
 };
 
 /** Takes the dock's place, with no backdrop, so that the chart stays within reach. */

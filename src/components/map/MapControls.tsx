@@ -1,10 +1,9 @@
 import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CHART_TARGET, MAP_CONTROL_TEXT_SCALE, SIDEWAYS_CARD_WIDTH } from '@/constants/layout';
 import { space } from '@/constants/theme';
-import { PanelCoverContext, usePanelLayout } from '@/hooks/usePanelLayout';
+import { PanelCoverContext, useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import type { Box } from '@/models/camera';
 import type { InstalledPackage } from '@/models/packages';
@@ -38,9 +37,9 @@ interface MapControlsProps {
 
 /** All that floats over the chart, in one flex layout, so that nothing covers anything else. */
 export function MapControls({ surface, unreadable, onClearArea }: MapControlsProps): ReactNode {
-  const { form, margin, panelWidth } = usePanelLayout();
-  const insets = useSafeAreaInsets();
+  const { form, panelWidth } = usePanelLayout();
   const panelCover = useContext(PanelCoverContext);
+  const frame = useFloatingMargins(panelCover);
   const card = useStore(useServices().map.store, (state) => state.card);
   const windowWidth = useWindowDimensions().width;
   const width = (useStore(surface.sighting, ({ view }) => view.width) || windowWidth) - panelCover;
@@ -56,12 +55,6 @@ export function MapControls({ surface, unreadable, onClearArea }: MapControlsPro
       onClearArea({ x: layout.x, y: layout.y, width: layout.width, height: layout.height });
   }
 
-  const frame = {
-    paddingTop: insets.top + margin,
-    paddingRight: insets.right + margin,
-    paddingBottom: Math.max(insets.bottom, margin),
-    paddingLeft: insets.left + panelCover + margin,
-  };
   const buttons = <MapButtons inOneRow={buttonsInRow} />;
   const foot = (
     <Through

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { InstalledPackage } from '@/models/packages';
@@ -35,6 +33,7 @@ const OVERLAYS = {
 
 interface MapViewProps {
   surface: SurfaceHandle;
+  onShow: boolean;
   onUnreadable: (packages: InstalledPackage[]) => void;
 }
 
@@ -55,18 +54,15 @@ function MapOwnship(): ReactNode {
 }
 
 /** The chart and all that is drawn on it. */
-export const MapView = memo(function MapView({ surface, onUnreadable }: MapViewProps): ReactNode {
+export const MapView = memo(function MapView({
+  surface,
+  onShow,
+  onUnreadable,
+}: MapViewProps): ReactNode {
   const layer = useSetting('layer');
   const charts = usePackagesInUse(layer);
-  const isFocused = useIsFocused();
-  const { form } = usePanelLayout();
   return (
-    <Surface
-      surface={surface}
-      label="Moving map"
-      ground={mercator}
-      visible={isFocused || form === 'large'}
-    >
+    <Surface surface={surface} label="Moving map" ground={mercator} visible={onShow}>
       <MapPart name="Coastline">
         <BackdropLayer under={charts} />
       </MapPart>

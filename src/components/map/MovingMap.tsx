@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { backdropInk } from '@/constants/chartInks';
 import { makeStyles } from '@/hooks/makeStyles';
+import { useFlightView } from '@/hooks/useFlightView';
 import { useServices } from '@/hooks/useServices';
 import type { Box } from '@/models/camera';
 import type { InstalledPackage } from '@/models/packages';
+import { Through } from '../common/Through';
 import { createSurface } from '../surface/createSurface';
 import { MapControls } from './MapControls';
 import { MapView } from './MapView';
@@ -18,12 +20,15 @@ export function MovingMap(): ReactNode {
   );
   const [clearArea, setClearArea] = useState<Box | null>(null);
   const [unreadable, setUnreadable] = useState<InstalledPackage[]>([]);
+  const { onShow } = useFlightView();
   useMapCamera(surface, clearArea);
 
   return (
-    <View style={styles.map}>
-      <MapView surface={surface} onUnreadable={setUnreadable} />
-      <MapControls surface={surface} unreadable={unreadable} onClearArea={setClearArea} />
+    <View aria-hidden={!onShow} style={styles.map}>
+      <MapView surface={surface} onShow={onShow} onUnreadable={setUnreadable} />
+      <Through style={onShow ? styles.controls : styles.hidden}>
+        <MapControls surface={surface} unreadable={unreadable} onClearArea={setClearArea} />
+      </Through>
     </View>
   );
 }
@@ -35,4 +40,6 @@ const useStyles = makeStyles(({ isNight }) => ({
     userSelect: 'none',
     backgroundColor: backdropInk[isNight ? 'night' : 'day'].land,
   },
+  controls: { flex: 1 },
+  hidden: { display: 'none' },
 }));

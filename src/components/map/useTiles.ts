@@ -1,4 +1,4 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { useCallback, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
@@ -8,6 +8,7 @@ import type { ChartLayer, InstalledPackage } from '@/models/packages';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import { createTileLoader } from '@/services/charts/tileLoader';
 import { toSheets, wantedTiles } from '@/services/charts/wantedTiles';
+import { decodeImage } from '../surface/decodeImage';
 import type { Own, Painter, PaintLevel } from '../surface/painter';
 import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
 import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
@@ -27,9 +28,7 @@ interface TileLayerOptions {
 }
 
 function decode(bytes: Uint8Array): SkImage {
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
+  const image = decodeImage(bytes);
   if (!image) throw new Error('A tile is not an image');
   return image;
 }

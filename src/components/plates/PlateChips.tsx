@@ -1,5 +1,29 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/hooks/useServices';
+import { shortPlateName } from '@/services/plates/plateMarks';
+import { Chip } from '../common/Chip';
+import { ExpiredChip } from '../common/ExpiredChip';
+import { TaxiChip } from './TaxiChip';
 
+/** The map's chips for the plate that lies on it, and for the diagram after landing. */
 export function PlateChips(): ReactNode {
-  return null;
+  const { plates, map } = useServices();
+  const { mark, plate } = useStore(plates.onMap);
+  return (
+    <>
+      <TaxiChip />
+      {mark && plate && (
+        <>
+          <Chip
+            overChart
+            icon="layers"
+            label={shortPlateName(mark)}
+            onPress={() => map.openCard({ kind: 'plate', id: mark.plateId })}
+          />
+          <ExpiredChip overChart subject="Plate" editions={[plate.edition]} />
+        </>
+      )}
+    </>
+  );
 }

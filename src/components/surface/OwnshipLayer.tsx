@@ -9,6 +9,7 @@ import { trueDeg } from '@/utils/angles';
 import { planeToScreen } from '@/utils/camera';
 import { toPlaneFix } from '@/utils/glide';
 import { planeDirection } from '@/utils/planeDirection';
+import { clipToRegion, type Region } from './clipToRegion';
 import { drawPill, makePill, useLabelFont } from './labels';
 import type { Painter } from './painter';
 import { fillPaint, strokePaint } from './paints';
@@ -34,6 +35,8 @@ interface OwnshipLayerProps {
   staleNote?: string | null;
   /** How many minutes of flight the track line shows. */
   trackMinutes: number;
+  /** The only part of the plane that may be drawn on. */
+  within?: Region | null;
 }
 
 function drawCrosshair(canvas: SkCanvas): void {
@@ -63,6 +66,7 @@ export function OwnshipLayer({
   position,
   staleNote = null,
   trackMinutes,
+  within = null,
 }: OwnshipLayerProps): null {
   const { surface, ground } = useSurface();
   const font = useLabelFont();
@@ -89,6 +93,7 @@ export function OwnshipLayer({
       if (!frame.ownship) return;
       const { x, y } = planeToScreen(frame, frame.ownship);
       const { angleDeg } = frame.ownship;
+      if (within) clipToRegion(canvas, within, frame);
       canvas.translate(x, y);
       if (isPlaced) return drawCrosshair(canvas);
       if (note) drawPill(canvas, note, { x: 0, y: NOTE_DROP });
@@ -101,7 +106,7 @@ export function OwnshipLayer({
       drawTrackLine(canvas, minuteUnits * frame.scale, trackMinutes);
       for (const paint of body) canvas.drawPath(AIRPLANE, paint);
     };
-  }, [position, ground, font, staleNote, isLive, trackMinutes]);
+  }, [position, ground, font, staleNote, isLive, trackMinutes, within]);
   usePainter('ownship', makePainter);
 
   return null;

@@ -191,6 +191,7 @@ export function createGestures(
       if (drag.get().underWay || drag.get().spent) return;
       const screen = { x, y };
       const isSecond =
+        !inking.get() &&
         Date.now() - lastTap.get().at < DOUBLE_TAP_MS &&
         pointGap(lastTap.get(), screen) < 2 * WOBBLE_PT;
       lastTap.set({ x, y, at: isSecond ? 0 : Date.now() });

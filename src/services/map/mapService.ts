@@ -10,7 +10,7 @@ import { mercator } from '@/utils/mercator';
 
 /** The card that has taken the dock's place. Its owner knows what the id names. */
 export interface MapCardRef {
-  kind: 'press' | 'tfr' | 'station' | 'traffic';
+  kind: 'press' | 'tfr' | 'station' | 'traffic' | 'plate';
   id: string;
 }
 

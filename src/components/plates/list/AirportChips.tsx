@@ -1,0 +1,65 @@
+import { useCallback, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
+import { useDatabaseEdition, useFirstPosition } from '@/hooks/useAirport';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useServices } from '@/hooks/useServices';
+import type { AirportMark } from '@/models/plateBookmarks';
+import { Chip } from '../../common/Chip';
+import type { IconName } from '../../common/Icon';
+
+interface AirportChipsProps {
+  listed: AirportMark | null;
+  onChoose: (airport: AirportMark | string) => void;
+  onFind: () => void;
+}
+
+/** The active airport, the nearest and the recent ones, one tap apart. */
+export function AirportChips({ listed, onChoose, onFind }: AirportChipsProps): ReactNode {
+  const { plates, airports, activePoint } = useServices();
+  const recent = useStore(plates.binder, (binder) => binder.recentAirports);
+  const active = useStore(activePoint.store, ({ point }) =>
+    point?.waypoint?.kind === 'airport' ? point.waypoint.ident : null,
+  );
+  const position = useFirstPosition();
+  const edition = useDatabaseEdition();
+  const lookup = useLoaded(
+    useCallback(
+      async () => (position && edition ? airports.nearest(position, 1, { publicUse: true }) : []),
+      [airports, edition, position],
+    ),
+  );
+  const [nearest] = lookup.status === 'ready' ? lookup.value : [];
+
+  const choices = new Map<string, AirportMark | string>(active ? [[active, active]] : []);
+  for (const airport of [nearest, ...recent, listed])
+    if (airport) choices.set(airport.ident, airport);
+  const iconOf = (ident: string): IconName =>
+    ident === active ? 'flag' : ident === nearest?.ident ? 'navigate' : 'time';
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.row}
+    >
+      <Chip icon="search" label="Find airport" onPress={onFind} />
+      {[...choices].map(([ident, airport]) => (
+        <Chip
+          key={ident}
+          icon={iconOf(ident)}
+          label={ident}
+          selected={ident === listed?.ident}
+          onPress={() => onChoose(airport)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.lg },
+  row: { gap: space.sm, paddingHorizontal: space.lg },
+});

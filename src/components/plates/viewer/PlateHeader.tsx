@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CHART_TARGET } from '@/constants/layout';
+import { space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { useFlightReadings } from '@/hooks/useFlightReadings';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useServices } from '@/hooks/useServices';
+import type { PlateMark } from '@/models/plateBookmarks';
+import type { LibraryPlate } from '@/services/plateLibrary/plateLibrary';
+import { DASH } from '@/utils/format';
+import { Glass } from '../../common/Glass';
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+import { Touchable } from '../../common/Touchable';
+import { PinButton } from '../PinButton';
+import { describeValidity } from '../plateWords';
+
+interface PlateHeaderProps {
+  mark: PlateMark;
+  plate: LibraryPlate | null;
+  inOneRow: boolean;
+}
+
+function Readings({ inOneRow }: { inOneRow: boolean }): ReactNode {
+  const styles = useStyles();
+  const stacked = usePanelLayout().form === 'sideways' || inOneRow;
+  return (
+    <View
+      role="region"
+      aria-label="Flight data"
+      style={[styles.readings, inOneRow ? styles.beside : styles.below]}
+    >
+      {Object.values(useFlightReadings()).map(({ label, spokenLabel, value, unit }) => (
+        <View key={label} role="group" aria-label={spokenLabel} style={!stacked && styles.inLine}>
+          <Text variant="label" color="stripLabel" allowFontScaling={false}>
+            {label}
+          </Text>
+          <Text variant="row" weight="bold" color="stripText" numeric allowFontScaling={false}>
+            {value}
+            <Text variant="label" color="stripLabel" allowFontScaling={false}>
+              {value === DASH ? '' : `\u00A0${unit}`}
+            </Text>
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { plates } = useServices();
+  const title = `${mark.airport.ident} · ${plate?.name ?? mark.name}`;
+  return (
+    <Glass fill="strip" style={inOneRow && styles.row}>
+      <View style={[styles.row, inOneRow && styles.fill]}>
+        <Touchable
+          aria-label={`${title}. Choose another plate`}
+          style={[styles.row, styles.fill, styles.title]}
+          onPress={() => plates.showList({ airport: mark.airport })}
+        >
+          <Icon name="list" size={22} color="stripText" />
+          <View style={styles.fill}>
+            <Text variant="detail" weight="bold" color="stripText" numberOfLines={3}>
+              {title}
+            </Text>
+            <Text variant="caption" color="stripLabel">
+              {plate ? describeValidity(plate.edition) : mark.airport.name}
+            </Text>
+          </View>
+        </Touchable>
+        <PinButton mark={mark} onStrip />
+      </View>
+      <Readings inOneRow={inOneRow} />
+    </Glass>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  title: {
+    gap: space.md,
+    minHeight: CHART_TARGET,
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+  },
+  readings: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 5,
+    borderColor: colors.stripHairline,
+  },
+  below: { borderTopWidth: StyleSheet.hairlineWidth },
+  beside: { width: 300, paddingRight: space.xl, borderLeftWidth: StyleSheet.hairlineWidth },
+  inLine: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.xs,
+  },
+}));

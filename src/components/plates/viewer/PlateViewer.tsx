@@ -1,0 +1,82 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useServices } from '@/hooks/useServices';
+import type { Box } from '@/models/camera';
+import type { PlateMark } from '@/models/plateBookmarks';
+import { pageProjection } from '@/utils/platePlacement';
+import { createSurface } from '../../surface/createSurface';
+import { Surface } from '../../surface/Surface';
+import { InkTools } from '../../tools/ink/InkTools';
+import { SessionCard } from '../../tools/press/SessionCard';
+import { usePageImage } from '../usePageImage';
+import { PageLayer } from './PageLayer';
+import { PageMarks } from './PageMarks';
+import { PinRow } from './PinRow';
+import { PlateFrame } from './PlateFrame';
+import { PlateStatus } from './PlateStatus';
+import { PlateToolbar } from './PlateToolbar';
+import { PlateTrouble } from './PlateTrouble';
+import { usePageCamera } from './usePageCamera';
+import { usePageModes } from './usePageModes';
+
+const BEFORE_A_PAGE = {
+  camera: { x: 0, y: 0, scale: 1, bearingDeg: 0 },
+  limits: { minScale: 1, maxScale: 1, extent: { x: 0, y: 0, width: 0, height: 0 } },
+  wraps: false,
+};
+
+export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean }): ReactNode {
+  const { views, opened, notes } = useServices().plates;
+  const [surface] = useState(() => createSurface(BEFORE_A_PAGE));
+  const [clear, setClear] = useState<Box | null>(null);
+  const plate = useStore(opened, (held) => held.plate);
+  const pageIndex = useStore(views.store, () => (plate ? views.of(plate).pageIndex : 0));
+  const quarterTurns = useStore(views.store, () => (plate ? views.of(plate).quarterTurns : 0));
+  const page = plate?.pages[pageIndex];
+  const ground = useMemo(() => (page?.placement ? pageProjection(page.placement) : null), [page]);
+  const image = usePageImage(plate, pageIndex);
+  const modes = usePageModes(page);
+  const hasCard = useStore(modes.session.store, ({ points }) => points.length > 0);
+  const shown = useMemo(
+    () => (plate && page ? { plate, page, pageIndex, notes: notes.on(plate, pageIndex) } : null),
+    [notes, plate, page, pageIndex],
+  );
+  const isDrawn = shown !== null && image.status === 'ready';
+
+  usePageCamera(surface, { plate, page, quarterTurns, clear, following: modes.following });
+  useBackButton(hasCard ? modes.session.clear : modes.inking ? () => modes.setInking(false) : null);
+
+  return (
+    <View aria-hidden={!onShow} style={styles.viewer}>
+      <Surface surface={surface} label={`Plate ${mark.name}`} ground={ground} visible={onShow}>
+        {isDrawn && clear && (
+          <>
+            <PageLayer page={shown.page} image={image.value} />
+            <PageMarks shown={shown} modes={modes} />
+          </>
+        )}
+      </Surface>
+      {onShow && (
+        <PlateFrame
+          surface={surface}
+          mark={mark}
+          plate={plate}
+          status={<PlateStatus mark={mark} shown={shown} />}
+          pins={<PinRow mark={mark} shown={shown} />}
+          toolbar={<PlateToolbar mark={mark} shown={isDrawn ? shown : null} modes={modes} />}
+          inkTools={shown && modes.inking && <InkTools drawing={shown.notes.drawing} inOneRow />}
+          card={hasCard && <SessionCard session={modes.session} />}
+          onClearArea={setClear}
+        >
+          {!isDrawn && (
+            <PlateTrouble mark={mark} failure={image.status === 'failed' ? image.message : null} />
+          )}
+        </PlateFrame>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ viewer: { flex: 1, overflow: 'hidden', userSelect: 'none' } });

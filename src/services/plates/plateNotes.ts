@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import type { Plate } from '@/models/plates';
+import type { Ports } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
+import { createStoredStore } from '@/stores/storedStore';
+import type { Stroke } from '@/models/drawings';
+import type { Drawing } from '../drawings/drawing';
+import type { DrawingService } from '../drawings/drawingService';
+
+export interface PageNotes {
+  drawing: Drawing;
+  /** Some of the ink was put on an earlier revision of this page. */
+  predateThePage(): boolean;
+  /** The pilot has checked the notes against this revision. */
+  confirm(): void;
+}
+
+export interface PlateNotes {
+  store: Readable<Vouched>;
+  on(plate: Plate, pageIndex: number): PageNotes;
+}
+
+export interface NoteNeeds extends Pick<Ports, 'keyValues'> {
+  drawings: Pick<DrawingService, 'onPage'>;
+}
+
+/** For each page, the strokes that were drawn on or checked against one revision of it. */
+const vouchedSchema = z.record(
+  z.string(),
+  z.object({ revision: z.string(), strokes: z.array(z.string()) }),
+);
+type Vouched = z.infer<typeof vouchedSchema>;
+
+const FORMAT = { key: 'plates.notes', version: 1, schema: vouchedSchema };
+
+const nameOf = ({ id, createdAt }: Stroke): string => `${id} ${createdAt}`;
+
+export function createPlateNotes({ keyValues, drawings }: NoteNeeds): PlateNotes {
+  const store = createStoredStore<Vouched>(keyValues, FORMAT, {});
+
+  function on(plate: Plate, pageIndex: number): PageNotes {
+    // Counted from the airport's own page, which moves within a shared file from cycle to cycle.
+    const key = `${plate.id}/${pageIndex - (plate.openAt ?? 0)}`;
+    const { revision } = plate.pages[pageIndex];
+    const drawing = drawings.onPage(key);
+    const drawn = (): string[] => drawing.store.getState().strokes.map(nameOf);
+    const vouchFor = (strokes: string[]): void => store.setState({ [key]: { revision, strokes } });
+
+    function unvouched(): Set<string> {
+      const record: Vouched[string] | undefined = store.getState()[key];
+      const rest = new Set(drawn());
+      if (record?.revision === revision) for (const stroke of record.strokes) rest.delete(stroke);
+      return rest;
+    }
+
+    return {
+      drawing: {
+        ...drawing,
+        add(pen, points) {
+          const older = unvouched();
+          drawing.add(pen, points);
+          vouchFor(drawn().filter((stroke) => !older.has(stroke)));
+        },
+      },
+      predateThePage: () => unvouched().size > 0,
+      confirm: () => vouchFor(drawn()),
+    };
+  }
+
+  return { store, on };
+}

@@ -1,0 +1,39 @@
+import { createFileStore } from '@/native/files';
+import { scratchFolder } from '../../support/commands';
+import { nodeFileStore } from '../../support/nodeStorage';
+
+const folder = scratchFolder();
+afterAll(folder.remove);
+
+// The phone's adapter runs on the in-memory native module that expo-file-system ships for tests.
+describe.each([
+  ['the phone’s file store', createFileStore],
+  ['the tests’ file store', () => nodeFileStore(folder.path)],
+])('%s', (_, create) => {
+  const files = create();
+
+  async function write(name: string, offset: number, bytes: number[]) {
+    const file = await files.openToWrite(name);
+    await file.write(offset, Uint8Array.from(bytes));
+    await file.close();
+  }
+
+  test('keeps what a file holds when it is reopened, and reads up to its end', async () => {
+    await write('chart', 0, [1, 2, 3, 9]);
+    await write('chart', 3, [4, 5]);
+    expect(await files.sizeOf('chart')).toBe(5);
+
+    const file = await files.openToRead('chart');
+    const parts = await Promise.all([file.read(2, 10), file.read(0, 2), file.read(5, 1)]);
+    await file.close();
+    expect(parts.map((part) => [...part])).toEqual([[3, 4, 5], [1, 2], []]);
+  });
+
+  test('has no size and no reader for a removed file, and can remove it twice', async () => {
+    await write('plates', 0, [1]);
+    await files.remove('plates');
+    await files.remove('plates');
+    expect(await files.sizeOf('plates')).toBeNull();
+    await expect(files.openToRead('plates')).rejects.toBeDefined();
+  });
+});

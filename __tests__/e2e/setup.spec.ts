@@ -1,0 +1,56 @@
+import { expect, fixAt, isOwnshipBlue, test, type Cockpit } from './cockpit';
+
+const held = fixAt(47.5, -122.4);
+const ownshipPixels = async (app: Cockpit) => (await app.pixels()).where(isOwnshipBlue).length;
+const installedKinds = (app: Cockpit) =>
+  app.page.evaluate(() =>
+    isogon.services.packages.inUse.getState().packages.map(({ kind }) => kind),
+  );
+
+test('acceptance 1: with location denied, the map shows the permission banner and no ownship', async ({
+  app,
+}) => {
+  await app.launch({
+    firstRun: true,
+    view: { ...held, zoom: 9 },
+    controls: { held, locationAnswer: 'denied' },
+  });
+  await app.button('Continue').click();
+  await app.button('I accept').click();
+  await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText([/Aviation database/]);
+  await app.button('Close').click();
+
+  const banner = app.page.getByRole('alert').filter({ hasText: 'no ownship position' });
+  await expect(banner).toBeVisible();
+  await app.restingView();
+  expect(await ownshipPixels(app)).toBe(0);
+
+  await banner.getByRole('button', { name: 'Open settings' }).click();
+  await expect(banner).toBeHidden();
+  await expect.poll(() => ownshipPixels(app)).toBeGreaterThan(100);
+});
+
+test('the first run asks for storage and the notice, then fetches everything for the area', async ({
+  app,
+}) => {
+  await app.launch({ firstRun: true, controls: { held, storageWritable: false } });
+  await app.button('Continue').click();
+  await expect(app.text(/no downloads/)).toBeVisible();
+  await app.button('Open settings').click();
+  await expect(app.text(/no downloads/)).toBeHidden();
+  await expect(app.text('Not for primary navigation')).toBeVisible();
+  await app.button('I accept').click();
+
+  const pick = (name: RegExp) => app.page.getByRole('checkbox', { name });
+  await expect(pick(/Aviation database/)).toBeChecked();
+  await expect(pick(/Sectional.*The chart under you/)).toBeChecked();
+  await pick(/IFR High/).click();
+  await app.button(/^Download and fly/).click();
+
+  await expect(app.button('Menu')).toBeVisible();
+  await expect(app.text(/downloads? to go/)).toBeHidden();
+  const kinds = await installedKinds(app);
+  expect(kinds.slice(0, 2)).toEqual(['database', 'sectional']);
+  expect(kinds).toEqual(expect.arrayContaining(['ifrLow', 'tac']));
+  expect(kinds).not.toContain('ifrHigh');
+});

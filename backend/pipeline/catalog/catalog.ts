@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import type { Bounds, LatLon, Point } from '@/models/geo';
+import type { Bounds, LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
+import { greatCirclePoints } from '@/utils/geodesy';
 import { boundsOfPlaces } from '../boundsOfPlaces';
 import { nameKey } from '../nameKey';
 
@@ -15,9 +16,11 @@ export type Shape = { places: LatLon[] } | { pixels: Point[] };
 export interface SheetLayout {
   /** The box of its face, or only the area that it serves where the face is not given in degrees. */
   bounds: Bounds;
+  /** The face on the ground, to within a few miles, where it is given in degrees. */
+  outline?: LonLatRing;
   /** The map inside the neatline. Null where its edges are unknown. */
   face: Shape | null;
-  /** The neatline on the FAA's whole sheet, where that is known more exactly than the face. */
+  /** The neatline in the whole sheet's pixels. IFR sheets barely overlap, so they need it exactly. */
   frame?: Point[];
   /** Printed over the face, but not a picture of the ground there. */
   insets: Shape[];
@@ -37,6 +40,7 @@ export interface CatalogSheet extends SheetLayout {
 
 // A chord this long strays 7 m from its parallel.
 const PARALLEL_STEP_DEG = 0.25;
+const OUTLINE_STEPS = 8;
 
 const readTable = (name: string): Record<string, string>[] =>
   parse(readFileSync(join(__dirname, name)), { columns: true });
@@ -67,13 +71,20 @@ export function alongParallels(corners: LatLon[], parallels: number[]): LatLon[]
   });
 }
 
-function faceOf(row: Record<string, string>): Pick<SheetLayout, 'bounds' | 'face' | 'frame'> {
+function faceOf(
+  row: Record<string, string>,
+): Pick<SheetLayout, 'bounds' | 'outline' | 'face' | 'frame'> {
   const frame = row.frame ? pixelsIn(row.frame) : undefined;
   if (!row.corners) {
     return { bounds: boundsOfPlaces(placesIn(row.area)), face: frame ? { pixels: frame } : null };
   }
   const places = alongParallels(placesIn(row.corners), row.parallel ? [Number(row.parallel)] : []);
-  return { bounds: boundsOfPlaces(places), face: { places }, frame };
+  // A straight line on a Lambert chart is close to a great circle.
+  const edge = places.flatMap((from, index) =>
+    greatCirclePoints(from, places[(index + 1) % places.length], OUTLINE_STEPS).slice(0, -1),
+  );
+  const outline: LonLatRing = edge.map(({ lon, lat }) => [lon, lat]);
+  return { bounds: boundsOfPlaces(edge), outline, face: { places }, frame };
 }
 
 const insetRows = readTable('insets.csv');
@@ -101,5 +112,6 @@ export function sheetOfFile(kind: string, fileName: string): CatalogSheet | unde
 }
 
 export function sheetsNamed(region: string): CatalogSheet[] {
-  return CATALOG.filter((sheet) => nameKey(sheet.region) === nameKey(region));
+  const letters = (name: string): string => nameKey(name).replaceAll(' ', '');
+  return CATALOG.filter((sheet) => letters(sheet.region) === letters(region));
 }

@@ -1,4 +1,4 @@
-import { clipPolygon, type BoundingBox } from 'lineclip';
+import { clipPolygon } from 'lineclip';
 import simplify from 'simplify-js';
 import type { Bounds, LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
@@ -60,21 +60,25 @@ function liesAsCatalogued(image: Georeference, paper: Bounds, layout: SheetLayou
   return nests(face.left, face.width, image.width) && nests(face.top, face.height, image.height);
 }
 
-function trimmed(corners: Point[], trimPx: number): Point[] {
+export function misplaced(bounds: Bounds, layout: SheetLayout): string {
+  const [found, expected] = [bounds, layout.bounds].map(boundsCentre).map(formatLatLon);
+  return `it lies around ${found}, but the catalog has it around ${expected}`;
+}
+
+function trimmed(corners: Point[]): Point[] {
   const { left, top, width, height } = pixelBox(corners);
   return corners.map(({ x, y }) => ({
-    x: x + trimPx * Math.sign(left + width / 2 - x),
-    y: y + trimPx * Math.sign(top + height / 2 - y),
+    x: x + TRIM_PX * Math.sign(left + width / 2 - x),
+    y: y + TRIM_PX * Math.sign(top + height / 2 - y),
   }));
 }
 
-/** The frame, unless the image is too small to be the sheet that it was measured on. */
-function printedBox(image: Georeference, frame: Point[] | undefined): BoundingBox {
-  const paper: BoundingBox = [0, 0, image.width, image.height];
-  if (!frame) return paper;
-  const { left, top, width, height } = pixelBox(trimmed(frame, TRIM_PX));
-  const [right, bottom] = [left + width, top + height];
-  return right <= image.width && bottom <= image.height ? [left, top, right, bottom] : paper;
+function cornersOf(image: Georeference, layout: SheetLayout | undefined): Point[] {
+  if (!layout?.face) return paperOf(image);
+  const { face, frame, meetsEdgeToEdge } = layout;
+  // A frame does not apply to an image too small to be the sheet that it was measured on.
+  if (frame?.every(({ x, y }) => x <= image.width && y <= image.height)) return frame;
+  return meetsEdgeToEdge ? onPaper(face, image) : trimmed(onPaper(face, image));
 }
 
 function outlineOf(places: LatLon[]): LonLatRing {
@@ -93,15 +97,12 @@ export function findFace(image: Georeference, layout: SheetLayout | undefined): 
     throw new Error(`it reaches past ${FURTHEST_LATITUDE}° of latitude, where the map ends`);
   }
   if (layout && !liesAsCatalogued(image, paper, layout)) {
-    const [found, expected] = [paper, layout.bounds].map(boundsCentre).map(formatLatLon);
-    throw new Error(`it lies around ${found}, but the catalog has it around ${expected}`);
+    throw new Error(misplaced(paper, layout));
   }
 
-  const trimPx = layout?.meetsEdgeToEdge ? 0 : TRIM_PX;
-  const corners = layout?.face ? trimmed(onPaper(layout.face, image), trimPx) : paperOf(image);
   const edge = clipPolygon(
-    corners.map(({ x, y }) => [x, y]),
-    printedBox(image, layout?.frame),
+    cornersOf(image, layout).map(({ x, y }) => [x, y]),
+    [0, 0, image.width, image.height],
   ).map(([x, y]) => ({ x, y }));
   if (edge.length < 3) throw new Error('none of it lies inside the neatline');
 

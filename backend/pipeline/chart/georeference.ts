@@ -1,5 +1,6 @@
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import proj4 from 'proj4';
+import sharp from 'sharp';
 import type { GroundProjection } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
 import { coordinateSystem } from './coordinateSystem';
@@ -54,9 +55,12 @@ async function georeferenceOf(image: GeoTIFFImage): Promise<Georeference | null>
 
 /** Null for a plain picture. */
 export async function readGeoreference(path: string): Promise<Georeference | null> {
-  const tiff = await fromFile(path).catch((cause: unknown) => {
-    throw new Error('it is not a TIFF', { cause });
-  });
+  const refuse = (cause: unknown): never => {
+    throw new Error('it is damaged, or not a TIFF', { cause });
+  };
+  // libtiff checks the file's structure. geotiff does not, and reads past its end as zeros.
+  await sharp(path, { limitInputPixels: false, failOn: 'error' }).metadata().catch(refuse);
+  const tiff = await fromFile(path).catch(refuse);
   try {
     return await georeferenceOf(await tiff.getImage());
   } finally {

@@ -1,10 +1,13 @@
 import { KIND_NAMES } from '@/constants/packageKinds';
 import type { ChartLayer, PackageListing } from '@/models/packages';
+import { boundsOverlap } from '@/utils/bounds';
 import type { Edition } from '@/utils/cycles';
 import { boundsOfPlaces } from '../boundsOfPlaces';
+import { sheetsNamed } from '../catalog/catalog';
 import { withScratch } from '../scratch';
 import { publishTiles } from '../tileArchive';
 import { cutSheets } from './cutSheets';
+import { misplaced } from './face';
 import { openSheet, type Sheet, type SheetFile } from './sheet';
 import { openTileFolder } from './tileFolder';
 
@@ -61,6 +64,10 @@ export async function publishTileFolder(
   folder: string,
 ): Promise<PackageListing> {
   const { bounds, copy } = await openTileFolder(folder);
+  const known = sheetsNamed(chart.region).find(({ kind }) => kind === chart.kind);
+  if (known && !boundsOverlap(bounds, known.bounds)) {
+    throw new Error(`${folder} cannot be used: ${misplaced(bounds, known)}`);
+  }
   const facts = { ...chart, ...creditOf(chart), bounds };
   return publishTiles(out, facts, (addTile) => copy(labelOf(chart), addTile));
 }

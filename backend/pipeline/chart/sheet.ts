@@ -61,15 +61,15 @@ async function unpack({ path, layout }: SheetFile, scratch: string): Promise<She
   if (image.width * image.height > MOST_PIXELS) {
     throw new Error(`it has more than ${MOST_PIXELS / 1e6} million pixels`);
   }
+  // libtiff warns of the GeoTIFF tags, which it does not know.
+  const picture = sharp(path, { limitInputPixels: false, failOn: 'error', ignoreIcc: true });
+  if ((await picture.metadata()).depth !== 'uchar') throw new Error('it is not an 8-bit picture');
   const face = findFace(image, layout);
 
   // Compressed strips can be read only from the top. A copy in libvips's own raw format can be read
   // anywhere, so the sheet is never held in memory.
   const copy = join(scratch, `${randomUUID()}.v`);
-  // libtiff warns of the GeoTIFF tags, which it does not know.
-  await sharp(path, { limitInputPixels: false, failOn: 'error', ignoreIcc: true })
-    .ensureAlpha()
-    .toFile(copy);
+  await picture.ensureAlpha().toFile(copy);
 
   const read: Sheet['read'] = async (box) => {
     const left = Math.max(0, box.left);

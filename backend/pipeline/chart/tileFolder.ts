@@ -26,10 +26,13 @@ const keyOf = ({ z, x, y }: TileAddress): string => `${z}/${x}/${y}`;
 
 async function listTiles(folder: string): Promise<Map<string, TileFile>> {
   const files = new Map<string, TileFile>();
-  for (const name of await readdir(folder, { recursive: true })) {
+  const names = await readdir(folder, { recursive: true });
+  // gdal2tiles writes this file when it counts rows from the south, as it does by default.
+  const isFromSouth = names.includes('tilemapresource.xml');
+  for (const name of names) {
     const [z, x, y] = TILE_PATH.exec(name)?.slice(1).map(Number) ?? [];
     if (z === undefined) continue;
-    const file = { z, x, y, path: join(folder, name) };
+    const file = { z, x, y: isFromSouth ? 2 ** z - 1 - y : y, path: join(folder, name) };
     if (z > DEEPEST_ZOOM || Math.max(x, y) >= 2 ** z) {
       throw new Error(`${file.path} is not the address of a tile`);
     }
@@ -72,7 +75,7 @@ function shownCorners({ z, x, y }: TileAddress, pixels: Int32Array, side: number
   return bottom === 0 ? [] : [placeAt(left, top), placeAt(right, bottom)];
 }
 
-/** Web Mercator tiles of 256 or 512 px, with rows counted from the north. */
+/** Web Mercator tiles of 256 or 512 px. */
 export async function openTileFolder(folder: string): Promise<TileFolder> {
   const byKey = await listTiles(folder);
   const files = [...byKey.values()].sort((a, b) => b.z - a.z);

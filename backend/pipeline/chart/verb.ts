@@ -23,7 +23,7 @@ function kindNamed(name: string): ChartKind {
 export const chartVerb: Verb = (program, { now }) => {
   program
     .command('chart')
-    .description('cut a chart into a tile package')
+    .description('Cuts a chart into a tile package')
     .argument('<input>', 'a GeoTIFF, an FAA zip or a folder of z/x/y tiles')
     .requiredOption('--kind <kind>', KINDS.join(', '))
     .requiredOption('--region <name>', 'the name that pilots see, such as "St. Louis"')

@@ -20,12 +20,12 @@ test('acceptance 1: with location denied, the map shows the permission banner an
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText([/Aviation database/]);
   await app.button('Close').click();
 
-  const banner = app.page.getByRole('alert').filter({ hasText: 'no ownship position' });
+  const banner = app.page.getByRole('alert').filter({ hasText: 'No ownship position' });
   await expect(banner).toBeVisible();
   await app.restingView();
   expect(await ownshipPixels(app)).toBe(0);
 
-  await banner.getByRole('button', { name: 'Open settings' }).click();
+  await banner.getByRole('button', { name: 'Settings' }).click();
   await expect(banner).toBeHidden();
   await expect.poll(() => ownshipPixels(app)).toBeGreaterThan(100);
 });
@@ -35,11 +35,11 @@ test('the first run asks for storage and the notice, then fetches everything for
 }) => {
   await app.launch({ firstRun: true, controls: { held, storageWritable: false } });
   await app.button('Continue').click();
-  await expect(app.text(/no downloads/)).toBeVisible();
-  await app.button('Open settings').click();
-  await expect(app.text(/no downloads/)).toBeHidden();
   await expect(app.text('Not for primary navigation')).toBeVisible();
   await app.button('I accept').click();
+  await expect(app.text(/^No downloads/)).toBeVisible();
+  await app.button('Settings').click();
+  await expect(app.text(/^No downloads/)).toBeHidden();
 
   const pick = (name: RegExp) => app.page.getByRole('checkbox', { name });
   await expect(pick(/Aviation database/)).toBeChecked();

@@ -1,13 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { MINUTE_MS } from '@/constants/units';
 import { listPackages, type PackageEntry } from '@/services/packages/overview';
+import { useMinute } from './useMinute';
 import { useServices } from './useServices';
-
-/** Wall time to the minute, which is as exact as a cycle's start or end. */
-export function useMinute(): number {
-  return useStore(useServices().time, ({ now }) => now - (now % MINUTE_MS));
-}
 
 export function usePackageEntries(): PackageEntry[] {
   const { catalog, installed, queue } = useServices().packages;

@@ -12,6 +12,7 @@ import { useSetting } from '@/hooks/useSetting';
 import type { LatLon } from '@/models/geo';
 import type { PackageKind } from '@/models/packages';
 import { packageAt } from '@/services/packages/coverage';
+import { mercatorBox } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import { Chip } from '../common/Chip';
 import { Page } from '../common/Page';
@@ -28,9 +29,12 @@ import { useRoughPlace } from './useRoughPlace';
 
 const TITLE = 'Coverage';
 
-// Scales are screen points across the whole world. It opens on about three sectionals.
-const LIMITS = { ...MAP_LIMITS, minScale: 2 ** 10, maxScale: 2 ** 16 };
-const OPENING_SCALE = 2 ** 12.8;
+// Scales are screen points across the whole world.
+const LIMITS = { ...MAP_LIMITS, minScale: 2 ** 10, maxScale: 2 ** 17 };
+const REGION_SCALE = 2 ** 12.8;
+
+/** It opens with the sheet under the pilot this wide, which leaves its neighbours in sight. */
+const SHEET_WIDTH_PT = 160;
 
 export function CoveragePage(): ReactNode {
   const styles = useStyles();
@@ -40,18 +44,20 @@ export function CoveragePage(): ReactNode {
   const sideways = usePanelLayout().form === 'sideways';
   const [place, setPlace] = useState<LatLon | null>(useRoughPlace());
   const [chosenKind, setChosenKind] = useState<PackageKind>(useSetting('layer'));
-  const [surface] = useState(() => {
-    const { camera } = map.view.getState();
-    const view = place
-      ? { ...mercator.toPlane(place), scale: OPENING_SCALE }
-      : { ...camera, scale: Math.min(camera.scale, OPENING_SCALE) };
-    return createSurface({ camera: { ...view, bearingDeg: 0 }, limits: LIMITS, wraps: true });
-  });
 
   const kinds = [...new Set(entries.map(({ kind }) => kind))].filter((kind) => kind !== 'database');
   const kind = kinds.find((offered) => offered === chosenKind) ?? kinds[0];
   const sheets = useMemo(() => entries.filter((entry) => entry.kind === kind), [entries, kind]);
   const picked = place ? packageAt(sheets, kind, place) : undefined;
+  const [surface] = useState(() => {
+    const { camera } = map.view.getState();
+    const bounds = picked?.edition.bounds;
+    const scale = bounds
+      ? Math.min(SHEET_WIDTH_PT / mercatorBox(bounds).width, LIMITS.maxScale)
+      : Math.min(camera.scale, REGION_SCALE);
+    const { x, y } = place ? mercator.toPlane(place) : camera;
+    return createSurface({ camera: { x, y, scale, bearingDeg: 0 }, limits: LIMITS, wraps: true });
+  });
 
   if (kinds.length === 0) {
     return (

@@ -73,7 +73,6 @@ export function DownloadsPage(): ReactNode {
   const intent = useParams<'Downloads'>()?.intent;
   const entries = usePackageEntries();
   const [query, setQuery] = useState('');
-  const [browsing, setBrowsing] = useState(false);
 
   useEffect(() => {
     void packages.refreshCatalog();
@@ -88,10 +87,10 @@ export function DownloadsPage(): ReactNode {
       </Page>
     );
   }
-  if (intent === 'firstRun' && !browsing) {
+  if (intent === 'firstRun') {
     return (
       <Page title={TITLE} scrolls={false}>
-        <FirstDownloads entries={entries} onBrowse={() => setBrowsing(true)} />
+        <FirstDownloads entries={entries} onBrowse={() => openPage('Downloads')} />
       </Page>
     );
   }

@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
-import { useMinute } from '@/hooks/usePackageEntries';
+import { useMinute } from '@/hooks/useMinute';
 import { useServices } from '@/hooks/useServices';
 import { totalBytes } from '@/services/packages/editions';
 import type { PackageEntry } from '@/services/packages/overview';

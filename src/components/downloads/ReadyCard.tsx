@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { TARGET } from '@/constants/layout';
 import { space, type ColorName } from '@/constants/theme';
 import { useConnection } from '@/hooks/useConnection';
-import { useMinute } from '@/hooks/usePackageEntries';
+import { useNavigator } from '@/hooks/useNavigator';
+import { useMinute } from '@/hooks/useMinute';
 import { useServices } from '@/hooks/useServices';
 import type { LatLon } from '@/models/geo';
 import { totalBytes } from '@/services/packages/editions';
@@ -46,7 +47,7 @@ function VerdictRow({
   children,
 }: Verdict & { title: string; children: ReactNode }): ReactNode {
   return (
-    <View role="group" aria-label={`${title}: ${state}`} style={styles.row}>
+    <View role="group" aria-label={`${title}: ${state}`} style={[styles.row, styles.verdict]}>
       <Icon size={22} {...MARKS[state]} />
       <View style={styles.fill}>
         <Text variant="detail" weight="medium">
@@ -123,7 +124,11 @@ interface ReadyCardProps {
 export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
   const [isOpen, setIsOpen] = useState(startsOpen);
   const [daysAhead, setDaysAhead] = useState(0);
-  const { subject, route, packages, tfrs } = useReadiness(entries, isOpen ? daysAhead : 0);
+  const { subject, route, packages, tfrs, tfrCount } = useReadiness(
+    entries,
+    isOpen ? daysAhead : 0,
+  );
+  const { openPage } = useNavigator();
   const { request, prompt } = useDownloadRequest();
   const onTheWay = entries
     .flatMap(({ downloads }) => downloads)
@@ -166,6 +171,15 @@ export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
           ))}
           <VerdictRow title="TFRs" {...tfrs}>
             {tfrs.state === 'lacking' && <TfrFix route={route} />}
+            {tfrs.state === 'ready' && tfrCount > 0 && (
+              <Button
+                look="tinted"
+                tone="caution"
+                label="Read"
+                spokenLabel="Read TFRs"
+                onPress={() => openPage('Weather', { tab: 'tfrs' })}
+              />
+            )}
           </VerdictRow>
           <Hairline inset={0} />
           <DayStepper days={daysAhead} onChange={setDaysAhead} />
@@ -179,5 +193,6 @@ export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TARGET },
+  verdict: { paddingVertical: 2 },
   fill: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { KIND_NAMES } from '@/constants/packageKinds';
 import { MINUTE_MS } from '@/constants/units';
 import { useDatabaseEdition } from '@/hooks/useAirport';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useMinute } from '@/hooks/usePackageEntries';
+import { useMinute } from '@/hooks/useMinute';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { LatLon } from '@/models/geo';
@@ -16,7 +16,7 @@ import {
   type Verdict,
 } from '@/services/packages/readiness';
 import type { TfrCheck } from '@/services/weather/weatherService';
-import { formatCount, formatDuration, formatZulu } from '@/utils/format';
+import { formatCount, formatDuration } from '@/utils/format';
 import { plateRegion } from '@/utils/plateRegion';
 import { useRoughPlace } from './useRoughPlace';
 
@@ -26,6 +26,7 @@ export interface FlightCheck {
   route: LatLon[];
   packages: (Verdict & { title: string })[];
   tfrs: Verdict;
+  tfrCount: number;
 }
 
 function judgeTfrs(
@@ -39,7 +40,7 @@ function judgeTfrs(
   if (stale) return { state: 'lacking', detail: `Stale: checked ${age}`, fix: [] };
   const found =
     count === 0 ? 'None drawn near the way' : `${formatCount(count, 'TFR')} near the way`;
-  const detail = `${found} as of ${formatZulu(confirmedAt)}, ${age}`;
+  const detail = `${found}, checked ${age}`;
   return {
     state: 'ready',
     detail: isToday ? detail : `${detail}. Check again on the day`,
@@ -74,6 +75,7 @@ export function useReadiness(entries: PackageEntry[], daysAhead: number): Flight
     [entries, from, to, plateRegions, layer, now, daysAhead],
   );
   useStore(weather.tfrStore);
+  const tfrs = from && weather.tfrsAlong(route);
 
   return {
     subject: to ? `Here to ${to.label ?? 'the active point'}` : 'Here, with no active point',
@@ -84,6 +86,7 @@ export function useReadiness(entries: PackageEntry[], daysAhead: number): Flight
       { title: 'Plates and diagrams', ...plates },
       { title: 'Terrain', ...terrain },
     ],
-    tfrs: from ? judgeTfrs(weather.tfrsAlong(route), now, daysAhead === 0) : NO_POSITION,
+    tfrs: tfrs ? judgeTfrs(tfrs, now, daysAhead === 0) : NO_POSITION,
+    tfrCount: tfrs?.count ?? 0,
   };
 }

@@ -6,7 +6,6 @@ import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { Emblem } from '../common/StateView';
 import { Text } from '../common/Text';
-import { PermissionBanners } from './PermissionBanners';
 
 const REASONS: { icon: IconName; title: string; reason: string }[] = [
   {
@@ -52,7 +51,6 @@ export function PermissionStep({
 export function NoticeStep({ onAccept }: { onAccept: () => void }): ReactNode {
   return (
     <>
-      <PermissionBanners />
       <View style={styles.row}>
         <Emblem icon="warning" tone="caution" size={48} />
         <Text variant="heading" weight="bold" role="heading" style={styles.fill}>

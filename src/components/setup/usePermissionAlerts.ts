@@ -7,7 +7,7 @@ export function usePermissionAlerts(): MapAlert[] {
   const permission = useStore(internalGps.store, (state) => state.permission);
   const writable = useStore(packages.storage, (state) => state.writable);
   const hasOtherFix = useStore(ownship.store, ({ fix }) => fix !== null);
-  const settings = { label: 'Open settings', onPress: handset.openSystemSettings };
+  const settings = { label: 'Settings', onPress: handset.openSystemSettings };
   const alerts: MapAlert[] = [];
 
   if (permission === 'denied' || permission === 'undetermined') {
@@ -18,8 +18,8 @@ export function usePermissionAlerts(): MapAlert[] {
       id: 'locationPermission',
       tone: 'caution',
       message: hasOtherFix
-        ? 'Precise location is not allowed: the phone’s GPS is no backup'
-        : 'Precise location is not allowed: no ownship position',
+        ? 'No backup GPS: allow precise location'
+        : 'No ownship position: allow precise location',
       action: permission === 'denied' ? settings : ask,
       dismissible: true,
     });
@@ -29,7 +29,7 @@ export function usePermissionAlerts(): MapAlert[] {
       kind: 'storage',
       id: 'storagePermission',
       tone: 'caution',
-      message: 'Storage is full or not allowed: no downloads',
+      message: 'No downloads: storage is full or denied',
       action: settings,
       dismissible: true,
     });

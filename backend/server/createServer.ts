@@ -12,9 +12,12 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
   // There is no request log, since a query tells where a pilot is.
   const server = Fastify({ trustProxy: TRUSTED_PROXIES ?? false });
   await server.register(cors, { methods: ['GET', 'HEAD'], exposedHeaders: '*' });
-  if (max > 0) await server.register(rateLimit, { max, timeWindow: MINUTE_MS });
-  await server.register(feedRoutes, context);
+  // One update is hundreds of ranged requests, so packages are outside the rate limit.
   await server.register(packageRoutes, context);
-  await server.register(geocodeRoutes, context);
+  await server.register(async (limited) => {
+    if (max > 0) await limited.register(rateLimit, { max, timeWindow: MINUTE_MS });
+    await limited.register(feedRoutes, context);
+    await limited.register(geocodeRoutes, context);
+  });
   return server;
 }

@@ -40,7 +40,8 @@ const CANCELLATION = /^!\S+ \S+ \S+ CANCEL (\d+\/\d+)\s+(\w+)/;
 function toMessage(key: string, fields: XmlRecord<Field>): NmsMessage | null {
   const { series = '', number, year = '', effectiveEnd } = fields;
   const location = fields.location?.trim();
-  const text = (fields.simpleText ?? fields.text)?.replaceAll('\r', '').trim();
+  const hasSimpleText = fields.simpleText && fields.simpleText.trim() !== 'NOT AVAILABLE';
+  const text = (hasSimpleText ? fields.simpleText : fields.text)?.replaceAll('\r', '').trim();
   const startAt = readNotamTime(fields.effectiveStart);
   const issuedAt = Date.parse(fields.issued ?? '') || startAt;
   if (!location || !text || !issuedAt) return null;

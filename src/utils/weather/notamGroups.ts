@@ -18,7 +18,7 @@ const GROUPS: [title: string, pattern: RegExp][] = [
 export function notamBody({ text }: Notam): string {
   return text
     .replace(/\s+/g, ' ')
-    .replace(/^!\w+ \d+\/\d+ \w+ (?:PART 1 OF \d+ )?/, '')
+    .replace(/^!\w+ \w+\/\d+ \w+ (?:PART 1 OF \d+ )?/, '')
     .replace(/ ?\d{10}-(?:\d{10}(?:EST)?|PERM)$/, '');
 }
 

@@ -3,7 +3,7 @@ import { resolveDayTime, toInstant } from './reportTime';
 import { shapeOf } from './tfrAreas';
 
 const BROADCAST_HEADING = /^NOTAM-(\w+)\s+(?:(\w*)\.)?(\d+\/\d+)\s+(?:(\d{6})?Z\s+)?/;
-const NOTICE_HEADING = /^!(\w+)\s+(\d+\/\d+)\s+(?:\(\S+\)\s+)?(\w+)/;
+const NOTICE_HEADING = /^!(\w+)\s+([A-Z]?\d+\/\d+)\s+(?:\(\S+\)\s+)?(\w+)/;
 const VALIDITY = /\b(\d{10})\s?-\s?(?:(\d{10})(EST)?|PERM|UFN)/g;
 const TFR_WORDS = /TEMPORARY\s+(?:FLIGHT|FLT)\s+RESTRICTION/;
 

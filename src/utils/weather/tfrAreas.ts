@@ -5,10 +5,12 @@ import { boundsOverlap } from '../bounds';
 import { destination } from '../geodesy';
 
 const CIRCLE_SIDES = 72;
+/** The FAA measures on the ellipsoid, where a mile spans up to this much more arc than on our sphere. */
+const ELLIPSOID_ALLOWANCE = 1.0057;
 
 /** Its sides touch the circle from outside, so no part of the circle is left undrawn. */
 export function circleRing(centre: LatLon, radiusNm: number): LonLatRing {
-  const cornerNm = radiusNm / Math.cos(Math.PI / CIRCLE_SIDES);
+  const cornerNm = (radiusNm * ELLIPSOID_ALLOWANCE) / Math.cos(Math.PI / CIRCLE_SIDES);
   return Array.from({ length: CIRCLE_SIDES }, (_, side) => {
     const { lat, lon } = destination(centre, trueDeg((-side * 360) / CIRCLE_SIDES), cornerNm);
     return [lon, lat];

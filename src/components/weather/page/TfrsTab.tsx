@@ -41,8 +41,8 @@ function Summary({ check, reach }: { check: TfrCheck; reach: string }): ReactNod
         </Text>
         <Text variant="detail" color="secondary">
           {known
-            ? `Of those with an outline, ${reach}`
-            : `No whole list has been received ${reach}. Go online, or ask Flight Service.`}
+            ? `Counts those drawn ${reach}.`
+            : `No whole list covers the area ${reach}. Go online, or ask Flight Service.`}
         </Text>
         {known && <AgeLine event="Confirmed" at={confirmedAt} source="internet" />}
       </View>

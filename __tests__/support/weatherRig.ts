@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import { createWeatherService } from '@/services/weather/weatherService';
+import { fakeHandset, fakeNetwork, manualClock, memoryKeyValues, settle } from './fakePorts';
+
+const noDatabase = () => Promise.reject(new Error('The aviation database is not installed'));
+
+/** The weather service on a backend whose answers the test sets in `server`. */
+export function weatherRig({
+  at = '2027-01-07T18:00:00Z',
+  keyValues = memoryKeyValues(),
+  ...parts
+} = {}) {
+  const clock = manualClock(at);
+  const server = {
+    fetchWeather: [],
+    fetchTfrs: [],
+    fetchNotams: [],
+    failure: null,
+    confirmedAt: null,
+  };
+  const asked = { fetchWeather: [], fetchTfrs: [], fetchNotams: [] };
+  const call = (name: string) => async (query: unknown) => {
+    asked[name].push(query);
+    if (server.failure) throw server.failure;
+    const now = new Date(clock.now()).toISOString();
+    return {
+      items: server[name],
+      confirmedAt: server.confirmedAt ?? { metars: now, tfrs: now, notams: now },
+    };
+  };
+  const needs = {
+    clock,
+    keyValues,
+    api: Object.fromEntries(Object.keys(asked).map((name) => [name, call(name)])),
+    handset: fakeHandset(),
+    network: fakeNetwork(),
+    toasts: { shown: [], show: ({ message }) => needs.toasts.shown.push(message) },
+    ownship: { store: createStore(() => ({ position: null, lastKnown: null })) },
+    activePoint: { store: createStore(() => ({ point: null })) },
+    database: { store: createStore(() => ({ edition: null })), all: noDatabase },
+    airports: { nearest: noDatabase },
+    ...parts,
+  };
+  return {
+    ...needs,
+    server,
+    asked,
+    weather: createWeatherService(needs),
+    async wait(seconds: number) {
+      await settle();
+      clock.advance(seconds * 1000);
+      await settle();
+    },
+  };
+}

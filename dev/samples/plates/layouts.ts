@@ -15,7 +15,7 @@ export interface Layout {
   /** Each runs beside the main runway, with numbered links across to `linksTo`. */
   taxiways: { name: string; right: number; linksTo: number; links: number[] }[];
   /** Buildings line a ramp's outer edge. */
-  ramps: { name?: string; along: [number, number]; right: [inner: number, outer: number] }[];
+  ramps: { name: string; along: [number, number]; right: [inner: number, outer: number] }[];
   tower: Spot;
   hotSpot: Spot;
 }
@@ -44,8 +44,8 @@ export const LAYOUTS: Record<string, Layout> = {
     metresPerPt: 9.4,
     taxiways: [
       { name: 'B', right: -125, linksTo: 0, links: [12, 520, 1150, 1750, 2300, 2860, 3615] },
-      { name: 'T', right: 560, linksTo: 762, links: [12, 900, 1650, 2578] },
-      { name: 'C', right: 560, linksTo: 0, links: [12, 700, 1400, 2100, 2860] },
+      { name: 'T', right: 610, linksTo: 762, links: [12, 700, 1400, 2100, 2578] },
+      { name: 'C', right: 610, linksTo: 0, links: [12, 700, 1400, 2100, 2860] },
     ],
     ramps: [
       { name: 'CARGO\nRAMP', along: [100, 900], right: [-170, -370] },
@@ -72,7 +72,7 @@ export const LAYOUTS: Record<string, Layout> = {
   },
   TIW: {
     mainRunway: '17/35',
-    metresPerPt: 5.8,
+    metresPerPt: 6.3,
     sideways: true,
     taxiways: [{ name: 'A', right: -120, linksTo: 0, links: [10, 400, 770, 1150, 1515] }],
     ramps: [
@@ -80,7 +80,7 @@ export const LAYOUTS: Record<string, Layout> = {
       { name: 'TERMINAL', along: [600, 1300], right: [-150, -260] },
     ],
     tower: [900, 190],
-    hotSpot: [1515, -100],
+    hotSpot: [540, -120],
   },
 };
 

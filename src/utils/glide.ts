@@ -1,4 +1,5 @@
-import { HOUR_MS } from '@/constants/units';
+import { TRACK_UP_MIN_KT } from '@/constants/thresholds';
+import { HOUR_MS, METRES_PER_NM, MINUTE_MS } from '@/constants/units';
 import type { GroundProjection, Point } from '@/models/geo';
 import type { Position } from '@/models/position';
 import { trueDeg, wrap180 } from './angles';
@@ -11,6 +12,9 @@ const BLEND_MS = 600;
 /** Where the airplane is drawn. Its angle is clockwise from the plane's top; null is unknown. */
 export interface Pose extends Point {
   angleDeg: number | null;
+  /** In plane units: the accuracy circle's radius, and a minute of flight. 0 draws neither. */
+  accuracy: number;
+  minuteReach: number;
 }
 
 /** A fix on the plane, with its velocity in plane units per millisecond. */
@@ -26,12 +30,15 @@ export interface Glide {
 }
 
 export function toPlaneFix(ground: GroundProjection, position: Position): PlaneFix {
-  const { trackDeg, groundSpeedKt } = position;
-  const { perNm, angleDeg } = planeDirection(ground, position, trackDeg ?? trueDeg(0));
-  const nmPerMs = trackDeg === null ? 0 : (groundSpeedKt ?? 0) / HOUR_MS;
+  const { trackDeg, accuracyM } = position;
+  const speedKt = trackDeg === null ? 0 : (position.groundSpeedKt ?? 0);
+  const { perNm, unitsPerNm, angleDeg } = planeDirection(ground, position, trackDeg ?? trueDeg(0));
+  const nmPerMs = speedKt / HOUR_MS;
   return {
     ...ground.toPlane(position),
     angleDeg: trackDeg === null ? null : angleDeg,
+    accuracy: ((accuracyM ?? 0) / METRES_PER_NM) * unitsPerNm,
+    minuteReach: speedKt >= TRACK_UP_MIN_KT ? nmPerMs * MINUTE_MS * unitsPerNm : 0,
     velocity: { x: perNm.x * nmPerMs, y: perNm.y * nmPerMs },
   };
 }
@@ -44,6 +51,8 @@ export function glidePose({ fix, ageMs, jump }: Glide): Pose {
     x: fix.x + fix.velocity.x * coastMs + jump.x * share,
     y: fix.y + fix.velocity.y * coastMs + jump.y * share,
     angleDeg: fix.angleDeg === null ? null : fix.angleDeg + jump.angleDeg * share,
+    accuracy: fix.accuracy,
+    minuteReach: fix.minuteReach,
   };
 }
 

@@ -2,13 +2,9 @@ import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, useEffect } from 'react';
 import { AIRPLANE_OUTLINE } from '@/constants/symbols';
 import { ink } from '@/constants/chartInks';
-import { TRACK_UP_MIN_KT } from '@/constants/thresholds';
-import { METRES_PER_NM } from '@/constants/units';
 import type { Position } from '@/models/position';
-import { trueDeg } from '@/utils/angles';
 import { planeToScreen } from '@/utils/camera';
 import { toPlaneFix } from '@/utils/glide';
-import { planeDirection } from '@/utils/planeDirection';
 import { clipToRegion, type Region } from './clipToRegion';
 import { drawPill, makePill, useLabelFont } from './labels';
 import type { Painter } from './painter';
@@ -71,20 +67,15 @@ export function OwnshipLayer({
   const { surface, ground } = useSurface();
   const font = useLabelFont();
   const isLive = staleNote === null;
+  const isPlaced = position?.source === 'manual';
 
   useEffect(() => {
-    const shown = position && (isLive ? position : { ...position, groundSpeedKt: null });
+    const shown = position && (isLive ? position : { ...position, groundSpeedKt: null, accuracyM: null });
     surface.setFix(shown && ground && toPlaneFix(ground, shown));
   }, [surface, ground, position, isLive]);
   useEffect(() => () => surface.setFix(null), [surface]);
 
-  const makePainter = useCallback((): Painter | null => {
-    if (!position || !ground) return null;
-    const { unitsPerNm } = planeDirection(ground, position, trueDeg(0));
-    const speedKt = isLive ? (position.groundSpeedKt ?? 0) : 0;
-    const minuteUnits = speedKt >= TRACK_UP_MIN_KT ? (speedKt / 60) * unitsPerNm : 0;
-    const accuracyUnits = isLive ? ((position.accuracyM ?? 0) / METRES_PER_NM) * unitsPerNm : 0;
-    const isPlaced = position.source === 'manual';
+  const makePainter = useCallback((): Painter => {
     const body = [SHADOW, OUTLINE, isLive ? LIVE : STALE];
     const note = font && staleNote !== null ? makePill(font, staleNote) : null;
 
@@ -92,21 +83,21 @@ export function OwnshipLayer({
       'worklet';
       if (!frame.ownship) return;
       const { x, y } = planeToScreen(frame, frame.ownship);
-      const { angleDeg } = frame.ownship;
+      const { angleDeg, accuracy, minuteReach } = frame.ownship;
       if (within) clipToRegion(canvas, within, frame);
       canvas.translate(x, y);
       if (isPlaced) return drawCrosshair(canvas);
       if (note) drawPill(canvas, note, { x: 0, y: NOTE_DROP });
-      if (accuracyUnits * frame.scale > 4) {
-        for (const paint of ACCURACY) canvas.drawCircle(0, 0, accuracyUnits * frame.scale, paint);
+      if (accuracy * frame.scale > 4) {
+        for (const paint of ACCURACY) canvas.drawCircle(0, 0, accuracy * frame.scale, paint);
       }
       // With no track, an airplane would point somewhere that nobody measured.
       if (angleDeg === null) return body.forEach((paint) => canvas.drawCircle(0, 0, 9, paint));
       canvas.rotate(angleDeg - frame.bearingDeg, 0, 0);
-      drawTrackLine(canvas, minuteUnits * frame.scale, trackMinutes);
+      drawTrackLine(canvas, minuteReach * frame.scale, trackMinutes);
       for (const paint of body) canvas.drawPath(AIRPLANE, paint);
     };
-  }, [position, ground, font, staleNote, isLive, trackMinutes, within]);
+  }, [isPlaced, font, staleNote, isLive, trackMinutes, within]);
   usePainter('ownship', makePainter);
 
   return null;

@@ -156,6 +156,11 @@ export function createGestures(
     .minDistance(1)
     .averageTouches(true)
     .onBegin(({ x, y }) => begin({ x, y }))
+    // The handler counts its changes from where it woke, and so leaves out the first step.
+    .onStart(({ x, y, numberOfPointers }) => {
+      const { start } = drag.get();
+      if (numberOfPointers === 1) move({ x, y }, { x: x - start.x, y: y - start.y }, 1);
+    })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) =>
       move({ x, y }, { x: changeX, y: changeY }, numberOfPointers),
     )

@@ -25,12 +25,16 @@ export interface Scene {
 export function frameShift(from: Frame, to: Frame): number {
   'worklet';
   const resized = from.width !== to.width || from.height !== to.height;
-  if (resized || !from.ownship !== !to.ownship) return Infinity;
+  // No symbol, a dot with no track, or an airplane.
+  const reshaped = typeof from.ownship?.angleDeg !== typeof to.ownship?.angleDeg;
+  if (resized || reshaped) return Infinity;
   if (!from.ownship || !to.ownship) return viewShift(from, to);
   return Math.max(
     viewShift(from, to),
     pointGap(planeToScreen(from, from.ownship), planeToScreen(to, to.ownship)),
     Math.abs((from.ownship.angleDeg ?? 0) - (to.ownship.angleDeg ?? 0)) * NOSE_PT_PER_DEG,
+    Math.abs(from.ownship.accuracy - to.ownship.accuracy) * to.scale,
+    Math.abs(from.ownship.minuteReach - to.ownship.minuteReach) * to.scale,
   );
 }
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import type { PlateMark } from '@/models/plateBookmarks';
 import { shortPlateName } from '@/services/plates/plateMarks';
@@ -13,6 +12,12 @@ import { Text } from '../../common/Text';
 import { Through } from '../../common/Through';
 import { Touchable } from '../../common/Touchable';
 import type { ShownPage } from './shownPage';
+
+interface PinRowProps {
+  mark: PlateMark;
+  shown: ShownPage | null;
+  inOneRow: boolean;
+}
 
 function Pager({ plate, pageIndex }: ShownPage): ReactNode {
   const { views } = useServices().plates;
@@ -39,10 +44,9 @@ function Pager({ plate, pageIndex }: ShownPage): ReactNode {
 }
 
 /** The pinned plates, and the way through this plate's pages. */
-export function PinRow({ mark, shown }: { mark: PlateMark; shown: ShownPage | null }): ReactNode {
+export function PinRow({ mark, shown, inOneRow }: PinRowProps): ReactNode {
   const { plates } = useServices();
   const pins = useStore(plates.binder, (binder) => binder.pins);
-  const inOneRow = usePanelLayout().form !== 'sideways';
   return (
     <Through style={inOneRow ? styles.row : styles.column}>
       {pins.length > 0 && (

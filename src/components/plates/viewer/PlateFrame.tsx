@@ -26,6 +26,7 @@ interface PlateFrameProps {
   surface: SurfaceHandle;
   mark: PlateMark;
   plate: LibraryPlate | null;
+  atSides: boolean;
   status: ReactNode;
   pins: ReactNode;
   toolbar: ReactNode;
@@ -37,10 +38,10 @@ interface PlateFrameProps {
   children: ReactNode;
 }
 
-/** The bars round a plate: above and below it, or on a phone on its side, left and right of it. */
+/** The bars round a plate: above and below it, or on a wide screen left and right of it. */
 export function PlateFrame(props: PlateFrameProps): ReactNode {
-  const { surface, mark, plate, status, pins, toolbar, inkTools, card } = props;
-  const sideways = usePanelLayout().form === 'sideways';
+  const { surface, mark, plate, atSides, status, pins, toolbar, inkTools, card } = props;
+  const isLarge = usePanelLayout().form === 'large';
   const margins = useFloatingMargins();
   const { sideBySide } = useFlightView();
   const isWide = useStore(surface.sighting, ({ view }) => view.width >= ONE_ROW_HEADER_MIN_WIDTH);
@@ -48,13 +49,19 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const { x, y, width, height } = layout;
     // Print is small, so upright the page also takes the side margins.
-    const bleed = sideways ? 0 : space.md;
+    const bleed = atSides ? 0 : space.md;
     // A card must not shift the page under the finger that has just opened it.
     if (width > 0 && height > 0 && !card)
       props.onClearArea({ x: x - bleed, y, width: width + 2 * bleed, height });
   }
 
-  const header = <PlateHeader mark={mark} plate={plate} inOneRow={isWide && !sideways} />;
+  const header = (
+    <PlateHeader
+      mark={mark}
+      plate={plate}
+      shape={atSides ? 'narrow' : isWide ? 'oneRow' : 'twoRows'}
+    />
+  );
   const pageArea = (
     <Through style={styles.fill} onLayout={measure}>
       {props.children}
@@ -68,9 +75,14 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
 
   return (
     <TextScaleLimit value={MAP_CONTROL_TEXT_SCALE}>
-      {sideways ? (
-        <Through key="sideways" style={[styles.fill, styles.row, margins]}>
-          <Through style={[styles.side, { width: card ? SIDEWAYS_CARD_WIDTH : SIDE_COLUMN_WIDTH }]}>
+      {atSides ? (
+        <Through key="atSides" style={[styles.fill, styles.row, margins]}>
+          <Through
+            style={[
+              styles.side,
+              { width: card || isLarge ? SIDEWAYS_CARD_WIDTH : SIDE_COLUMN_WIDTH },
+            ]}
+          >
             <Through style={styles.head}>
               {header}
               {!card && status}

@@ -4,7 +4,6 @@ import { CHART_TARGET } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useFlightReadings } from '@/hooks/useFlightReadings';
-import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import type { PlateMark } from '@/models/plateBookmarks';
 import type { LibraryPlate } from '@/services/plateLibrary/plateLibrary';
@@ -19,20 +18,24 @@ import { describeValidity } from '../plateWords';
 interface PlateHeaderProps {
   mark: PlateMark;
   plate: LibraryPlate | null;
-  inOneRow: boolean;
+  shape: 'narrow' | 'twoRows' | 'oneRow';
 }
 
-function Readings({ inOneRow }: { inOneRow: boolean }): ReactNode {
+function Readings({ shape }: Pick<PlateHeaderProps, 'shape'>): ReactNode {
   const styles = useStyles();
-  const stacked = usePanelLayout().form === 'sideways' || inOneRow;
   return (
     <View
       role="region"
       aria-label="Flight data"
-      style={[styles.readings, inOneRow ? styles.beside : styles.below]}
+      style={[styles.readings, shape === 'oneRow' ? styles.beside : styles.below]}
     >
       {Object.values(useFlightReadings()).map(({ label, spokenLabel, value, unit }) => (
-        <View key={label} role="group" aria-label={spokenLabel} style={!stacked && styles.inLine}>
+        <View
+          key={label}
+          role="group"
+          aria-label={spokenLabel}
+          style={shape === 'twoRows' && styles.inLine}
+        >
           <Text variant="label" color="stripLabel" allowFontScaling={false}>
             {label}
           </Text>
@@ -48,9 +51,10 @@ function Readings({ inOneRow }: { inOneRow: boolean }): ReactNode {
   );
 }
 
-export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactNode {
+export function PlateHeader({ mark, plate, shape }: PlateHeaderProps): ReactNode {
   const styles = useStyles();
   const { plates } = useServices();
+  const inOneRow = shape === 'oneRow';
   const title = `${mark.airport.ident} · ${plate?.name ?? mark.name}`;
   return (
     <Glass fill="strip" style={inOneRow && styles.row}>
@@ -72,7 +76,7 @@ export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactN
         </Touchable>
         <PinButton mark={mark} onStrip />
       </View>
-      <Readings inOneRow={inOneRow} />
+      <Readings shape={shape} />
     </Glass>
   );
 }

@@ -16,9 +16,10 @@ interface PlateToolbarProps {
   /** Null while there is no page to work on. */
   shown: ShownPage | null;
   modes: PageModes;
+  inOneRow: boolean;
 }
 
-export function PlateToolbar({ mark, shown, modes }: PlateToolbarProps): ReactNode {
+export function PlateToolbar({ mark, shown, modes, inOneRow }: PlateToolbarProps): ReactNode {
   const { plates, map } = useServices();
   const { showMap } = useNavigator();
   const { form } = usePanelLayout();
@@ -46,7 +47,7 @@ export function PlateToolbar({ mark, shown, modes }: PlateToolbarProps): ReactNo
       corner="round"
       role="toolbar"
       aria-label="Plate tools"
-      style={[styles.bar, form !== 'sideways' && styles.row]}
+      style={[styles.bar, inOneRow && styles.row]}
     >
       <BarButton
         grows

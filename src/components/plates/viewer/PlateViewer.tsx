@@ -21,6 +21,9 @@ import { PlateTrouble } from './PlateTrouble';
 import { usePageCamera } from './usePageCamera';
 import { usePageModes } from './usePageModes';
 
+/** On a screen this much wider than high, the bars stand at the sides. */
+const SIDE_BARS_ASPECT = 1.25;
+
 const BEFORE_A_PAGE = {
   camera: { x: 0, y: 0, scale: 1, bearingDeg: 0 },
   limits: { minScale: 1, maxScale: 1, extent: { x: 0, y: 0, width: 0, height: 0 } },
@@ -43,6 +46,10 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
     () => (plate && page ? { plate, page, pageIndex, notes: notes.on(plate, pageIndex) } : null),
     [notes, plate, page, pageIndex],
   );
+  const atSides = useStore(
+    surface.sighting,
+    ({ view }) => view.width > SIDE_BARS_ASPECT * view.height,
+  );
   const isDrawn = shown !== null && image.status === 'ready';
 
   usePageCamera(surface, { plate, page, quarterTurns, clear, following: modes.following });
@@ -63,9 +70,17 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           surface={surface}
           mark={mark}
           plate={plate}
+          atSides={atSides}
           status={<PlateStatus mark={mark} shown={shown} />}
-          pins={<PinRow mark={mark} shown={shown} />}
-          toolbar={<PlateToolbar mark={mark} shown={isDrawn ? shown : null} modes={modes} />}
+          pins={<PinRow inOneRow={!atSides} mark={mark} shown={shown} />}
+          toolbar={
+            <PlateToolbar
+              inOneRow={!atSides}
+              mark={mark}
+              shown={isDrawn ? shown : null}
+              modes={modes}
+            />
+          }
           inkTools={shown && modes.inking && <InkTools drawing={shown.notes.drawing} inOneRow />}
           card={hasCard && <SessionCard session={modes.session} />}
           onClearArea={setClear}

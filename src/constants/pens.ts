@@ -14,10 +14,10 @@ export const PEN_LOOKS: Record<Pen, PenLook> = {
   blue: { name: 'Blue pen', day: '#1230D8', night: '#7FA6FF', widthPt: 3, opacity: 1 },
   highlighter: {
     name: 'Highlighter',
-    day: '#FFB800',
-    night: '#D9A21B',
+    day: '#00D95F',
+    night: '#1FB865',
     widthPt: 16,
-    opacity: 0.45,
+    opacity: 0.4,
   },
 };
 

@@ -26,19 +26,26 @@ export function consecutivePairs<Stop>(stops: Stop[]): [from: Stop, to: Stop][] 
   return stops.slice(1).map((to, index) => [stops[index], to]);
 }
 
-/** "12.4 nm · 087°/267° · 6 min". Over a long leg the course back is not the reciprocal. */
+export interface LegTerms {
+  now: number;
+  unit: DistanceUnit;
+  speedKt: number | null;
+}
+
+/** Joins what is known with dots. */
+export function joinKnown(...parts: (string | undefined)[]): string {
+  return parts.filter((part) => part && part !== DASH).join(' · ');
+}
+
+/** "12.4 nm · 6 min" and "087° / 267°". Over a long leg the course back is not the reciprocal. */
 export function describeLeg(
   from: LatLon,
   to: LatLon,
-  { now, unit, speedKt }: { now: number; unit: DistanceUnit; speedKt: number | null },
-): string {
+  { now, unit, speedKt }: LegTerms,
+): [length: string, courses: string] {
   const { nm, course } = measureLeg(from, to, now);
-  const courses = `${formatBearing(course)}/${formatBearing(measureLeg(to, from, now).course)}`;
   return [
-    formatDistance(nm, unit),
-    course === null ? DASH : courses,
-    formatTimeEnRoute(nm, speedKt),
-  ]
-    .filter((part) => part !== DASH)
-    .join(' · ');
+    joinKnown(formatDistance(nm, unit), formatTimeEnRoute(nm, speedKt)),
+    `${formatBearing(course)} / ${formatBearing(measureLeg(to, from, now).course)}`,
+  ];
 }

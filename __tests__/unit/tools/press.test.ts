@@ -121,6 +121,12 @@ describe('a session', () => {
     expect(idents()).toEqual(['A10']);
   });
 
+  test('a second press beside the same airport measures from it to the exact point', async () => {
+    const { session, idents } = setUp(FIELDS);
+    for (const nm of [0.1, 1.8]) await session.press(travel(HERE, 0, nm), 2);
+    expect(idents()).toEqual(['A0', null]);
+  });
+
   test('a slow answer never names a later point, nor reopens a closed card', async () => {
     const answers = [];
     const { session, idents, map } = setUp([], {

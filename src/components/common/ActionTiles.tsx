@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CHART_TARGET } from '@/constants/layout';
+import { CHART_TARGET, TARGET } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { Icon, type IconName } from './Icon';
@@ -14,8 +14,14 @@ export interface TileAction {
   disabled?: boolean;
 }
 
+interface ActionTilesProps {
+  actions: TileAction[];
+  /** Leaves out the icons, where height is short. */
+  slim?: boolean;
+}
+
 /** A place's actions in a row of equal tiles. The first is the main one. */
-export function ActionTiles({ actions }: { actions: TileAction[] }): ReactNode {
+export function ActionTiles({ actions, slim }: ActionTilesProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -25,10 +31,11 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactNode {
           <Touchable
             key={label}
             aria-label={label}
-            style={[styles.tile, index === 0 && styles.main]}
+            hitSlop={4}
+            style={[styles.tile, slim && styles.slim, index === 0 && styles.main]}
             {...press}
           >
-            <Icon name={icon} color={color} />
+            {!slim && <Icon name={icon} color={color} />}
             <Text variant="label" color={color} centered>
               {label}
             </Text>
@@ -54,5 +61,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.accentWash,
     backgroundColor: colors.accentWash,
   },
+  slim: { minHeight: TARGET },
   main: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

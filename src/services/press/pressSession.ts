@@ -56,6 +56,10 @@ export interface PressNeeds extends Pick<Ports, 'handset'> {
 export const placeOf = ({ waypoint, exact }: PressedPoint): LatLon => waypoint ?? exact;
 export const letterOf = (index: number): string => LETTERS[index];
 
+function isSame(one: ActivePoint['waypoint'], other?: ActivePoint['waypoint']): boolean {
+  return one !== null && one.kind === other?.kind && one.ident === other.ident;
+}
+
 function unnamed({ lat, lon }: LatLon): PressedPoint {
   return { exact: { lat, lon }, label: null, waypoint: null, candidates: [], failure: null };
 }
@@ -79,8 +83,11 @@ export function createPressSession({ airports, handset, toasts }: PressNeeds): P
     try {
       const nearby = await airports.waypointsNear(point.exact, Math.max(reach, SHORTEST_OFFER_NM));
       const { waypoint, candidates } = rankCandidates(nearby, point.exact, reach);
-      const same = nearby.find(({ kind, ident }) => kind === known?.kind && ident === known.ident);
-      replace(point, { ...point, candidates, waypoint: same ?? waypoint });
+      // A leg from a waypoint to itself would measure nothing.
+      const index = points().indexOf(point);
+      const isTaken = [index - 1, index + 1].some((at) => isSame(waypoint, points()[at]?.waypoint));
+      const named = nearby.find((other) => isSame(other, known));
+      replace(point, { ...point, candidates, waypoint: named ?? (isTaken ? null : waypoint) });
     } catch (error) {
       replace(point, { ...point, failure: errorMessage(error) });
     }

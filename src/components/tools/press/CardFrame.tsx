@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { isMagneticModelOld } from '@/utils/magnetic';
@@ -42,6 +43,7 @@ export function CardFrame({
   const reveal = useReveal(onClose);
   const { height } = useWindowDimensions();
   const maxHeight = usePanelLayout().form === 'sideways' ? height : EXPANDED_SHARE * height;
+  const isShort = useIsShortScreen();
   const modelIsOld = useStore(useServices().time, ({ now }) => isMagneticModelOld(now));
   const tappedOnly = actions.map((action) => ({
     ...action,
@@ -54,20 +56,20 @@ export function CardFrame({
         <View collapsable={false}>
           <Grabber />
           <View style={styles.header}>
-            <Text
-              variant="subheading"
-              weight="bold"
-              role="heading"
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {title}
-              {subtitle && (
-                <Text variant="detail" weight="medium" color="secondary">
-                  {`\u2002${subtitle}`}
-                </Text>
-              )}
-            </Text>
+            <View accessible role="heading" style={styles.title}>
+              <Text variant="subheading" weight="bold" numberOfLines={1} style={styles.shrinks}>
+                {title}
+              </Text>
+              <Text
+                variant="detail"
+                weight="medium"
+                color="secondary"
+                numberOfLines={1}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </Text>
+            </View>
             {badge}
             <RoundButton
               label={reveal.expanded ? 'Show less' : 'Show more'}
@@ -79,8 +81,12 @@ export function CardFrame({
         </View>
       </GestureDetector>
       <GestureDetector gesture={reveal.bodyDrag}>
-        <View collapsable={false} style={styles.shrinks}>
-          <ScrollView scrollEnabled={reveal.expanded} contentContainerStyle={styles.body}>
+        <View collapsable={false} style={styles.scroller}>
+          <ScrollView
+            tabIndex={0}
+            scrollEnabled={reveal.expanded}
+            contentContainerStyle={styles.body}
+          >
             <View style={styles.lines}>
               {children}
               {modelIsOld && (
@@ -89,7 +95,7 @@ export function CardFrame({
                 </Text>
               )}
             </View>
-            <ActionTiles actions={tappedOnly} />
+            <ActionTiles actions={tappedOnly} slim={isShort} />
             <Animated.View aria-hidden={!reveal.expanded} style={[styles.window, reveal.style]}>
               <View style={styles.more} onLayout={reveal.measure}>
                 {reveal.wanted && more}
@@ -111,9 +117,22 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: 6,
   },
-  title: { flex: 1, marginRight: space.xs },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: space.sm,
+    marginRight: space.xs,
+  },
+  subtitle: { flex: 1 },
+  scroller: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+  },
   body: { paddingHorizontal: space.md, paddingBottom: space.md },
-  lines: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.sm },
+  lines: { gap: 2, paddingHorizontal: space.xs, paddingBottom: space.sm },
   window: { overflow: 'hidden' },
   more: {
     position: 'absolute',

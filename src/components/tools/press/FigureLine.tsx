@@ -10,7 +10,7 @@ const FIGURES = new RegExp(`([\\d.,]+°?|${DASH})`);
 interface FigureLineProps {
   /** Its numbers are set large, and the words between them small. */
   text: string;
-  timeEnRoute: string;
+  timeEnRoute: string | null;
 }
 
 export function FigureLine({ text, timeEnRoute }: FigureLineProps): ReactNode {
@@ -33,7 +33,7 @@ export function FigureLine({ text, timeEnRoute }: FigureLineProps): ReactNode {
           ),
         )}
       </Text>
-      {timeEnRoute !== DASH && (
+      {timeEnRoute && timeEnRoute !== DASH && (
         <Text variant="detail" weight="semibold" color="secondary">
           {timeEnRoute}
         </Text>

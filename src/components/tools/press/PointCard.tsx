@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAirport } from '@/hooks/useAirport';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
@@ -33,6 +34,8 @@ import { RadioCall } from './RadioCall';
 import { usePointActions } from './usePointActions';
 
 const TILES_AT_REST = 3;
+// Below this the time en route would take a line of its own, so only the pin carries it.
+const NARROW_PT = 360;
 
 function AirportBadge({ airport }: { airport: AirportDetails }): ReactNode {
   if (!airport.isOpen) return <Badge filled tone="danger" label="Closed" />;
@@ -59,12 +62,13 @@ function Readings({ point, position, contact }: ReadingsProps): ReactNode {
   const from = course === null ? null : reciprocal(course);
   const radial = waypoint && radialDeg(waypoint, position);
   const frequency = contact && { label: contact.type, value: formatMhz(contact.mhz) };
+  const isNarrow = useWindowDimensions().width < NARROW_PT;
   const altitudeTag = position.altitudeFtMsl === null ? null : 'GPS';
   return (
     <>
       <FigureLine
         text={`to: ${formatBearing(course)} ${formatDistance(nm, unit)} / from: ${formatBearing(from)}`}
-        timeEnRoute={formatTimeEnRoute(nm, position.groundSpeedKt)}
+        timeEnRoute={isNarrow ? null : formatTimeEnRoute(nm, position.groundSpeedKt)}
       />
       <RadioCall
         words={positionCall(

@@ -5,7 +5,6 @@ import { useSetting } from '@/hooks/useSetting';
 import type { LatLon, Point } from '@/models/geo';
 import { placeOf, type PressSession } from '@/services/press/pressSession';
 import { trueDeg } from '@/utils/angles';
-import { describeLeg } from '@/utils/legs';
 import { planeDirection } from '@/utils/planeDirection';
 import { useLabelFont } from '../../surface/labels';
 import type { Painter } from '../../surface/painter';
@@ -76,9 +75,9 @@ export function PressLayer({ session, isToScale }: PressLayerProps): null {
         const { position } = ownship.store.getState();
         if (places.length !== 1) {
           const terms = { now: clock.now(), unit, speedKt: position?.groundSpeedKt ?? null };
-          return routePainter(sheet, places, (from, to) => describeLeg(from, to, terms));
+          return routePainter(sheet, places, terms);
         }
-        const name = dragged ? null : (pressed[0].waypoint?.ident ?? null);
+        const name = dragged ? undefined : pressed[0].waypoint?.ident;
         return pinPainter(sheet, places[0], name, position);
       }
 

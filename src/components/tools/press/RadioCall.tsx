@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { space } from '@/constants/theme';
 import { typography } from '@/constants/typography';
 import { makeStyles } from '@/hooks/makeStyles';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Fact } from '@/services/press/arrivalFacts';
 import { Text } from '../../common/Text';
 
@@ -16,12 +17,13 @@ interface RadioCallProps {
 
 export function RadioCall({ words, tag, dial }: RadioCallProps): ReactNode {
   const styles = useStyles();
+  const variant = useIsShortScreen() ? 'detail' : 'body';
   return (
     <View style={styles.row}>
-      <Text weight="medium" style={styles.words}>
+      <Text variant={variant} weight="medium" style={styles.words}>
         “{words}”
         {tag && (
-          <Text weight="bold" color="secondary" style={styles.tag}>
+          <Text variant={variant} weight="bold" color="secondary" style={styles.tag}>
             {`\u00A0${tag}`}
           </Text>
         )}

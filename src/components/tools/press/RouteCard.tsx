@@ -74,7 +74,7 @@ export function RouteCard({
       <Facts
         facts={legs.map(([from, to], index) => ({
           label: `${names[index]} to ${names[index + 1]}`,
-          value: describeLeg(from, to, { now, unit, speedKt }),
+          value: describeLeg(from, to, { now, unit, speedKt }).join(' · '),
         }))}
       />
       <MapPart name="Terrain profile">

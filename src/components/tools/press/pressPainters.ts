@@ -2,23 +2,29 @@ import { Skia, type SkFont } from '@shopify/react-native-skia';
 import { ink } from '@/constants/chartInks';
 import { PIN_HEAD_RISE, PIN_OUTLINE } from '@/constants/symbols';
 import type { GroundProjection, LatLon, Point } from '@/models/geo';
+import type { Position } from '@/models/position';
+import { letterOf } from '@/services/press/pressSession';
 import { planeToScreen } from '@/utils/camera';
 import { clamp } from '@/utils/clamp';
-import { consecutivePairs } from '@/utils/legs';
+import { formatTimeEnRoute } from '@/utils/format';
+import { distanceNm } from '@/utils/geodesy';
+import { consecutivePairs, describeLeg, joinKnown, type LegTerms } from '@/utils/legs';
 import {
   greatCircleOnPlane,
   halfwayAlong,
   segmentsOnScreen,
   type Segment,
 } from '@/utils/planeLine';
-import { letterOf } from '@/services/press/pressSession';
-import { drawPill, makePill, PILL_HEIGHT, type Pill } from '../../surface/labels';
+import { drawPill, makePill } from '../../surface/labels';
 import type { Painter } from '../../surface/painter';
 import { fillPaint, strokePaint } from '../../surface/paints';
 import { drawSegments } from '../lines';
 
 const HANDLE_RADIUS = 14;
 const LABEL_GAP = 4;
+const LABEL_HEIGHT = 42;
+const LABEL_CORNER = 11;
+const LABEL_LEADING = 17;
 const PIN_LABEL_RISE = 52;
 
 const PIN = Skia.Path.MakeFromSVGString(PIN_OUTLINE)!;
@@ -37,12 +43,14 @@ interface Sheet {
 export function pinPainter(
   { ground, font }: Sheet,
   place: LatLon,
-  name: string | null,
-  position: LatLon | null,
+  name: string | undefined,
+  position: Position | null,
 ): Painter {
   const tip = ground.toPlane(place);
   const onward = position && greatCircleOnPlane(ground, position, place).slice(1);
-  const pill = name === null ? null : makePill(font, name);
+  const nm = position && distanceNm(position, place);
+  const label = joinKnown(name, formatTimeEnRoute(nm, position?.groundSpeedKt ?? null));
+  const pill = label ? makePill(font, label) : null;
 
   return (canvas, frame) => {
     'worklet';
@@ -59,13 +67,13 @@ export function pinPainter(
 }
 
 /** In the middle of as much of the leg as is in sight, or above a leg too short to carry it. */
-function labelSpot(segments: Segment[], pill: Pill, screenWidth: number): Point | null {
+function labelSpot(segments: Segment[], width: number, screenWidth: number): Point | null {
   'worklet';
   const middle = halfwayAlong(segments);
   if (!middle) return null;
   const [end] = segments[0];
-  const across = pill.width / 2 + LABEL_GAP;
-  const down = PILL_HEIGHT / 2 + HANDLE_RADIUS + LABEL_GAP;
+  const across = width / 2 + LABEL_GAP;
+  const down = LABEL_HEIGHT / 2 + HANDLE_RADIUS + LABEL_GAP;
   const rise = Math.abs(end.y - middle.y);
   const fits = Math.abs(end.x - middle.x) > across + HANDLE_RADIUS || rise > down;
   return {
@@ -75,15 +83,12 @@ function labelSpot(segments: Segment[], pill: Pill, screenWidth: number): Point 
 }
 
 /** Two or more pressed points: lettered handles, joined by labelled great circles. */
-export function routePainter(
-  { ground, font }: Sheet,
-  places: LatLon[],
-  describeLeg: (from: LatLon, to: LatLon) => string,
-): Painter {
-  const legs = consecutivePairs(places).map(([from, to]) => ({
-    line: greatCircleOnPlane(ground, from, to),
-    pill: makePill(font, describeLeg(from, to)),
-  }));
+export function routePainter({ ground, font }: Sheet, places: LatLon[], terms: LegTerms): Painter {
+  const legs = consecutivePairs(places).map(([from, to]) => {
+    const pills = describeLeg(from, to, terms).map((text) => makePill(font, text));
+    const width = Math.max(...pills.map((pill) => pill.width));
+    return { line: greatCircleOnPlane(ground, from, to), pills, width };
+  });
   const handles = places.map((place, index) => ({
     at: ground.toPlane(place),
     letter: makePill(font, letterOf(index), LIGHT, DARK),
@@ -99,9 +104,14 @@ export function routePainter(
       drawPill(canvas, letter, centre);
       canvas.drawCircle(centre.x, centre.y, HANDLE_RADIUS, HANDLE_RIM);
     }
-    legs.forEach(({ pill }, index) => {
-      const spot = labelSpot(inSight[index], pill, frame.width);
-      if (spot) drawPill(canvas, pill, spot);
+    legs.forEach(({ pills, width }, index) => {
+      const spot = labelSpot(inSight[index], width, frame.width);
+      if (!spot) return;
+      const { x, y } = spot;
+      const rect = { x: x - width / 2, y: y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
+      canvas.drawRRect({ rect, rx: LABEL_CORNER, ry: LABEL_CORNER }, DARK);
+      drawPill(canvas, pills[0], { x, y: y - LABEL_LEADING / 2 });
+      drawPill(canvas, pills[1], { x, y: y + LABEL_LEADING / 2 });
     });
   };
 }

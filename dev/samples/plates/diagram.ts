@@ -37,7 +37,7 @@ const ORIGIN = at(0, 0);
 /** Draws at a point so that it reads rightly with north up. */
 type Upright = (point: Point, draw: () => void) => void;
 
-function drawGrid(pen: Pen, { toPlane, toGround }: FieldMap, upright: Upright): void {
+function drawGrid(pen: Pen, { field, toPlane, toGround }: FieldMap, upright: Upright): void {
   const corners = cornersOf(FRAME).map(toGround);
   const span = (axis: 'lat' | 'lon'): number[] =>
     [Math.min, Math.max].map((pick) => pick(...corners.map((corner) => corner[axis])));

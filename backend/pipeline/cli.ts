@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { runCommand } from '../runCommand';
 import { addressesVerb } from './addresses/verb';
+import { appVersionVerb } from './build/appVersionVerb';
 import { buildVerb } from './build/verb';
 import { chartVerb } from './chart/verb';
 import { databaseVerb } from './database/verb';
@@ -18,6 +19,7 @@ const verbs = [
   terrainVerb,
   addressesVerb,
   buildVerb,
+  appVersionVerb,
 ];
 for (const addVerb of verbs) addVerb(program, { now: Date.now });
 

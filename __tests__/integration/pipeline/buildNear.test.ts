@@ -1,0 +1,110 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { zipSync } from 'fflate';
+import { faaMetadata } from '../../support/geoTiffs';
+import { governmentMirror } from '../../support/governmentMirror';
+import { describeOnRealData, realData } from '../../support/realData';
+import { chartPixels } from '../../support/tileArchives';
+
+const KSUS = { near: 'ksus', radiusNm: 50 };
+const TODAY = '2026-11-01';
+const NASR = 'nfdc.faa.gov/webContent/28DaySub/extra';
+const PLATES = 'aeronav.faa.gov/d-tpp/2611';
+
+const real = (path) => readFileSync(realData(path));
+const realText = (path) => gunzipSync(real(path)).toString('latin1');
+const zip = (files) => zipSync(files, { level: 0 });
+
+/** The real tables, re-dated and cut down to some states to be quick. */
+function nasrZip(day, states) {
+  const folder = 'feeds/nasr/2026-02-19';
+  const tables = readdirSync(realData(folder)).filter((name) => name.endsWith('.csv.gz'));
+  const isWhole = (line) => line.startsWith('"2026') && line.split('"').length % 2 === 1;
+  const entries = tables.map((name) => {
+    const [header, ...lines] = realText(`${folder}/${name}`).split('\n');
+    const kept = lines.filter((line) => states.test(line) && isWhole(line));
+    const text = [header, ...kept, ''].join('\n').replaceAll('2026/02/19', day);
+    return [name.replace('.gz', ''), Buffer.from(text, 'latin1')];
+  });
+  return zip(Object.fromEntries(entries));
+}
+
+const supplementIndex = `<airports from_edate="0901Z 10/29/26" to_edate="0901Z 12/24/26">
+  <location state="MISSOURI"><airport><aptid>SUS</aptid><pages><pdf>nc_1.pdf</pdf></pages></airport></location>
+</airports>`;
+
+const faaDirectories = () => ({
+  [`${NASR}/29_Oct_2026_CSV.zip`]: nasrZip('2026/10/29', /"(MO|IL)"/),
+  'aeronav.faa.gov/Obst_Data/DAILY_DOF_CSV.ZIP': zip({
+    'DOF.CSV': gunzipSync(real('feeds/dof/DOF_2026-09-28.northeast-extract.CSV.gz')),
+  }),
+  'aeronav.faa.gov/visual/10-29-2026/sectional-files/St_Louis.zip': zip({
+    'St Louis SEC.tif': real('raster/charts/geotiff/St_Louis_SEC_southwest_corner.tif'),
+    'St Louis SEC.htm': Buffer.from(faaMetadata('20261029', '20261223')),
+  }),
+  [`${PLATES}/xml_data/d-tpp_Metafile.xml`]: realText(
+    'raster/plates/index/d-tpp_Metafile-2203.xml.gz',
+  )
+    .replace('03/24/22', '10/29/26')
+    .replace('04/21/22', '11/26/26'),
+  [`${PLATES}/05400AD.PDF`]: real('raster/plates/2201/05400AD.PDF'),
+  [`${PLATES}/05400IL26L.PDF`]: real('raster/plates/2201/05400IL26L.PDF'),
+  'aeronav.faa.gov/upload_313-d/supplements/DCS_20261029.zip': zip({
+    'afd_29OCT2026.xml': Buffer.from(supplementIndex),
+    'nc_1.pdf': real('raster/plates/2201/00582RRZ16C_C.PDF'),
+  }),
+});
+
+describeOnRealData('build --near KSUS, from a mirror of real files', () => {
+  let mirror, first;
+  beforeAll(async () => {
+    mirror = await governmentMirror(faaDirectories());
+    await expect(mirror.build({ ...KSUS, near: 'KXYZ' }, TODAY)).rejects.toThrow(
+      'no airport "KXYZ"',
+    );
+    expect(existsSync(mirror.out)).toBe(false);
+    first = await mirror.build(KSUS, TODAY);
+  });
+  afterAll(() => mirror.close());
+
+  test('it publishes the database, then the chart and plates, and names what the mirror lacks', async () => {
+    expect(first.published.map(({ kind, cycle }) => `${kind} ${cycle}`)).toEqual([
+      'database 2611',
+      'sectional 2611',
+      'plates 2611',
+      'diagrams 2611',
+    ]);
+    expect(first.failures.map(({ name }) => name)).toEqual([
+      'Sectional Kansas City',
+      'TAC St. Louis',
+      'IFR Low L-16',
+      'IFR Low L-27',
+      'IFR High H-5',
+      'Plates Illinois',
+    ]);
+    const kirkField = { lat: 36.064, lon: -90.509 };
+    expect(await chartPixels(mirror.out, first.published[1]).isDrawn(kirkField)).toBe(true);
+    expect(first.said).toContainEqual(
+      expect.stringMatching(/^Missouri: 3 of \d+ PDFs, 3 pages, 2 georeferenced$/),
+    );
+  });
+
+  test('a rerun builds a state again only when a missing plate has appeared', async () => {
+    expect((await mirror.build({ ...KSUS, radiusNm: 5 }, TODAY)).ids).toEqual([]);
+    mirror.files[`${PLATES}/05400IL8R.PDF`] = real('raster/plates/2201/05400IL8R.PDF');
+    const { ids } = await mirror.build({ ...KSUS, radiusNm: 5 }, TODAY);
+    expect(ids).toEqual(['plates-missouri-2611', 'diagrams-missouri-2611']);
+    expect(mirror.requests.filter((path) => mirror.files[path])).toEqual([
+      `${PLATES}/05400IL8R.PDF`,
+    ]);
+  });
+
+  test.each([
+    ['has lost airports', '2026/11/26', /"MO"/, 'under 90%'],
+    ['is of the last cycle', '2026/10/29', /"(MO|IL)"/, 'holds the tables of 2026/10/29'],
+  ])('a next database that %s is refused', async (_, day, states, cause) => {
+    mirror.files[`${NASR}/26_Nov_2026_CSV.zip`] = nasrZip(day, states);
+    await expect(mirror.build({ region: 'St Louis' }, TODAY, 'next')).rejects.toThrow(cause);
+    expect(mirror.listed().filter((id) => !id.endsWith('2611'))).toEqual([]);
+  });
+});

@@ -1,0 +1,91 @@
+import { existsSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import pLimit from 'p-limit';
+import { hasExpired, type Edition } from '@/utils/cycles';
+import type { Upstream } from '../../upstream/upstream';
+import { UpstreamError } from '../../upstream/upstreamError';
+import { withProgress } from '../progress';
+
+const LARGEST_SOURCE_BYTES = 2e9;
+const DOWNLOADS_AT_ONCE = 4;
+const EDITION_FOLDER = /^until-(\d{4}-\d\d-\d\d)$/;
+
+/** Downloads that are kept until the edition which they belong to expires. */
+export interface SourceCache {
+  /** The path of a whole copy. */
+  fetch(url: string, edition: Edition): Promise<string>;
+  /** The paths of those that exist. Any failure but "not found" is thrown. */
+  fetchExisting(label: string, urls: string[], edition: Edition): Promise<string[]>;
+  removeExpired(now: number): Promise<void>;
+}
+
+export async function discard(paths: string[]): Promise<void> {
+  await Promise.all(paths.map((path) => rm(path, { force: true })));
+}
+
+/** Discards the downloads if the work on them fails, so that a damaged one cannot fail every rerun. */
+export async function trying<Outcome>(
+  paths: string[],
+  work: () => Promise<Outcome>,
+): Promise<Outcome> {
+  try {
+    return await work();
+  } catch (error) {
+    await discard(paths);
+    throw error;
+  }
+}
+
+export function createSourceCache(folder: string, upstream: Upstream): SourceCache {
+  async function download(
+    url: string,
+    { expiresAt }: Edition,
+    onProgress?: (received: number, total: number | null) => void,
+  ): Promise<string> {
+    const { host, pathname } = new URL(url);
+    const path = join(folder, `until-${expiresAt?.slice(0, 10)}`, host, pathname);
+    if (!existsSync(path)) {
+      await upstream.download(url, path, { maxBytes: LARGEST_SOURCE_BYTES, onProgress });
+    }
+    return path;
+  }
+
+  return {
+    fetch: (url, edition) =>
+      withProgress(`Downloading ${basename(url)}`, 1, (advance) => {
+        let shown = 0;
+        return download(url, edition, (received, total) => {
+          const share = total ? received / total : 0;
+          advance(share - shown);
+          shown = share;
+        });
+      }),
+
+    fetchExisting: (label, urls, edition) =>
+      withProgress(`Downloading ${label}`, urls.length, async (advance) => {
+        const failures: unknown[] = [];
+        const paths = await pLimit(DOWNLOADS_AT_ONCE).map(urls, async (url) => {
+          try {
+            return failures.length > 0 ? [] : [await download(url, edition)];
+          } catch (error) {
+            if (!(error instanceof UpstreamError && error.status === 404)) failures.push(error);
+            return [];
+          } finally {
+            advance();
+          }
+        });
+        if (failures.length > 0) throw failures[0];
+        return paths.flat();
+      }),
+
+    async removeExpired(now) {
+      for (const name of existsSync(folder) ? await readdir(folder) : []) {
+        const day = EDITION_FOLDER.exec(name)?.[1];
+        if (day && hasExpired({ expiresAt: `${day}T09:01Z` }, now)) {
+          await rm(join(folder, name), { recursive: true });
+        }
+      }
+    },
+  };
+}

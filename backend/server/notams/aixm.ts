@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type LatLon, latLonSchema } from '@/models/geo';
 import type { Notam } from '@/models/weather';
 import { isTfrText, notamIdentity, readNotamTime } from '@/utils/weather/readNotam';
@@ -13,7 +14,8 @@ export interface NmsNotice {
   notam: Notam;
 }
 
-export interface NmsMessage extends NmsNotice {
+interface NmsMessage {
+  notice: NmsNotice;
   isCancelled: boolean;
 }
 
@@ -37,7 +39,7 @@ type Field = (typeof FIELDS)[number];
 /** `!FDC 6/8279 FDC CANCEL 6/8279 GPT` withdraws notice 6/8279 of GPT. */
 const CANCELLATION = /^!\S+ \S+ \S+ CANCEL (\d+\/\d+)\s+(\w+)/;
 
-function toMessage(key: string, fields: XmlRecord<Field>): NmsMessage | null {
+function toNotice(key: string, fields: XmlRecord<Field>): NmsNotice | null {
   const { series = '', number, year = '', effectiveEnd } = fields;
   const location = fields.location?.trim();
   const hasSimpleText = fields.simpleText && fields.simpleText.trim() !== 'NOT AVAILABLE';
@@ -52,7 +54,6 @@ function toMessage(key: string, fields: XmlRecord<Field>): NmsMessage | null {
     key,
     icaoLocation: fields.icaoLocation ?? null,
     place: latLonSchema.safeParse({ lat, lon }).data ?? null,
-    isCancelled: fields.canceled !== undefined,
     notam: {
       id: notamIdentity(text)?.id ?? `${location} ${series}${number}/${year.slice(2)}`,
       location,
@@ -70,8 +71,11 @@ function toMessage(key: string, fields: XmlRecord<Field>): NmsMessage | null {
 }
 
 /** Collects messages from the bulk file or from single updates, and the time that the file gives. */
-export function aixmReader(): XmlLayout<Field> & { messages: NmsMessage[]; madeAt(): number } {
+export function aixmReader(
+  held: NmsNotice[] = [],
+): XmlLayout<Field> & { messages: NmsMessage[]; madeAt(): number } {
   const messages: NmsMessage[] = [];
+  const known = new Map(held.map((notice) => [notice.key, notice]));
   let key = '';
   let madeAt = NaN;
   return {
@@ -86,8 +90,10 @@ export function aixmReader(): XmlLayout<Field> & { messages: NmsMessage[]; madeA
       key = structuredClone(id);
     },
     onRecord(fields) {
-      const message = toMessage(key, fields);
-      if (message) messages.push(message);
+      const read = toNotice(key, fields);
+      // Most of a day's load is already held, and a second copy would double the memory.
+      const notice = isDeepStrictEqual(read, known.get(key)) ? known.get(key) : read;
+      if (notice) messages.push({ notice, isCancelled: fields.canceled !== undefined });
     },
   };
 }
@@ -98,7 +104,7 @@ export function applyMessages(held: NmsNotice[], messages: NmsMessage[], now: nu
   const cancelledKeys = new Set<string>();
   const cancelledAt = new Map<string, string>();
 
-  for (const { isCancelled, ...notice } of messages) {
+  for (const { isCancelled, notice } of messages) {
     const { text, issuedAt } = notice.notam;
     const target = CANCELLATION.exec(text)?.slice(1).join();
     if (target && issuedAt > (cancelledAt.get(target) ?? '')) cancelledAt.set(target, issuedAt);

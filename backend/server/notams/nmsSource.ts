@@ -81,7 +81,7 @@ export function nmsSource({ upstream, clock, settings }: FeedContext): FeedSourc
     const link = new URL(data.url, HOST);
     const request = { ...BULK, headers: link.origin === HOST ? headers : {} };
     const file = await upstream.read(link.href, request, async (body) => {
-      const reader = aixmReader();
+      const reader = aixmReader(held.items);
       await readGzippedXml(body, reader);
       return reader;
     });

@@ -1,0 +1,131 @@
+import { createStore } from 'zustand/vanilla';
+import { notamSchema, weatherReportSchema } from '@/models/weather';
+import { createDataApi } from '@/native/api/dataApi';
+import { createAirportService } from '@/services/airports/airportService';
+import { createDatabaseService } from '@/services/database/databaseService';
+import { pirepsAlong, stationReport, windsNear } from '@/services/weather/selectors';
+import { distanceNm, initialBearing } from '@/utils/geodesy';
+import { systemClock } from '@/utils/systemClock';
+import { readReport } from '@/utils/weather/readReport';
+import { createFakeWeatherApi } from '../../../dev/fakes/weatherApi';
+import { publishSampleDatabase } from '../../../dev/samples/database/maker';
+import { readSquawkAirports } from '../../../dev/samples/database/squawkTables';
+import { feedBackend } from '../../support/feedBackend';
+import { bulkFile } from '../../support/feedFiles';
+import { madeFeeds, metarRecord, PATHS } from '../../support/feedMirror';
+import { installedPackages } from '../../support/installedPackages';
+import { weatherRig } from '../../support/weatherRig';
+
+const NOW = '2027-01-07T18:00:00.000Z';
+const controls = createStore(() => ({ online: true }));
+const apis = {};
+let backend, phone, database, airports;
+
+beforeAll(async () => {
+  const metars = ['KSEA', 'PHLI', 'PANC', 'K42J'].map((id) =>
+    metarRecord(`METAR ${id} 071753Z 10SM CLR`),
+  );
+  backend = await feedBackend({ ...madeFeeds(), [PATHS.metars]: bulkFile('METAR', metars) });
+  const wanted = readSquawkAirports().filter(
+    ({ state, faaId }) => state === 'WA' || ['LIH', 'ANC', '42J'].includes(faaId),
+  );
+  await publishSampleDatabase(backend.cache.path, Date.parse(NOW), wanted);
+  phone = await installedPackages(backend.cache.path);
+  database = createDatabaseService(phone);
+  airports = createAirportService({ database });
+
+  const send = (...request) =>
+    controls.getState().online
+      ? fetch(...request)
+      : Promise.reject(new TypeError('Failed to fetch'));
+  apis.real = createDataApi(await backend.listen(), send);
+  apis.fake = createFakeWeatherApi(
+    { clock: { ...systemClock, now: () => Date.parse(NOW) }, controls },
+    airports.details,
+  );
+});
+afterEach(() => controls.setState({ online: true }));
+afterAll(async () => {
+  await backend.close();
+  phone.remove();
+});
+
+describe.each(['real', 'fake'])('the %s WeatherApi', (name) => {
+  test('gives all four kinds of report, and nothing for an unknown station', async () => {
+    const { items, confirmedAt } = await apis[name].fetchWeather(['KSEA', 'ZZZZ']);
+    expect(new Set(items.map((item) => weatherReportSchema.parse(item).kind))).toEqual(
+      new Set(['metar', 'taf', 'pirep', 'winds']),
+    );
+    expect(items.filter(({ stationId }) => !stationId.endsWith('SEA'))).toEqual([]);
+    expect(confirmedAt).toEqual({ metars: NOW, tafs: NOW, pireps: NOW, winds: NOW });
+  });
+
+  test('gives the TFRs of a box, and the shapeless ones in every box', async () => {
+    const shapesIn = async (west: number, south: number) => {
+      const { items, confirmedAt } = await apis[name].fetchTfrs({
+        west,
+        south,
+        east: west + 1,
+        north: south + 1,
+      });
+      expect(confirmedAt.tfrs).toBe(NOW);
+      expect(items.every((item) => notamSchema.parse(item).isTfr)).toBe(true);
+      return new Set(items.map(({ shape }) => shape !== null));
+    };
+    expect(await shapesIn(-123, 47)).toEqual(new Set([true, false]));
+    expect(await shapesIn(-72, 42)).toEqual(new Set([false]));
+  });
+
+  test('gives an airport’s NOTAMs under its FAA id', async () => {
+    const { items, confirmedAt } = await apis[name].fetchNotams(['SEA']);
+    expect(new Set(items.map((item) => notamSchema.parse(item).location))).toEqual(
+      new Set(['SEA']),
+    );
+    expect(confirmedAt.notams).toBeDefined();
+  });
+
+  test('rejects as unreachable when offline', async () => {
+    controls.setState({ online: false });
+    await expect(apis[name].fetchWeather(['KSEA'])).rejects.toMatchObject({
+      failure: 'unreachable',
+    });
+  });
+});
+
+test.each([
+  ['LIH', 'PHLI'],
+  ['ANC', 'PANC'],
+  ['42J', 'K42J'],
+])('case C (first): %s gets its weather from %s', async (ident, station) => {
+  const { weather } = weatherRig({ api: apis.real, database, airports });
+  const airport = await airports.details(ident);
+  await weather.refreshAlong([airport]);
+  expect(
+    stationReport(weather.reportStore.getState(), airport.weatherStationId, 'metar').raw,
+  ).toContain(`METAR ${station} `);
+});
+
+test('stations and NOTAMs are fetched for both ends of a flight and the way between', async () => {
+  const rig = weatherRig({ database, airports });
+  rig.ownship.store.setState({ position: await airports.details('BFI') });
+  rig.activePoint.store.setState({ point: await airports.details('GEG') });
+  await rig.wait(1);
+  expect(rig.asked.fetchWeather).toEqual([expect.arrayContaining(['KBFI', 'KEAT', 'KGEG'])]);
+  expect(rig.asked.fetchNotams).toEqual([expect.arrayContaining(['BFI', 'EAT', 'GEG'])]);
+});
+
+test('ADS-B PIREPs and winds are placed from the VOR that they name', async () => {
+  const rig = weatherRig({ database, airports });
+  for (const text of [
+    'PIREP SEA 071730Z SEA UA /OV SEA160012/TM 1730',
+    'WINDS SEA 071800Z FT 3000\n2714',
+  ])
+    rig.weather.receiveReport(readReport(text, { source: 'adsb', receivedAt: rig.clock.now() }));
+  await rig.wait(1);
+  // The Seattle VORTAC, whose declared variation is 19° east.
+  const vor = { lat: 47.4354, lon: -122.3096 };
+  const reports = rig.weather.reportStore.getState();
+  const [{ place }] = pirepsAlong(reports, [vor], 100, rig.clock.now());
+  expect([distanceNm(vor, place), initialBearing(vor, place)].map(Math.round)).toEqual([12, 179]);
+  expect(windsNear(reports, vor, rig.clock.now())).toHaveLength(1);
+});

@@ -70,7 +70,7 @@ export function aixmMessage(
     'event:',
   );
   const rest = tags({ icaoLocation: `K${location}`, canceled }, 'fnse:');
-  return `<AIXMBasicMessage gml:id="NMS_ID_${String(key).padStart(16, '0')}">${tags({ pos }, 'gml:')}${notice}${rest}</AIXMBasicMessage>`;
+  return `<AIXMBasicMessage gml:id="NMS_ID_${String(key).padStart(16, '0')}"><aixm:location>\n  ${tags({ pos }, 'gml:')}</aixm:location>${notice}${rest}</AIXMBasicMessage>`;
 }
 
 export const aixmBulk = (madeAt: string, messages: string[]) =>

@@ -36,7 +36,8 @@ export function recordParser<Field extends string>(layout: XmlLayout<Field>): Sa
   let openField: Field | null = null;
 
   const addText = (text: string): void => {
-    if (openField) record[openField] = (record[openField] ?? '') + text;
+    // The indentation in a container is no value, and must not hide a later field of its name.
+    if (openField && text.trim()) record[openField] = (record[openField] ?? '') + text;
   };
   parser.on('text', addText);
   parser.on('cdata', addText);

@@ -19,7 +19,7 @@ export interface NearbyAirports {
 export interface Focus {
   /** The airplane, or the middle of the map when no position is known. */
   here: LatLon;
-  hereName: 'you' | 'the map’s center';
+  hereName: 'you' | 'your last position' | 'the map’s center';
   active: ActivePoint | null;
   airports: Loaded<NearbyAirports>;
 }
@@ -27,9 +27,10 @@ export interface Focus {
 const NEAREST_COUNT = 8;
 
 export function useFocus(): Focus {
-  const { activePoint, airports: directory, map } = useServices();
+  const { activePoint, airports: directory, map, ownship } = useServices();
   const [mapCentre] = useState(() => mercator.toGround(map.view.getState().camera));
   const position = useCoarsePosition(0.5);
+  const isLive = useStore(ownship.store, (state) => state.position !== null);
   const [openedAt] = useState(position ?? mapCentre);
   // The list is chosen once, so that it does not reorder while it is read.
   const anchor = useFirstPosition() ?? openedAt;
@@ -59,7 +60,7 @@ export function useFocus(): Focus {
 
   return {
     here: position ?? mapCentre,
-    hereName: position ? 'you' : 'the map’s center',
+    hereName: isLive ? 'you' : position ? 'your last position' : 'the map’s center',
     active,
     airports,
   };

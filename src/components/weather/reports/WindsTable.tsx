@@ -15,8 +15,11 @@ import { AgeLine } from '../AgeLine';
 /** More would not fit a small phone. */
 const MAX_COLUMNS = 2;
 
-function hoursOf({ valid }: WeatherReport): string {
-  return valid ? `${formatZulu(valid.from).slice(0, 4)}–${formatZulu(valid.to)}` : DASH;
+/** With the day when that is a later one, so that tomorrow's hours are not taken for today's. */
+function hoursOf({ valid }: WeatherReport, now: number): string {
+  if (!valid) return DASH;
+  const from = Date.parse(valid.from);
+  return `${formatWhen(from, Math.min(from, now)).slice(0, -1)}–${formatZulu(valid.to)}`;
 }
 
 function WindCell({ wind }: { wind: WindAloft | undefined }): ReactNode {
@@ -55,7 +58,7 @@ export function WindsTable({ forecasts }: { forecasts: WeatherReport[] }): React
   return (
     <View style={styles.table}>
       <View style={styles.row}>
-        {['Feet MSL', ...shown.map(hoursOf)].map((heading, index) => (
+        {['Feet MSL', ...shown.map((forecast) => hoursOf(forecast, now))].map((heading, index) => (
           <Text
             key={index}
             variant="caption"

@@ -5,7 +5,10 @@ import type { Pen } from '@/models/drawings';
 import type { Point } from '@/models/geo';
 import { strokePaint } from '../../surface/paints';
 
-export interface PenPaints {
+// A dot no wider than the pen would be lost in a chart's print.
+const DOT_SWELL_PT = 1;
+
+interface PenPaints {
   halo: SkPaint | null;
   line: SkPaint;
 }
@@ -34,7 +37,9 @@ function smoothPath(points: Point[]): SkPath {
     const { x, y } = points[index];
     builder.quadTo(x, y, (x + points[index + 1].x) / 2, (y + points[index + 1].y) / 2);
   }
-  const path = builder.lineTo(points[last].x, points[last].y).detach();
+  if (last === 0) builder.addCircle(points[0].x, points[0].y, DOT_SWELL_PT);
+  else builder.lineTo(points[last].x, points[last].y);
+  const path = builder.detach();
   builder.dispose();
   return path;
 }

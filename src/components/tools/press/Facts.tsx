@@ -8,16 +8,23 @@ import { Text } from '../../common/Text';
 export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   return (
     <View>
-      {facts.map(({ label, value }, index) => (
+      {facts.map(({ label, value, remarks }, index) => (
         <Fragment key={index}>
           {index > 0 && <Hairline inset={0} />}
-          <View role="group" aria-label={label} style={styles.row}>
-            <Text variant="detail" color="secondary">
-              {label}
-            </Text>
-            <Text weight="semibold" style={styles.value}>
-              {value}
-            </Text>
+          <View role="group" aria-label={label} style={styles.fact}>
+            <View style={styles.row}>
+              <Text variant="detail" color="secondary">
+                {label}
+              </Text>
+              <Text weight="semibold" style={styles.value}>
+                {value}
+              </Text>
+            </View>
+            {remarks && (
+              <Text variant="caption" color="secondary">
+                {remarks.join(' ')}
+              </Text>
+            )}
           </View>
         </Fragment>
       ))}
@@ -26,6 +33,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.md, paddingVertical: 7 },
+  fact: { paddingVertical: 7 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   value: { flex: 1, textAlign: 'right' },
 });

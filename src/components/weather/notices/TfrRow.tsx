@@ -16,6 +16,8 @@ import { AgeLine } from '../AgeLine';
 import { TfrBadge, TfrText } from './tfrParts';
 
 const PREVIEW_LENGTH = 200;
+/** Most national notices open alike, and differ only after these words. */
+const STOCK_OPENING = /^(?:(?:SECURITY|SPECIAL|INSTRUCTIONS|\(SSI\)|FOR)[\s.,]+)+/;
 
 /** A tap shows it on the map, or opens its text when it has no shape. */
 export function TfrRow({ tfr, away }: { tfr: HeldNotam; away?: string }): ReactNode {
@@ -51,7 +53,7 @@ export function TfrRow({ tfr, away }: { tfr: HeldNotam; away?: string }): ReactN
             </>
           ) : (
             <Text variant="caption" numberOfLines={2}>
-              {notamBody(tfr).slice(0, PREVIEW_LENGTH)}
+              {notamBody(tfr).replace(STOCK_OPENING, '').slice(0, PREVIEW_LENGTH)}
             </Text>
           )}
           <AgeLine event={`${tfr.id} · Confirmed`} at={tfr.confirmedAt} source={tfr.source} />

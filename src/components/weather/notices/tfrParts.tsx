@@ -22,23 +22,21 @@ export function TfrBadge({ tfr }: { tfr: Notam }): ReactNode {
 const areaName = ({ properties }: TfrArea, index: number): string =>
   properties.name ?? `Area ${index + 1}`;
 
-/** Each area's altitudes, and whether it is active now. */
+/** Each area's altitudes, and whether it is active now. Areas that all agree read as one. */
 export function TfrAreas({ tfr }: { tfr: Notam }): ReactNode {
   const now = useWeatherNow();
-  return tfr.shape?.features.map((area, index, areas) => (
+  const rows = (tfr.shape?.features ?? []).map((area, index) => ({
+    name: areaName(area, index),
+    limits: formatLimits(area.properties),
+    status: formatStatus(nextAreaSpan(tfr, area, now), now) + (area.geometry ? '' : ' · Not drawn'),
+  }));
+  const agree = new Set(rows.map(({ limits, status }) => limits + status)).size === 1;
+  return (agree ? rows.slice(0, 1) : rows).map(({ name, limits, status }, index) => (
     <View key={index} accessible>
-      <Text variant={areas.length > 1 ? 'body' : 'heading'} weight="bold">
-        {formatLimits(area.properties)}
+      <Text variant={agree ? 'subheading' : 'body'} weight="bold">
+        {limits}
       </Text>
-      <Text variant="detail">
-        {[
-          areas.length > 1 && areaName(area, index),
-          formatStatus(nextAreaSpan(tfr, area, now), now),
-          !area.geometry && 'Not drawn',
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
+      <Text variant="detail">{agree ? status : `${name} · ${status}`}</Text>
     </View>
   ));
 }

@@ -57,6 +57,14 @@ export function WindsTable({ forecasts }: { forecasts: WeatherReport[] }): React
 
   return (
     <View style={styles.table}>
+      <View style={styles.age}>
+        <AgeLine
+          event="Confirmed"
+          at={agesFrom(first)}
+          source={first.source}
+          expired={hasExpired(first, now)}
+        />
+      </View>
       <View style={styles.row}>
         {['Feet MSL', ...shown.map((forecast) => hoursOf(forecast, now))].map((heading, index) => (
           <Text
@@ -86,12 +94,6 @@ export function WindsTable({ forecasts }: { forecasts: WeatherReport[] }): React
       <Text variant="caption" color="secondary" style={styles.note}>
         {`${origin} Degrees true and knots.`}
       </Text>
-      <AgeLine
-        event="Confirmed"
-        at={agesFrom(first)}
-        source={first.source}
-        expired={hasExpired(first, now)}
-      />
     </View>
   );
 }
@@ -103,5 +105,6 @@ const styles = StyleSheet.create({
   heading: { flex: 2 },
   cell: { flex: 2, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   wind: { minWidth: 70 },
-  note: { marginTop: space.xs, marginBottom: -space.xs },
+  age: { marginTop: -space.xs, marginBottom: space.xs },
+  note: { marginTop: space.xs },
 });

@@ -23,6 +23,7 @@ export interface GribField {
 }
 
 const ISOBARIC_SURFACE = 100;
+const LAST_FORECAST_HOUR = 384;
 const NO_BITMAP = 255;
 const WEST_TO_EAST_SOUTH_TO_NORTH = 0x40;
 
@@ -84,12 +85,14 @@ function readMessage(message: Buffer): GribField | null {
   const isSimplyPacked = packing.readUInt16BE(9) === 0 && bitmap[5] === NO_BITMAP;
   if (!isPlainGrid || !fillsGrid || !isSimplyPacked) throw new Error('its layout is not supported');
 
-  const runAt = Date.UTC(origin.readUInt16BE(12), origin[14] - 1, origin[15], origin[16]);
+  const [year, forecastHour] = [origin.readUInt16BE(12), product.readUInt32BE(18)];
+  if (year > 9000 || forecastHour > LAST_FORECAST_HOUR) throw new Error('its time is not valid');
+  const runAt = Date.UTC(year, origin[14] - 1, origin[15], origin[16]);
   return {
     quantity,
     pressureHpa: product.readUInt32BE(24) / 100,
     runAt,
-    validAt: runAt + product.readUInt32BE(18) * HOUR_MS,
+    validAt: runAt + forecastHour * HOUR_MS,
     valueAt: interpolator(grid, unpacker(packing, data)),
   };
 }

@@ -110,7 +110,7 @@ export function formatWhen(at: number, now: number): string {
   return `${Math.abs(at - now) < HALF_YEAR_MS ? day.slice(0, -5) : day} ${formatZulu(at)}`;
 }
 
-export function formatSpan({ from, to }: Span, now: number): string {
+function formatSpan({ from, to }: Span, now: number): string {
   if (to === Infinity) return `${formatWhen(from, now)} until further notice`;
   return `${formatWhen(from, now)} to ${formatWhen(to, from)}`;
 }

@@ -15,16 +15,25 @@ const real = (path) => readFileSync(realData(path));
 const realText = (path) => gunzipSync(real(path)).toString('latin1');
 const zip = (files) => zipSync(files, { level: 0 });
 
-/** The real tables, re-dated and cut down to some states to be quick. */
-function nasrZip(day, states) {
+let nasrTables;
+
+/** The real rows of the two states around St. Louis, which are quicker to build than the country's. */
+function readNasrTables() {
   const folder = 'feeds/nasr/2026-02-19';
-  const tables = readdirSync(realData(folder)).filter((name) => name.endsWith('.csv.gz'));
   const isWhole = (line) => line.startsWith('"2026') && line.split('"').length % 2 === 1;
-  const entries = tables.map((name) => {
-    const [header, ...lines] = realText(`${folder}/${name}`).split('\n');
-    const kept = lines.filter((line) => states.test(line) && isWhole(line));
-    const text = [header, ...kept, ''].join('\n').replaceAll('2026/02/19', day);
-    return [name.replace('.gz', ''), Buffer.from(text, 'latin1')];
+  return readdirSync(realData(folder))
+    .filter((name) => name.endsWith('.csv.gz'))
+    .map((name) => {
+      const [header, ...lines] = realText(`${folder}/${name}`).split('\n');
+      const rows = lines.filter((line) => /"(MO|IL)"/.test(line) && isWhole(line));
+      return { name: name.replace('.gz', ''), header, rows };
+    });
+}
+
+function nasrZip(day, lostState = 'none') {
+  const entries = (nasrTables ??= readNasrTables()).map(({ name, header, rows }) => {
+    const lines = [header, ...rows.filter((row) => !row.includes(`"${lostState}"`)), ''];
+    return [name, Buffer.from(lines.join('\n').replaceAll('2026/02/19', day), 'latin1')];
   });
   return zip(Object.fromEntries(entries));
 }
@@ -34,7 +43,7 @@ const supplementIndex = `<airports from_edate="0901Z 10/29/26" to_edate="0901Z 1
 </airports>`;
 
 const faaDirectories = () => ({
-  [`${NASR}/29_Oct_2026_CSV.zip`]: nasrZip('2026/10/29', /"(MO|IL)"/),
+  [`${NASR}/29_Oct_2026_CSV.zip`]: nasrZip('2026/10/29'),
   'aeronav.faa.gov/Obst_Data/DAILY_DOF_CSV.ZIP': zip({
     'DOF.CSV': gunzipSync(real('feeds/dof/DOF_2026-09-28.northeast-extract.CSV.gz')),
   }),
@@ -45,6 +54,7 @@ const faaDirectories = () => ({
   [`${PLATES}/xml_data/d-tpp_Metafile.xml`]: realText(
     'raster/plates/index/d-tpp_Metafile-2203.xml.gz',
   )
+    .replace(/<state_code ID="(?!MO|IL|KS).*?<\/state_code>/gs, '')
     .replace('03/24/22', '10/29/26')
     .replace('04/21/22', '11/26/26'),
   [`${PLATES}/05400AD.PDF`]: real('raster/plates/2201/05400AD.PDF'),
@@ -100,10 +110,10 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
   });
 
   test.each([
-    ['has lost airports', '2026/11/26', /"MO"/, 'under 90%'],
-    ['is of the last cycle', '2026/10/29', /"(MO|IL)"/, 'holds the tables of 2026/10/29'],
-  ])('a next database that %s is refused', async (_, day, states, cause) => {
-    mirror.files[`${NASR}/26_Nov_2026_CSV.zip`] = nasrZip(day, states);
+    ['has lost airports', '2026/11/26', 'IL', 'under 90%'],
+    ['is of the last cycle', '2026/10/29', 'none', 'holds the tables of 2026/10/29'],
+  ])('a next database that %s is refused', async (_, day, lostState, cause) => {
+    mirror.files[`${NASR}/26_Nov_2026_CSV.zip`] = nasrZip(day, lostState);
     await expect(mirror.build({ region: 'St Louis' }, TODAY, 'next')).rejects.toThrow(cause);
     expect(mirror.listed().filter((id) => !id.endsWith('2611'))).toEqual([]);
   });

@@ -7,6 +7,9 @@ import { accuracyOf, readPositionReport } from './positionReport';
 // A receiver with no altitude to give fills the field with one of its ends.
 const NO_ALTITUDE_STEPS = [0x7fff, -0x8000];
 
+// A fix waits for the altitude that follows it, until that has failed to come this often in a row.
+const PATIENCE = 3;
+
 interface Heard<Value> {
   value: Value;
   at: number;
@@ -28,7 +31,7 @@ export function createOwnPosition(listener: DecoderListener): OwnPosition {
   let heartbeat: Heard<{ hasFix: boolean; time: number | null }> | null = null;
   let altitudeFt: Heard<number | null> | null = null;
   let held: Heard<Omit<Fix, 'altitudeFt' | 'altitudeDatum'>> | null = null;
-  let altitudeFollowsOwnship = true;
+  let ownshipsWithNoAltitudeAfter = 0;
   let lastWasOwnship = false;
   let statedDatum: Fix['altitudeDatum'] | null = null;
   let isStratux = false;
@@ -73,8 +76,7 @@ export function createOwnPosition(listener: DecoderListener): OwnPosition {
         const motion = { trackDeg, groundSpeedKt: report.speedKt, accuracyM: accuracyOf(message) };
         held = { value: { lat, lon, ...motion, at: beat?.time ?? now }, at: now };
       }
-      if (!altitudeFollowsOwnship) release();
-      altitudeFollowsOwnship = false;
+      if (ownshipsWithNoAltitudeAfter++ >= PATIENCE) release();
       lastWasOwnship = true;
     },
     geometricAltitude(message) {
@@ -83,7 +85,7 @@ export function createOwnPosition(listener: DecoderListener): OwnPosition {
         value: NO_ALTITUDE_STEPS.includes(steps) ? null : steps * 5,
         at: listener.now(),
       };
-      altitudeFollowsOwnship = lastWasOwnship;
+      if (lastWasOwnship) ownshipsWithNoAltitudeAfter = 0;
       lastWasOwnship = false;
       release();
     },

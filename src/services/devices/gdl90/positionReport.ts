@@ -32,8 +32,8 @@ function angleAt(message: Uint8Array, at: number): number {
 
 function callsignOf(message: Uint8Array): string | null {
   let callsign = '';
-  for (let at = 19; at < 27 && message[at] >= 0x20 && message[at] < 0x7f; at++) {
-    callsign += String.fromCharCode(message[at]);
+  for (let at = 19; at < 27 && message[at] !== 0; at++) {
+    if (message[at] >= 0x20 && message[at] < 0x7f) callsign += String.fromCharCode(message[at]);
   }
   return callsign.trim() || null;
 }

@@ -21,6 +21,8 @@ type Height = Pick<Fix, 'altitudeFt' | 'accuracyM'>;
 const NO_MOTION: Motion = { groundSpeedKt: null, trackDeg: null };
 const NO_HEIGHT: Height = { altitudeFt: null, accuracyM: null };
 
+const isValid = (status: string, mode: string): boolean => status === 'A' && !FALSE_MODES.includes(mode);
+
 function readAngle(digits: string, hemisphere: string, [positive, negative]: string): number {
   const match = /^(\d{1,3})([0-5]\d(?:\.\d*)?)$/.exec(digits);
   const sign = hemisphere === positive ? 1 : hemisphere === negative ? -1 : NaN;
@@ -50,10 +52,10 @@ function readDate(digits: string, now: number): number | null {
   return Math.abs(rolled - now) < ROLLOVER_MATCH_MS ? rolled : stated;
 }
 
-/** RMC has the motion and GGA the altitude. Either makes a fix, with the other's recent values. */
+/** RMC has the motion and GGA the altitude. Each sentence makes a fix, with their recent values. */
 export function createNmeaFixes(
   listener: DecoderListener,
-): Record<'RMC' | 'GGA', (fields: string[]) => void> {
+): Record<'RMC' | 'GGA' | 'GLL', (fields: string[]) => void> {
   let motion = { value: NO_MOTION, at: -Infinity };
   let height = { value: NO_HEIGHT, at: -Infinity };
   let last: { at: number; from: string } | null = null;
@@ -88,7 +90,7 @@ export function createNmeaFixes(
   return {
     RMC(fields) {
       const place = readPlace(fields, 3);
-      if (!place || fields[2] !== 'A' || FALSE_MODES.includes(fields[12])) return;
+      if (!place || !isValid(fields[2], fields[12])) return;
       const track = numberIn(fields[8]);
       motion = {
         value: {
@@ -98,6 +100,10 @@ export function createNmeaFixes(
         at: timeOf(fields[1], fields[9]),
       };
       report(place, motion.at, 'RMC');
+    },
+    GLL(fields) {
+      const place = readPlace(fields, 1);
+      if (place && isValid(fields[6], fields[7])) report(place, timeOf(fields[5]), 'GLL');
     },
     GGA(fields) {
       const place = readPlace(fields, 2);

@@ -1,0 +1,96 @@
+import { distanceNm } from '@/utils/geodesy';
+import { readRecording } from '../../../dev/tools/recordingFile';
+import { describeOnRealData } from '../../support/realData';
+import { deviceFile, jsonLinesOf, listeningDecoder } from '../../support/recordings';
+
+const CAPTURES = [
+  'tfr-dayton-2020', 'tfr-indianapolis-2020', 'indiana-2020', 'chicago-2018', 'michigan-2015-07', 'michigan-2015-09',
+  'philadelphia-2015', 'copyleft/bayarea-2015', 'copyleft/dallas-2012', 'copyleft/lancaster-2021',
+];
+
+const THEIR_SLIPS = [
+  // The segments of two notices that had the same file id, joined into one.
+  'CLIMB HEADINGERLINE',
+  // An earlier validity is quoted before the notice's own, and taken for it.
+  '1505301019-1507311000 1507310512-1510311000',
+];
+
+const words = (text: string) => text.replace(/\s+/g, ' ').trim().replace(/ ?=$/, '');
+const instant = (time?: string) => time?.replace('Z', '.000Z') ?? null;
+
+function decodeCapture(name: string) {
+  const { decoder, heard, clock } = listeningDecoder();
+  for (const { bytes, at } of readRecording(deviceFile(`fisb/${name}.978`))) {
+    clock.now = at;
+    decoder.push(bytes);
+  }
+  return heard;
+}
+
+describeOnRealData('FIS-B captures, against fisb-decode', () => {
+  describe.each(CAPTURES)('%s', (name) => {
+    let ours;
+    let theirs;
+    beforeAll(() => {
+      ours = decodeCapture(name);
+      theirs = jsonLinesOf(`fisb/${name}.products.jsonl`);
+    });
+
+    test('every METAR, TAF and PIREP has the same text and time', () => {
+      const times = new Map(ours.weather.map(({ raw, observedAt }) => [words(raw), observedAt]));
+      const differing = theirs
+        .filter(({ type }) => ['METAR', 'TAF', 'PIREP'].includes(type))
+        .filter((report) => times.get(words(report.contents)) !== instant(report.observation_time ?? report.issued_time ?? report.report_time));
+      expect(differing).toEqual([]);
+    });
+
+    test('every winds forecast has the same figures and is valid at the same time', () => {
+      const winds = ours.weather.filter(({ kind }) => kind === 'winds');
+      const missing = theirs
+        .filter(({ type }) => type.startsWith('WINDS'))
+        .filter(({ location, contents, valid_time }) => !winds.some(
+          ({ stationId, raw, valid }) => stationId === location && words(raw).endsWith(words(contents)) && valid.from <= valid_time && valid_time <= valid.to));
+      expect(missing).toEqual([]);
+    });
+
+    test('no text is lost or made up', () => {
+      const counted = JSON.parse(deviceFile('fisb/counts.json').toString())[name].texts_413;
+      expect(new Set(ours.weather.map(({ raw }) => raw)).size).toBe(counted);
+    });
+
+    test('every NOTAM and TFR has the same text and dates', () => {
+      const byText = new Map<string, { isTfr; startAt; endAt }>(ours.notams.map((notam) => [words(notam.text), notam]));
+      const differing = theirs
+        .filter(({ type, contents }) => type === 'NOTAM' && contents && !THEIR_SLIPS.some((slip) => contents.includes(slip)))
+        .flatMap(({ subtype, contents, start_of_activity_time: start, end_of_validity_time: end }) => {
+          const notam = byText.get(words(contents.replace(/^NOTAM-TFR \S+ \d{6}Z/, '')));
+          // fisb-decode writes "permanent" as the last day of 2038.
+          const agrees =
+            notam && (subtype !== 'TFR' || notam.isTfr) && (!start || notam.startAt === instant(start)) &&
+            (!end || notam.endAt === (end.startsWith('2038') ? null : instant(end)));
+          return agrees ? [] : { contents: contents.slice(-150), start, end, ours: [notam?.startAt, notam?.endAt] };
+        });
+      expect(differing.slice(0, 3)).toEqual([]);
+    });
+
+    test('every TFR ring has the same centre, radius, ceiling and hours', () => {
+      const drawn = new Map<string, { features }>(ours.notams.filter(({ shape }) => shape).map(({ id, shape }) => [id, shape]));
+      const ringed = theirs.filter(({ subtype, geometry }) => subtype === 'TFR' && geometry?.[0].type === 'CIRCLE');
+      expect([...drawn.keys()].sort()).toEqual(ringed.map(({ number }) => number).sort());
+      for (const { number, geometry } of ringed) {
+        const { features } = drawn.get(number);
+        expect(features).toHaveLength(geometry.length);
+        geometry.forEach(({ coordinates: [lon, lat], radius_nm, altitudes, start_time, stop_time }, index) => {
+          const { properties, geometry: outline } = features[index];
+          const errorsNm = outline.coordinates[0].map((corner) => Math.abs(distanceNm({ lat, lon }, { lon: corner[0], lat: corner[1] }) - radius_nm));
+          expect(Math.max(...errorsNm)).toBeLessThan(0.002 * radius_nm);
+          expect(properties).toMatchObject({
+            ceiling: { feet: altitudes[0], reference: altitudes[1] },
+            floor: { feet: altitudes[2] },
+            schedule: start_time ? [{ startAt: instant(start_time), endAt: instant(stop_time) }] : [],
+          });
+        });
+      }
+    });
+  });
+});

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { CHART_TARGET } from '@/constants/layout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
+import { useTheme } from '@/hooks/useTheme';
 import type { Target } from '@/models/traffic';
 import { pointGap, viewShift } from '@/utils/camera';
 import { useLabelFont } from '../surface/labels';
@@ -27,9 +28,10 @@ const toShow = (targets: Target[], showsAll: boolean): Target[] =>
   showsAll ? targets : targets.filter(({ threat }) => threat !== 'none');
 
 export function TrafficLayer(): null {
-  const { traffic, map } = useServices();
+  const { traffic, map, ownship } = useServices();
   const { surface } = useSurface();
   const font = useLabelFont();
+  const { isNight } = useTheme();
   const showsAll = useSetting('showTraffic');
   const chosenId = useStore(map.store, ({ card }) => (card?.kind === 'traffic' ? card.id : null));
   const sprites = useRef<SkImage | null>(null);
@@ -47,7 +49,9 @@ export function TrafficLayer(): null {
         isBlank = marks.length === 0;
         show((own) => {
           const sheet = (sprites.current ??= makeSpriteSheet());
-          return isBlank ? null : makeTrafficPainter(own, view, marks, { sheet, font, chosenId });
+          const ownPlace = ownship.store.getState().position;
+          const art = { sheet, font, chosenId, isNight, ownPlace };
+          return isBlank ? null : makeTrafficPainter(own, view, marks, art);
         });
       }
 
@@ -65,7 +69,7 @@ export function TrafficLayer(): null {
         stopWatching();
       };
     },
-    [surface, traffic, font, showsAll, chosenId],
+    [surface, traffic, ownship, font, showsAll, chosenId, isNight],
   );
   usePainterFeed('traffic', feed);
 

@@ -4,14 +4,17 @@ import { trafficInk } from '@/constants/traffic';
 import type { Point } from '@/models/geo';
 import type { Target, Threat } from '@/models/traffic';
 import { heightTag } from '@/services/traffic/trafficWords';
+import { pointGap } from '@/utils/camera';
 import { drawPill, makePill } from '../surface/labels';
 import { fillPaint } from '../surface/paints';
+import type { Mark } from './trafficSprites';
 
 const MAX_LABELS = 16;
 const ROOM = { width: 60, height: 66 };
 const TAG_OFFSET = 27;
 const CALLSIGN_OFFSET = 25;
 const CALLSIGN_SCALE = 0.8;
+const OWNSHIP_CLEARANCE = 42;
 
 const DARK = fillPaint(ink.dark);
 const LIGHT = fillPaint(ink.light);
@@ -35,22 +38,40 @@ export function withRoomForLabel<Spot extends Point & { target: Target }>(spots:
   return chosen;
 }
 
-/** Centred on the symbol. As on TCAS, the height is above it for a higher target, else below. */
-export function recordLabel(font: SkFont, target: Target, isLate: boolean): SkPicture {
+interface LabelSetting {
+  font: SkFont;
+  isNight: boolean;
+  /** Where the airplane is on the screen. */
+  ownship: Point | null;
+}
+
+/**
+ * Centred on the symbol. As on TCAS, the height is above it for a higher target and below it for a
+ * lower one, unless our own airplane would cover it there.
+ */
+export function recordLabel(
+  { target, fade, x, y }: Mark & { target: Target },
+  { font, isNight, ownship }: LabelSetting,
+): SkPicture {
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording({ x: -80, y: -50, width: 160, height: 100 });
-  const side = (target.height?.aboveFt ?? 0) < 0 ? 1 : -1;
+  const clearance = (side: number): number =>
+    Math.min(
+      ownship ? pointGap(ownship, { x, y: y + side * TAG_OFFSET }) : Infinity,
+      OWNSHIP_CLEARANCE,
+    );
+  const usual = (target.height?.aboveFt ?? 0) < 0 ? 1 : -1;
+  const side = clearance(usual) >= clearance(-usual) ? usual : -usual;
+
   const [fill, text] = TAG_PAINTS[target.threat];
-  const tagFill = isLate && target.threat === 'none' ? LATE : fill;
-  drawPill(canvas, makePill(font, heightTag(target), tagFill, text), {
-    x: 0,
-    y: side * TAG_OFFSET,
-  });
+  const tag = makePill(font, heightTag(target), fade > 0 && fill === DARK ? LATE : fill, text);
+  drawPill(canvas, tag, { x: 0, y: side * TAG_OFFSET });
   const { callsign } = target.report;
-  if (callsign) {
+  if (callsign && clearance(-side) === OWNSHIP_CLEARANCE) {
     canvas.translate(0, -side * CALLSIGN_OFFSET);
     canvas.scale(CALLSIGN_SCALE, CALLSIGN_SCALE);
-    drawPill(canvas, makePill(font, callsign, HALO, DARK), { x: 0, y: 0 });
+    const pill = isNight ? makePill(font, callsign) : makePill(font, callsign, HALO, DARK);
+    drawPill(canvas, pill, { x: 0, y: 0 });
   }
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();

@@ -2,7 +2,7 @@ import type { SkFont, SkImage } from '@shopify/react-native-skia';
 import { ink } from '@/constants/chartInks';
 import { TRAFFIC_FADE_AFTER_MS, TRAFFIC_LIFETIME_MS } from '@/constants/traffic';
 import type { Viewport } from '@/models/camera';
-import type { Point } from '@/models/geo';
+import type { LatLon, Point } from '@/models/geo';
 import type { Target } from '@/models/traffic';
 import { planeToScreen } from '@/utils/camera';
 import { pointsPerNm } from '@/utils/groundView';
@@ -23,15 +23,17 @@ const TREND_MINUTES = 1;
 const CHOSEN_RADIUS = 18;
 const CHOSEN_RING = [strokePaint(ink.casing, 5), strokePaint(ink.light, 2.5)];
 
-export interface TargetMark extends Mark {
+interface TargetMark extends Mark {
   target: Target;
   plane: Point;
 }
 
-export interface TrafficArt {
+interface TrafficArt {
   sheet: SkImage;
   font: SkFont | null;
   chosenId: string | null;
+  isNight: boolean;
+  ownPlace: LatLon | null;
 }
 
 function isInSight({ x, y }: Point, view: Viewport, marginPt: number): boolean {
@@ -71,7 +73,7 @@ export function makeTrafficPainter(
   own: Own,
   view: Viewport,
   marks: TargetMark[],
-  { sheet, font, chosenId }: TrafficArt,
+  { sheet, font, chosenId, isNight, ownPlace }: TrafficArt,
 ): Painter {
   const urgentLast = [...marks].reverse();
   const chosen = marks.find(({ target }) => target.id === chosenId);
@@ -81,12 +83,13 @@ export function makeTrafficPainter(
     for (const paint of CHOSEN_RING) canvas.drawCircle(chosen.x, chosen.y, CHOSEN_RADIUS, paint);
   });
   const paintSymbols = recordForView(own, view, (canvas) => drawSymbols(canvas, sheet, urgentLast));
+  const ownship = ownPlace && planeToScreen(view, mercator.toPlane(ownPlace));
   const labels = font
     ? withRoomForLabel(marks.filter((mark) => isInSight(mark, view, 0)))
         .reverse()
-        .map(({ plane, target, fade }) => ({
-          plane,
-          picture: own(recordLabel(font, target, fade > 0)),
+        .map((mark) => ({
+          plane: mark.plane,
+          picture: own(recordLabel(mark, { font, isNight, ownship })),
         }))
     : [];
 

@@ -5,7 +5,7 @@ import { formatDistance, formatWhole } from '@/utils/format';
 
 const hundredsOf = ({ aboveFt }: RelativeHeight): number => Math.round(Math.abs(aboveFt) / 100);
 
-/** "+03↑" is 300 ft above and climbing. "~" marks a height that is only approximate. */
+/** "+03↑" is 300 ft above and climbing. Brackets mark a height that is only approximate. */
 export function heightTag({ height, report }: Target): string {
   if (!report.airborne) return 'GND';
   const climbFpm = report.climbFpm ?? 0;
@@ -13,7 +13,8 @@ export function heightTag({ height, report }: Target): string {
   if (!height) return `ALT?${arrow}`;
   const hundreds = hundredsOf(height);
   const sign = hundreds === 0 ? '' : height.aboveFt > 0 ? '+' : '−';
-  return `${height.approximate ? '~' : ''}${sign}${String(hundreds).padStart(2, '0')}${arrow}`;
+  const figure = sign + String(hundreds).padStart(2, '0');
+  return (height.approximate ? `(${figure})` : figure) + arrow;
 }
 
 function heightInWords(height: RelativeHeight | null): string {

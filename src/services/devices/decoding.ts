@@ -4,6 +4,9 @@ import type { Satellite } from '@/models/sky';
 import type { OwnReport, Traffic } from '@/models/traffic';
 import type { Notam, WeatherReport } from '@/models/weather';
 
+// No field holds more than a simulator's 32-bit traffic id.
+const LARGEST_FIELD = 2 ** 32;
+
 /** Where a decoder sends what it reads. A listener names only what it wants. */
 export interface DecoderListener {
   /** Wall time, which supplies the dates that the protocols leave out. */
@@ -52,5 +55,9 @@ export function isRealPlace(lat: number, lon: number): boolean {
 /** A blank or garbled field is unknown, not zero. */
 export function numberIn(field: string | undefined): number | null {
   const value = field?.trim() ? Number(field) : NaN;
-  return Number.isFinite(value) ? value : null;
+  return Math.abs(value) <= LARGEST_FIELD ? value : null;
 }
+
+/** Apps that relay a phone's GPS pass on its -1 for "unknown". */
+export const unlessNegative = (value: number | null): number | null =>
+  value !== null && value >= 0 ? value : null;

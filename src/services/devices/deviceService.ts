@@ -85,6 +85,12 @@ export function createDeviceService(needs: Needs): DeviceService {
   }
 
   function choose(kind: DeviceKind, { endpoint, enabled }: Choice): void {
+    // A unit has one connection, so two cards that shared it would keep cutting each other off.
+    for (const other of Object.values(store.getState())) {
+      if (enabled && other.enabled && other.kind !== kind && shallow(other.endpoint, endpoint)) {
+        choose(other.kind, { endpoint, enabled: false });
+      }
+    }
     apply(kind, { endpoint, enabled });
     writeStored(keyValues, formatOf(kind), {
       endpoint,

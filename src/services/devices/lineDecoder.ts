@@ -1,17 +1,20 @@
 import type { DecoderListener, FormatDecoder } from './decoding';
 import { createNmeaFixes } from './nmea/nmeaFixes';
 import { createNmeaSky } from './nmea/nmeaSky';
-import { readSentence } from './nmea/sentence';
+import { isIntact } from './nmea/sentence';
 import { readSimulatorLine } from './simulator';
 
-// The standard allows 82 characters, and real receivers exceed it.
-const MAX_LINE_LENGTH = 1024;
+// The standard allows a sentence 82 characters, and real receivers exceed that.
+const SENTENCE = /\$[^$*\0-\x1f]{0,1000}(?:\*[^$\0-\x1f]{0,2})?/.source;
+const TAG = /X(?:GPS|ATT|TRA)[^,$\0-\x1f]{0,60}/.source;
+// Datagrams that were saved or streamed end to end show their joins only by the next tag.
+const MESSAGE = `${SENTENCE}|${TAG}(?:(?!${TAG},)[^$\\0-\\x1f]){0,1000}`;
 
-const [DOLLAR, STAR, COMMA, SPACE] = [...'$*, '].map((mark) => mark.charCodeAt(0));
-const SIMULATOR_LINE = /^X(?:GPS|ATT|TRA)/;
-const SIMULATOR_TAGS = ['XGPS', 'XATT', 'XTRA'];
+const PARTIAL_TAG_LENGTH = 3;
+// Each byte becomes an argument, and those are limited.
+const SLICE_BYTES = 4096;
 
-export interface LineDecoder extends FormatDecoder {
+interface LineDecoder extends FormatDecoder {
   /** A simulator's datagram has no line ending, so its end is the end of the line. */
   endDatagram(): void;
 }
@@ -22,60 +25,41 @@ export function createLineDecoder(listener: DecoderListener): LineDecoder {
   const readers = new Map(
     Object.entries({ ...createNmeaFixes(listener), ...createNmeaSky(listener) }),
   );
-  let line = '';
-  let isSentence = false;
-  let endsAtLength = MAX_LINE_LENGTH;
+  const messages = new RegExp(MESSAGE, 'g');
+  let unread = '';
 
-  function read(text: string): boolean {
-    if (!text.startsWith('$')) return readSimulatorLine(text, listener);
-    const fields = readSentence(text);
+  function read(message: string): boolean {
+    if (message[0] !== '$') return readSimulatorLine(message, listener);
+    if (!isIntact(message)) return false;
     // P marks a maker's own sentence, such as Garmin's PGRMC.
-    if (fields && !fields[0].startsWith('P')) readers.get(fields[0].slice(2))?.(fields);
-    return fields !== null;
+    if (message[1] !== 'P') readers.get(message.slice(3, 6))?.(message.slice(1, -3).split(','));
+    return true;
   }
 
-  function endLine(): void {
-    const text = line;
-    const isMessage = isSentence || SIMULATOR_LINE.test(text);
-    line = '';
-    isSentence = false;
-    endsAtLength = MAX_LINE_LENGTH;
-    if (isMessage) counts[text.length < MAX_LINE_LENGTH && read(text) ? 'good' : 'damaged']++;
+  function scan(text: string): void {
+    let readTo = (messages.lastIndex = 0);
+    for (let match = messages.exec(text); match; match = messages.exec(text)) {
+      const message = match[0];
+      readTo = messages.lastIndex;
+      const mayGoOn = readTo === text.length && message[message.length - 3] !== '*';
+      if (mayGoOn) return void (unread = message);
+      if (read(message)) counts.good++;
+      else counts.damaged++;
+    }
+    unread = text.slice(Math.max(readTo, text.length - PARTIAL_TAG_LENGTH));
   }
 
-  /** Datagrams that were saved or streamed end to end show their joins only by the next tag. */
-  function splitAtTag(): void {
-    const fieldAt = line.lastIndexOf(',') + 1;
-    if (fieldAt === 0 && SIMULATOR_LINE.test(line)) return;
-    const field = line.slice(fieldAt);
-    const tagAt = Math.max(...SIMULATOR_TAGS.map((tag) => field.lastIndexOf(tag)));
-    if (tagAt < 0) return;
-    line = line.slice(0, fieldAt + tagAt);
-    endLine();
-    line = field.slice(tagAt);
-  }
-
-  const endDatagram = (): void => void (isSentence || endLine());
+  const endDatagram = (): void => void (unread[0] === 'X' && scan(`${unread}\n`));
 
   return {
     counts,
     endDatagram,
     finish: endDatagram,
     push(bytes) {
-      for (let at = 0; at < bytes.length; at++) {
-        const byte = bytes[at];
-        if (byte < SPACE) {
-          if (line) endLine();
-          continue;
-        }
-        if (byte === DOLLAR) {
-          endLine();
-          isSentence = true;
-        } else if (byte === STAR && isSentence)
-          endsAtLength = Math.min(endsAtLength, line.length + 3);
-        else if (byte === COMMA && !isSentence) splitAtTag();
-        line += String.fromCharCode(byte);
-        if (line.length >= endsAtLength) endLine();
+      for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+        scan(
+          unread + Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + SLICE_BYTES)),
+        );
       }
     },
   };

@@ -2,7 +2,7 @@ import { METRES_PER_FOOT, METRES_PER_NM } from '@/constants/units';
 import type { LatLon, TrueDeg } from '@/models/geo';
 import { trueDeg } from '@/utils/angles';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
-import { isRealPlace, numberIn, type DecoderListener } from './decoding';
+import { isRealPlace, numberIn, unlessNegative, type DecoderListener } from './decoding';
 
 const KT_PER_MPS = 3600 / METRES_PER_NM;
 const MAX_CALLSIGN_LENGTH = 10;
@@ -33,7 +33,7 @@ function readOwnship(fields: string[], listener: DecoderListener): boolean {
     lon,
     altitudeFt: metres / METRES_PER_FOOT,
     altitudeDatum: 'msl',
-    groundSpeedKt: metresPerSecond * KT_PER_MPS,
+    groundSpeedKt: unlessNegative(metresPerSecond * KT_PER_MPS),
     trackDeg: trueDeg(track),
     accuracyM: null,
     at: listener.now(),
@@ -54,7 +54,7 @@ function readTraffic(fields: string[], listener: DecoderListener): boolean {
     lon,
     altitudeFt,
     trackDeg: trueDeg(track),
-    speedKt,
+    speedKt: unlessNegative(speedKt),
     climbFpm,
     airborne: airborne !== 0,
     emitter: 0,
@@ -104,7 +104,7 @@ export function createXPlaneDataReader(listener: DecoderListener): (packet: Uint
       ...place,
       altitudeFt: cell(DATA_ROWS.position, 2),
       altitudeDatum: 'msl',
-      groundSpeedKt: cell(DATA_ROWS.speeds, 3),
+      groundSpeedKt: unlessNegative(cell(DATA_ROWS.speeds, 3)),
       trackDeg: run.trackDeg,
       accuracyM: null,
       at: listener.now(),

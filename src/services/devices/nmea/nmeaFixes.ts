@@ -3,7 +3,13 @@ import { DAY_MS, HOUR_MS, METRES_PER_FOOT, MINUTE_MS, SECOND_MS } from '@/consta
 import type { LatLon } from '@/models/geo';
 import type { Fix } from '@/models/position';
 import { trueDeg } from '@/utils/angles';
-import { isRealPlace, nearestTimeOfDay, numberIn, type DecoderListener } from '../decoding';
+import {
+  isRealPlace,
+  nearestTimeOfDay,
+  numberIn,
+  unlessNegative,
+  type DecoderListener,
+} from '../decoding';
 
 // Dead reckoning, a typed position and a unit's demo mode are no fix.
 const FALSE_MODES = ['N', 'E', 'M', 'S'];
@@ -12,6 +18,7 @@ const MEASURED_QUALITIES = [1, 2, 3, 4, 5, 9];
 // The sentences give no accuracy, only the geometry that multiplies a typical ranging error.
 const METRES_PER_HDOP = 5;
 const SATELLITES_FOR_ALTITUDE = 4;
+const DATE = /^(0[1-9]|[12]\d|3[01])(0[1-9]|1[0-2])(\d\d)$/;
 const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 const ROLLOVER_MATCH_MS = 30 * DAY_MS;
 
@@ -21,12 +28,15 @@ type Height = Pick<Fix, 'altitudeFt' | 'accuracyM'>;
 const NO_MOTION: Motion = { groundSpeedKt: null, trackDeg: null };
 const NO_HEIGHT: Height = { altitudeFt: null, accuracyM: null };
 
-const isValid = (status: string, mode: string): boolean => status === 'A' && !FALSE_MODES.includes(mode);
+const isValid = (status: string, mode: string): boolean =>
+  status === 'A' && !FALSE_MODES.includes(mode);
 
-function readAngle(digits: string, hemisphere: string, [positive, negative]: string): number {
-  const match = /^(\d{1,3})([0-5]\d(?:\.\d*)?)$/.exec(digits);
-  const sign = hemisphere === positive ? 1 : hemisphere === negative ? -1 : NaN;
-  return match ? sign * (Number(match[1]) + Number(match[2]) / 60) : NaN;
+/** dddmm.m, and NaN for anything else. */
+function readAngle(digits: string, hemisphere: string, hemispheres: string): number {
+  const value = digits ? +digits : NaN;
+  const minutes = value % 100;
+  const sign = hemisphere === hemispheres[0] ? 1 : hemisphere === hemispheres[1] ? -1 : NaN;
+  return value >= 0 && minutes < 60 ? sign * ((value - minutes) / 100 + minutes / 60) : NaN;
 }
 
 function readPlace(fields: string[], at: number): LatLon | null {
@@ -35,19 +45,23 @@ function readPlace(fields: string[], at: number): LatLon | null {
   return isRealPlace(lat, lon) ? { lat, lon } : null;
 }
 
+/** hhmmss.s. */
 function readTimeOfDay(digits: string): number | null {
-  const match = /^([01]\d|2[0-3])([0-5]\d)([0-6]\d(?:\.\d*)?)$/.exec(digits);
-  if (!match) return null;
-  const [hours, minutes, seconds] = match.slice(1).map(Number);
-  return hours * HOUR_MS + minutes * MINUTE_MS + Math.round(seconds * SECOND_MS);
+  const value = digits ? +digits : NaN;
+  const seconds = value % 100;
+  const minutes = ((value - seconds) / 100) % 100;
+  if (!(value >= 0 && value < 240_000 && minutes < 60 && seconds < 61)) return null;
+  return (
+    Math.floor(value / 10_000) * HOUR_MS + minutes * MINUTE_MS + Math.round(seconds * SECOND_MS)
+  );
 }
 
 /** An old receiver's date slips by 1,024 weeks, which is put right where that explains it. */
 function readDate(digits: string, now: number): number | null {
-  const match = /^(0[1-9]|[12]\d|3[01])(0[1-9]|1[0-2])(\d\d)$/.exec(digits);
+  const match = DATE.exec(digits);
   if (!match) return null;
-  const [day, month, year] = match.slice(1).map(Number);
-  const stated = Date.UTC(year + (year < 80 ? 2000 : 1900), month - 1, day);
+  const year = +match[3];
+  const stated = Date.UTC(year + (year < 80 ? 2000 : 1900), +match[2] - 1, +match[1]);
   const rolled = stated + Math.round((now - stated) / WEEK_ROLLOVER_MS) * WEEK_ROLLOVER_MS;
   return Math.abs(rolled - now) < ROLLOVER_MATCH_MS ? rolled : stated;
 }
@@ -72,12 +86,19 @@ export function createNmeaFixes(
     return nearestTimeOfDay(timeOfDay, isSameRun ? last!.at : listener.now());
   }
 
-  function report(place: LatLon, at: number, from: string): void {
+  function report({ lat, lon }: LatLon, at: number, from: string): void {
+    const { groundSpeedKt, trackDeg } =
+      gapMs(motion.at, at) < DEVICE_FIX_PRIORITY_MS ? motion.value : NO_MOTION;
+    const { altitudeFt, accuracyM } =
+      gapMs(height.at, at) < DEVICE_FIX_PRIORITY_MS ? height.value : NO_HEIGHT;
     const fix: Fix = {
-      ...place,
-      ...(gapMs(motion.at, at) < DEVICE_FIX_PRIORITY_MS ? motion.value : NO_MOTION),
-      ...(gapMs(height.at, at) < DEVICE_FIX_PRIORITY_MS ? height.value : NO_HEIGHT),
+      lat,
+      lon,
+      groundSpeedKt,
+      trackDeg,
+      altitudeFt,
       altitudeDatum: 'msl',
+      accuracyM,
       at,
     };
     const isRevision = last !== null && last.from !== from && gapMs(last.at, at) === 0;
@@ -91,10 +112,10 @@ export function createNmeaFixes(
     RMC(fields) {
       const place = readPlace(fields, 3);
       if (!place || !isValid(fields[2], fields[12])) return;
-      const track = numberIn(fields[8]);
+      const track = unlessNegative(numberIn(fields[8]));
       motion = {
         value: {
-          groundSpeedKt: numberIn(fields[7]),
+          groundSpeedKt: unlessNegative(numberIn(fields[7])),
           trackDeg: track === null ? null : trueDeg(track),
         },
         at: timeOf(fields[1], fields[9]),
@@ -111,7 +132,7 @@ export function createNmeaFixes(
       // With three satellites a receiver repeats an old altitude.
       const isFlat = (numberIn(fields[7]) || Infinity) < SATELLITES_FOR_ALTITUDE;
       const altitude = isFlat ? null : numberIn(fields[9]);
-      const hdop = numberIn(fields[8]);
+      const hdop = unlessNegative(numberIn(fields[8]));
       height = {
         value: {
           altitudeFt:

@@ -1,18 +1,21 @@
-const SENTENCE = /^\$([A-Z][\x20-\x29\x2b-\x7e]{3,})\*([0-9A-Fa-f]{2})$/;
-
-function checksum(body: string): number {
+/** Of the characters between the dollar sign and the star. */
+function checksum(sentence: string, starAt: number): number {
   let sum = 0;
-  for (let at = 0; at < body.length; at++) sum ^= body.charCodeAt(at);
+  for (let at = 1; at < starAt; at++) sum ^= sentence.charCodeAt(at);
   return sum;
 }
 
-/** The address, such as "GPRMC", and then the fields. Null unless the checksum is right. */
-export function readSentence(line: string): string[] | null {
-  const match = SENTENCE.exec(line);
-  return match && checksum(match[1]) === parseInt(match[2], 16) ? match[1].split(',') : null;
+/** Whether a sentence, without its line ending, has a checksum and matches it. */
+export function isIntact(sentence: string): boolean {
+  const starAt = sentence.length - 3;
+  return (
+    starAt > 1 &&
+    sentence[starAt] === '*' &&
+    checksum(sentence, starAt) === Number(`0x${sentence.slice(-2)}`)
+  );
 }
 
 export function writeSentence(fields: string[]): string {
-  const body = fields.join(',');
-  return `$${body}*${checksum(body).toString(16).toUpperCase().padStart(2, '0')}\r\n`;
+  const start = `$${fields.join(',')}`;
+  return `${start}*${checksum(start, start.length).toString(16).toUpperCase().padStart(2, '0')}\r\n`;
 }

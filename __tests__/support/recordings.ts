@@ -12,7 +12,9 @@ export function deviceFile(name: string) {
 export const linesOf = (name: string) => deviceFile(name).toString('latin1').trim().split(/\r?\n/);
 
 export const jsonLinesOf = (name: string) =>
-  linesOf(name).filter((line) => line.startsWith('{')).map((line) => JSON.parse(line));
+  linesOf(name)
+    .filter((line) => line.startsWith('{'))
+    .map((line) => JSON.parse(line));
 
 /** The same numbers from 0 up to 1 for the same seed. */
 export function seededRandom(seed: number) {
@@ -23,7 +25,7 @@ export function seededRandom(seed: number) {
 export function raggedPieces(bytes: Uint8Array, longest: number, seed = 1) {
   const random = seededRandom(seed);
   const pieces = [];
-  for (let at = 0; at < bytes.length; ) {
+  for (let at = 0; at < bytes.length;) {
     pieces.push(bytes.subarray(at, (at += Math.floor(longest ** random()))));
   }
   return pieces;
@@ -31,7 +33,15 @@ export function raggedPieces(bytes: Uint8Array, longest: number, seed = 1) {
 
 /** A decoder that notes all that it hears. Its clock follows the device's, as a recording needs. */
 export function listeningDecoder(startAt = '2027-01-07T18:00:00Z') {
-  const heard = { fixes: [], own: [], skies: [], traffic: [], weather: [], notams: [], cancelled: [] };
+  const heard = {
+    fixes: [],
+    own: [],
+    skies: [],
+    traffic: [],
+    weather: [],
+    notams: [],
+    cancelled: [],
+  };
   const clock = { now: Date.parse(startAt) };
   const decoder = createStreamDecoder({
     now: () => clock.now,
@@ -51,7 +61,8 @@ export function listeningDecoder(startAt = '2027-01-07T18:00:00Z') {
 
 export function decodeAll(pieces: (Uint8Array | string)[], startAt?: string) {
   const { decoder, heard } = listeningDecoder(startAt);
-  for (const piece of pieces) decoder.push(typeof piece === 'string' ? Buffer.from(piece, 'latin1') : piece);
+  for (const piece of pieces)
+    decoder.push(typeof piece === 'string' ? Buffer.from(piece, 'latin1') : piece);
   decoder.finish();
   return { ...heard, counts: decoder.counts() };
 }

@@ -23,7 +23,8 @@ function expectedOf(name: string) {
   for (const line of linesOf(`gdl90/${name}.expected.csv`).slice(1)) {
     const cells = line.split(',');
     const id = cells[1];
-    if (id === '0') [heartbeat, awaitingAltitude] = [{ valid: cells[21] === '1', utc: cells[22] }, null];
+    if (id === '0')
+      [heartbeat, awaitingAltitude] = [{ valid: cells[21] === '1', utc: cells[22] }, null];
     if (id === '11' && awaitingAltitude) awaitingAltitude.altitudeFt = figure(cells[19]);
     if (id === '10' || id === '11') awaitingAltitude = null;
     if ((id !== '10' && id !== '20') || (+cells[4] === 0 && +cells[5] === 0)) continue;
@@ -31,7 +32,18 @@ function expectedOf(name: string) {
     const trackDeg = cells[9] === '0' ? null : +cells[14];
     if (id === '20') {
       const [altitudeFt, climbFpm] = [figure(cells[6]), figure(cells[13])];
-      traffic.push({ lat, lon, trackDeg, altitudeFt, climbFpm, speedKt: speed, address: cells[3], airborne: cells[7] === '1', emitter: +cells[15], callsign: cells[16].replace(/[^ -~]/g, '').trim() || null });
+      traffic.push({
+        lat,
+        lon,
+        trackDeg,
+        altitudeFt,
+        climbFpm,
+        speedKt: speed,
+        address: cells[3],
+        airborne: cells[7] === '1',
+        emitter: +cells[15],
+        callsign: cells[16].replace(/[^ -~]/g, '').trim() || null,
+      });
     } else if (heartbeat.valid) {
       fixes.push((awaitingAltitude = { lat, lon, trackDeg, groundSpeedKt: speed }));
       // The iLevil now and then sends midnight, and flags that time as invalid.
@@ -62,10 +74,19 @@ describeOnRealData('GDL90 recordings', () => {
     const frames = JSON.parse(deviceFile('gdl90/counts.json').toString())[name];
     const total = (counts) => Object.values<number>(counts).reduce((sum, count) => sum + count, 0);
     const refused = total(frames.crc_ok_but_refused);
-    const fixes = ours.fixes.map((fix) => ({ ...fix, utc: new Date(fix.at).toISOString().slice(11, 19) }));
+    const fixes = ours.fixes.map((fix) => ({
+      ...fix,
+      utc: new Date(fix.at).toISOString().slice(11, 19),
+    }));
 
-    expect(ours.counts).toEqual({ good: total(frames.crc_ok_by_id) - refused, damaged: frames.crc_failures + refused });
-    expect([fixes.length, ours.traffic.length]).toEqual([theirs.fixes.length, theirs.traffic.length]);
+    expect(ours.counts).toEqual({
+      good: total(frames.crc_ok_by_id) - refused,
+      damaged: frames.crc_failures + refused,
+    });
+    expect([fixes.length, ours.traffic.length]).toEqual([
+      theirs.fixes.length,
+      theirs.traffic.length,
+    ]);
     expect(disagreements(ours.traffic, theirs.traffic)).toEqual([]);
     expect(disagreements(fixes, theirs.fixes)).toEqual([]);
     expect([...new Set(fixes.map((fix) => fix.altitudeDatum))]).toEqual([datum]);

@@ -16,7 +16,7 @@ function sourcesOf(platform: string): string[] {
 runCommand(async () => {
   // Hermes publishes no compiler for Linux on Arm.
   const canCompile = process.platform !== 'linux' || process.arch === 'x64';
-  await runExpo([
+  await runExpo('.', [
     'export',
     '--source-maps',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),

@@ -9,10 +9,12 @@ const EXPO_SETTINGS = {
 };
 
 export async function runExpo(
+  project: '.' | 'dev',
   words: string[],
   settings: Record<string, string> = {},
 ): Promise<void> {
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...words], {
+    cwd: project,
     stdio: ['inherit', process.stderr, 'inherit'],
     env: { ...process.env, ...EXPO_SETTINGS, ...settings },
   });

@@ -8,7 +8,7 @@ import { runExpo } from './runExpo';
 // The browser tests and benchmarks run on an optimised build, which loads several times faster.
 runCommand(async () => {
   await preparePublicFolder();
-  await runExpo(['export', 'dev', '--platform', 'web', '--no-minify']);
+  await runExpo('dev', ['export', '--platform', 'web', '--no-minify']);
   const server = Fastify();
   await server.register(fastifyStatic, { root: resolve('dev/dist') });
   console.log(await server.listen({ host: '127.0.0.1', port: Number(process.argv[2] ?? 0) }));

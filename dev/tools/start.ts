@@ -23,7 +23,7 @@ runCommand(async () => {
   const settings = { ...loadSettings(), PACKAGES_DIR: packages ?? '' };
   const backend = packages ? await createServer({ settings, clock: systemClock }) : null;
   const apiUrl = await backend?.listen({ host: settings.HOST, port: settings.PORT });
-  await runExpo(['start', 'dev', '--web', '--localhost', '--port', port], {
+  await runExpo('dev', ['start', '--web', '--localhost', '--port', port], {
     EXPO_PUBLIC_DEV_API_URL: apiUrl ?? '',
   });
   await backend?.close();

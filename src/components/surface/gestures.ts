@@ -107,8 +107,12 @@ export function createGestures(
 
   function secondFingerDown(): void {
     'worklet';
-    const { intent, underWay } = drag.get();
+    const { intent, underWay, start, travel } = drag.get();
     if (intent === 'ink') setWetStroke([]);
+    else if (intent !== 'pan' && underWay) {
+      const screen = { x: start.x + travel.x, y: start.y + travel.y };
+      scheduleOnRN(gripped, intent, screen, motion.get().view, true);
+    }
     drag.set({ ...drag.get(), intent: 'pan', underWay: underWay && intent === 'pan', spent: true });
   }
 

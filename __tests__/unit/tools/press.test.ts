@@ -202,6 +202,12 @@ describe('the words to say', () => {
     expect(spokenName({ name, ident: 'VPABC' })).toBe(spoken);
   });
 
+  test('a navaid is not called by its town’s name alone', () => {
+    expect(spokenName(waypoint('SEA', 'navaid', 'VORTAC', 0, { name: 'Seattle' }))).toBe(
+      'Seattle VOR',
+    );
+  });
+
   test('a radial uses the station’s declared variation, and only a VOR has one', () => {
     const vor = waypoint('VOR', 'navaid', 'VOR/DME', 0, { stationVariationDeg: 8 });
     expect(radialDeg(vor, travel(vor, 5, 12))).toBeCloseTo(357);

@@ -61,6 +61,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.accentWash,
     backgroundColor: colors.accentWash,
   },
-  slim: { minHeight: TARGET },
+  slim: { minHeight: TARGET, paddingHorizontal: space.xs },
   main: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

@@ -69,7 +69,14 @@ export function ActivePointRow(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: CHART_TARGET },
   guidance: { flex: 1, justifyContent: 'center', gap: 3, paddingLeft: 22, paddingBottom: 2 },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  // Room for an identifier. With less, the time drops to a second line.
+  name: { flexGrow: 1, flexBasis: 48, minWidth: 0 },
   clear: { width: CHART_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

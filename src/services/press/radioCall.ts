@@ -23,8 +23,10 @@ const SPOKEN: Record<string, string> = {
 };
 const CONTRACTION = new RegExp(`\\b(${Object.keys(SPOKEN).join('|')})\\b`, 'gi');
 
-export function spokenName({ name, ident }: Pick<Waypoint, 'name' | 'ident'>): string {
+export function spokenName({ name, ident, kind, type }: Waypoint): string {
   const inFull = (name ?? ident).replace(CONTRACTION, (word) => SPOKEN[word.toLowerCase()]);
+  // A navaid is often miles from the town whose name it has.
+  if (kind === 'navaid' && type) return `${inFull} ${/VOR|NDB/.exec(type)?.[0] ?? type}`;
   // "Boeing Field/King County" is two names for one field, but half of "Chicago/Rockford" is
   // somewhere else.
   return inFull.replace(/^([^/]+ Field)\/.*/, '$1');

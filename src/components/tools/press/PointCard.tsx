@@ -89,7 +89,7 @@ function NoPosition(): ReactNode {
     <>
       <Text variant="subheading">No position to measure from</Text>
       <Text variant="detail" color="secondary">
-        Place one, or long-press a second point.
+        Place one, or press a second point.
       </Text>
     </>
   );

@@ -43,12 +43,12 @@ export function RadioCall({ words, tag, dial }: RadioCallProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   words: { flex: 1 },
   tag: { fontSize: typography.label.fontSize, letterSpacing: typography.label.letterSpacing },
   dial: {
     alignItems: 'flex-end',
-    paddingLeft: space.md,
+    paddingLeft: space.sm,
     borderLeftWidth: 1,
     borderColor: colors.hairline,
   },

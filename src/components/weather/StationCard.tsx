@@ -8,7 +8,7 @@ import type { AirportTab } from '@/models/routes';
 import { Banner } from '../common/Banner';
 import { Hairline } from '../common/ListGroup';
 import { Text } from '../common/Text';
-import { CardFrame } from '../tools/press/CardFrame';
+import { CardFrame } from '../common/CardFrame';
 import { AirportCategory } from './AirportCategory';
 import { MetarEssentials, MetarText, NoReport } from './reports/MetarView';
 import { TafView } from './reports/TafView';

@@ -6,7 +6,7 @@ import { ringBounds, ringsOf } from '@/utils/weather/tfrAreas';
 import { formatExtent, tfrTitle } from '@/utils/weather/wording';
 import { Banner } from '../common/Banner';
 import { Text } from '../common/Text';
-import { CardFrame } from '../tools/press/CardFrame';
+import { CardFrame } from '../common/CardFrame';
 import { AgeLine } from './AgeLine';
 import { TfrAreas, TfrBadge, TfrText } from './notices/tfrParts';
 

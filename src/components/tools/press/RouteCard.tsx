@@ -15,11 +15,11 @@ import {
 import { formatBearing, formatDistance, formatFeet, formatTimeEnRoute } from '@/utils/format';
 import { distanceNm } from '@/utils/geodesy';
 import { consecutivePairs, describeLeg, measureLeg } from '@/utils/legs';
+import { CardFrame } from '../../common/CardFrame';
 import { Text } from '../../common/Text';
 import { MapPart } from '../../map/MapPart';
 import { TerrainProfile } from '../../terrain/TerrainProfile';
 import { CandidateChips } from './CandidateChips';
-import { CardFrame } from './CardFrame';
 import { Facts } from './Facts';
 import { FigureLine } from './FigureLine';
 

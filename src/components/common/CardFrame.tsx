@@ -8,11 +8,11 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { isMagneticModelOld } from '@/utils/magnetic';
-import { ActionTiles, type TileAction } from '../../common/ActionTiles';
-import { Glass } from '../../common/Glass';
-import { RoundButton } from '../../common/RoundButton';
-import { Grabber } from '../../common/Sheet';
-import { Text } from '../../common/Text';
+import { ActionTiles, type TileAction } from './ActionTiles';
+import { Glass } from './Glass';
+import { RoundButton } from './RoundButton';
+import { Grabber } from './Sheet';
+import { Text } from './Text';
 import { useReveal } from './useReveal';
 
 const EXPANDED_SHARE = 0.6;

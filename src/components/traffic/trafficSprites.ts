@@ -7,13 +7,13 @@ import {
 } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 import { ink } from '@/constants/chartInks';
+import { ARROWHEAD_OUTLINE } from '@/constants/symbols';
 import { trafficInk } from '@/constants/traffic';
 import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { Point } from '@/models/geo';
 import { fillPaint, strokePaint } from '../surface/paints';
 
-const ARROWHEAD = 'M0-11L9 10L0 5L-9 10Z';
-const DIAMOND = 'M0-9L9 0L0 9L-9 0Z';
+const DIAMOND_OUTLINE = 'M0-9L9 0L0 9L-9 0Z';
 const THREAT_GROWTH = 28 / 22;
 
 const LOOKS = {
@@ -22,7 +22,7 @@ const LOOKS = {
   caution: { color: ink.caution, size: 1 },
   danger: { color: ink.danger, size: THREAT_GROWTH },
 };
-export type Look = keyof typeof LOOKS;
+type Look = keyof typeof LOOKS;
 const LOOK_NAMES = Object.keys(LOOKS) as Look[];
 
 /** From fresh to nearly gone. */
@@ -49,7 +49,7 @@ function drawColumn(canvas: SkCanvas, look: Look): void {
   for (const paint of [strokePaint(ink.casing, 3.5), strokePaint(color, 1.75)]) {
     canvas.drawLine(0, 2.5 * CELL, 0, 3 * CELL + LONGEST_LINE_PT, paint);
   }
-  [ARROWHEAD, DIAMOND].forEach((outline, row) => {
+  [ARROWHEAD_OUTLINE, DIAMOND_OUTLINE].forEach((outline, row) => {
     const path = Skia.Path.MakeFromSVGString(outline)!;
     canvas.save();
     canvas.translate(0, (row + 0.5) * CELL);

@@ -61,7 +61,10 @@ function drawGrid(pen: Pen, { field, toPlane, toGround }: FieldMap, upright: Upr
       const minutes = ((Math.abs(tick) % TICKS_PER_DEGREE) / 10).toFixed(1);
       const label = `${Math.floor(Math.abs(tick) / TICKS_PER_DEGREE)}°${minutes}'${hemisphere}`;
       const place = axis === 'lat' ? towards(to, angle, -22) : towards(from, angle, 13);
-      const isClear = place.x > FRAME.x + 20 && (field.sideways || place.x < RIGHT - 20);
+      const isClear =
+        place.x > FRAME.x + 20 &&
+        place.y > FRAME.y + 20 &&
+        (field.sideways || place.x < RIGHT - 20);
       if (isClear) upright(place, () => text(pen, label, ORIGIN, { ground: WHITE }));
     }
   }
@@ -149,7 +152,7 @@ function letterField(pen: Pen, { field, onPage, metresPerPt }: FieldMap, upright
 function drawNotes(pen: Pen, field: Field, upright: Upright, now: number): void {
   const [radios, north, elevation, caution] = field.sideways
     ? [at(FRAME.x + 5, BOTTOM - 4), at(40, 130), at(300, 120), at(334, 300)]
-    : [at(FRAME.x + 4, FRAME.y + 5), at(RIGHT - 84, 50), at(52, 450), at(194, 519)];
+    : [at(FRAME.x + 4, FRAME.y + 5), at(RIGHT - 74, 49), at(52, 450), at(194, 519)];
   upright(radios, () => {
     const rows = field.radios.filter(([name]) => !name.includes('APP')).flat();
     text(pen, rows.join('\n'), at(0, 3.85 * rows.length), { align: 'left', ground: WHITE });

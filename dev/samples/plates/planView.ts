@@ -148,7 +148,7 @@ function drawProcedure(pen: Pen, approach: Approach, { toPlane }: GroundProjecti
 
   fixes.forEach(({ name, nm, ...place }, index) => {
     const point = toPlane(place);
-    const label = towards(towards(point, angle, index ? 0 : 23), left, 30);
+    const label = towards(towards(point, angle, index ? 2 : 11), left, 30);
     if (isIls)
       line(
         pen,
@@ -168,7 +168,7 @@ function drawProcedure(pen: Pen, approach: Approach, { toPlane }: GroundProjecti
 export function drawPlanView(pen: Pen, approach: Approach, seas: LatLon[][]): Placement {
   const transform = mapTransform(
     destination(approach.end, approach.course, -3.4),
-    at(196, 256),
+    at(196, approach.fixes[0].lat > approach.end.lat ? 256 : 240),
     METRES_PER_PT,
   );
   const projection = pageProjection(transform);

@@ -1,4 +1,5 @@
 import type { Point } from '@/models/geo';
+import { clamp } from '@/utils/clamp';
 import { apart } from './leastSquares';
 import { boxAround } from './panels';
 
@@ -18,6 +19,13 @@ export const stripBetween = (from: Point, to: Point): Strip => ({
   ends: [from, to],
   length: apart(from, to),
 });
+
+/** How far a point lies from the nearest part of a centreline. */
+export function offStrip({ ends: [from, to], length }: Strip, point: Point): number {
+  const [right, down] = [to.x - from.x, to.y - from.y];
+  const share = clamp(((point.x - from.x) * right + (point.y - from.y) * down) / length ** 2, 0, 1);
+  return apart(point, { x: from.x + share * right, y: from.y + share * down });
+}
 
 function asStrip(ring: Point[]): Strip | null {
   let [longest, cos, sin, twiceArea] = [0, 1, 0, 0];

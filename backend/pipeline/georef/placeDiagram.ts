@@ -11,15 +11,18 @@ import { findDrawnRunways, stripBetween, type Strip } from './drawnRunways';
 import type { Transform } from './embedded';
 import { findGridStrokes, measureGrid, type GridPiece } from './grid';
 import { miss, sum } from './leastSquares';
+import { boxAround } from './panels';
 import { findRunwayFits, type RunwayFit } from './runwayFits';
 
-// Two ends fit whatever they are, so then the grid alone must show that neither has moved.
-const GRID_LIMIT_M = { twoEnds: 12, moreEnds: 30 };
+const GRID_LIMIT_M = { close: 12, loose: 30 };
+const LOOSEST_GRID_PT = 2.5;
 const LEAST_GRID_LINES = 3;
 const LEAST_GRID_SHARE = 0.6;
 const EXACT_RUNWAY_M = 5;
 const SQUARE_TO_PAGE_DEG = 1;
 const SAME_FIT_PT = 3;
+// Of the frame. An approach's airport sketch would fit too, but at a scale of its own.
+const LEAST_RUNWAY_SPAN = 0.42;
 
 export const lambertAt = ({ lat, lon }: LatLon): Lambert => ({
   originLat: lat,
@@ -36,8 +39,7 @@ function surveyedStrips({ runways }: SurveyedAirport, lambert: Lambert): Strip[]
   );
 }
 
-function gridAgrees({ ends, metresPerPt }: RunwayFit, pieces: GridPiece[]): boolean {
-  const limitM = GRID_LIMIT_M[ends > 2 ? 'moreEnds' : 'twoEnds'];
+function gridAgrees({ metresPerPt }: RunwayFit, pieces: GridPiece[], limitM: number): boolean {
   const lengthOf = (some: GridPiece[]): number => sum(some, ({ lengthPt }) => lengthPt);
   const lines = (['lat', 'lon'] as const).map((axis) => {
     const printed = pieces.filter((piece) => piece.axis === axis);
@@ -75,16 +77,29 @@ export function placeDiagram(linework: Linework, frame: Box, airport: SurveyedAi
   const fits = findRunwayFits(surveyed, drawn);
   if (fits.length === 0) throw new Error(`its runways do not match those of ${airport.faaId}`);
   const grid = findGridStrokes(linework.strokes, frame);
-  const [best, ...rivals] = fits
-    .filter(
-      (fit) =>
-        runwaysSuffice(fit) ||
-        gridAgrees(fit, measureGrid(grid, pageProjection({ ...fit, lambert }))),
-    )
+  const confirmed = fits.flatMap((fit) => {
+    const pieces = measureGrid(grid, pageProjection({ ...fit, lambert }));
+    const close = gridAgrees(fit, pieces, GRID_LIMIT_M.close);
+    // Two ends fit whatever they are, so then the grid alone must show that neither has moved.
+    const loose =
+      fit.ends > 2 &&
+      (gridAgrees(fit, pieces, Math.min(GRID_LIMIT_M.loose, LOOSEST_GRID_PT * fit.metresPerPt)) ||
+        runwaysSuffice(fit));
+    return close || loose ? { ...fit, close } : [];
+  });
+  const [best, ...rivals] = confirmed
+    .filter((fit) => fit.close || !confirmed.some(({ close, ends }) => close && ends >= fit.ends))
     .sort((a, b) => b.ends - a.ends);
   if (!best) throw new Error(`its grid does not confirm the runways of ${airport.faaId}`);
   if (!rivals.every((rival) => isSameFit(best, rival, drawn))) {
     throw new Error(`the runways of ${airport.faaId} fit it in more than one way`);
+  }
+  const ends = surveyed.flatMap((runway) =>
+    runway.ends.map((end) => applyAffine(best.toPage, end)),
+  );
+  const { width, height } = boxAround(ends);
+  if (Math.max(width / frame.width, height / frame.height) < LEAST_RUNWAY_SPAN) {
+    throw new Error(`it has no georeferencing, and only a sketch of ${airport.faaId}`);
   }
   return { lambert, toPage: best.toPage };
 }

@@ -18,19 +18,21 @@ type AsDiagram = { airport: SurveyedAirport | undefined } | null;
 
 async function place(pdf: Buffer, linework: Linework, diagram: AsDiagram): Promise<Placement> {
   const embedded = await readEmbedded(pdf);
-  const planView = findPlanView(linework.strokes);
-  if (planView || !diagram) {
-    // An approach's airport sketch has runways too, at a scale of its own. They are never fitted.
-    if (!embedded) throw new Error('the FAA has not georeferenced it');
-    if (!planView) throw new Error('its plan view cannot be told from its profile');
-    return { ...embedded, ...planView };
+  const planView = embedded && findPlanView(linework.strokes);
+  if (planView) return { ...embedded, ...planView };
+  if (!diagram) {
+    throw new Error(
+      embedded
+        ? 'its plan view cannot be told from its profile'
+        : 'the FAA has not georeferenced it',
+    );
   }
 
   const frame = findFrame(linework.strokes);
   if (!frame) throw new Error('it has no frame round a map');
   const transform = embedded ?? (diagram.airport && placeDiagram(linework, frame, diagram.airport));
   if (!transform) throw new Error('its airport is not in the NASR tables');
-  return { ...transform, ...findDiagramArea(linework.strokes, frame, transform) };
+  return { ...transform, ...findDiagramArea(linework, frame, transform) };
 }
 
 /** Whatever goes wrong, the page stays usable: it only shows no position. */

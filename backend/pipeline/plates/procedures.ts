@@ -32,7 +32,7 @@ const ROUTES: PlateCategory[] = ['arrival', 'departure', 'obstacleDeparture'];
 const NUMBERS = ['ONE', 'TWO', 'THREE', 'FOUR', 'FIVE', 'SIX', 'SEVEN', 'EIGHT', 'NINE'];
 // The last number in a route's name is its amendment: THREE RIVERS FOUR (RNAV).
 const NUMBERED = new RegExp(`^(.+) (${NUMBERS.join('|')}|[1-9])( .*)?$`);
-const CONTINUATION = /,? CONT\.? ?(\d+)$/;
+const CONTINUATION = /[ ,]+CONT\.? ?(\d+)$/;
 const RUNWAY = /\bRWYS? ?(\d\d? ?[LRC]?(?:\/(?:\d\d?[LRC]?|[LRC]))*)(?![A-Z])/;
 
 function categoryOf({ code, name }: ChartRecord): PlateCategory {

@@ -1,12 +1,19 @@
 import type { Point } from '@/models/geo';
 import type { Affine } from '@/models/plates';
 import { applyAffine } from '@/utils/affine';
+import { apart } from '../../georef/leastSquares';
+import { boxAround } from '../../georef/panels';
 import { withMemory, type PdfPage } from './pdfium';
 
 export interface Stroke {
   from: Point;
   to: Point;
   widthPt: number;
+}
+
+export interface Circle {
+  centre: Point;
+  radius: number;
 }
 
 /** What a page draws in black, in points from its top left. */
@@ -17,11 +24,13 @@ export interface Linework {
   strokes: Stroke[];
   /** The outlines of filled shapes. A curve is given by its control points. */
   shapes: Point[][];
+  circles: Circle[];
 }
 
 const PATH_OBJECT = 2;
 const FORM_OBJECT = 5;
 const LINE_TO = 0;
+const BEZIER_TO = 1;
 const MOVE_TO = 2;
 const LIGHTEST_BLACK = 90;
 
@@ -34,10 +43,19 @@ const compose = (outer: Affine, inner: Affine): Affine => ({
   f: outer.d * inner.c + outer.e * inner.f + outer.f,
 });
 
+/** From a chain of Bézier curves, of whose points every third lies on the line. */
+function asCircle(points: Point[]): Circle | null {
+  const { x, y, width, height } = boxAround(points);
+  const centre = { x: x + width / 2, y: y + height / 2 };
+  const radii = points.filter((_, index) => index % 3 === 0).map((point) => apart(point, centre));
+  const radius = Math.max(...radii);
+  return Math.min(...radii) > 0.95 * radius ? { centre, radius } : null;
+}
+
 /** Lettering drawn as outlines makes shapes costly to read, so they are read only when asked for. */
 export function readLinework(page: PdfPage, withShapes: boolean): Linework {
   const { pdfium, handle, widthPt, heightPt } = page;
-  const linework: Linework = { widthPt, heightPt, strokes: [], shapes: [] };
+  const linework: Linework = { widthPt, heightPt, strokes: [], shapes: [], circles: [] };
 
   // PDFium answers through pointers, into these six words.
   withMemory(pdfium, 24, (out) => {
@@ -77,6 +95,7 @@ export function readLinework(page: PdfPage, withShapes: boolean): Linework {
       pdfium._FPDFPageObj_GetStrokeWidth(object, out);
       const widthPt = float(0) * Math.hypot(matrix.a, matrix.d);
       let ring: Point[] = [];
+      let curved = 0;
       const count = pdfium._FPDFPath_CountSegments(object);
       for (let index = 0; index < count; index++) {
         const segment = pdfium._FPDFPath_GetPathSegment(object, index);
@@ -84,7 +103,7 @@ export function readLinework(page: PdfPage, withShapes: boolean): Linework {
         pdfium._FPDFPathSegment_GetPoint(segment, out, out + 4);
         const to = applyAffine(matrix, { x: float(0), y: float(1) });
         if (type === MOVE_TO || index === 0) {
-          ring = [];
+          [ring, curved] = [[], 0];
           if (filled) linework.shapes.push(ring);
         } else if (stroked) {
           if (type === LINE_TO) linework.strokes.push({ from: ring[ring.length - 1], to, widthPt });
@@ -93,7 +112,10 @@ export function readLinework(page: PdfPage, withShapes: boolean): Linework {
           }
         }
         ring.push(to);
+        if (type === BEZIER_TO) curved++;
       }
+      const circle = stroked && curved >= 12 && asCircle(ring.slice(0, curved + 1));
+      if (circle) linework.circles.push(circle);
     }
 
     function add(object: number, outer: Affine): void {

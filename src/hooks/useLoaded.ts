@@ -6,8 +6,11 @@ export type Loaded<Value> =
 
 const LOADING = { status: 'loading' } as const;
 
-/** Runs a memoised read. The answer to an earlier `load` is never shown for a later one. */
-export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> {
+/**
+ * Runs a memoised read, and again when the `source` that it reads changes. The answer to an earlier
+ * `load` is never shown for a later one.
+ */
+export function useLoaded<Value>(load: () => Promise<Value>, source?: unknown): Loaded<Value> {
   const [answer, setAnswer] = useState<{ to: typeof load; result: Loaded<Value> } | null>(null);
 
   useEffect(() => {
@@ -22,7 +25,7 @@ export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> {
     return () => {
       wanted = false;
     };
-  }, [load]);
+  }, [load, source]);
 
   return answer?.to === load ? answer.result : LOADING;
 }

@@ -1,6 +1,98 @@
-import type { ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useDatabaseEdition } from '@/hooks/useAirport';
+import { useServices } from '@/hooks/useServices';
+import type { AirportFilter } from '@/services/airports/airportService';
+import { createNearestWatch } from '@/services/airports/nearestWatch';
+import { formatFeet } from '@/utils/format';
+import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
+import { ListGroup } from '../common/ListGroup';
 import { Page } from '../common/Page';
+import { LoadingView, StateView } from '../common/StateView';
+import { PlacedChip } from '../tools/PlacedChip';
+import { DatabaseFailure, ExpiredDatabase } from './DatabaseLapse';
+import { NearestRow } from './NearestRow';
 
+const RUNWAY_LENGTHS_FT = [2000, 3000, 5000];
+
+type Switch = Exclude<keyof AirportFilter, 'minRunwayFt'>;
+
+function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
+  const services = useServices();
+  const watch = useMemo(() => createNearestWatch(services, filter), [services, filter]);
+  const { airports, failure } = useStore(watch.store);
+  const hasPosition = useStore(services.ownship.store, ({ position }) => position !== null);
+  const release = (): void => watch.setTouched(false);
+  useEffect(() => watch.start(), [watch]);
+
+  if (!hasPosition) {
+    return (
+      <StateView
+        icon="locate"
+        tone="caution"
+        title="Waiting for position"
+        message="Without GPS, long-press the map and choose Track from here."
+      />
+    );
+  }
+  if (failure) return <DatabaseFailure message={failure} />;
+  if (!airports) return <LoadingView label="Finding the nearest airports" />;
+  if (airports.length === 0)
+    return <StateView icon="funnel" title="No airport fits" message="Switch a filter off." />;
+  return (
+    <View
+      role="list"
+      aria-label="Nearest airports"
+      onTouchStart={() => watch.setTouched(true)}
+      onTouchEnd={release}
+      onTouchCancel={release}
+    >
+      <ListGroup>
+        {airports.map((airport) => (
+          <NearestRow key={airport.ident} airport={airport} />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+/** Filters start off at each visit, so that none left over can hide a field in an emergency. */
 export function NearestPage(): ReactNode {
-  return <Page title="Nearest">{null}</Page>;
+  const [filter, setFilter] = useState<AirportFilter>({});
+  const edition = useDatabaseEdition();
+  const switchChip = (name: Switch, label: string): ReactNode => (
+    <Chip
+      label={label}
+      selected={filter[name] ?? false}
+      onPress={() => setFilter({ ...filter, [name]: !filter[name] })}
+    />
+  );
+  const chips = (
+    <ChipRow>
+      {switchChip('publicUse', 'Public')}
+      {switchChip('paved', 'Paved')}
+      {switchChip('withFuel', 'Fuel')}
+      {RUNWAY_LENGTHS_FT.map((feet) => (
+        <Chip
+          key={feet}
+          label={`${formatFeet(feet)}+`}
+          selected={filter.minRunwayFt === feet}
+          onPress={() =>
+            setFilter({ ...filter, minRunwayFt: filter.minRunwayFt === feet ? undefined : feet })
+          }
+        />
+      ))}
+      {switchChip('heliports', 'Heliports')}
+      {switchChip('seaplaneBases', 'Seaplane bases')}
+    </ChipRow>
+  );
+  return (
+    <Page title="Nearest" pinned={chips}>
+      <PlacedChip />
+      <ExpiredDatabase />
+      <NearestList key={edition?.localPath} filter={filter} />
+    </Page>
+  );
 }

@@ -55,7 +55,7 @@ export function Page({
             >
               {title}
             </Text>
-            {subtitle && (
+            {Boolean(subtitle) && (
               <Text variant="detail" color="secondary">
                 {subtitle}
               </Text>

@@ -17,6 +17,8 @@ interface StateViewProps extends Omit<EmblemProps, 'size'> {
   title: string;
   /** What happened, and what to do next. */
   message: string;
+  /** Keeps it above an open keyboard. */
+  atTop?: boolean;
   action?: { label: string; onPress: () => void };
   children?: ReactNode;
 }
@@ -36,11 +38,12 @@ export function StateView({
   title,
   message,
   action,
+  atTop,
   children,
   ...emblem
 }: StateViewProps): ReactNode {
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, atTop && styles.atTop]}>
       <Emblem {...emblem} />
       <Text variant="subheading" role="heading" centered>
         {title}
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.xl,
   },
+  atTop: { flexGrow: 0, paddingTop: space.sm },
   message: { maxWidth: 360, marginBottom: space.xs },
 });

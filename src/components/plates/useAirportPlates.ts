@@ -9,7 +9,7 @@ export function useAirportPlates(airport: AirportMark): Loaded<AirportPlates> {
   const { plateLibrary, packages } = useServices();
   const inUse = useStore(packages.inUse);
   return useLoaded(
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- another edition gives another answer
-    useCallback(() => plateLibrary.platesOf(airport), [plateLibrary, airport, inUse]),
+    useCallback(() => plateLibrary.platesOf(airport), [plateLibrary, airport]),
+    inUse,
   );
 }

@@ -1,12 +1,11 @@
 import { useCallback, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { space } from '@/constants/theme';
 import { useDatabaseEdition, useFirstPosition } from '@/hooks/useAirport';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useServices } from '@/hooks/useServices';
 import type { AirportMark } from '@/models/plateBookmarks';
 import { Chip } from '../../common/Chip';
+import { ChipRow } from '../../common/ChipRow';
 import type { IconName } from '../../common/Icon';
 
 interface AirportChipsProps {
@@ -39,12 +38,7 @@ export function AirportChips({ listed, onChoose, onFind }: AirportChipsProps): R
     ident === active ? 'flag' : ident === nearest?.ident ? 'navigate' : 'time';
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.edgeToEdge}
-      contentContainerStyle={styles.row}
-    >
+    <ChipRow>
       <Chip icon="search" label="Find airport" onPress={onFind} />
       {[...choices].map(([ident, airport]) => (
         <Chip
@@ -55,11 +49,6 @@ export function AirportChips({ listed, onChoose, onFind }: AirportChipsProps): R
           onPress={() => onChoose(airport)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.lg },
-  row: { gap: space.sm, paddingHorizontal: space.lg },
-});

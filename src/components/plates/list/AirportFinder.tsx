@@ -1,33 +1,47 @@
 import { useState, type ReactNode } from 'react';
-import { useAirport } from '@/hooks/useAirport';
 import { useBackButton } from '@/hooks/useBackButton';
-import type { AirportMark } from '@/models/plateBookmarks';
+import { useSearch } from '@/hooks/useSearch';
+import { DatabaseFailure } from '../../airports/DatabaseLapse';
+import { ResultRow } from '../../airports/ResultRow';
 import { ListGroup } from '../../common/ListGroup';
-import { ListRow } from '../../common/ListRow';
 import { Page } from '../../common/Page';
 import { SearchField } from '../../common/SearchField';
+import { Text } from '../../common/Text';
 
 interface AirportFinderProps {
-  onChoose: (airport: AirportMark) => void;
+  onChoose: (ident: string) => void;
   onClose: () => void;
 }
 
 export function AirportFinder({ onChoose, onClose }: AirportFinderProps): ReactNode {
   const [text, setText] = useState('');
-  const lookup = useAirport(text.trim().toUpperCase());
-  const airport = lookup.status === 'ready' && lookup.value;
+  const answer = useSearch(text);
   useBackButton(onClose);
+
+  const rows = (answer.status === 'ready' ? answer.value.results : []).flatMap((result) => {
+    const { waypoint } = result.point;
+    if (waypoint?.kind !== 'airport') return [];
+    return (
+      <ResultRow key={waypoint.ident} result={result} onPress={() => onChoose(waypoint.ident)} />
+    );
+  });
+  const field = (
+    <SearchField autoFocus label="Identifier, name or city" value={text} onChangeText={setText} />
+  );
   return (
     <Page
       title="Find airport"
+      subtitle="The active point stays as it is"
+      pinned={field}
       onClose={onClose}
-      pinned={<SearchField autoFocus label="Identifier" value={text} onChangeText={setText} />}
     >
-      <ListGroup>
-        {airport && (
-          <ListRow title={airport.ident} detail={airport.name} onPress={() => onChoose(airport)} />
-        )}
-      </ListGroup>
+      {rows.length > 0 && <ListGroup>{rows}</ListGroup>}
+      {answer.status === 'failed' && <DatabaseFailure message={answer.message} />}
+      {answer.status === 'ready' && rows.length === 0 && text.trim() !== '' && (
+        <Text color="secondary" centered>
+          No airport matches.
+        </Text>
+      )}
     </Page>
   );
 }

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { useCourseTo } from '@/hooks/useCourseTo';
+import type { SearchResult } from '@/models/search';
+import { dotted } from '@/services/airports/airportWords';
+import type { IconName } from '../common/Icon';
+import { Emblem } from '../common/StateView';
+import { Text } from '../common/Text';
+import type { Tone } from '../common/tones';
+import { Touchable } from '../common/Touchable';
+import { RestrictionBadge } from './RestrictionBadge';
+
+const EMBLEMS: Record<SearchResult['kind'], { icon: IconName; tone: Tone }> = {
+  airport: { icon: 'airplane', tone: 'accent' },
+  navaid: { icon: 'radio', tone: 'good' },
+  visualWaypoint: { icon: 'flag', tone: 'caution' },
+  fix: { icon: 'triangle-outline', tone: 'neutral' },
+  position: { icon: 'locate', tone: 'danger' },
+  address: { icon: 'location', tone: 'danger' },
+};
+
+interface ResultRowProps {
+  result: SearchResult;
+  onPress: (result: SearchResult) => void;
+  /** Buttons at the right. */
+  children?: ReactNode;
+}
+
+export function ResultRow({ result, onPress, children }: ResultRowProps): ReactNode {
+  const course = useCourseTo(result.point);
+  const away = course && `${course.bearing} ${course.distance}`.replaceAll(' ', '\u00A0');
+  return (
+    <View style={[styles.row, styles.whole]}>
+      <Touchable style={[styles.row, styles.main]} onPress={() => onPress(result)}>
+        <Emblem size={32} {...EMBLEMS[result.kind]} />
+        <View style={styles.words}>
+          <Text weight="medium">{result.title}</Text>
+          <Text variant="caption" color="secondary" numeric>
+            {dotted(result.detail, away)}
+          </Text>
+          <RestrictionBadge restriction={result.restriction} />
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  whole: { paddingRight: space.sm },
+  main: {
+    flex: 1,
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, alignItems: 'flex-start', gap: 1 },
+});

@@ -1,0 +1,121 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Path, Text as Lettering } from 'react-native-svg';
+import { ink } from '@/constants/chartInks';
+import { AIRPLANE_OUTLINE } from '@/constants/symbols';
+import { fontFamily } from '@/constants/typography';
+import { usePosition } from '@/hooks/usePosition';
+import { useTheme } from '@/hooks/useTheme';
+import type { Runway } from '@/models/airports';
+import {
+  sketchRunways,
+  type RunwaySketch,
+  type SketchedRunway,
+} from '@/services/airports/runwaySketch';
+import { RADIANS_PER_DEGREE } from '@/constants/units';
+import { formatFeet } from '@/utils/format';
+import { roundFigureBelow } from '@/utils/roundFigure';
+import { Card } from '../../common/Card';
+import { Text } from '../../common/Text';
+
+const HEIGHT = 280;
+const MARGIN_PT = 36;
+const SCALE_BAR_MAX_PT = 80;
+
+/** Each number runs out along the centreline, so that close parallels do not overprint. */
+function EndNumbers({ runway, ends }: SketchedRunway): ReactNode {
+  const { colors } = useTheme();
+  return ends.map(({ x, y }, index) => {
+    const other = ends[1 - index];
+    const outwardDeg = Math.atan2(y - other.y, x - other.x) / RADIANS_PER_DEGREE;
+    const flipped = Math.abs(outwardDeg) > 90;
+    return (
+      <G key={index} transform={`translate(${x} ${y}) rotate(${outwardDeg + (flipped ? 180 : 0)})`}>
+        <Lettering
+          x={flipped ? -5 : 5}
+          y={4}
+          textAnchor={flipped ? 'end' : 'start'}
+          fontFamily={fontFamily.bold}
+          fontSize={12}
+          fill={colors.accent}
+        >
+          {runway.ends[index].id}
+        </Lettering>
+      </G>
+    );
+  });
+}
+
+function Airplane({ toSketch }: RunwaySketch): ReactNode {
+  const position = usePosition();
+  if (!position || position.source === 'manual') return null;
+  const { x, y } = toSketch(position);
+  const look = { fill: ink.ownship, stroke: ink.light, strokeWidth: 2 };
+  return (
+    <G transform={`translate(${x} ${y}) rotate(${position.trackDeg ?? 0}) scale(0.8)`}>
+      {position.trackDeg === null ? (
+        <Circle r={9} {...look} />
+      ) : (
+        <Path d={AIRPLANE_OUTLINE} {...look} />
+      )}
+    </G>
+  );
+}
+
+export function RunwaySketchCard({ runways }: { runways: Runway[] }): ReactNode {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(HEIGHT);
+  const sketch = useMemo(
+    () => sketchRunways(runways, { width, height: HEIGHT, marginPt: MARGIN_PT }),
+    [runways, width],
+  );
+  const undrawn = runways.filter(
+    (runway) => !sketch?.runways.some((drawn) => drawn.runway === runway),
+  );
+  const caption = undrawn.length > 0 && (
+    <Text variant="caption" color="secondary" centered>
+      Not drawn, for lack of surveyed ends: {undrawn.map(({ ids }) => ids).join(', ')}
+    </Text>
+  );
+  if (!sketch) return caption;
+
+  const barFt = roundFigureBelow(SCALE_BAR_MAX_PT / sketch.ptPerFoot);
+  const small = { fontFamily: fontFamily.semibold, fontSize: 11, fill: colors.secondary };
+  const rule = { stroke: colors.secondary, strokeWidth: 1.5, fill: 'none' };
+  return (
+    <Card>
+      <View
+        role="img"
+        aria-label="Sketch of the runways, true north up"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        <Svg width="100%" height={HEIGHT}>
+          {sketch.runways.map(({ runway, ends: [a, b], widthPt }) => (
+            <Line
+              key={runway.ids}
+              x1={a.x}
+              y1={a.y}
+              x2={b.x}
+              y2={b.y}
+              stroke={colors.text}
+              strokeWidth={widthPt}
+            />
+          ))}
+          {sketch.runways.map((drawn) => (
+            <EndNumbers key={drawn.runway.ids} {...drawn} />
+          ))}
+          <Path d="M8 38V16M3 22L8 16L13 22" {...rule} />
+          <Lettering x={4} y={11} {...small}>
+            N
+          </Lettering>
+          <Path d={`M1 ${HEIGHT - 6}v5h${barFt * sketch.ptPerFoot}v-5`} {...rule} />
+          <Lettering y={HEIGHT - 10} {...small}>
+            {formatFeet(barFt)}
+          </Lettering>
+          <Airplane {...sketch} />
+        </Svg>
+      </View>
+      {caption}
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import type { AirportDetails, Runway, RunwayEnd } from '@/models/airports';
+import { dotted } from '@/services/airports/airportWords';
+import { formatFeet, formatWhole } from '@/utils/format';
+import { Badge } from '../../common/Badge';
+import { Card } from '../../common/Card';
+import { StateView } from '../../common/StateView';
+import { Text } from '../../common/Text';
+import { NotesCard } from './NotesCard';
+import { RunwaySketchCard } from './RunwaySketchCard';
+
+function describeLights({ lighted, lights }: Runway): string {
+  if (lighted === null) return 'Lights unknown';
+  if (!lighted) return 'No lights listed';
+  return lights ? `${lights} lights` : 'Lighted';
+}
+
+function EndLine({ id, rightTraffic, aids, displacedThresholdFt }: RunwayEnd): ReactNode {
+  const side =
+    rightTraffic === null
+      ? 'Pattern side not listed'
+      : rightTraffic
+        ? 'Right traffic'
+        : 'Left traffic';
+  const rest = dotted(
+    aids,
+    displacedThresholdFt !== null && `Threshold displaced ${formatFeet(displacedThresholdFt)}`,
+  );
+  return (
+    <View style={styles.row}>
+      <Badge filled label={id} />
+      <Text variant="detail" color="secondary" style={styles.fill}>
+        <Text variant="detail" weight="semibold" color={rightTraffic ? 'caution' : 'text'}>
+          {side}
+        </Text>
+        {rest && ` · ${rest}`}
+      </Text>
+    </View>
+  );
+}
+
+function RunwayCard(runway: Runway): ReactNode {
+  const { ids, lengthFt, widthFt, surface, condition, ends } = runway;
+  return (
+    <Card role="group" aria-label={`Runway ${ids}`}>
+      <View>
+        <View style={[styles.row, styles.heading]}>
+          <Text variant="heading" weight="bold">
+            {ids}
+          </Text>
+          <Text variant="row" weight="semibold" numeric>
+            {formatWhole(lengthFt)} × {formatFeet(widthFt)}
+          </Text>
+        </View>
+        <Text variant="detail" color="secondary">
+          {dotted(
+            surface ?? 'Surface unknown',
+            condition && `In ${condition} condition`,
+            describeLights(runway),
+          )}
+        </Text>
+      </View>
+      {ends.map((end) => (
+        <EndLine key={end.id} {...end} />
+      ))}
+    </Card>
+  );
+}
+
+export function RunwaysTab({ airport }: { airport: AirportDetails }): ReactNode {
+  if (airport.runways.length === 0) {
+    return (
+      <StateView
+        icon="help"
+        tone="neutral"
+        title="Runways unknown"
+        message="The database has none for this field. Ask its operator."
+      />
+    );
+  }
+  return (
+    <>
+      <RunwaySketchCard runways={airport.runways} />
+      {airport.runways.map((runway) => (
+        <RunwayCard key={runway.ids} {...runway} />
+      ))}
+      <NotesCard title="Remarks" icon="chatbox-ellipses" notes={airport.notes.runways} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  fill: { flex: 1 },
+});

@@ -98,6 +98,11 @@ test('acceptance 9: the same through the real backend, on a mirror of the real f
     await tab(app, 'TFRs');
     await expect(app.text('Not drawn · 15')).toBeVisible();
     await expect(app.text('Stadiums and sporting events')).toBeVisible();
+    await tab(app, 'Airports');
+    await card.getByRole('button').first().click();
+    await tab(app, 'NOTAMs');
+    await expect(app.text('NOTAMs are unavailable from the server.')).toBeVisible();
+    await expect(app.text('NOTAMs unknown')).toBeVisible();
 
     await app.set({ online: false });
     await app.restart();
@@ -123,6 +128,20 @@ test('the METAR of an airport in view is 1 tap from the map, with default settin
   await test.step('a field with no station names the one that it borrows', async () => {
     await tap(app, HARVEY_FIELD);
     await expect(card).toContainText(/From KPAE .*, 7\.2 nm W/);
+    await app.button('All weather').click();
+    await expect(app.text(/^\d+ kt head$/).first()).toBeVisible();
+  });
+
+  await test.step('NOTAMs list closures first, then procedures', async () => {
+    await app.button('Close').last().click();
+    await tap(app, BOEING_FIELD);
+    await expect(card).toContainText('METAR KBFI');
+    await app.button('NOTAMs').click();
+    await expect(app.page.getByRole('heading', { name: /·/ })).toContainText([
+      'Closures · 2',
+      'Procedures · 2',
+    ]);
+    await expectAccessible(app);
   });
 });
 

@@ -131,6 +131,15 @@ describeOnRealData('real plate sources', () => {
     expect(procedures.filter(({ name, runway }) => name.includes('RWY') && !runway)).toEqual([]);
   });
 
+  test("a book of hot spots gives each airport's page", async () => {
+    const pages = await renderPdf({
+      pdf: readFileSync(inPlates('2014-BOS/HOT-SPOT.pdf')),
+      category: 'hotSpots',
+    });
+    expect(pages[0].headings).toEqual(expect.arrayContaining(['BED', 'BVY', 'BOS', 'BDR', 'BTV']));
+    expect(pages[1].headings).not.toContain('BOS');
+  });
+
   test("Spirit of St. Louis's pages average under 180 kB", async () => {
     const files = readdirSync(inPlates('2201')).filter((name) => /^05400.*PDF$/.test(name));
     let bytes = 0;

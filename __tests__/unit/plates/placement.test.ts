@@ -135,6 +135,12 @@ describe('a diagram', () => {
 });
 
 describe('a page image', () => {
+  test('is refused when the drawing inside its PDF is damaged', async () => {
+    const pdf = await pdfOf(diagramPage());
+    pdf[pdf.indexOf('stream') + 100] ^= 0xff;
+    await expect(renderPdf({ pdf, category: 'other' })).rejects.toThrow('it is damaged');
+  });
+
   test.each([5, 40])('is 300 dpi and keeps each of %i tints', async (count) => {
     const tints = Array.from({ length: count }, (_, index) => [
       250 - 5 * index,

@@ -1,15 +1,7 @@
-import {
-  ParseSpeeds,
-  PDFArray,
-  PDFDict,
-  PDFDocument,
-  PDFHexString,
-  PDFName,
-  PDFNumber,
-  PDFString,
-} from 'pdf-lib';
+import { PDFArray, PDFDict, PDFHexString, PDFName, PDFNumber, PDFString } from 'pdf-lib';
 import type { Lambert, Placement } from '@/models/plates';
 import { lambertProjection } from '@/utils/lambert';
+import { parsePdf } from '../plates/pdf/checkWhole';
 import { fitAffine, miss, type Pair } from './leastSquares';
 
 export type Transform = Pick<Placement, 'lambert' | 'toPage'>;
@@ -38,10 +30,7 @@ function lambertIn(wkt: string): Lambert {
 
 /** The georeferencing that the FAA stores in the first page's viewport, if there is any. */
 export async function readEmbedded(pdf: Buffer): Promise<Transform | null> {
-  const document = await PDFDocument.load(pdf, {
-    parseSpeed: ParseSpeeds.Fastest,
-    updateMetadata: false,
-  });
+  const document = await parsePdf(pdf);
   const page = document.getPage(0);
   const viewports = page.node.lookupMaybe(PDFName.of('VP'), PDFArray);
   const [found, second] = (viewports?.asArray() ?? []).flatMap((entry) => {

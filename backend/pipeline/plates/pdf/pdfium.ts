@@ -1,4 +1,5 @@
 import { PDFiumModule } from '@hyzyla/pdfium';
+import { checkWhole } from './checkWhole';
 
 type Call = (...values: number[]) => number;
 
@@ -89,10 +90,7 @@ export async function readPages<Result>(
   read: (page: PdfPage, index: number) => Result,
   mostPages = Infinity,
 ): Promise<Result[]> {
-  if (!pdf.subarray(0, 1024).includes('%PDF-')) throw new Error('it is not a PDF');
-  // PDFium would mend a file that was cut short, and draw the plate with parts missing.
-  if (!pdf.subarray(-1024).includes('%%EOF')) throw new Error('it is cut short');
-
+  await checkWhole(pdf);
   const pdfium = await (loaded ??= load());
   try {
     return withMemory(pdfium, pdf.length, (address) => {

@@ -40,9 +40,9 @@ function GroundStationRow(): ReactNode {
 
 function SteeringRow(): ReactNode {
   const { autopilot, ownship } = useServices();
-  const steeringTo = useStore(autopilot.store, (state) => state.steeringTo);
+  const { steeringTo, proposed } = useStore(autopilot.store);
   const hasFix = useStore(ownship.store, (state) => steerableFix(state) !== null);
-  const idle = steeringTo ? undefined : 'Set an active point, then confirm it';
+  const idle = steeringTo || proposed ? undefined : 'Set an active point, then confirm it';
   return (
     <ListRow
       title="Steering to"
@@ -81,7 +81,7 @@ export function DevicesPage(): ReactNode {
         kind="autopilot"
         icon="airplane"
         iconTone="danger"
-        detail="NMEA steering, once a second"
+        detail="NMEA steering"
         footer="Off at each launch. It asks before it steers to a new point, and never uses a placed or simulated position."
       >
         <SteeringRow />

@@ -120,10 +120,10 @@ export function TrafficCard({ id }: { id: string }): ReactNode {
   const target = useStore(traffic.store, ({ targets }) => targets.find((each) => each.id === id));
   return (
     <Glass role="region" aria-label="Traffic" style={styles.card}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <View style={styles.names}>
-            <Text variant="heading" weight="bold" role="heading">
+            <Text variant="subheading" weight="bold" role="heading">
               {target ? (target.report.callsign ?? 'No callsign') : 'Target lost'}
             </Text>
             <Text variant="detail" color="secondary">

@@ -16,7 +16,7 @@ export const MESSAGES = {
 export const EXTENSIONS = { attitude: 0x4c, identity: 0x65, stratuxStatus: 0xcc } as const;
 
 /** The id and the time of reception come before an uplink's payload. */
-export const UPLINK_PAYLOAD_AT = 4;
+const UPLINK_PAYLOAD_AT = 4;
 
 export function createGdl90Decoder(listener: DecoderListener): FormatDecoder {
   const counts = { good: 0, damaged: 0 };

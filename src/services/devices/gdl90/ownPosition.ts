@@ -4,7 +4,7 @@ import type { Fix } from '@/models/position';
 import { isRealPlace, nearestTimeOfDay, type DecoderListener } from '../decoding';
 import { accuracyOf, readPositionReport } from './positionReport';
 
-// A receiver with no altitude to give fills the field with one of its ends.
+// The ends of the field's range are over 160,000 ft from the ground, so can only mean "unknown".
 const NO_ALTITUDE_STEPS = [0x7fff, -0x8000];
 
 // A fix waits for the altitude that follows it, until that has failed to come this often in a row.
@@ -55,7 +55,7 @@ export function createOwnPosition(listener: DecoderListener): OwnPosition {
       lastWasOwnship = false;
       const ms = (((message[2] & 0x80) << 9) | (message[4] << 8) | message[3]) * SECOND_MS;
       const hasFix = (message[1] & 0x80) !== 0;
-      // A Stratux claims valid UTC even before a fix has set its clock.
+      // Until a fix has set a receiver's clock, its time is not to be trusted.
       const knowsTime = hasFix && (message[2] & 0x01) !== 0 && ms < DAY_MS;
       const time = knowsTime ? nearestTimeOfDay(ms, listener.now()) : null;
       if (time !== null) listener.onTime?.(time);

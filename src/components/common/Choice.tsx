@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With less than this for each cell, the names are set smaller. */
+const ROOMY_CELL = 70;
 
 interface ChoiceProps<Value extends string> {
   label: string;
@@ -25,9 +28,18 @@ export function Choice<Value extends string>({
   style,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const [isTight, setIsTight] = useState(false);
+  const values = Object.keys(options) as Value[];
   return (
-    <View role={asTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.row, style]}>
-      {(Object.keys(options) as Value[]).map((option) => {
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsTight(nativeEvent.layout.width < values.length * ROOMY_CELL)
+      }
+      role={asTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.row, style]}
+    >
+      {values.map((option) => {
         const chosen = option === value;
         return (
           <Touchable
@@ -39,7 +51,7 @@ export function Choice<Value extends string>({
             onPress={() => onChange(option)}
           >
             <Text
-              variant="detail"
+              variant={isTight ? 'caption' : 'detail'}
               weight={chosen ? 'semibold' : 'medium'}
               color={chosen ? 'accent' : 'text'}
               centered
@@ -61,7 +73,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.row,
     backgroundColor: colors.card,
   },
-  cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.badge },
+  cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 1, borderRadius: radius.badge },
   equal: { flexBasis: 0 },
   chosen: { backgroundColor: colors.accentWash },
 }));

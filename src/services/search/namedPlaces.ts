@@ -60,8 +60,8 @@ async function findAirports(
   const code = words.join(' ');
   const exact = await selectAirports(
     query,
-    'ident IN (?1, ?2) OR icaoId = ?1 OR weatherStationId = ?1 ORDER BY ident = ?1 DESC',
-    [code, text.trim().toUpperCase()],
+    'ident IN (?, ?) OR icaoId = ? OR weatherStationId = ? ORDER BY ident = ? DESC',
+    [text.trim().toUpperCase(), code, code, code, code],
   );
   // Few names have the word itself, but "Renton airport" is how people ask.
   const named = words.filter(
@@ -95,12 +95,16 @@ export async function findNamedPlaces(
     ...byIdent.filter(({ ident }) => ident !== code),
   ];
   const isPublic = (airport: AirportListing): boolean => airport.isOpen && airport.isPublic;
+  // "Renton" means its airport, even from nearer to its seaplane base.
+  const others = airports.others.sort(
+    (a, b) => Number(b.type === 'airport') - Number(a.type === 'airport'),
+  );
   return [
     ...airports.exact.map(airportResult),
     ...nearestFirst(from, exact).map(waypointResult),
-    ...airports.others.filter(isPublic).map(airportResult),
+    ...others.filter(isPublic).map(airportResult),
     ...nearestFirst(from, similar).map(waypointResult),
-    ...airports.others.filter((airport) => !isPublic(airport)).map(airportResult),
+    ...others.filter((airport) => !isPublic(airport)).map(airportResult),
   ];
 }
 

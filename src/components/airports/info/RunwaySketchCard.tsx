@@ -50,13 +50,18 @@ function Airplane({ toSketch }: RunwaySketch): ReactNode {
   const position = usePosition();
   if (!position || position.source === 'manual') return null;
   const { x, y } = toSketch(position);
-  const look = { fill: ink.ownship, stroke: ink.light, strokeWidth: 2 };
   return (
-    <G transform={`translate(${x} ${y}) rotate(${position.trackDeg ?? 0}) scale(0.8)`}>
-      {position.trackDeg === null ? (
-        <Circle r={9} {...look} />
-      ) : (
-        <Path d={AIRPLANE_OUTLINE} {...look} />
+    <G
+      transform={`translate(${x} ${y}) rotate(${position.trackDeg ?? 0}) scale(0.8)`}
+      fill={ink.ownship}
+      stroke={ink.light}
+    >
+      {[4, 0].map((strokeWidth) =>
+        position.trackDeg === null ? (
+          <Circle key={strokeWidth} r={9} strokeWidth={strokeWidth} />
+        ) : (
+          <Path key={strokeWidth} d={AIRPLANE_OUTLINE} strokeWidth={strokeWidth} />
+        ),
       )}
     </G>
   );

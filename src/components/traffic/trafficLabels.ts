@@ -5,11 +5,12 @@ import type { Point } from '@/models/geo';
 import type { Target, Threat } from '@/models/traffic';
 import { heightTag } from '@/services/traffic/trafficWords';
 import { pointGap } from '@/utils/camera';
-import { drawPill, makePill } from '../surface/labels';
+import { drawPill, makePill, PILL_HEIGHT } from '../surface/labels';
 import { fillPaint } from '../surface/paints';
 import type { Mark } from './trafficSprites';
 
 const MAX_LABELS = 16;
+const MAX_CANDIDATES = 48;
 const ROOM = { width: 60, height: 66 };
 const TAG_OFFSET = 27;
 const CALLSIGN_OFFSET = 25;
@@ -26,13 +27,28 @@ const TAG_PAINTS: Record<Threat, [fill: typeof DARK, text: typeof DARK]> = {
   danger: [fillPaint(trafficInk.dangerTag), LIGHT],
 };
 
+type Spot = Point & { target: Target };
+
+const usualSide = ({ height }: Target): number => ((height?.aboveFt ?? 0) < 0 ? 1 : -1);
+
+/** Symbols are drawn over labels, and a tag under several of them cannot be read. */
+function isBuried(spot: Spot, all: Spot[]): boolean {
+  const tagY = spot.y + usualSide(spot.target) * TAG_OFFSET;
+  let over = 0;
+  return all.some(
+    ({ x, y }) =>
+      Math.abs(y - tagY) < PILL_HEIGHT && Math.abs(x - spot.x) < ROOM.width / 2 && ++over > 2,
+  );
+}
+
 /** Those that have room for a label, taken in order of importance. A threat always has one. */
-export function withRoomForLabel<Spot extends Point & { target: Target }>(spots: Spot[]): Spot[] {
-  const chosen: Spot[] = [];
-  for (const spot of spots) {
+export function withRoomForLabel<Marked extends Spot>(spots: Marked[]): Marked[] {
+  const chosen: Marked[] = [];
+  for (const spot of spots.slice(0, MAX_CANDIDATES)) {
     const crowds = ({ x, y }: Point): boolean =>
       Math.abs(x - spot.x) < ROOM.width && Math.abs(y - spot.y) < ROOM.height;
-    if (spot.target.threat !== 'none' || !chosen.some(crowds)) chosen.push(spot);
+    if (spot.target.threat !== 'none' || !(chosen.some(crowds) || isBuried(spot, spots)))
+      chosen.push(spot);
     if (chosen.length === MAX_LABELS) break;
   }
   return chosen;
@@ -60,7 +76,7 @@ export function recordLabel(
       ownship ? pointGap(ownship, { x, y: y + side * TAG_OFFSET }) : Infinity,
       OWNSHIP_CLEARANCE,
     );
-  const usual = (target.height?.aboveFt ?? 0) < 0 ? 1 : -1;
+  const usual = usualSide(target);
   const side = clearance(usual) >= clearance(-usual) ? usual : -usual;
 
   const [fill, text] = TAG_PAINTS[target.threat];

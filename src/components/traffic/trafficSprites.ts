@@ -30,7 +30,9 @@ export const FADE_OPACITIES = [1, 0.62, 0.38];
 
 // The sheet has a column for each look and fade: an arrowhead, a diamond, then a long line.
 const CELL = 36;
-const LINE_WIDTH = 6;
+// The part of a cell that has ink. Blending the clear rest would double the cost of a symbol.
+const INKED = { width: 24, height: 28 };
+const LINE_WIDTH = 4.5;
 export const LONGEST_LINE_PT = 240;
 const PIXELS_PER_PT = Math.max(2, Math.ceil(PixelRatio.get()));
 
@@ -125,12 +127,12 @@ function drawCuts(
 }
 
 export function drawSymbols(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): void {
-  drawCuts(canvas, sheet, marks, ({ angleDeg }) => ({
-    top: angleDeg === null ? CELL : 0,
-    width: CELL,
-    height: CELL,
-    pivot: CELL / 2,
-  }));
+  drawCuts(canvas, sheet, marks, ({ angleDeg, look }) => {
+    const { size } = LOOKS[look];
+    const pivot = (INKED.height * size) / 2;
+    const top = (angleDeg === null ? 1.5 : 0.5) * CELL - pivot;
+    return { top, width: INKED.width * size, height: 2 * pivot, pivot };
+  });
 }
 
 export function drawTrendLines(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): void {

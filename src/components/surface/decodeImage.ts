@@ -2,7 +2,10 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 
 /** Null if the bytes are not an image. */
 export function decodeImage(bytes: Uint8Array): SkImage | null {
-  const data = Skia.Data.fromBytes(bytes);
+  // On a phone, Skia reads the whole buffer under a view.
+  const data = Skia.Data.fromBytes(
+    bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice(),
+  );
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   return image;

@@ -72,12 +72,14 @@ export function makeSpriteSheet(): SkImage {
   )!;
   const canvas = surface.getCanvas();
   const veil = Skia.Paint();
+  // On a phone, `saveLayer` frees its copy of a plain rectangle before it reads it.
+  const column = Skia.XYWHRect(-CELL / 2, 0, CELL, surface.height());
   canvas.scale(PIXELS_PER_PT, PIXELS_PER_PT);
   canvas.translate(CELL / 2, 0);
   for (const look of LOOK_NAMES) {
     for (const opacity of FADE_OPACITIES) {
       veil.setAlphaf(opacity);
-      canvas.saveLayer(veil, { x: -CELL / 2, y: 0, width: CELL, height: surface.height() });
+      canvas.saveLayer(veil, column);
       drawColumn(canvas, look);
       canvas.restore();
       canvas.translate(CELL, 0);

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { createDataApi } from '@/native/api/dataApi';
 import { createFileStore } from '@/native/files';
 import { phoneHandset } from '@/native/handset';
+import { skiaImageReader } from '@/native/images';
 import { createKeyValueStore } from '@/native/keyValues';
 import { createDeviceLinks } from '@/native/links/deviceLinks';
 import { phoneLocation } from '@/native/location';
@@ -19,6 +20,7 @@ const services = createServices({
   clock: systemClock,
   files: createFileStore(),
   handset: phoneHandset,
+  images: skiaImageReader,
   keyValues: createKeyValueStore(),
   links: createDeviceLinks(),
   location: phoneLocation,

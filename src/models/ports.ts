@@ -68,6 +68,11 @@ export interface Handset {
   onForegroundChange(listener: (inForeground: boolean) => void): Cancel;
 }
 
+export interface ImageReader {
+  /** Red, green, blue and alpha, row by row. Rejects what is not an image. */
+  pixels(encoded: Uint8Array): Promise<Uint8Array>;
+}
+
 export type DataApi = PackageApi & WeatherApi & GeocodeApi;
 
 export interface Ports {
@@ -75,6 +80,7 @@ export interface Ports {
   clock: Clock;
   files: FileStore;
   handset: Handset;
+  images: ImageReader;
   keyValues: KeyValueStore;
   links: DeviceLink[];
   location: LocationSource;

@@ -5,6 +5,7 @@ import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import type { Viewport } from '@/models/camera';
 import type { ChartLayer, InstalledPackage } from '@/models/packages';
+import type { Cancel } from '@/models/ports';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import { createTileLoader } from '@/services/charts/tileLoader';
 import { toSheets, wantedTiles } from '@/services/charts/wantedTiles';
@@ -25,6 +26,8 @@ interface TileLayerOptions {
   capacity: number;
   /** Memoised. Called whenever the set of tiles to draw changes. */
   makePainter: (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => Painter | null;
+  /** Memoised. Asks for a new painter of the same tiles, which are not loaded again. */
+  repaintOn?: (repaint: () => void) => Cancel;
 }
 
 function decode(bytes: Uint8Array): SkImage {
@@ -40,6 +43,7 @@ export function useTiles({
   density,
   capacity,
   makePainter,
+  repaintOn,
 }: TileLayerOptions): InstalledPackage[] {
   const { charts } = useServices();
   const { surface } = useSurface();
@@ -52,6 +56,9 @@ export function useTiles({
     useCallback(
       (show) => {
         let reported: InstalledPackage[] | null = null;
+        let cells: TileCell<SkImage>[] = [];
+        const repaint = (): void =>
+          show((own) => makePainter(own, surface.sighting.getState().view, cells));
         const loader = createTileLoader<SkImage>({
           capacity,
           async load(tile) {
@@ -60,7 +67,8 @@ export function useTiles({
           },
           release: (image) => image.dispose(),
           onChange(scene) {
-            show((own) => makePainter(own, surface.sighting.getState().view, scene.cells));
+            cells = scene.cells;
+            repaint();
             if (!shallow(reported, scene.unreadable)) setUnreadable((reported = scene.unreadable));
           },
         });
@@ -72,12 +80,14 @@ export function useTiles({
         const stopWatching = watchView(surface, (view) =>
           loader.want(wantedTiles(sheets, view, demand)),
         );
+        const stopRepainting = repaintOn?.(repaint);
         return () => {
+          stopRepainting?.();
           stopWatching();
           loader.close();
         };
       },
-      [charts, surface, sheets, density, capacity, makePainter],
+      [charts, surface, sheets, density, capacity, makePainter, repaintOn],
     ),
   );
 

@@ -1,5 +1,26 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { usePackagesInUse } from '@/hooks/usePackagesInUse';
+import { useServices } from '@/hooks/useServices';
+import { formatWhole } from '@/utils/format';
+import { Text } from '../common/Text';
+
+// Neither GPS nor the survey is good for more, and rounding down never flatters.
+const STEP_FT = 10;
 
 export function HeightAboveGround(): ReactNode {
-  return null;
+  const { terrain, ownship } = useServices();
+  const hasTerrain = usePackagesInUse('terrain').length > 0;
+  const isPlaced = useStore(ownship.store, ({ position }) => position?.source === 'manual');
+  const feet = useStore(terrain.store, ({ aboveGroundFt }) =>
+    aboveGroundFt === null
+      ? null
+      : Math.max(0, Math.floor(Math.round(aboveGroundFt) / STEP_FT) * STEP_FT),
+  );
+  if (!hasTerrain) return null;
+  return (
+    <Text variant="caption" weight="semibold" color="stripLabel" numeric numberOfLines={1}>
+      {`${formatWhole(isPlaced ? null : feet)} AGL`}
+    </Text>
+  );
 }

@@ -1,5 +1,73 @@
-import type { ReactNode } from 'react';
+import type { SkImage } from '@shopify/react-native-skia';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useNavigator } from '@/hooks/useNavigator';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { useTheme } from '@/hooks/useTheme';
+import type { Viewport } from '@/models/camera';
+import type { TileCell } from '@/services/charts/resolveTiles';
+import { MapPart } from '../map/MapPart';
+import { useTiles } from '../map/useTiles';
+import type { Own } from '../surface/painter';
+import { AirfieldLayer } from './AirfieldLayer';
+import { clearancePainter, oneOverAnother, reliefPainter } from './terrainPainter';
+
+// Over a chart, coarser tiles leave the memory to the chart. They lose no summit.
+const OVER_CHART = { density: 0.6, capacity: 22 };
+const AS_MAP = { density: 1.4, capacity: 60 };
+
+function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean }): null {
+  const { terrain, map } = useServices();
+  const { openPage } = useNavigator();
+  const { isNight } = useTheme();
+
+  const makePainter = useCallback(
+    (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => {
+      const scene = { view, cells, isNight };
+      const { clearance } = terrain.store.getState();
+      const ground = relief ? reliefPainter(own, scene) : null;
+      if (!colored || typeof clearance === 'string') return ground;
+      const colors = clearancePainter(own, scene, clearance);
+      return ground ? oneOverAnother(ground, colors) : colors;
+    },
+    [terrain, relief, colored, isNight],
+  );
+  const repaintOn = useCallback(
+    (repaint: () => void) =>
+      terrain.store.subscribe(({ clearance }, before) => {
+        if (colored && clearance !== before.clearance) repaint();
+      }),
+    [terrain, colored],
+  );
+
+  const [damaged] = useTiles({
+    level: 'terrain',
+    kind: 'terrain',
+    ...(relief ? AS_MAP : OVER_CHART),
+    makePainter,
+    repaintOn,
+  });
+  useEffect(
+    () =>
+      damaged &&
+      map.reportBroken({ name: `${damaged.region} terrain`, retry: () => openPage('Downloads') }),
+    [map, damaged, openPage],
+  );
+  return null;
+}
 
 export function TerrainLayers(): ReactNode {
-  return null;
+  const relief = useSetting('layer') === 'terrain';
+  const colored = useSetting('showTerrainWarning');
+  const isAloft = useStore(
+    useServices().terrain.store,
+    ({ clearance }) => typeof clearance !== 'string',
+  );
+  return (
+    <>
+      {(relief || (colored && isAloft)) && <HeightTiles relief={relief} colored={colored} />}
+      <MapPart name="Airports">{relief && <AirfieldLayer />}</MapPart>
+    </>
+  );
 }

@@ -1,3 +1,79 @@
-export function createTerrainService(): object {
-  return {};
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore } from 'zustand/vanilla';
+import type { LatLon } from '@/models/geo';
+import type { Ports } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
+import { isWhollyKnown } from '@/utils/heightPixel';
+import { mercator } from '@/utils/mercator';
+import type { ChartService } from '../charts/chartService';
+import { toSheets, type Sheet } from '../charts/wantedTiles';
+import type { OwnshipService } from '../ownship/ownshipService';
+import type { PackageService } from '../packages/packageService';
+import { clearanceFor, type Clearance } from './clearance';
+import { createHeightReader } from './heightReader';
+import { highestFeet, profileOf, traverse, type GroundProfile } from './profile';
+
+export interface TerrainState {
+  /** Of the live fix. Null where its altitude or the ground under it is unknown. */
+  aboveGroundFt: number | null;
+  /** Keeps its identity until a colour on the map would change. */
+  clearance: Clearance;
+}
+
+export interface TerrainService {
+  store: Readable<TerrainState>;
+  elevationFt(place: LatLon): Promise<number | null>;
+  profile(route: LatLon[]): Promise<GroundProfile>;
+}
+
+interface Needs extends Pick<Ports, 'images'> {
+  packages: Pick<PackageService, 'inUse'>;
+  charts: ChartService;
+  ownship: Pick<OwnshipService, 'store'>;
+}
+
+export function createTerrainService({ packages, charts, images, ownship }: Needs): TerrainService {
+  const store = createStore<TerrainState>(() => ({ aboveGroundFt: null, clearance: 'noAltitude' }));
+  const readHeights = createHeightReader(charts, images);
+  const installed = (): Sheet[] =>
+    toSheets(packages.inUse.getState().packages.filter(({ kind }) => kind === 'terrain'));
+  let sheets = installed();
+  let asked = 0;
+  let answered = 0;
+
+  async function elevationFt(place: LatLon): Promise<number | null> {
+    const [pixel] = await readHeights(sheets, [mercator.toPlane(place)], Infinity);
+    return isWhollyKnown(pixel) ? highestFeet(pixel) : null;
+  }
+
+  async function followFix(): Promise<void> {
+    const turn = ++asked;
+    const { fix } = ownship.store.getState();
+    const altitudeFt = fix?.altitudeFtMsl ?? null;
+    // Ground that cannot be read is unknown, and shows as a dash.
+    const groundFt = fix && altitudeFt !== null ? await elevationFt(fix).catch(() => null) : null;
+    if (turn < answered) return;
+    answered = turn;
+    const aboveGroundFt = altitudeFt === null || groundFt === null ? null : altitudeFt - groundFt;
+    const clearance = clearanceFor(fix, aboveGroundFt);
+    store.setState((before) => ({
+      aboveGroundFt,
+      clearance: shallow(clearance, before.clearance) ? before.clearance : clearance,
+    }));
+  }
+
+  packages.inUse.subscribe(() => {
+    sheets = installed();
+    void followFix();
+  });
+  ownship.store.subscribe(({ fix }, before) => void (fix !== before.fix && followFix()));
+
+  return {
+    store,
+    elevationFt,
+    async profile(route) {
+      const line = traverse(route);
+      return profileOf(line, await readHeights(sheets, line.points, line.zoom));
+    },
+  };
 }

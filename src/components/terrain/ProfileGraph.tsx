@@ -1,0 +1,169 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+import { AMBER_WITHIN_FT, clearanceInk, RED_WITHIN_FT } from '@/constants/terrain';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { GroundProfile } from '@/services/terrain/profile';
+import { clamp } from '@/utils/clamp';
+import { formatFeet } from '@/utils/format';
+import { Text } from '../common/Text';
+
+const HEIGHT = 72;
+const HEADROOM = 20;
+const FOOTING = 5;
+const LEAST_RANGE_FT = 500;
+// Any higher, and the aircraft's line would flatten the ground to nothing.
+const ALTITUDE_SHOWN_WITHIN_FT = 3000;
+const HATCH_PITCH = 7;
+const DOT_RADIUS = 4;
+
+interface ProfileGraphProps extends GroundProfile {
+  highest: NonNullable<GroundProfile['highest']>;
+}
+
+interface Stretch {
+  left: number;
+  right: number;
+  /** Empty where the ground is unknown. */
+  tops: { x: number; feet: number }[];
+}
+
+function stretchesOf(columnsFt: (number | null)[], width: number): Stretch[] {
+  const pitch = width / columnsFt.length;
+  const stretches: Stretch[] = [];
+  columnsFt.forEach((feet, index) => {
+    if (index === 0 || (feet === null) !== (columnsFt[index - 1] === null)) {
+      stretches.push({ left: index * pitch, right: 0, tops: [] });
+    }
+    const stretch = stretches[stretches.length - 1];
+    stretch.right = (index + 1) * pitch;
+    if (feet !== null) stretch.tops.push({ x: (index + 0.5) * pitch, feet });
+  });
+  return stretches;
+}
+
+function hatching({ left, right }: Stretch): string {
+  let path = '';
+  for (let foot = left - HEIGHT; foot < right; foot += HATCH_PITCH) {
+    const [from, to] = [Math.max(left, foot), Math.min(right, foot + HEIGHT)];
+    path += `M${from} ${HEIGHT - from + foot}L${to} ${HEIGHT - to + foot}`;
+  }
+  return path;
+}
+
+function useFlyingAltitudeFt(): number | null {
+  const { ownship, terrain } = useServices();
+  const isAloft = useStore(terrain.store, ({ clearance }) => typeof clearance !== 'string');
+  return useStore(ownship.store, ({ fix }) => (isAloft ? (fix?.altitudeFtMsl ?? null) : null));
+}
+
+/** The ground from the side, in the map's red and amber where it is near the aircraft's altitude. */
+export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const flyingFt = useFlyingAltitudeFt() ?? Infinity;
+  const altitudeFt = flyingFt - highest.elevationFt < ALTITUDE_SHOWN_WITHIN_FT ? flyingFt : null;
+
+  const floorFt = Math.min(0, ...columnsFt.map((feet) => feet ?? 0));
+  const rangeFt = Math.max(
+    LEAST_RANGE_FT,
+    Math.max(highest.elevationFt, altitudeFt ?? 0) - floorFt,
+  );
+  const yOf = (feet: number): number =>
+    HEIGHT - FOOTING - ((feet - floorFt) / rangeFt) * (HEIGHT - FOOTING - HEADROOM);
+  const stretches = stretchesOf(columnsFt, width);
+  const known = stretches.filter(({ tops }) => tops.length > 0);
+
+  const skyline = ({ left, right, tops }: Stretch, top = 0, bottom = HEIGHT): string => {
+    const ys = tops.map(({ feet }) => clamp(yOf(feet), top, bottom));
+    return `M${left} ${ys[0]}${tops.map(({ x }, index) => `L${x} ${ys[index]}`).join('')}H${right}`;
+  };
+  const [amberY, redY] = [AMBER_WITHIN_FT, RED_WITHIN_FT].map((feet) =>
+    clamp(yOf(flyingFt - feet), 0, HEIGHT),
+  );
+  const bands = [
+    { top: amberY, bottom: HEIGHT, fill: colors.switchOff },
+    { top: redY, bottom: amberY, fill: clearanceInk.amber },
+    { top: 0, bottom: redY, fill: clearanceInk.red },
+  ];
+  const summitShare = highest.alongNm / (lengthNm || 1);
+
+  return (
+    <View
+      role="img"
+      aria-label="Terrain profile"
+      style={styles.graph}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={HEIGHT}>
+        {bands.map(({ top, bottom, fill }) => (
+          <Path
+            key={fill}
+            fill={fill}
+            d={known
+              .map((part) => `${skyline(part, top, bottom)}V${bottom}H${part.left}Z`)
+              .join('')}
+          />
+        ))}
+        <Path
+          d={known.map((part) => skyline(part)).join('')}
+          fill="none"
+          stroke={colors.secondary}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+        <Path
+          d={stretches
+            .filter(({ tops }) => tops.length === 0)
+            .map(hatching)
+            .join('')}
+          stroke={clearanceInk.hatch}
+        />
+        {altitudeFt !== null && (
+          <Path
+            d={`M0 ${yOf(altitudeFt)}H${width}`}
+            stroke={colors.accent}
+            strokeWidth={1.5}
+            strokeDasharray="5 4"
+          />
+        )}
+        <Circle
+          cx={clamp(summitShare * width, DOT_RADIUS, width - DOT_RADIUS)}
+          cy={yOf(highest.elevationFt)}
+          r={DOT_RADIUS}
+          fill={colors.text}
+          stroke={colors.card}
+          strokeWidth={1.5}
+        />
+      </Svg>
+      {altitudeFt !== null && (
+        <Text
+          variant="label"
+          color="accent"
+          numeric
+          allowFontScaling={false}
+          style={[styles.altitude, summitShare < 0.5 ? styles.atRight : styles.atLeft]}
+        >
+          {`- - You, ${formatFeet(altitudeFt)}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  graph: {
+    height: HEIGHT,
+    borderRadius: radius.row,
+    overflow: 'hidden',
+    backgroundColor: colors.accentWash,
+  },
+  altitude: { position: 'absolute', top: 3 },
+  atLeft: { left: space.sm },
+  atRight: { right: space.sm },
+}));

@@ -1,0 +1,31 @@
+/** Ground this close below the aircraft, or any higher, is red. */
+export const RED_WITHIN_FT = 100;
+export const AMBER_WITHIN_FT = 1000;
+
+/** From this ground speed an aircraft counts as flying. */
+export const FLYING_KT = 40;
+
+export const clearanceInk = {
+  red: 'rgba(255,30,20,0.6)',
+  amber: 'rgba(255,145,0,0.55)',
+  hatch: 'rgba(90,94,110,0.55)',
+} as const;
+
+/** The elevations at which the Terrain layer's tints are pure. */
+export const TINT_STOPS_FT = [0, 1000, 2500, 4500, 7000, 10000];
+
+// No tint is red or amber, which are kept for ground near the aircraft's altitude.
+export const reliefInk = {
+  day: {
+    tints: ['#A5CC96', '#C2DAA0', '#E0DFAF', '#CDBC9B', '#BDB3AC', '#FAFAFC'],
+    sea: '#B4D6EC',
+    unsurveyed: '#E4E2DD',
+  },
+  night: {
+    tints: ['#20382B', '#2F452F', '#474C35', '#524A3E', '#58555A', '#7C8090'],
+    sea: '#0E1A2B',
+    unsurveyed: '#1F2230',
+  },
+} as const;
+
+export const airfieldInk = { towered: '#0B5CAD', untowered: '#9A2A6B' } as const;

@@ -1,0 +1,67 @@
+import { TILE_PIXELS } from '@/constants/packageKinds';
+import type { Point } from '@/models/geo';
+import type { ImageReader } from '@/models/ports';
+import { clamp } from '@/utils/clamp';
+import { overlaid, UNCOVERED } from '@/utils/heightPixel';
+import type { ChartService } from '../charts/chartService';
+import type { TileAddress } from '../charts/visibleTiles';
+import type { Sheet } from '../charts/wantedTiles';
+
+// At 1 MB each: the tile under the aircraft, and those under one profile.
+const CACHED_TILES = 5;
+
+/** The height pixel at each point of the Mercator square, at the nearest zoom that a sheet has. */
+export type HeightReader = (sheets: Sheet[], points: Point[], zoom: number) => Promise<number[]>;
+
+export function createHeightReader(charts: ChartService, images: ImageReader): HeightReader {
+  /** Least recently used first. */
+  const tiles = new Map<string, Promise<Uint8Array | null>>();
+
+  function pixelsOf({ source }: Sheet, address: TileAddress): Promise<Uint8Array | null> {
+    const key = `${source.checksum}/${address.z}/${address.x}/${address.y}`;
+    const pixels =
+      tiles.get(key) ??
+      charts
+        .readTile(source, address)
+        .then((bytes) => bytes && images.pixels(bytes))
+        .catch((error: unknown) => {
+          tiles.delete(key);
+          throw error;
+        });
+    tiles.delete(key);
+    tiles.set(key, pixels);
+    if (tiles.size > CACHED_TILES) tiles.delete([...tiles.keys()][0]);
+    return pixels;
+  }
+
+  return async (sheets, points, zoom) => {
+    const found = points.map(() => UNCOVERED);
+    for (const sheet of sheets) {
+      const { box } = sheet;
+      const z = clamp(zoom, sheet.minZoom, sheet.maxZoom);
+      const side = 2 ** z * TILE_PIXELS;
+      let address = { z, x: NaN, y: NaN };
+      let rgba: Uint8Array | null = null;
+      for (let index = 0; index < points.length; index++) {
+        const point = points[index];
+        const across = point.x - box.x - Math.floor(point.x - box.x);
+        if (across > box.width || point.y < box.y || point.y >= box.y + box.height) continue;
+        const column = Math.floor(point.x * side);
+        const row = Math.floor(point.y * side);
+        const x = Math.floor(column / TILE_PIXELS);
+        const y = Math.floor(row / TILE_PIXELS);
+        if (x !== address.x || y !== address.y) {
+          address = { z, x, y };
+          rgba = await pixelsOf(sheet, address);
+        }
+        if (!rgba) continue;
+        const at = 4 * ((row - y * TILE_PIXELS) * TILE_PIXELS + column - x * TILE_PIXELS);
+        found[index] = overlaid(
+          found[index],
+          (rgba[at] << 16) | (rgba[at + 1] << 8) | rgba[at + 2],
+        );
+      }
+    }
+    return found;
+  };
+}

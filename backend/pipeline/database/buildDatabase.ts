@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import type { PackageListing } from '@/models/packages';
 import { formatCount, formatWhole } from '@/utils/format';
 import { readManifest } from '../manifestFile';
+import { readObstacles } from '../obstacles/readObstacles';
 import { addForeignAirports } from './foreignAirports';
 import { readNasr } from './nasr/readNasr';
 import { withNasr } from './nasr/tables';
@@ -37,7 +38,8 @@ function checkNotShrunk(out: string, count: number): void {
 }
 
 export async function buildDatabase(sources: DatabaseSources): Promise<PackageListing> {
-  const { nasr, ourairports, out, refuseShrinking } = sources;
+  const { nasr, dof, ourairports, out, refuseShrinking } = sources;
+  const obstacles = dof === undefined ? [] : await readObstacles(dof);
   const foreign = ourairports ? await readOurAirports(ourairports) : [];
   const domestic = await withNasr(nasr, readNasr);
   const airports = addForeignAirports(domestic.airports, foreign);
@@ -45,6 +47,7 @@ export async function buildDatabase(sources: DatabaseSources): Promise<PackageLi
   return publishDatabase(out, {
     ...domestic,
     airports,
+    obstacles,
     credit: ourairports ? 'FAA and OurAirports' : 'FAA',
   });
 }

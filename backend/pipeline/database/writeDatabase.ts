@@ -1,5 +1,6 @@
 import Sqlite, { type Database } from 'better-sqlite3';
 import { DATABASE_FORMAT } from '@/models/airports';
+import type { Obstacle } from '@/models/obstacles';
 import type { PackageListing } from '@/models/packages';
 import type { Edition } from '@/utils/cycles';
 import { latitudeBand, unitVector } from '@/utils/spatialIndex';
@@ -20,6 +21,7 @@ export interface DatabaseContents {
   credit: string;
   airports: AirportRecord[];
   waypoints: WaypointRecord[];
+  obstacles: Obstacle[];
 }
 
 /** Fills each of a table's columns from the first of the sources that has a field of its name. */
@@ -92,6 +94,8 @@ export function publishDatabase(out: string, contents: DatabaseContents): Promis
       database.transaction(() => {
         writeAirports(database, contents.airports);
         writeWaypoints(database, contents.waypoints);
+        const addObstacle = inserter(database, 'obstacles');
+        for (const obstacle of contents.obstacles) addObstacle(obstacle);
       })();
       database.prepare('VACUUM INTO ?').run(path);
     } finally {

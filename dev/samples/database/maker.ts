@@ -2,6 +2,7 @@ import type { PackageListing } from '@/models/packages';
 import { editionInEffect } from '@/utils/cycles';
 import { readNasr } from '../../../backend/pipeline/database/nasr/readNasr';
 import { publishDatabase } from '../../../backend/pipeline/database/writeDatabase';
+import { SAMPLE_OBSTACLES } from '../obstacles/sampleObstacles';
 import type { SampleMaker } from '../sampleMaker';
 import { readSquawkAirports, squawkTables } from './squawkTables';
 import { SAMPLE_WAYPOINTS } from './waypoints';
@@ -15,6 +16,7 @@ export async function publishSampleDatabase(
   return publishDatabase(folder, {
     ...(await readNasr(squawkTables(airports, effectiveDay))),
     waypoints: SAMPLE_WAYPOINTS,
+    obstacles: SAMPLE_OBSTACLES,
     credit: 'Sample, from FAA data',
   });
 }
@@ -22,6 +24,6 @@ export async function publishSampleDatabase(
 export const databaseMaker: SampleMaker = {
   name: 'database',
   kinds: ['database'],
-  sources: ['dev/samples/database', 'backend/pipeline/database'],
+  sources: ['dev/samples/database', 'dev/samples/obstacles', 'backend/pipeline/database'],
   make: async (folder, now) => void (await publishSampleDatabase(folder, now)),
 };

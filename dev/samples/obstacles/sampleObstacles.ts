@@ -25,9 +25,16 @@ export const SAMPLE_OBSTACLES = (
     ['TOWER', 47.06, -122.83, 690, 480],
     ...Array.from({ length: 14 }, (_, index) => {
       const [row, place] = [Math.floor(index / 7), index % 7];
-      const lat = 47.585 + place * 0.0045 - row * 0.002;
-      const lon = -122.838 + place * 0.005 + row * 0.013;
-      return ['WINDMILL', lat, lon, 2110 + ((index * 5) % 9) * 10, 1310] as const;
+      const lat = 47.566 + row * 0.0055 + place * 0.0008;
+      const lon = -122.823 + place * 0.0065;
+      return ['WINDMILL', lat, lon, 2110 + ((index * 5) % 9) * 10, 820] as const;
     }),
   ] as const
-).map(([type, lat, lon, mslFt, aglFt]) => ({ type, lat, lon, mslFt, aglFt }));
+).map(([type, lat, lon, mslFt, aglFt], index) => ({
+  id: `53-${900000 + index}`,
+  type,
+  lat,
+  lon,
+  mslFt,
+  aglFt,
+}));

@@ -14,6 +14,7 @@ import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
 import { Through } from '../common/Through';
 import { DownloadsChip } from '../downloads/DownloadsChip';
+import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { PlateChips } from '../plates/PlateChips';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
@@ -75,6 +76,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
         <PlateChips />
       </MapPart>
       <TrafficChip />
+      <ObstacleChip />
       <DownloadsChip />
       {layer === 'canadaTopo' && (
         <Chip overChart tone="caution" label="Not an aeronautical chart" />

@@ -1,5 +1,102 @@
-import type { ReactNode } from 'react';
+import { Skia } from '@shopify/react-native-skia';
+import { useCallback } from 'react';
+import { shallow } from 'zustand/shallow';
+import { ink } from '@/constants/chartInks';
+import { TOWER_OUTLINE } from '@/constants/symbols';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { Viewport } from '@/models/camera';
+import type { Obstacle } from '@/models/obstacles';
+import { planeToScreen } from '@/utils/camera';
+import { visibleBounds } from '@/utils/groundView';
+import { mercator } from '@/utils/mercator';
+import { drawHaloed, type Lettering } from '../surface/haloedText';
+import { textWidth, useLabelFont } from '../surface/labels';
+import type { Own } from '../surface/painter';
+import { fillPaint, strokePaint } from '../surface/paints';
+import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
+import { recordMark, uprightMarks, type UprightMark } from '../surface/uprightMarks';
+import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
+import { placeLabels } from './obstacleLabels';
 
-export function ObstacleLayer(): ReactNode {
+const MARGIN_PT = 2 * SIGHTING_STEP_PT;
+const BASELINES = [16, 30];
+
+const TOWER = Skia.Path.MakeFromSVGString(TOWER_OUTLINE)!;
+const TOWER_FILL = fillPaint(ink.obstacle);
+const TOWER_HALO = strokePaint(ink.light, 3.5);
+
+function marksFor(
+  own: Own,
+  view: Viewport,
+  obstacles: Obstacle[],
+  lettering: Lettering | null,
+): UprightMark[] {
+  const tower = recordMark(own, (canvas) => {
+    canvas.drawPath(TOWER, TOWER_HALO);
+    canvas.drawPath(TOWER, TOWER_FILL);
+  });
+  // From far out, a whole wind farm stands on one point of the screen.
+  const drawnSpots = new Set<string>();
+  const standing = obstacles.flatMap((obstacle) => {
+    const at = mercator.toPlane(obstacle);
+    const foot = planeToScreen(view, at);
+    const spot = `${Math.round(foot.x)} ${Math.round(foot.y)}`;
+    if (drawnSpots.has(spot)) return [];
+    drawnSpots.add(spot);
+    return { obstacle, at, foot };
+  });
+  const symbols = [...standing]
+    .sort((a, b) => a.foot.y - b.foot.y)
+    .map(({ at }) => ({ at, picture: tower }));
+  if (!lettering) return symbols;
+
+  const { font } = lettering;
+  const width = textWidth(font, '(00000)');
+  const labels = placeLabels(
+    standing.map(({ foot }) => foot),
+    width,
+  ).flatMap((box, index) => {
+    if (!box) return [];
+    const { obstacle, at } = standing[index];
+    const picture = recordMark(own, (canvas) =>
+      [`${obstacle.mslFt}`, `(${obstacle.aglFt})`].forEach((text, line) => {
+        const x = box.x + (width - textWidth(font, text)) / 2;
+        drawHaloed(canvas, text, { x, y: box.y + BASELINES[line] }, lettering);
+      }),
+    );
+    return { at, picture };
+  });
+  return [...symbols, ...labels];
+}
+
+export function ObstacleLayer(): null {
+  const { obstacles } = useServices();
+  const { surface } = useSurface();
+  const { isNight } = useTheme();
+  const font = useLabelFont();
+
+  usePainterFeed(
+    'obstacles',
+    useCallback(
+      (show) => {
+        let shown: Obstacle[] = [];
+        function refresh(view: Viewport, hasMoved: boolean): void {
+          const marked = obstacles.markedWithin(visibleBounds(view, MARGIN_PT));
+          if (shallow(marked, shown) && (!hasMoved || marked.length === 0)) return;
+          shown = marked;
+          show((own) =>
+            uprightMarks(own, view, marksFor(own, view, marked, font && { font, isNight })),
+          );
+        }
+        const stops = [
+          watchView(surface, (view) => refresh(view, true)),
+          obstacles.store.subscribe(() => refresh(surface.sighting.getState().view, false)),
+        ];
+        return () => stops.forEach((stop) => stop());
+      },
+      [obstacles, surface, font, isNight],
+    ),
+  );
   return null;
 }

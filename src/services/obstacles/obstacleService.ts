@@ -1,3 +1,88 @@
-export function createObstacleService(): object {
-  return {};
+import { createStore } from 'zustand/vanilla';
+import type { Bounds } from '@/models/geo';
+import type { Obstacle } from '@/models/obstacles';
+import type { Readable } from '@/stores/readable';
+import { boundsAround, boundsContain } from '@/utils/bounds';
+import { groupBy } from '@/utils/groupBy';
+import { latitudeBand } from '@/utils/spatialIndex';
+import type { DatabaseService } from '../database/databaseService';
+import type { OwnshipService } from '../ownship/ownshipService';
+import type { SettingsService } from '../settings/settingsService';
+import { cautionReachNm, isMarked, obstacleAhead, type ObstacleAhead } from './rules';
+
+export interface ObstacleState {
+  status: 'noDatabase' | 'loading' | 'ready' | 'unavailable';
+  /** The altitude that obstacles are marked for. Null while none are. */
+  markingFt: number | null;
+  ahead: ObstacleAhead | null;
+}
+
+export interface ObstacleService {
+  store: Readable<ObstacleState>;
+  /** What the map marks now, the highest first. */
+  markedWithin(bounds: Bounds): Obstacle[];
+}
+
+interface Needs {
+  database: Pick<DatabaseService, 'store' | 'all'>;
+  ownship: Pick<OwnshipService, 'store'>;
+  settings: Pick<SettingsService, 'store'>;
+}
+
+export function createObstacleService({ database, ownship, settings }: Needs): ObstacleService {
+  const store = createStore<ObstacleState>(() => ({
+    status: 'noDatabase',
+    markingFt: null,
+    ahead: null,
+  }));
+  let byBand = new Map<number, Obstacle[]>();
+
+  function within(bounds: Bounds, wanted: (obstacle: Obstacle) => boolean): Obstacle[] {
+    const found: Obstacle[] = [];
+    for (let band = latitudeBand(bounds.south); band <= latitudeBand(bounds.north); band++) {
+      for (const obstacle of byBand.get(band) ?? []) {
+        if (wanted(obstacle) && boundsContain(bounds, obstacle)) found.push(obstacle);
+      }
+    }
+    return found;
+  }
+
+  function review(status = store.getState().status): void {
+    const { fix } = ownship.store.getState();
+    const { showObstacles, obstacleCaution } = settings.store.getState();
+    const markingFt = showObstacles ? (fix?.altitudeFtMsl ?? null) : null;
+    const nearby =
+      fix && obstacleCaution ? within(boundsAround(fix, cautionReachNm(fix)), () => true) : [];
+    const ahead = fix && obstacleAhead(nearby, fix);
+    const before = store.getState();
+    if (status !== before.status || markingFt !== before.markingFt || ahead !== before.ahead) {
+      store.setState({ status, markingFt, ahead });
+    }
+  }
+
+  /** The last edition's obstacles stay in use until the next one's have been read. */
+  async function load(): Promise<void> {
+    const { edition } = database.store.getState();
+    if (edition) review('loading');
+    const rows = await database.all<Obstacle>('SELECT * FROM obstacles').catch(() => []);
+    if (edition !== database.store.getState().edition) return;
+    byBand = groupBy(rows, ({ lat }) => latitudeBand(lat));
+    review(rows.length > 0 ? 'ready' : edition ? 'unavailable' : 'noDatabase');
+  }
+
+  database.store.subscribe(() => void load());
+  ownship.store.subscribe(() => review());
+  settings.store.subscribe(() => review());
+  void load();
+
+  return {
+    store,
+    markedWithin(bounds) {
+      const { markingFt } = store.getState();
+      if (markingFt === null) return [];
+      return within(bounds, (obstacle) => isMarked(obstacle, markingFt)).sort(
+        (a, b) => b.mslFt - a.mslFt,
+      );
+    },
+  };
 }

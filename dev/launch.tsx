@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import type { PackageKind } from '@/models/packages';
 import { createDataApi } from '@/native/api/dataApi';
+import { skiaImageReader } from '@/native/images';
 import { createKeyValueStore } from '@/native/keyValues';
 import { createServices, type Services } from '@/services/createServices';
 import { AppRoot } from '../app/AppRoot';
@@ -36,6 +37,7 @@ const services: Services = createServices({
   clock: world.clock,
   files,
   handset: createFakeHandset(world),
+  images: skiaImageReader,
   keyValues: createKeyValueStore(),
   links: createReplayLinks(world),
   location: createFakeLocation(world),
@@ -48,6 +50,6 @@ globalThis.isogon = { world, services, install: (kinds) => installPackages(servi
 registerRootComponent(() => (
   <>
     <AppRoot services={services} />
-    <DevPanel world={world} />
+    <DevPanel world={world} services={services} />
   </>
 ));

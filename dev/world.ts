@@ -12,7 +12,7 @@ export type Aircraft = Omit<Fix, 'at'>;
 export interface DevControls {
   /** Holds the airplane here. Null flies the script. */
   held: Aircraft | null;
-  /** How far into the script the flight was when the page loaded. */
+  /** How far into the script the flight starts when the page loads, or resumes when let go. */
   scriptOffsetMs: number;
   gpsSignal: boolean;
   clockOffsetMs: number;
@@ -32,6 +32,9 @@ export interface DevWorld {
   clock: Clock;
   /** How far into the script the flight is. */
   scriptMs(): number;
+  /** Stops the script, and keeps the airplane as it is but for these changes. */
+  hold(changes: Partial<Aircraft>): void;
+  flyFrom(scriptMs: number): void;
   /** Where the airplane truly is. */
   aircraft(): Fix;
   /** The browser's own, except that it fails while the network is switched off. */
@@ -55,15 +58,26 @@ const DEFAULTS: DevControls = {
 export function createWorld(): DevWorld {
   const controls = createStore<DevControls>()(persist(() => DEFAULTS, { name: 'isogon-dev' }));
   const clock = { ...systemClock, now: () => Date.now() + controls.getState().clockOffsetMs };
-  const scriptMs = (): number => clock.monotonic() + controls.getState().scriptOffsetMs;
+  let flownSince = clock.monotonic();
+
+  function scriptMs(): number {
+    const { held, scriptOffsetMs } = controls.getState();
+    return scriptOffsetMs + (held ? 0 : clock.monotonic() - flownSince);
+  }
+
+  const aircraft = (): Aircraft => controls.getState().held ?? scriptedFlight(scriptMs());
+
   return {
     controls,
     clock,
     scriptMs,
-    aircraft: () => ({
-      ...(controls.getState().held ?? scriptedFlight(scriptMs())),
-      at: clock.now(),
-    }),
+    hold: (changes) =>
+      controls.setState({ held: { ...aircraft(), ...changes }, scriptOffsetMs: scriptMs() }),
+    flyFrom(scriptOffsetMs) {
+      flownSince = clock.monotonic();
+      controls.setState({ held: null, scriptOffsetMs });
+    },
+    aircraft: () => ({ ...aircraft(), at: clock.now() }),
     fetch: (...request) =>
       controls.getState().online
         ? fetch(...request)

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Isogon</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/panel.css" />
     <style>
       html,
       body,

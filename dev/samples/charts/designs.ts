@@ -7,6 +7,7 @@ import {
   publicAirports,
 } from './features/airports';
 import { addIfrAirspace, addVfrAirspace, labelVfrAirspace } from './features/airspace';
+import { addCulture } from './features/culture';
 import { addElevationFigures, addGraticule, addWarnings } from './features/graticule';
 import {
   addBuiltUpAreas,
@@ -41,7 +42,7 @@ const VFR_RELIEF: ReliefStyle = {
   ],
   shading: 0.8,
   contourFt: 500,
-  contourInk: ['#6b6545', 0.3],
+  contourInk: ['#6b6545', 0.38],
 };
 
 const TOPO_RELIEF: ReliefStyle = {
@@ -58,9 +59,10 @@ const TOPO_RELIEF: ReliefStyle = {
 function composeVfr(sheet: Sheet, detail: 'full' | 'reduced'): void {
   const isFull = detail === 'full';
   const roseRadius = isFull ? 150 : 85;
-  addBuiltUpAreas(sheet, '#fbf04d');
+  addBuiltUpAreas(sheet, '#fff414');
   addWater(sheet, '#cde3f3');
   addRoads(sheet, '#85857a', '#f4f1d4');
+  if (isFull) addCulture(sheet);
   addGraticule(sheet, isFull ? 0.5 : 1, BLACK);
   addVfrAirspace(sheet);
   addNavaids(sheet, BLUE, roseRadius);
@@ -104,7 +106,7 @@ function composeIfr(sheet: Sheet, level: 'low' | 'high'): void {
 }
 
 function composeTopo(sheet: Sheet): void {
-  addBuiltUpAreas(sheet, '#f6d3cb');
+  addBuiltUpAreas(sheet, '#ffc4c4');
   addWater(sheet, '#c4e6fa');
   addRoads(sheet, '#d2402f', '#f7b24a');
   addGraticule(sheet, 0.25, '#4f9fd0', 5);

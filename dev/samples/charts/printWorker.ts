@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { TILE_PIXELS } from '@/constants/packageKinds';
 import type { Box } from '@/models/camera';
 import { mercatorBox } from '@/utils/groundView';
+import { quartersOf } from '../../../backend/pipeline/chart/pyramid';
 import type { TileAddress } from '../../../backend/pipeline/tileArchive';
 import type { Land } from '../land/land';
 import { reliefPainter } from './relief';
@@ -10,6 +11,8 @@ import { createSheet, PASSES } from './sheet';
 import { DESIGNS } from './designs';
 
 const MIN_ZOOM = 4;
+// Lets the relief show through a city's tint, as it does in print.
+const TOWN_OPACITY = 0.72;
 const RAW = { raw: { width: TILE_PIXELS, height: TILE_PIXELS, channels: 4 } } as const;
 
 export interface PrintJob {
@@ -49,6 +52,7 @@ export default async function print({ design: index, land }: PrintJob): Promise<
     pen.lineJoin = 'round';
     for (const mark of marks.filter((each) => overlap(each.box, box))) {
       pen.save();
+      if (mark.pass === 'towns') pen.globalAlpha = TOWN_OPACITY;
       mark.draw(pen);
       pen.restore();
     }
@@ -62,9 +66,8 @@ export default async function print({ design: index, land }: PrintJob): Promise<
     if (tile.z === design.maxZoom) drawFace(canvas, tile);
     else {
       const half = TILE_PIXELS / 2;
-      for (const corner of [0, 1, 2, 3]) {
-        const [right, down] = [corner & 1, corner >> 1];
-        const child = { z: tile.z + 1, x: 2 * tile.x + right, y: 2 * tile.y + down };
+      for (const child of quartersOf(tile)) {
+        const [right, down] = [child.x & 1, child.y & 1];
         if (!overlap(boxOf(child), sheet.face)) continue;
         const picture = await printTile(child);
         canvas.getContext('2d').drawImage(picture, right * half, down * half, half, half);

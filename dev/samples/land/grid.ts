@@ -21,3 +21,6 @@ export function toGrid(place: LatLon): Point {
   const { x, y } = mercator.toPlane(place);
   return { x: x * GRID_SCALE - GRID_ORIGIN.x, y: y * GRID_SCALE - GRID_ORIGIN.y };
 }
+
+export const fromGrid = ({ x, y }: Point): LatLon =>
+  mercator.toGround({ x: (x + GRID_ORIGIN.x) / GRID_SCALE, y: (y + GRID_ORIGIN.y) / GRID_SCALE });

@@ -66,14 +66,14 @@ function withinOval(
 function ridges(at: number): number {
   const column = at % COLUMNS;
   const row = (at - column) / COLUMNS;
-  let x = column / 120 + 0.22 * swell(column / 70, row / 70 + 40);
-  let y = row / 120 + 0.22 * swell(column / 70 + 60, row / 70);
+  let x = column / 92 + 0.2 * swell(column / 70, row / 70 + 40);
+  let y = row / 92 + 0.2 * swell(column / 70 + 60, row / 70);
   let sum = 0;
   let weight = 1;
-  for (let share = 0.54; share > 0.03; share *= 0.5) {
+  for (let share = 0.48; share > 0.03; share *= 0.55) {
     const crest = (1 - Math.abs(swell(x, y))) ** 2 * weight;
     sum += crest * share;
-    weight = Math.min(1, 0.25 + crest * 1.4);
+    weight = Math.min(1, 0.5 + crest);
     const turned = 1.6 * x + 1.2 * y;
     y = 1.6 * y - 1.2 * x;
     x = turned;
@@ -110,15 +110,18 @@ export function shapeHeights(seas: LatLon[][], airfields: Airfield[]): Float32Ar
       continue;
     }
     const inland = ease(toShore[at] / 45);
-    const valley = 1 - (1 - Math.min(1, toRiver[at] / 42)) ** 2;
-    const mountains = heights[at] && heights[at] * (0.1 + valley * (0.14 + 0.7 * ridges(at)));
+    const crest = heights[at] && ridges(at);
+    // Spurs run down to the river where a crest meets its valley.
+    const valley = 1 - Math.exp((-toRiver[at] * (0.25 + crest)) / 13);
+    const mountains = heights[at] * (0.1 + valley * (0.06 + 0.9 * crest));
     const bluffs = ease(0.12 + toShore[at] / 11) * (0.06 + 0.94 * ease((toRiver[at] - 4) / 16));
     heights[at] = 2 + lowlandM(at) * bluffs + mountains * inland;
   }
   for (const { elevationFt, reachKm, ...summit } of PEAKS) {
     withinOval(summit, [reachKm, reachKm], (at, out) => {
-      const gullies = 1 - Math.min(1, out * 3) * 0.5 * (1 - Math.min(1, ridges(at)));
-      const share = (1 - out) ** 1.7 * gullies * ease(toShore[at] / 8);
+      const gullies = 1 - Math.min(1, out * 4) * 0.6 * (1 - Math.min(1, ridges(at)));
+      const form = elevationFt < 4000 ? ease(1 - out) : (1 - out) ** 1.7;
+      const share = form * gullies * ease(toShore[at] / 8);
       heights[at] += (elevationFt * METRES_PER_FOOT - heights[at]) * share;
     });
   }
@@ -127,7 +130,8 @@ export function shapeHeights(seas: LatLon[][], airfields: Airfield[]): Float32Ar
     const reachKm = 1 + (longestRunwayFt(field) * METRES_PER_FOOT) / 1400;
     const fieldM = Math.max(1, (field.elevationFt ?? 0) * METRES_PER_FOOT);
     withinOval(field, [reachKm, reachKm], (at, out) => {
-      if (toShore[at] > 0) heights[at] += (fieldM - heights[at]) * ease((1 - out) * 2);
+      const levelled = ease((1 - out) * (2 + 2 * ridges(at)));
+      if (toShore[at] > 0) heights[at] += (fieldM - heights[at]) * levelled;
     });
   }
   return heights;

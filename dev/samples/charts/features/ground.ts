@@ -5,6 +5,7 @@ import { PEAKS } from '../../land/peaks';
 import { LAKES, RIVERS } from '../../land/waters';
 import { label, slantedLabel } from '../lettering';
 import { boxAround, disc, paint, type Ink, type Sheet } from '../sheet';
+import { scatter } from './culture';
 import { BLACK, HALO, WATER_LINE } from './inks';
 import { CITY_LIMITS, HIGHWAYS, ROADS, SETTLEMENTS } from './places';
 
@@ -22,6 +23,13 @@ export const shoresOf = (sheet: Sheet): Point[][] =>
 export function addWater(sheet: Sheet, fill: string): void {
   for (const { places } of RIVERS) {
     sheet.lines('water', [rounded(places.map(sheet.at), false, 1)], { stroke: WATER_LINE });
+  }
+  for (const { x, y } of scatter(sheet, 0.3, 300)) {
+    const pond = [0, 1, 2, 3, 4, 5].map((turn) => ({
+      x: x + (1 + 3 * chance(x, turn)) * Math.sin(turn),
+      y: y + (2 + 7 * chance(y, turn)) * Math.cos(turn),
+    }));
+    sheet.rings('water', [rounded(pond, true)], { fill, stroke: WATER_LINE, width: 0.7 });
   }
   sheet.rings('water', shoresOf(sheet), { fill, stroke: WATER_LINE, width: 0.8 });
 }

@@ -109,6 +109,23 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
     ]);
   });
 
+  test('--region adds the address index of a state', async () => {
+    const census = 'www2.census.gov/geo';
+    mirror.files[`${census}/tiger/TIGER2025/ADDRFEAT/tl_2025_30059_addrfeat.zip`] = real(
+      'feeds/geocode/tl_2021_30059_addrfeat.zip',
+    );
+    mirror.files[
+      `${census}/docs/maps-data/data/gazetteer/2025_Gazetteer/2025_Gaz_place_national.zip`
+    ] = zip({
+      '2025_Gaz_place_national.txt': gunzipSync(
+        real('feeds/geocode/2025_Gaz_place_national.txt.gz'),
+      ),
+    });
+    const { said } = await mirror.build({ region: 'Montana' }, TODAY);
+    expect(said).toContain('Indexed the addresses of 1 of 56 counties');
+    expect(readdirSync(mirror.out)).toContain('addresses.sqlite');
+  });
+
   test.each([
     ['has lost airports', '2026/11/26', 'IL', 'under 90%'],
     ['is of the last cycle', '2026/10/29', 'none', 'holds the tables of 2026/10/29'],

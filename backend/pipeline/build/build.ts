@@ -6,6 +6,7 @@ import { errorMessage } from '@/utils/errorMessage';
 import { formatBytes, formatUtcDay } from '@/utils/format';
 import { readNasrAirports } from '../database/nasr/survey';
 import { manifestPath, readManifest } from '../manifestFile';
+import { addressStep } from './addressStep';
 import { canadaTopoStep, faaChartStep } from './chartSteps';
 import { databaseStep } from './databaseStep';
 import { plateSteps } from './plateSteps';
@@ -80,7 +81,7 @@ export async function build(request: BuildRequest): Promise<BuildReport> {
 
   // A damaged manifest stops the build before it downloads anything.
   readManifest(out);
-  const { sheets, wantsAirport, canadaTopo } = await scopeOf(run, request.target);
+  const { sheets, wantsAirport, canadaTopo, counties } = await scopeOf(run, request.target);
   await run.sources.removeExpired(now);
 
   if (sheets.length > 0 || wantsAirport) await take(databaseStep(run));
@@ -94,6 +95,7 @@ export async function build(request: BuildRequest): Promise<BuildReport> {
     await takeEach(await plateSteps(run, wantsAirport).catch((error) => fail('Plates', error)));
   }
   await takeEach(canadaTopo.map((area) => canadaTopoStep(run, area)));
+  if (counties.length > 0) await takeEach([addressStep(run, counties)]);
 
   if (existsSync(manifestPath(out))) await prune(out, now);
   return report;

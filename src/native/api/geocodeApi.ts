@@ -1,7 +1,10 @@
-import { ApiError } from '@/models/apiError';
+import { z } from 'zod';
+import { latLonSchema } from '@/models/geo';
 import type { GeocodeApi } from '@/models/geocode';
 import type { HttpClient } from './httpClient';
 
-export function createGeocodeApi(_http: HttpClient): GeocodeApi {
-  return { geocode: () => Promise.reject(new ApiError('noServer')) };
+const resultsSchema = z.array(latLonSchema.extend({ label: z.string() }));
+
+export function createGeocodeApi(http: HttpClient): GeocodeApi {
+  return { geocode: (query) => http.getJson('geocode', { q: query }, resultsSchema) };
 }

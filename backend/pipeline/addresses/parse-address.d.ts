@@ -1,0 +1,5 @@
+declare module 'parse-address' {
+  export function parseInformalAddress(
+    text: string,
+  ): { street?: string; type?: string; suffix?: string } | null;
+}

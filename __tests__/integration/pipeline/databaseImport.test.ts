@@ -98,12 +98,20 @@ describeOnRealData('importing NASR', () => {
       ['CYYZ', 43.677, -79.631],
       ['MYNN', 25.039, -77.466],
       ['TJSJ', 18.439, -66.002],
-      ['MMMX', 19.436, -99.072],
+      ['MUHG', 20.785, -76.315],
     ])('has %s once, whichever sources list it', (icaoId, lat, lon) => {
       const near = `abs(lat - ${lat}) < 0.015 AND abs(lon - (${lon})) < 0.015`;
       expect(
         database.all(`SELECT icaoId FROM airports WHERE type = 'airport' AND ${near}`),
       ).toEqual([{ icaoId }]);
+    });
+
+    test('has no row that OurAirports marks as a mistake', () => {
+      expect(
+        database.all(
+          "SELECT name FROM airports WHERE name LIKE '%duplicate%' OR name LIKE '%delete%'",
+        ),
+      ).toEqual([]);
     });
 
     test('keeps contacts only for public fields', () => {

@@ -62,10 +62,14 @@ const FREQUENCY = ['airport_ref', 'type', 'description', 'frequency_mhz'] as con
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
+// OurAirports marks a mistaken row in its name, as in "(Duplicate)YEG", and does not remove it.
+const WITHDRAWN = /^[[(](duplicate|delete)/i;
+
 function airportOf(row: CsvRow<(typeof AIRPORT)[number]>): AirportRecord | null {
   const type = FACILITY_TYPES[row.type];
   const country = row.iso_country;
   if (!type || row.continent !== 'NA' || FAA_COUNTRIES.includes(country)) return null;
+  if (WITHDRAWN.test(row.name)) return null;
   const place = placeIn(row, 'latitude_deg', 'longitude_deg');
   if (!place) throw new Error('it has no position');
   const icaoId = [row.icao_code, row.gps_code].find((code) => /^[A-Z]{4}$/.test(code)) ?? null;

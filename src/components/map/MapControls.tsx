@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-n
 import { useStore } from 'zustand';
 import { CHART_TARGET, MAP_CONTROL_TEXT_SCALE, SIDEWAYS_CARD_WIDTH } from '@/constants/layout';
 import { space } from '@/constants/theme';
+import { useClearArea } from '@/hooks/useClearArea';
 import { PanelCoverContext, useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import type { Box } from '@/models/camera';
@@ -46,13 +47,12 @@ export function MapControls({ surface, unreadable, onClearArea }: MapControlsPro
   const [roomForColumn, setRoomForColumn] = useState(true);
   const sideways = form === 'sideways';
   const buttonsInRow = sideways || (form === 'upright' && !roomForColumn);
+  const reportClearArea = useClearArea(card !== null, onClearArea);
 
-  function measureClearArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width === 0) return;
-    setRoomForColumn(layout.height >= BUTTONS_LENGTH);
-    // A card must not shift the chart under the finger that has just opened it.
-    if (!card)
-      onClearArea({ x: layout.x, y: layout.y, width: layout.width, height: layout.height });
+  function measureClearArea(event: LayoutChangeEvent): void {
+    const { layout } = event.nativeEvent;
+    if (layout.width > 0) setRoomForColumn(layout.height >= BUTTONS_LENGTH);
+    reportClearArea(event);
   }
 
   const buttons = <MapButtons inOneRow={buttonsInRow} />;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { MAP_CONTROL_TEXT_SCALE, PANEL, SIDEWAYS_CARD_WIDTH } from '@/constants/layout';
 import { space } from '@/constants/theme';
+import { useClearArea } from '@/hooks/useClearArea';
 import { useFlightView } from '@/hooks/useFlightView';
 import { useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
 import type { Box } from '@/models/camera';
@@ -46,14 +47,11 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
   const { sideBySide } = useFlightView();
   const isWide = useStore(surface.sighting, ({ view }) => view.width >= ONE_ROW_HEADER_MIN_WIDTH);
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const { x, y, width, height } = layout;
-    // Print is small, so upright the page also takes the side margins.
-    const bleed = atSides ? 0 : space.md;
-    // A card must not shift the page under the finger that has just opened it.
-    if (width > 0 && height > 0 && !card)
-      props.onClearArea({ x: x - bleed, y, width: width + 2 * bleed, height });
-  }
+  // Print is small, so upright the page also takes the side margins.
+  const bleed = atSides ? 0 : space.md;
+  const measure = useClearArea(Boolean(card), (area) =>
+    props.onClearArea({ ...area, x: area.x - bleed, width: area.width + 2 * bleed }),
+  );
 
   const header = (
     <PlateHeader

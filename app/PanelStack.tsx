@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
@@ -34,6 +34,7 @@ export function PanelStack({ screens: [flight, ...pages] }: PanelStackProps): Re
         {pages.map(({ key, content }, index) => (
           <View
             key={key}
+            aria-hidden={index < pages.length - 1}
             style={[
               floats ? [styles.panel, place] : StyleSheet.absoluteFill,
               index < pages.length - 1 && styles.covered,
@@ -57,5 +58,6 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadow.high,
     overflow: 'hidden',
   },
-  covered: { display: 'none' },
+  // iOS destroys views that are not displayed, which would lose a list's place.
+  covered: Platform.OS === 'ios' ? { opacity: 0, pointerEvents: 'none' } : { display: 'none' },
 }));

@@ -41,7 +41,8 @@ export function RootNavigator(): ReactNode {
       initialState={isFirstRun ? AFTER_SETUP : undefined}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere would go back, even one meant to pan the coverage map.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         layout={({ state, descriptors, children }) =>
           isTablet ? (
             <PanelStack

@@ -30,7 +30,8 @@ export function Touchable({ style, role = 'button', ...rest }: TouchableProps): 
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TARGET, minHeight: TARGET },
+  // On Android, a touch on a view with no backing goes to the chart's gestures. Any radius makes one.
+  target: { minWidth: TARGET, minHeight: TARGET, borderRadius: 0 },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 });

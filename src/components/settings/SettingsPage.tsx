@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { KIND_NAMES } from '@/constants/packageKinds';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { CHART_LAYERS } from '@/models/packages';
@@ -20,6 +21,7 @@ interface ChoiceGroupProps<Name extends ChoiceSetting> {
   options: Record<Settings[Name], string>;
 }
 
+const TABLET_ROTATION_NOTE = 'An iPad, and some other tablets, obey only their own rotation lock.';
 const DEFAULT_LAYER_NAMES = { lastUsed: 'Last used', ...KIND_NAMES };
 
 function ChoiceGroup<Name extends ChoiceSetting>({
@@ -80,6 +82,7 @@ function DefaultLayerRow(): ReactNode {
 }
 
 export function SettingsPage(): ReactNode {
+  const { isTablet } = usePanelLayout();
   return (
     <Page title="Settings">
       <ChoiceGroup
@@ -103,6 +106,7 @@ export function SettingsPage(): ReactNode {
       <ChoiceGroup
         name="orientationLock"
         title="Screen rotation"
+        footer={isTablet ? TABLET_ROTATION_NOTE : undefined}
         options={{ free: 'Automatic', portrait: 'Portrait', landscape: 'Landscape' }}
       />
       <ListGroup title="Map">

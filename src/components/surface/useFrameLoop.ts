@@ -7,7 +7,7 @@ import {
   type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { viewShift } from '@/utils/camera';
 import { advance } from '@/utils/cameraMotion';
 import { glidePose } from '@/utils/glide';
@@ -77,6 +77,11 @@ function createFrameLoop({ shared, sighting }: SurfaceHandle): FrameLoop {
 export function useFrameLoop(surface: SurfaceHandle, running: boolean): SharedValue<SkPicture> {
   const { picture, onFrame } = useMemo(() => createFrameLoop(surface), [surface]);
   const loop = useFrameCallback(onFrame, false);
-  useEffect(() => loop.setActive(running), [loop, running]);
+  const { scene } = surface.shared;
+  useEffect(() => {
+    // iOS destroys a hidden tab's views, and the new canvas is blank until it is given a picture.
+    if (running) scheduleOnUI(() => scene.set({ ...scene.get() }));
+    loop.setActive(running);
+  }, [loop, running, scene]);
   return picture;
 }

@@ -18,7 +18,9 @@ export async function runExpo(
     stdio: ['inherit', process.stderr, 'inherit'],
     env: { ...process.env, ...EXPO_SETTINGS, ...settings },
   });
-  process.once('SIGTERM', () => expo.kill());
+  const stop = (): boolean => expo.kill();
+  process.once('SIGTERM', stop);
   const [code] = await once(expo, 'exit');
+  process.off('SIGTERM', stop);
   if (code) throw new Error(`expo ${words[0]} stopped with code ${code}`);
 }

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useDatabaseEdition } from '@/hooks/useAirport';
 import { useServices } from '@/hooks/useServices';
+import type { AirportListing } from '@/models/airports';
 import type { AirportFilter } from '@/services/airports/airportService';
 import { createNearestWatch } from '@/services/airports/nearestWatch';
 import { formatFeet } from '@/utils/format';
@@ -15,9 +16,21 @@ import { PlacedChip } from '../tools/PlacedChip';
 import { DatabaseFailure, ExpiredDatabase } from './DatabaseLapse';
 import { NearestRow } from './NearestRow';
 
+const FIRST_SCREENFUL = 9;
 const RUNWAY_LENGTHS_FT = [2000, 3000, 5000];
 
 type Switch = Exclude<keyof AirportFilter, 'minRunwayFt'>;
+
+function Rows({ airports }: { airports: AirportListing[] }): ReactNode {
+  const count = useDeferredValue(airports.length, FIRST_SCREENFUL);
+  return (
+    <ListGroup>
+      {airports.slice(0, count).map((airport) => (
+        <NearestRow key={airport.ident} airport={airport} />
+      ))}
+    </ListGroup>
+  );
+}
 
 function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
   const services = useServices();
@@ -49,11 +62,7 @@ function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
       onTouchEnd={release}
       onTouchCancel={release}
     >
-      <ListGroup>
-        {airports.map((airport) => (
-          <NearestRow key={airport.ident} airport={airport} />
-        ))}
-      </ListGroup>
+      <Rows airports={airports} />
     </View>
   );
 }

@@ -68,7 +68,13 @@ export function ActivePointRow(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: CHART_TARGET },
-  guidance: { flex: 1, justifyContent: 'center', gap: 3, paddingLeft: 22, paddingBottom: 2 },
+  guidance: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 3,
+    paddingLeft: 22,
+    paddingVertical: space.sm,
+  },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

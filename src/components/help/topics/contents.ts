@@ -1,0 +1,13 @@
+import { CREDITS, LICENSES, LIMITS, PRIVACY } from './about';
+import { AIRPORTS, PLATES, WEATHER } from './flying';
+import { MAP, MEASURING, TERRAIN } from './map';
+import { DEVICES, SETUP, UPDATES } from './preparing';
+import type { HelpTopic } from './topic';
+
+export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
+  'Before you fly': [SETUP, UPDATES, DEVICES],
+  'In flight': [MAP, MEASURING, PLATES, AIRPORTS, WEATHER, TERRAIN],
+  About: [LIMITS, PRIVACY, CREDITS, LICENSES],
+};
+
+export const HELP_TOPICS: HelpTopic[] = Object.values(HELP_CONTENTS).flat();

@@ -1,7 +1,9 @@
 import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
+import { writeArrayBuffer } from 'geotiff';
 import { editionInEffect } from '@/utils/cycles';
+import { scopeOfRegion } from '../../../backend/pipeline/build/scope';
 import { readManifest } from '../../../backend/pipeline/manifestFile';
 import { publishPackage } from '../../../backend/pipeline/publish';
 import { runPackages } from '../../support/commands';
@@ -162,6 +164,39 @@ test('Canadian sheets that meet edge to edge make one package with no gap', asyn
     expect(await Promise.all(drawn)).not.toContain(false);
   }
   expect((await mirror.build({ region: '041K' }, CHANGEOVER)).ids).toEqual([]);
+});
+
+test("a country's terrain is built once, credited, with sea only where there is no land", async () => {
+  const cell = 'Copernicus_DSM_COG_30_N18_00_W078_00_DEM';
+  const heights = writeArrayBuffer(new Float32Array(100).fill(500), {
+    width: 10,
+    height: 10,
+    ModelPixelScale: [0.1, 0.1, 0],
+    ModelTiepoint: [0, 0, 0, -78, 19, 0],
+    GTModelTypeGeoKey: 2,
+    GeographicTypeGeoKey: 4326,
+  });
+  mirror.files[`copernicus-dem-90m.s3.amazonaws.com/${cell}/${cell}.tif`] = Buffer.from(heights);
+  const { published, failures } = await mirror.build({ region: 'Jamaica' }, NOVEMBER);
+  expect(failures).toEqual([]);
+  expect(published).toMatchObject([
+    {
+      kind: 'terrain',
+      expiresAt: null,
+      bounds: { south: expect.closeTo(15) },
+      credit: expect.stringContaining('Copernicus WorldDEM-90'),
+    },
+  ]);
+  const [{ landless }] = scopeOfRegion('Jamaica').terrain;
+  const [blueMountains, openSea] = [
+    { lat: 18, lon: -77 },
+    { lat: 15, lon: -77 },
+  ];
+  expect(landless).toContainEqual(openSea);
+  expect(landless).not.toContainEqual(blueMountains);
+
+  await mirror.build({ region: 'Jamaica' }, CHANGEOVER);
+  expect(mirror.requests).toEqual([]);
 });
 
 test('the command builds the edition in effect, keeps the app version, and exits 1 for a failed sheet', async () => {

@@ -91,6 +91,8 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
       'IFR Low L-27',
       'IFR High H-5',
       'Plates Illinois',
+      expect.stringMatching(/^Terrain Missouri.*35°N 95°W$/),
+      expect.stringMatching(/^Terrain .*35°N 90°W$/),
     ]);
     const kirkField = { lat: 36.064, lon: -90.509 };
     expect(await chartPixels(mirror.out, first.published[1]).isDrawn(kirkField)).toBe(true);

@@ -86,10 +86,11 @@ describeOnRealData('importing NASR', () => {
       });
     });
 
-    test('has every facility in under 30 MB', () => {
+    test('has every facility and tall obstacle in under 30 MB', () => {
       expect(database.all('SELECT count(faaId) AS count FROM airports')).toEqual([
         { count: 19_606 },
       ]);
+      expect(database.all('SELECT count(*) AS count FROM obstacles')).toEqual([{ count: 10_736 }]);
       expect(database.sizeBytes).toBeLessThan(30e6);
     });
 

@@ -15,6 +15,7 @@ import type { Run, Step } from './run';
 import { scopeNear, scopeOfRegion, WHOLE_COUNTRY, type Scope } from './scope';
 import { trying } from './sourceCache';
 import { nasrUrl } from './sourceUrls';
+import { terrainStep } from './terrainStep';
 
 export type Target = { near: string; radiusNm: number } | { region: string } | 'all';
 
@@ -81,7 +82,10 @@ export async function build(request: BuildRequest): Promise<BuildReport> {
 
   // A damaged manifest stops the build before it downloads anything.
   readManifest(out);
-  const { sheets, wantsAirport, canadaTopo, counties } = await scopeOf(run, request.target);
+  const { sheets, wantsAirport, terrain, canadaTopo, counties } = await scopeOf(
+    run,
+    request.target,
+  );
   await run.sources.removeExpired(now);
 
   if (sheets.length > 0 || wantsAirport) await take(databaseStep(run));
@@ -94,6 +98,7 @@ export async function build(request: BuildRequest): Promise<BuildReport> {
   if (wantsAirport) {
     await takeEach(await plateSteps(run, wantsAirport).catch((error) => fail('Plates', error)));
   }
+  await takeEach(terrain.map((block) => terrainStep(run, block)));
   await takeEach(canadaTopo.map((area) => canadaTopoStep(run, area)));
   if (counties.length > 0) await takeEach([addressStep(run, counties)]);
 

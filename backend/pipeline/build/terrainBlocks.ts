@@ -1,5 +1,5 @@
 import type { Bounds, LatLon } from '@/models/geo';
-import { boundsContain, covers } from '@/utils/bounds';
+import { boundsContain, boundsOverlap, covers } from '@/utils/bounds';
 import type { Atlas, Territory } from './atlas';
 
 const BLOCK_DEG = 5;
@@ -12,36 +12,39 @@ export interface TerrainBlock {
   corner: string;
   /** The south-west corners of its one-degree cells. */
   cells: LatLon[];
+  /** Those in which the atlas shows no land. */
+  landless: LatLon[];
 }
 
-/** The two states or countries that fill most of a block. */
-function chiefNames(bounds: Bounds, cells: LatLon[], { states, countries }: Atlas): string[] {
-  const middles = cells.map(({ lat, lon }) => ({ lat: lat + 0.5, lon: lon + 0.5 }));
-  const share = ({ parts }: Territory): number => {
-    const held = middles.filter((middle) => parts.some((part) => covers(part, middle))).length;
-    const touches = parts.some(({ outline = [] }) =>
-      outline.some(([lon, lat]) => boundsContain(bounds, { lat, lon })),
-    );
-    return held + (touches ? 0.5 : 0);
-  };
-  const names = [...states, ...countries]
-    .filter(({ name }) => name !== 'United States of America')
-    .map((territory) => ({ name: territory.name, share: share(territory) }))
-    .filter((named) => named.share > 0)
-    .sort((a, b) => b.share - a.share)
-    .map(({ name }) => name);
-  return [...new Set(names)].slice(0, 2);
+/** The cells in which a territory has land: those that it fills, and those that its edge runs through. */
+function cellsHeld({ parts }: Territory, block: Bounds, cells: LatLon[]): LatLon[] {
+  const near = parts.filter(({ bounds }) => boundsOverlap(bounds, block));
+  const edge = near
+    .flatMap(({ outline = [] }) => outline)
+    .filter(([lon, lat]) => boundsContain(block, { lat, lon }));
+  return cells.filter(
+    (cell) =>
+      edge.some(([lon, lat]) => Math.floor(lat) === cell.lat && Math.floor(lon) === cell.lon) ||
+      near.some((part) => covers(part, { lat: cell.lat + 0.5, lon: cell.lon + 0.5 })),
+  );
 }
 
-function blockAt(south: number, west: number, atlas: Atlas): TerrainBlock {
+function blockAt(south: number, west: number, { states, countries }: Atlas): TerrainBlock {
   const cells = Array.from({ length: BLOCK_DEG ** 2 }, (_, index) => ({
     lat: south + Math.floor(index / BLOCK_DEG),
     lon: west + (index % BLOCK_DEG),
   }));
   const bounds = { west, south, east: west + BLOCK_DEG, north: south + BLOCK_DEG };
+  const holders = [...states, ...countries]
+    .filter(({ name }) => name !== 'United States of America')
+    .map((territory) => ({ name: territory.name, held: cellsHeld(territory, bounds, cells) }))
+    .filter(({ held }) => held.length > 0)
+    .sort((a, b) => b.held.length - a.held.length);
+
+  const names = [...new Set(holders.map(({ name }) => name))].slice(0, 2).join(' and ');
   const corner = `${Math.abs(south)}°${south < 0 ? 'S' : 'N'} ${Math.abs(west)}°${west < 0 ? 'W' : 'E'}`;
-  const names = chiefNames(bounds, cells, atlas).join(' and ') || 'Offshore';
-  return { region: `${names}, ${corner}`, corner, cells };
+  const landless = cells.filter((cell) => !holders.some(({ held }) => held.includes(cell)));
+  return { region: `${names || 'Offshore'}, ${corner}`, corner, cells, landless };
 }
 
 export function terrainBlocksOver(places: LatLon[], atlas: Atlas): TerrainBlock[] {

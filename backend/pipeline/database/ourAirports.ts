@@ -63,7 +63,7 @@ const FREQUENCY = ['airport_ref', 'type', 'description', 'frequency_mhz'] as con
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 // OurAirports marks a mistaken row in its name, as in "(Duplicate)YEG", and does not remove it.
-const WITHDRAWN = /^[[(](duplicate|delete)/i;
+const WITHDRAWN = /^[[(](duplicate|delete|misplaced)/i;
 
 function airportOf(row: CsvRow<(typeof AIRPORT)[number]>): AirportRecord | null {
   const type = FACILITY_TYPES[row.type];

@@ -30,8 +30,8 @@ export type PermissionState = 'undetermined' | 'granted' | 'denied';
 export interface LocationSource {
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
-  /** Rejects when the phone cannot give fixes, as when its location switch is off. */
-  watch(onFix: (fix: Fix) => void): Promise<Cancel>;
+  /** Rejects, or later calls `onEnd`, when the phone cannot give fixes, as with location off. */
+  watch(onFix: (fix: Fix) => void, onEnd: () => void): Promise<Cancel>;
 }
 
 export interface Connection {

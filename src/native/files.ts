@@ -5,6 +5,15 @@ import type { FileStore } from '@/models/storage';
 /** Not in the cache folder, which the system may empty on the night before a flight. */
 export const packageFolder = (): Directory => new Directory(Paths.document, 'packages');
 
+// Anything longer than an index entry is a tile or a page.
+const QUICK_READ_BYTES = 4096;
+
+/**
+ * Reads and digests are synchronous, so a run of them would hold up fixes and touches, and hand a
+ * whole screen of tiles to one frame to decode. A phone's shortest timer waits for the next frame.
+ */
+const nextFrame = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+
 export function createFileStore(): FileStore {
   const folder = packageFolder();
   const fileOf = (name: string): File => new File(folder, name);
@@ -22,7 +31,9 @@ export function createFileStore(): FileStore {
       return {
         async read(offset, length) {
           handle.offset = offset;
-          return handle.readBytes(length);
+          const bytes = handle.readBytes(length);
+          if (length > QUICK_READ_BYTES) await nextFrame();
+          return bytes;
         },
         close: async () => handle.close(),
       };
@@ -47,8 +58,7 @@ export function createFileStore(): FileStore {
     },
 
     async sha256(bytes) {
-      // Reads and digests are synchronous, so a run of them would hold up fixes and touches.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await nextFrame();
       const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
       return new Uint8Array(hash);
     },

@@ -18,7 +18,7 @@ export const phoneLocation: LocationSource = {
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
 
-  async watch(onFix) {
+  async watch(onFix, onEnd) {
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off');
     let isFirst = true;
     const subscription = await Location.watchPositionAsync(
@@ -36,6 +36,8 @@ export const phoneLocation: LocationSource = {
         const fix = toFix(reading, Platform.OS === 'android' ? 'android' : 'ios');
         if (fix && !isRemembered) onFix(fix);
       },
+      // After an error iOS sends nothing more, even once location is switched back on.
+      onEnd,
     );
     return () => subscription.remove();
   },

@@ -74,7 +74,8 @@ describe("the phone's GPS", () => {
     const location = {
       getPermission: async () => phone.permission,
       requestPermission: async () => (phone.permission = 'granted'),
-      async watch(onFix) {
+      async watch(onFix, onEnd) {
+        phone.endWatch = onEnd;
         if (phone.switchedOff) throw new Error('Location is switched off');
         phone.watchers++;
         onFix(fixAt(40, -93));
@@ -97,6 +98,17 @@ describe("the phone's GPS", () => {
     handset.setForeground(true);
     await settle();
     expect([phone.watchers, gps.store.getState().permission]).toEqual([0, 'denied']);
+  });
+
+  test('is watched anew after the system ends the watch', async () => {
+    const phone = { permission: 'granted', watchers: 0, endWatch: () => {} };
+    const { gps, clock } = startGps(phone);
+    await settle();
+    phone.endWatch();
+    expect([gps.store.getState().unavailable, phone.watchers]).toEqual([true, 0]);
+    clock.advance(5000);
+    await settle();
+    expect([gps.store.getState().unavailable, phone.watchers]).toEqual([false, 1]);
   });
 
   test('starts by itself once location is switched on', async () => {

@@ -16,6 +16,7 @@ export function ProgressBar({ label, share, color = 'accent' }: ProgressBarProps
   const backgroundColor = useTheme().colors[color];
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={Math.round(share * 100)}

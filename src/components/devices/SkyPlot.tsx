@@ -28,7 +28,7 @@ export function SkyPlot({ satellites }: { satellites: Satellite[] }): ReactNode 
   const { colors } = useTheme();
   const usedLast = [...satellites].sort((a, b) => Number(a.usedInFix) - Number(b.usedInFix));
   return (
-    <View role="img" aria-label="Sky plot" style={styles.plot}>
+    <View accessible role="img" aria-label="Sky plot" style={styles.plot}>
       <Svg width="100%" height="100%" viewBox={`${-REACH} ${-REACH} ${2 * REACH} ${2 * REACH}`}>
         <Circle r={HORIZON} fill={colors.accentWash} />
         <G stroke={colors.switchOff} fill="none">

@@ -23,6 +23,7 @@ export function ScaleBar({ surface }: { surface: SurfaceHandle }): ReactNode {
   const length = roundFigureBelow(LONGEST_BAR_PT / ptPerUnit);
   return (
     <View
+      accessible
       role="img"
       aria-label={`Scale: ${length} ${unit}`}
       style={[styles.plate, zooming && styles.untrue]}

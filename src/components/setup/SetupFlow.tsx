@@ -61,7 +61,12 @@ export function SetupFlow(): ReactNode {
           </Text>
         </View>
         <View style={[styles.card, layout === 'sideBySide' && styles.cardBeside]}>
-          <View role="img" aria-label={`Step ${step} of ${STEPS.length}`} style={styles.dots}>
+          <View
+            accessible
+            role="img"
+            aria-label={`Step ${step} of ${STEPS.length}`}
+            style={styles.dots}
+          >
             {STEPS.map((dot) => (
               <View key={dot} style={[styles.dot, dot === step && styles.currentDot]} />
             ))}

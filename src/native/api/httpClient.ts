@@ -25,7 +25,10 @@ export function createHttpClient(apiUrl: string | undefined, send: typeof fetch)
     try {
       const response = await send(url, { signal: controller.signal, credentials: 'omit' });
       if (!response.ok) throw new ApiError('refused', response.status);
-      return [await response.text(), response.headers];
+      const text = await response.text();
+      // Android answers an aborted request with as much of the body as had come.
+      if (controller.signal.aborted) throw new ApiError('timeout');
+      return [text, response.headers];
     } catch (error) {
       if (error instanceof ApiError) throw error;
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable');

@@ -26,22 +26,32 @@ export function createInternalGps({ location, handset, clock, ownship }: Needs):
   let cancelRetry: Cancel | undefined;
   let lastCheck = Promise.resolve();
 
+  function stop(): void {
+    stopWatching?.();
+    stopWatching = undefined;
+  }
+
+  function retryLater(): void {
+    stop();
+    store.setState({ unavailable: true });
+    cancelRetry?.();
+    cancelRetry = clock.after(RETRY_MS, recheck);
+  }
+
   async function follow(answer: () => Promise<PermissionState>): Promise<void> {
     cancelRetry?.();
     try {
       const permission = await answer();
       store.setState({ permission });
       if (permission === 'granted') {
-        stopWatching ??= await location.watch((fix) => ownship.report('internal', fix));
+        stopWatching ??= await location.watch((fix) => ownship.report('internal', fix), retryLater);
       } else {
-        stopWatching?.();
-        stopWatching = undefined;
+        stop();
         ownship.forget('internal');
       }
       store.setState({ unavailable: false });
     } catch {
-      store.setState({ unavailable: true });
-      cancelRetry = clock.after(RETRY_MS, recheck);
+      retryLater();
     }
   }
 

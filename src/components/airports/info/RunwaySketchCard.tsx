@@ -90,6 +90,7 @@ export function RunwaySketchCard({ runways }: { runways: Runway[] }): ReactNode 
   return (
     <Card>
       <View
+        accessible
         role="img"
         aria-label="Sketch of the runways, true north up"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}

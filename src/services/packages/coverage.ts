@@ -1,12 +1,14 @@
 import { AREA_RADIUS_NM } from '@/constants/downloads';
+import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 import type { PackageKind } from '@/models/packages';
-import { trueDeg } from '@/utils/angles';
-import { boundsCentre, covers } from '@/utils/bounds';
-import { destination, distanceNm } from '@/utils/geodesy';
+import { wrap180 } from '@/utils/angles';
+import { boundsAround, boundsCentre, boundsOverlap, covers } from '@/utils/bounds';
+import { distanceNm } from '@/utils/geodesy';
+import { nearestOnOutline } from '@/utils/polygon';
 import type { PackageEntry } from './overview';
 
-const RIM_POINTS = 12;
+const NM_PER_DEGREE = 60;
 
 /** The packages of a kind that are tied to a place, the one centred nearest first. */
 export function packagesByDistance(
@@ -34,14 +36,28 @@ export function packageAt(
   return packagesByDistance(entries, kind, place).find(({ edition }) => covers(edition, place));
 }
 
+function reachesNear({ edition }: PackageEntry, place: LatLon): boolean {
+  if (!edition.bounds || !boundsOverlap(edition.bounds, boundsAround(place, AREA_RADIUS_NM)))
+    return false;
+  const { west, south, east, north } = edition.bounds;
+  const ring = edition.outline ?? [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+  ];
+  const nmPerLon = NM_PER_DEGREE * Math.cos(place.lat * RADIANS_PER_DEGREE);
+  const corners = ring.map(([lon, lat]) => ({
+    x: wrap180(lon - place.lon) * nmPerLon,
+    y: (lat - place.lat) * NM_PER_DEGREE,
+  }));
+  const { x, y } = nearestOnOutline(corners, { x: 0, y: 0 });
+  return covers(edition, place) || Math.hypot(x, y) <= AREA_RADIUS_NM;
+}
+
 /** "Everything for this area": the database, and each package that reaches near the place. */
 export function packagesAround(entries: PackageEntry[], place: LatLon | null): PackageEntry[] {
-  const rim = (centre: LatLon): LatLon[] =>
-    Array.from({ length: RIM_POINTS }, (_, index) =>
-      destination(centre, trueDeg((360 * index) / RIM_POINTS), AREA_RADIUS_NM),
-    );
-  const spots = place ? [place, ...rim(place)] : [];
   return entries.filter(
-    ({ kind, edition }) => kind === 'database' || spots.some((spot) => covers(edition, spot)),
+    (entry) => entry.kind === 'database' || (place && reachesNear(entry, place)),
   );
 }

@@ -7,7 +7,7 @@ export const searchResultSchema = z.object({
   title: z.string(),
   detail: z.string(),
   /** What must not be missed about a field. */
-  restriction: z.enum(['Closed', 'Military', 'Private']).nullable(),
+  restriction: z.enum(['Closed', 'Military', 'Private', 'May be private']).nullable(),
 });
 export type SearchResult = z.infer<typeof searchResultSchema>;
 

@@ -41,13 +41,17 @@ export async function buildDatabase(sources: DatabaseSources): Promise<PackageLi
   const { nasr, dof, ourairports, out, refuseShrinking } = sources;
   const obstacles = dof === undefined ? [] : await readObstacles(dof);
   const foreign = ourairports ? await readOurAirports(ourairports) : [];
-  const domestic = await withNasr(nasr, readNasr);
+  const absent = new Set<string>();
+  const domestic = await withNasr(nasr, readNasr, (table) => absent.add(table));
   const airports = addForeignAirports(domestic.airports, foreign);
   if (refuseShrinking) checkNotShrunk(out, airports.length);
-  return publishDatabase(out, {
+  const listing = await publishDatabase(out, {
     ...domestic,
     airports,
     obstacles,
     credit: ourairports ? 'FAA and OurAirports' : 'FAA',
   });
+  if (absent.size > 0)
+    console.error(`Built without ${[...absent].join(', ')}, which ${nasr} lacks`);
+  return listing;
 }

@@ -13,6 +13,8 @@ export function pointOfAirport({ ident, lat, lon }: Airport): ActivePoint {
 
 export function restrictionOf(airport: AirportListing): SearchResult['restriction'] {
   if (!airport.isOpen) return 'Closed';
+  // Only the FAA says who may use a field.
+  if (airport.faaId === null) return 'May be private';
   if (airport.isPublic) return null;
   return airport.isMilitary ? 'Military' : 'Private';
 }

@@ -47,7 +47,8 @@ function addRemark(airport: AirportRecord, row: CsvRow<(typeof REMARK)[number]>)
     const subject = ['Runway', row.ELEMENT, RUNWAY_SUBJECTS.find(isAbout)?.[1]];
     addNote(airport, 'runways', `${joinPresent(subject, ' ')}: ${row.REMARK}`);
   } else {
-    const [, topic = 'general', label] = REMARK_SUBJECTS.find(isAbout) ?? [];
+    const usual = /\bTPA\b/.test(row.REMARK) ? 'pattern' : 'general';
+    const [, topic = usual, label] = REMARK_SUBJECTS.find(isAbout) ?? [];
     addNote(airport, topic, joinPresent([label, row.REMARK], ': '));
   }
 }

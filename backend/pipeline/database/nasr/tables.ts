@@ -28,10 +28,15 @@ export function placeOf(row: CsvRow<(typeof PLACE)[number]>): LatLon {
 export function withNasr<Result>(
   path: string,
   use: (tables: NasrTables) => Promise<Result>,
+  onAbsent?: (table: string) => void,
 ): Promise<Result> {
   return withInputs(path, (files) =>
     use({
-      has: (table) => findInput(files, `${table}.csv`) !== undefined,
+      has(table) {
+        const isThere = findInput(files, `${table}.csv`) !== undefined;
+        if (!isThere) onAbsent?.(table);
+        return isThere;
+      },
       async read(table, columns, take) {
         const file = findInput(files, `${table}.csv`);
         if (!file) throw new Error(`${path} has no ${table}.csv`);

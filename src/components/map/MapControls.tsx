@@ -68,9 +68,7 @@ export function MapControls({ surface, unreadable, onClearArea }: MapControlsPro
   );
   const gauges = !(card && buttonsInRow) && (
     <Through style={styles.gauges}>
-      <MapPart name="Terrain legend">
-        <TerrainLegend />
-      </MapPart>
+      <MapPart name="Terrain legend">{!card && <TerrainLegend />}</MapPart>
       <Through style={sideways ? styles.gaugeRow : styles.gauges}>
         <Compass surface={surface} />
         <ScaleBar surface={surface} />

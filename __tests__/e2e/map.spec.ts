@@ -52,6 +52,10 @@ test('acceptance 12: at a ground speed of 0, Track Up stays North Up', async ({ 
   const moving = await app.screenPointOf(OVER_THE_SOUND);
   expect(moving.y).toBeGreaterThan(parked.y + 100);
   await expectAirplaneAt(app, moving, 0);
+  await expect(app.button(/^Compass/)).toBeVisible();
+
+  await app.set({ held: flying() });
+  await expect(app.button(/^Compass/)).toBeHidden();
 });
 
 test('case E (first): when fixes stop the airplane turns gray and the strip shows dashes', async ({

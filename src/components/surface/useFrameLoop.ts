@@ -48,7 +48,10 @@ function createFrameLoop({ shared, sighting }: SurfaceHandle): FrameLoop {
     'worklet';
     const { view, atRest } = told.get();
     const resized = view.width !== latest.view.width || view.height !== latest.view.height;
-    if (!resized && atRest === latest.atRest && viewShift(view, latest.view) < stepPt) return;
+    // The last degrees of a turn to north are less than a step, and the compass waits for them.
+    const isSameKind =
+      atRest === latest.atRest && (view.bearingDeg === 0) === (latest.view.bearingDeg === 0);
+    if (!resized && isSameKind && viewShift(view, latest.view) < stepPt) return;
     told.set(latest);
     scheduleOnRN(tell, latest);
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LONGEST_QUERY } from '@/constants/search';
+import { ApiError } from '@/models/apiError';
 import type { LatLon } from '@/models/geo';
 import type { GeocodeApi } from '@/models/geocode';
 import type { Ports } from '@/models/ports';
@@ -35,7 +36,7 @@ export interface SearchService {
   refresh(results: SearchResult[]): Promise<SearchResult[]>;
   /** Offline. Rejects if the text needs the database and that cannot be read. */
   find(text: string): Promise<SearchAnswer>;
-  /** Sends the text to our backend. Rejects with an ApiError. */
+  /** Sends the text to our backend. Rejects with a message fit to show. */
   findAddress(text: string): Promise<SearchResult[]>;
   remember(result: SearchResult): void;
   forgetRecents(): void;
@@ -108,7 +109,10 @@ export function createSearchService({
     },
 
     async findAddress(text) {
-      const found = await api.geocode(text.trim());
+      const found = await api.geocode(text.trim()).catch((error: unknown) => {
+        const hasNoIndex = error instanceof ApiError && error.status === 503;
+        throw hasNoIndex ? new Error('The server is not offering address search') : error;
+      });
       return found.map((place) => placeResult('address', place, place.label, formatLatLon(place)));
     },
 

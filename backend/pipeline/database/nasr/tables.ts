@@ -11,6 +11,9 @@ export interface NasrTables {
   ): Promise<void>;
 }
 
+// Their values are compared with capitals, where "o" for "O" would close an open field.
+const CODE_COLUMN = /_(CODE|ID|STATUS|FLAG|TYPES?|USE|FACILITY|AIRSPACE)$/;
+
 export const SITE = ['SITE_NO', 'SITE_TYPE_CODE'] as const;
 export const PLACE = ['LAT_DECIMAL', 'LONG_DECIMAL'] as const;
 
@@ -40,7 +43,11 @@ export function withNasr<Result>(
       async read(table, columns, take) {
         const file = findInput(files, `${table}.csv`);
         if (!file) throw new Error(`${path} has no ${table}.csv`);
-        await readCsv(file, { columns, encoding: 'latin1' }, take);
+        const codes = columns.filter((column) => CODE_COLUMN.test(column));
+        await readCsv(file, { columns, encoding: 'latin1' }, (row) => {
+          for (const column of codes) row[column] = row[column].toUpperCase();
+          take(row);
+        });
       },
     }),
   );

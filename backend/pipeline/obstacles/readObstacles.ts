@@ -1,6 +1,6 @@
 import { latLonSchema } from '@/models/geo';
 import { isTall, type Obstacle } from '@/models/obstacles';
-import { numberIn, placeIn, readCsv } from '../csv';
+import { numberIn, placeIn, readCsv, type CsvRow } from '../csv';
 import { readInput, withInputs, type InputFile } from '../inputs';
 
 type Take = (obstacle: Obstacle) => void;
@@ -9,10 +9,11 @@ const CSV_COLUMNS = ['OAS', 'LATDEC', 'LONDEC', 'AGL', 'AMSL'] as const;
 // CHG.DAT lists the changes since the last edition, dismantled towers among them.
 const OBSTACLE_FILE = /^(?!CHG\.).*\.(csv|dat)$/i;
 
-const RECORD_START = /^\w\w-\w{6} /;
+// Anywhere in a line, so that a first record out of its columns is not taken for a heading.
+const OBSTACLE_NUMBER = /\w\w-\d{6}/;
 // Columns from 1: id 1-9, latitude 36-47, longitude 49-61, AGL 84-88, AMSL 90-94.
 const RECORD =
-  /^(.{9}).{26}([ \d]\d \d\d \d\d\.\d\d[NS]) ([ \d]{2}\d \d\d \d\d\.\d\d[EW]).{22}(\d{5}) ([-\d]\d{4})/;
+  /^(.{9}).{26}([ \d]\d [0-5]\d [0-6]\d\.\d\d[NS]) ([ \d]{2}\d [0-5]\d [0-6]\d\.\d\d[EW]).{22}(\d{5}) ([-\d]\d{4})/;
 
 function degreesOf(text: string): number {
   const [degrees, minutes, seconds] = text.trim().split(' ').map(parseFloat);
@@ -27,8 +28,8 @@ function parseRecord(line: string): Obstacle | null {
 }
 
 async function readFixedColumns(file: InputFile, take: Take): Promise<void> {
-  const lines = (await readInput(file)).toString('latin1').split('\n');
-  const firstRecord = lines.findIndex((line) => RECORD_START.test(line));
+  const lines = (await readInput(file)).toString('latin1').split(/\r\n?|\n/);
+  const firstRecord = lines.findIndex((line) => OBSTACLE_NUMBER.test(line));
   if (firstRecord < 0) throw new Error(`${file.name} has no obstacle records`);
   for (let index = firstRecord; index < lines.length; index++) {
     if (lines[index].trim() === '') continue;
@@ -40,10 +41,19 @@ async function readFixedColumns(file: InputFile, take: Take): Promise<void> {
   }
 }
 
+/** A spreadsheet may have written a thousand feet as "1.000", which must not pass for one foot. */
+function feetIn(row: CsvRow<'AGL' | 'AMSL'>, column: 'AGL' | 'AMSL'): number | null {
+  const feet = numberIn(row, column);
+  if (feet !== null && !/^[-+]?\d+(\.00?)?$/.test(row[column])) {
+    throw new Error(`${column} is "${row[column]}", not whole feet`);
+  }
+  return feet;
+}
+
 function readCommaSeparated(file: InputFile, take: Take): Promise<void> {
   return readCsv(file, { columns: CSV_COLUMNS, encoding: 'latin1' }, (row) => {
     const place = placeIn(row, 'LATDEC', 'LONDEC');
-    const [aglFt, mslFt] = [numberIn(row, 'AGL'), numberIn(row, 'AMSL')];
+    const [aglFt, mslFt] = [feetIn(row, 'AGL'), feetIn(row, 'AMSL')];
     if (!row.OAS || !place || aglFt === null || mslFt === null) {
       throw new Error('its number, its position or a height is missing');
     }

@@ -21,9 +21,9 @@ export interface TerrainRequest extends TerrainEdition {
 
 function openByExtension(path: string): Promise<Survey> {
   if (!existsSync(path)) throw new Error('it does not exist');
-  if (/\.hgt(\.gz)?$/i.test(path)) return withInputs(path, ([file]) => openHgt(file));
+  if (/\.(hgt|hgt\.gz|zip)$/i.test(path)) return openHgt(path);
   if (/\.tiff?$/i.test(path)) return openElevationTiff(path);
-  throw new Error('it is not a .hgt, .hgt.gz or .tif file');
+  throw new Error('it is not a .hgt, .hgt.gz, .zip or .tif file');
 }
 
 async function openSurvey(path: string): Promise<Survey> {

@@ -1,17 +1,28 @@
-import { readInput, type InputFile } from '../inputs';
+import { findInput, readInput, withInputs } from '../inputs';
 import { degreeGrid, type Survey } from './survey';
 
 const CELL_NAME = /([NS])(\d\d)[ _-]?([EW])(\d\d\d)/i;
 
+function readCell(path: string): Promise<{ name: string; bytes: Buffer }> {
+  return withInputs(path, async (files) => {
+    const file = findInput(files, /\.hgt$/i);
+    if (!file) throw new Error('it holds no .hgt file');
+    return { name: file.name, bytes: await readInput(file) };
+  });
+}
+
 /** A square of big-endian metres, named for its south-west corner, with posts on all four edges. */
-export async function openHgt(file: InputFile): Promise<Survey> {
-  const [, northSouth, lat, eastWest, lon] = CELL_NAME.exec(file.name.toUpperCase()) ?? [];
+export async function openHgt(path: string): Promise<Survey> {
+  const {
+    name,
+    bytes: { length },
+  } = await readCell(path);
+  const [, northSouth, lat, eastWest, lon] = CELL_NAME.exec(name.toUpperCase()) ?? [];
   const south = Number(lat) * (northSouth === 'S' ? -1 : 1);
   const west = Number(lon) * (eastWest === 'W' ? -1 : 1);
   if (!(south >= -90 && south < 90 && west >= -180 && west < 180)) {
     throw new Error('its name must give its south-west corner, as N47W122.hgt does');
   }
-  const { length } = await readInput(file);
   const side = Math.sqrt(length / 2);
   if (!Number.isInteger(side) || side < 2) {
     throw new Error(`its ${length} bytes are not a square of 16-bit heights`);
@@ -27,7 +38,7 @@ export async function openHgt(file: InputFile): Promise<Survey> {
     ...degreeGrid(bounds, side, side),
     async read() {
       const posts = new Int16Array(side * side);
-      (await readInput(file)).swap16().copy(new Uint8Array(posts.buffer));
+      (await readCell(path)).bytes.swap16().copy(new Uint8Array(posts.buffer));
       return posts;
     },
   };

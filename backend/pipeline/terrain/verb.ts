@@ -7,7 +7,7 @@ export const terrainVerb: Verb = (program, { now }) => {
   program
     .command('terrain')
     .description('cut elevation data into a package of height tiles')
-    .argument('<inputs...>', '.hgt cells, plain or gzipped, or GeoTIFFs, with elevation in metres')
+    .argument('<inputs...>', '.hgt cells (plain, gzipped or zipped) or GeoTIFFs, in metres')
     .requiredOption('--region <name>', 'the name that pilots see, such as "Cascades"')
     .option('--credit <text>', "the credit that the data's licence asks for")
     .requiredOption('--out <dir>', 'the packages folder')

@@ -6,7 +6,7 @@ import type { SampleMaker } from '../sampleMaker';
 export const terrainMaker: SampleMaker = {
   name: 'terrain',
   kinds: ['terrain'],
-  sources: ['dev/samples/terrain', 'dev/samples/land'],
+  sources: ['dev/samples/terrain', 'dev/samples/land', 'backend/pipeline/terrain'],
   async make(out, now) {
     const { heights } = await sampleLand();
     const survey = {

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { FLYING_KT } from '@/constants/terrain';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { Chip } from '../common/Chip';
 
-/** Without it, a database that lacks obstacles would look like a sky that has none. */
+/** Without it, missing obstacle data would look like a sky that has none. */
 export function ObstacleChip(): ReactNode {
-  const { obstacles, settings } = useServices();
+  const { obstacles, ownship, settings } = useServices();
   const { openPage } = useNavigator();
-  const isUnknown = useStore(obstacles.store, ({ status }) => status === 'unavailable');
+  const status = useStore(obstacles.store, (state) => state.status);
+  const isFlying = useStore(ownship.store, ({ fix }) => (fix?.groundSpeedKt ?? 0) >= FLYING_KT);
+  const isUnknown = status === 'unavailable' || (status === 'noDatabase' && isFlying);
   const isWanted = useStore(settings.store, (now) => now.showObstacles || now.obstacleCaution);
   if (!isUnknown || !isWanted) return null;
   return (

@@ -14,7 +14,7 @@ import { AirfieldLayer } from './AirfieldLayer';
 import { clearancePainter, oneOverAnother, reliefPainter } from './terrainPainter';
 
 // Over a chart, coarser tiles leave the memory to the chart. They lose no summit.
-const OVER_CHART = { density: 0.6, capacity: 22 };
+const OVER_CHART = { density: 0.6, capacity: 20 };
 const AS_MAP = { density: 1.4, capacity: 60 };
 
 function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean }): null {

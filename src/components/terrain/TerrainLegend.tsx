@@ -45,7 +45,7 @@ function ElevationRamp(): ReactNode {
   return (
     <View style={styles.part}>
       <Caption>Elevation, thousands of feet</Caption>
-      <Svg width={RAMP_WIDTH} height={RAMP_HEIGHT}>
+      <Svg aria-hidden width={RAMP_WIDTH} height={RAMP_HEIGHT}>
         <Defs>
           <LinearGradient id="elevation">
             {tints.map((tint, index) => (
@@ -87,7 +87,7 @@ function ClearanceKey({ hasTerrain }: { hasTerrain: boolean }): ReactNode {
       <View style={styles.keys}>
         {KEYS.map(({ label, fill }) => (
           <View key={label} style={styles.key}>
-            <Svg width={SWATCH} height={SWATCH}>
+            <Svg aria-hidden width={SWATCH} height={SWATCH}>
               {fill ? (
                 <Rect width={SWATCH} height={SWATCH} rx={3} fill={fill} />
               ) : (

@@ -7,8 +7,9 @@ import type { ChartService } from '../charts/chartService';
 import type { TileAddress } from '../charts/visibleTiles';
 import type { Sheet } from '../charts/wantedTiles';
 
-// At 1 MB each: the tile under the aircraft, and those under one profile.
-const CACHED_TILES = 5;
+// At 1 MB each: the tile under the aircraft, the five that a profile can cross, and two more for
+// a second package. With fewer, an open profile would decode them all again at each fix.
+const CACHED_TILES = 8;
 
 /** The height pixel at each point of the Mercator square, at the nearest zoom that a sheet has. */
 export type HeightReader = (sheets: Sheet[], points: Point[], zoom: number) => Promise<number[]>;

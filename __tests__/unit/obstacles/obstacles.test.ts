@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import { createStore } from 'zustand/vanilla';
+import { placeLabels } from '@/components/obstacles/obstacleLabels';
+import { createObstacleService } from '@/services/obstacles/obstacleService';
+import { createOwnshipService } from '@/services/ownship/ownshipService';
+import { createSettingsService } from '@/services/settings/settingsService';
+import { fakeHandset, fixAt, manualClock, memoryKeyValues, settle } from '../../support/fakePorts';
+import { travel } from '../../support/sphere';
+
+// One of NGA's EGM96 test points: the geoid is 31.628 m below the ellipsoid there.
+const HERE = { lat: 38.628155, lon: -90.220845 };
+const WORLD = { west: -180, south: -85, east: 180, north: 85 };
+
+const tower = (mslFt, aglFt, place = travel(HERE, 90, 2)) => ({
+  id: `${mslFt}/${aglFt}`,
+  ...place,
+  mslFt,
+  aglFt,
+});
+const CHECK_5 = [tower(2900, 600), tower(2700, 600)];
+
+async function start(rows) {
+  const ports = { clock: manualClock(), handset: fakeHandset(), keyValues: memoryKeyValues() };
+  const database = { store: createStore(() => ({ edition: {} })), all: async () => rows };
+  const [ownship, settings] = [createOwnshipService(ports), createSettingsService(ports)];
+  const obstacles = createObstacleService({ database, ownship, settings });
+  await settle();
+  return {
+    ...{ ...ports, database, ownship, settings },
+    state: obstacles.store.getState,
+    fly: (values = {}, { lat, lon } = HERE) => ownship.report('internal', fixAt(lat, lon, values)),
+    marked: (bounds = WORLD) => obstacles.markedWithin(bounds).map(({ id }) => id),
+  };
+}
+
+describe('the symbols', () => {
+  test('are for over 500 ft AGL and within 200 ft, the edges exact', async () => {
+    const edges = [2799, 2800, 3200, 3201].map((mslFt) => tower(mslFt, 600));
+    const { fly, marked } = await start([...CHECK_5, ...edges, tower(3000, 500), tower(3000, 501)]);
+    fly({ altitudeFt: 914.4 / 0.3048 });
+    expect(marked()).toEqual(['3200/600', '3000/501', '2900/600', '2800/600']);
+  });
+
+  test('case F (first): an ellipsoid height of 882.4 m shows one tower, not both', async () => {
+    const { fly, marked, state } = await start(CHECK_5);
+    fly({ altitudeFt: 882.4 / 0.3048, altitudeDatum: 'ellipsoid' });
+    expect(state().markingFt).toBeCloseTo(3000, -1);
+    expect(marked()).toEqual(['2900/600']);
+    fly({ altitudeFt: 2895 });
+    expect(marked()).toEqual(['2900/600', '2700/600']);
+  });
+
+  test('case E (first): go, with the caution, when fixes stop for 6 s', async () => {
+    const { fly, marked, clock, state } = await start([tower(3100, 600)]);
+    fly({ groundSpeedKt: 120, trackDeg: 90 });
+    expect([marked(), state().ahead.topAboveFt]).toEqual([['3100/600'], 100]);
+    clock.advance(6000);
+    expect([marked(), state().ahead]).toEqual([[], null]);
+  });
+
+  test('are hidden with only a placed position, no altitude, or the setting off', async () => {
+    const { fly, marked, ownship, settings } = await start([...CHECK_5, tower(100, 600)]);
+    ownship.place(HERE);
+    expect(marked()).toEqual([]);
+    fly({ altitudeFt: null });
+    expect(marked()).toEqual([]);
+    fly();
+    expect(marked()).toEqual(['2900/600']);
+    settings.change({ showObstacles: false });
+    expect(marked()).toEqual([]);
+  });
+
+  test('are found in a view across 180°', async () => {
+    const rows = [179.9, -179.9, 170].map((lon, index) =>
+      tower(3000 - index, 600, { lat: 52, lon }),
+    );
+    const { fly, marked } = await start(rows);
+    fly();
+    expect(marked({ west: 179, south: 51, east: -179, north: 53 })).toEqual([
+      '3000/600',
+      '2999/600',
+    ]);
+  });
+});
+
+describe('the caution', () => {
+  const EASTBOUND = { altitudeFt: 1500, groundSpeedKt: 120, trackDeg: 90 };
+
+  test('names the nearest tower above the airplane, though it has no symbol', async () => {
+    const rows = [
+      tower(2049, 1400, travel(HERE, 90, 2.1)),
+      tower(2500, 1900, travel(HERE, 90, 2.6)),
+    ];
+    const { fly, marked, state, settings } = await start(rows);
+    fly(EASTBOUND);
+    expect(marked()).toEqual([]);
+    settings.change({ showObstacles: false });
+    expect(state().ahead).toMatchObject({ distanceNm: expect.closeTo(2.1), topAboveFt: 549 });
+    settings.change({ obstacleCaution: false });
+    expect(state().ahead).toBeNull();
+  });
+
+  test.each([
+    [{ groundSpeedKt: 40 }, true],
+    [{ groundSpeedKt: 39 }, false],
+    [{ altitudeFt: 2048 }, true],
+    [{ altitudeFt: 2049 }, false],
+    [{ trackDeg: 270 }, false],
+    [{ trackDeg: null }, false],
+    [{ altitudeFt: null }, false],
+  ])('with %j is %s', async (values, isGiven) => {
+    const { fly, state } = await start([tower(2049, 1400, travel(HERE, 90, 1.5))]);
+    fly({ ...EASTBOUND, ...values });
+    expect(state().ahead !== null).toBe(isGiven);
+  });
+
+  test('covers 1 nm either side of the next minute’s track, anywhere on Earth', async () => {
+    const hundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
+    const flights = fc.record({
+      lat: hundredths(-7500, 7500),
+      lon: fc.oneof(hundredths(-17900, 17900), fc.constantFrom(179.99, -179.99)),
+      trackDeg: fc.nat(359),
+      groundSpeedKt: fc.integer({ min: 40, max: 450 }),
+      minutes: hundredths(5, 100),
+      asideNm: fc.constantFrom(-1.02, -0.98, 0, 0.98, 1.02),
+    });
+    await fc.assert(
+      fc.asyncProperty(flights, async ({ lat, lon, minutes, asideNm, ...motion }) => {
+        const abeam = travel({ lat, lon }, motion.trackDeg, (motion.groundSpeedKt * minutes) / 60);
+        const { fly, state } = await start([
+          tower(2049, 1400, travel(abeam, motion.trackDeg + 90, asideNm)),
+        ]);
+        fly({ altitudeFt: 1500, ...motion }, { lat, lon });
+        expect(state().ahead !== null).toBe(Math.abs(asideNm) < 1);
+      }),
+      { seed: 7, numRuns: 150 },
+    );
+  });
+});
+
+test('a database with no obstacles, or one that cannot be read, is not an empty sky', async () => {
+  expect((await start([])).state().status).toBe('unavailable');
+  const { database, state } = await start(CHECK_5);
+  expect(state().status).toBe('ready');
+  database.all = () => Promise.reject(new Error('The file is damaged'));
+  for (const [edition, status] of [
+    [{}, 'unavailable'],
+    [null, 'noDatabase'],
+  ]) {
+    database.store.setState({ edition });
+    await settle();
+    expect(state().status).toBe(status);
+  }
+});
+
+test('a wind farm’s labels are thinned until none overlap, and a lone tower keeps its own', () => {
+  const farm = Array.from({ length: 200 }, (_, at) => ({
+    x: 9 * (at % 20),
+    y: 14 * Math.floor(at / 20),
+  }));
+  const feet = [...farm, { x: 90, y: 400 }];
+  const placed = placeLabels(feet, 48);
+  expect(placed.at(-1)).not.toBeNull();
+  const labels = placed.flatMap((box, at) => (box ? { x: box.x + feet[at].x, y: feet[at].y } : []));
+  expect(labels.length).toBeGreaterThan(2);
+  expect(labels.length).toBeLessThan(20);
+  const overlap = (a, b) => a !== b && Math.abs(a.x - b.x) < 40 && Math.abs(a.y - b.y) < 28;
+  expect(labels.filter((a) => labels.some((b) => overlap(a, b)))).toEqual([]);
+});

@@ -38,6 +38,11 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['**/*.native.test.ts?(x)'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      transformIgnorePatterns: [
+        `/node_modules/(?!@?(react-native|expo)|@react-navigation|standard-navigation|@shopify/react-native-skia/jest|${moduleOnly.join('|')})`,
+        '/node_modules/@react-native/babel-preset/',
+      ],
     },
   ],
 };

@@ -3,7 +3,6 @@ import type { Bounds } from '@/models/geo';
 import type { PackageListing } from '@/models/packages';
 import { lonSpan } from '@/utils/bounds';
 import { errorMessage } from '@/utils/errorMessage';
-import { withInputs } from '../inputs';
 import { packageId } from '../publish';
 import { openElevationTiff } from './elevationTiff';
 import { footprintOf } from './footprint';

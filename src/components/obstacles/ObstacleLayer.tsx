@@ -20,7 +20,8 @@ import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
 import { placeLabels } from './obstacleLabels';
 
 const MARGIN_PT = 2 * SIGHTING_STEP_PT;
-const BASELINES = [16, 30];
+const BASELINES = [14, 28];
+const LABEL_PADDING = 4;
 
 const TOWER = Skia.Path.MakeFromSVGString(TOWER_OUTLINE)!;
 const TOWER_FILL = fillPaint(ink.obstacle);
@@ -32,10 +33,6 @@ function marksFor(
   obstacles: Obstacle[],
   lettering: Lettering | null,
 ): UprightMark[] {
-  const tower = recordMark(own, (canvas) => {
-    canvas.drawPath(TOWER, TOWER_HALO);
-    canvas.drawPath(TOWER, TOWER_FILL);
-  });
   // From far out, a whole wind farm stands on one point of the screen.
   const drawnSpots = new Set<string>();
   const standing = obstacles.flatMap((obstacle) => {
@@ -46,13 +43,16 @@ function marksFor(
     drawnSpots.add(spot);
     return { obstacle, at, foot };
   });
-  const symbols = [...standing]
-    .sort((a, b) => a.foot.y - b.foot.y)
-    .map(({ at }) => ({ at, picture: tower }));
+  // All the halos go first, so that none blots out a neighbour's tower.
+  const symbols = [TOWER_HALO, TOWER_FILL].flatMap((paint) => {
+    const picture = recordMark(own, (canvas) => canvas.drawPath(TOWER, paint));
+    return standing.map(({ at }) => ({ at, picture }));
+  });
   if (!lettering) return symbols;
 
   const { font } = lettering;
-  const width = textWidth(font, '(00000)');
+  const tallestFt = obstacles.reduce((most, { aglFt }) => Math.max(most, aglFt), 0);
+  const width = textWidth(font, `(${'0'.repeat(String(tallestFt).length)})`) + 2 * LABEL_PADDING;
   const labels = placeLabels(
     standing.map(({ foot }) => foot),
     width,
@@ -67,7 +67,7 @@ function marksFor(
     );
     return { at, picture };
   });
-  return [...symbols, ...labels];
+  return [...labels, ...symbols];
 }
 
 export function ObstacleLayer(): null {

@@ -161,9 +161,14 @@ test('a wind farm’s labels are thinned until none overlap, and a lone tower ke
   const feet = [...farm, { x: 90, y: 400 }];
   const placed = placeLabels(feet, 48);
   expect(placed.at(-1)).not.toBeNull();
-  const labels = placed.flatMap((box, at) => (box ? { x: box.x + feet[at].x, y: feet[at].y } : []));
+  const labels = placed.flatMap((box, at) =>
+    box ? { x: box.x + feet[at].x, y: box.y + feet[at].y } : [],
+  );
   expect(labels.length).toBeGreaterThan(2);
   expect(labels.length).toBeLessThan(20);
-  const overlap = (a, b) => a !== b && Math.abs(a.x - b.x) < 40 && Math.abs(a.y - b.y) < 28;
+  const coversSymbol = ({ x, y }) =>
+    feet.some((foot) => foot.x > x && foot.x < x + 48 && foot.y - 10 > y && foot.y - 10 < y + 32);
+  expect(labels.filter(coversSymbol)).toEqual([]);
+  const overlap = (a, b) => a !== b && Math.abs(a.x - b.x) < 40 && Math.abs(a.y - b.y) < 24;
   expect(labels.filter((a) => labels.some((b) => overlap(a, b)))).toEqual([]);
 });

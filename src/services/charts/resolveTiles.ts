@@ -7,6 +7,8 @@ export interface TileCell<Image> {
   image: Image;
   part: Box;
   box: Box;
+  /** All that its package covers. */
+  extent: Box;
 }
 
 const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
@@ -24,14 +26,22 @@ export function resolveTiles<Image>(
       const size = 1 / 2 ** (tile.z - z);
       const x = tile.x * size - ancestor.x;
       const y = tile.y * size - ancestor.y;
-      return [{ image, part: { x, y, width: size, height: size }, box: tileBox(tile) }];
+      return [
+        {
+          image,
+          part: { x, y, width: size, height: size },
+          box: tileBox(tile),
+          extent: tile.sheet.box,
+        },
+      ];
     }
     return [];
   }
 
   return wanted.flatMap((tile) => {
     const image = loaded(tile);
-    if (image !== undefined) return { image, part: WHOLE, box: tileBox(tile) };
+    if (image !== undefined)
+      return { image, part: WHOLE, box: tileBox(tile), extent: tile.sheet.box };
     const children = childrenOf(tile).map((child) => ({ ...child, sheet: tile.sheet }));
     const hasChild = children.some((child) => loaded(child) !== undefined);
     return (hasChild ? children : [tile]).flatMap(fromSelfOrAncestor);

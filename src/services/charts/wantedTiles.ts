@@ -38,7 +38,7 @@ export function toSheets(packages: InstalledPackage[]): Sheet[] {
     );
 }
 
-function overlap(a: Box, b: Box): boolean {
+export function overlap(a: Box, b: Box): boolean {
   const across = a.x + a.width / 2 - (b.x + b.width / 2);
   return (
     Math.abs(across - Math.round(across)) < (a.width + b.width) / 2 &&

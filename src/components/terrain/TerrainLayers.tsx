@@ -10,6 +10,7 @@ import type { TileCell } from '@/services/charts/resolveTiles';
 import { MapPart } from '../map/MapPart';
 import { useTiles } from '../map/useTiles';
 import type { Own } from '../surface/painter';
+import { useSurface } from '../surface/surfaceHooks';
 import { AirfieldLayer } from './AirfieldLayer';
 import { clearancePainter, oneOverAnother, reliefPainter } from './terrainPainter';
 
@@ -20,6 +21,7 @@ const AS_MAP = { density: 1.4, capacity: 60 };
 function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean }): null {
   const { terrain, map } = useServices();
   const { openPage } = useNavigator();
+  const { surface } = useSurface();
   const { isNight } = useTheme();
 
   const makePainter = useCallback(
@@ -34,11 +36,17 @@ function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean })
     [terrain, relief, colored, isNight],
   );
   const repaintOn = useCallback(
-    (repaint: () => void) =>
-      terrain.store.subscribe(({ clearance }, before) => {
-        if (colored && clearance !== before.clearance) repaint();
-      }),
-    [terrain, colored],
+    (repaint: () => void) => {
+      const stops = [
+        terrain.store.subscribe(({ clearance }, before) => {
+          if (clearance !== before.clearance) repaint();
+        }),
+        // Off every package no tile changes as the view moves, but the hatch must keep up.
+        surface.sighting.subscribe(repaint),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [terrain, surface],
   );
 
   const [damaged] = useTiles({
@@ -46,7 +54,7 @@ function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean })
     kind: 'terrain',
     ...(relief ? AS_MAP : OVER_CHART),
     makePainter,
-    repaintOn,
+    repaintOn: colored ? repaintOn : undefined,
   });
   useEffect(
     () =>

@@ -2,42 +2,56 @@ import { TILE_PIXELS } from '@/constants/packageKinds';
 import { TINT_STOPS_FT } from '@/constants/terrain';
 import { SEA_LEVEL_CODE } from '@/utils/heightPixel';
 
+export const HATCH_PITCH_PT = 12;
+
 // Texels are read one at a time and never blended: the low byte of a height wraps.
-const READ_TILE = `
-uniform shader tile;
+const DECODE = `
 const float NO_HEIGHT = -${SEA_LEVEL_CODE}.0;
 
 // Metres, and 1 where the survey has a void.
-float2 texel(float2 at) {
-  float3 bytes = floor(float3(tile.eval(floor(at) + 0.5).rgb) * 255.0 + 0.5);
+float2 decode(half4 color) {
+  float3 bytes = floor(float3(color.rgb) * 255.0 + 0.5);
   return float2(bytes.r * 256.0 + bytes.g + NO_HEIGHT, bytes.b);
 }`;
 
-/** Writes three flags, which overlapping packages can only raise: known, amber or worse, red. */
-export const CLEARANCE_FLAGS = `${READ_TILE}
+/** Colours the highest ground of so many packages, and hatches where none is sure of it. */
+export function clearanceSource(tileCount: number): string {
+  const tiles = Array.from({ length: tileCount }, (_, index) => `tile${index}`);
+  return `${DECODE}
+${tiles.map((tile) => `uniform shader ${tile};`).join('')}
 uniform float redFromM;
 uniform float amberFromM;
+uniform float hatchPhase;
+uniform float4 red;
+uniform float4 amber;
+uniform float4 hatch;
+
+// Metres, and 1 where they are wholly known.
+float2 surveyed(half4 color) {
+  float2 ground = decode(color);
+  return float2(ground.x, ground.x > NO_HEIGHT ? 1.0 - ground.y : 0.0);
+}
 
 half4 main(float2 at) {
-  float2 ground = texel(at);
-  float amber = step(amberFromM, ground.x);
-  float known = ground.x > NO_HEIGHT && ground.y == 0.0 ? 1.0 : amber;
-  return half4(known, amber, step(redFromM, ground.x), 1.0);
+  float2 ground = float2(NO_HEIGHT, 0.0);
+  ${tiles.map((tile) => `ground = max(ground, surveyed(${tile}.eval(at)));`).join('')}
+  float4 ink = ground.x >= redFromM ? red : amber * step(amberFromM, ground.x);
+  float offStripe = abs(mod(at.x + at.y + hatchPhase, ${HATCH_PITCH_PT}.0) - 2.0);
+  float4 stripe = hatch * (1.0 - ground.y) * saturate(1.75 - offStripe);
+  return half4(stripe + ink * (1.0 - stripe.a));
 }`;
+}
 
-/** Raises "known" between diagonal stripes, so that what stays unknown shows as a hatch. */
-export const HATCH_GAPS = `
-half4 main(float2 at) {
-  return half4(saturate(abs(mod(at.x + at.y, 12.0) - 6.0) - 0.75), 0.0, 0.0, 1.0);
-}`;
-
-export const RELIEF = `${READ_TILE}
+export const RELIEF = `${DECODE}
+uniform shader tile;
 const int STOPS = ${TINT_STOPS_FT.length};
 uniform float risePerMetre;
 uniform float stopsM[STOPS];
 uniform float4 tints[STOPS];
 uniform float4 sea;
 uniform float4 unsurveyed;
+
+float2 texel(float2 at) { return decode(tile.eval(floor(at) + 0.5)); }
 
 // A quadratic B-spline over three texels: its weights, and those of its slope.
 float3 weights(float t) { return float3(0.5 * (0.5 - t) * (0.5 - t), 0.75 - t * t, 0.5 * (0.5 + t) * (0.5 + t)); }

@@ -1,27 +1,30 @@
 import {
-  BlendMode,
   FilterMode,
   MipmapMode,
   Skia,
   TileMode,
   type SkImage,
-  type SkPaint,
+  type SkMatrix,
   type SkRuntimeEffect,
+  type SkShader,
 } from '@shopify/react-native-skia';
 import { TILE_PIXELS } from '@/constants/packageKinds';
 import { clearanceInk, reliefInk, TINT_STOPS_FT } from '@/constants/terrain';
 import { METRES_PER_FOOT, METRES_PER_NM } from '@/constants/units';
-import type { Viewport } from '@/models/camera';
+import type { Box, Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import type { ClearanceBands } from '@/services/terrain/clearance';
+import { patchesOf } from '@/services/terrain/patches';
 import { pointsPerNm } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import type { Own, Painter } from '../surface/painter';
 import { imagePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
-import { CLEARANCE_FLAGS, HATCH_GAPS, RELIEF } from './shaders';
+import { clearanceSource, HATCH_PITCH_PT, RELIEF } from './shaders';
 
 const NIGHT_BRIGHTNESS = 0.7;
+// Further than a fling or a pinch goes before JavaScript paints again.
+const COVERED_SCREENS = 3;
 // Slopes flatten as texels grow, so they are steepened more the further a texel is past this size.
 const TRUE_SLOPE_TEXEL_M = 18;
 const STEEPENING = 0.35;
@@ -42,106 +45,95 @@ function effectOf(source: string): SkRuntimeEffect {
   return effect;
 }
 
-function shadeCells(
+/** In points east and south of the view's middle. */
+const fromMiddle = ({ x, y, scale }: Viewport, box: Box): Box => ({
+  x: (box.x - x) * scale,
+  y: (box.y - y) * scale,
+  width: box.width * scale,
+  height: box.height * scale,
+});
+
+const texelPt = ({ scale }: Viewport, { box, part }: TileCell<SkImage>): number =>
+  (box.width * scale) / part.width / TILE_PIXELS;
+
+function placing(view: Viewport, cell: TileCell<SkImage>): SkMatrix {
+  const size = texelPt(view, cell);
+  const { x, y } = fromMiddle(view, cell.box);
+  const whole = size * TILE_PIXELS;
+  return Skia.Matrix([size, 0, x - cell.part.x * whole, 0, size, y - cell.part.y * whole, 0, 0, 1]);
+}
+
+const texelsOf = (image: SkImage, matrix: SkMatrix): SkShader =>
+  image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Nearest,
+    MipmapMode.None,
+    matrix,
+  );
+
+function shade<Piece extends { box: Box }>(
   own: Own,
-  { view, cells }: TerrainScene,
-  { source, blend }: { source: string; blend: BlendMode },
-  uniforms: (texelPt: number) => number[],
+  view: Viewport,
+  pieces: Piece[],
+  shaderOf: (piece: Piece) => SkShader,
 ): Painter {
   const paint = own(imagePaint());
-  paint.setBlendMode(blend);
   return recordForView(own, view, (canvas) => {
     canvas.translate(view.width / 2, view.height / 2);
     canvas.rotate(-view.bearingDeg, 0, 0);
-    for (const { image, part, box } of cells) {
-      const side = box.width * view.scale;
-      const to = {
-        x: (box.x - view.x) * view.scale,
-        y: (box.y - view.y) * view.scale,
-        width: side,
-        height: side,
-      };
-      const whole = side / part.width;
-      const texelPt = whole / TILE_PIXELS;
-      const placing = Skia.Matrix([
-        texelPt,
-        0,
-        to.x - part.x * whole,
-        0,
-        texelPt,
-        to.y - part.y * whole,
-        0,
-        0,
-        1,
-      ]);
-      const texels = image.makeShaderOptions(
-        TileMode.Clamp,
-        TileMode.Clamp,
-        FilterMode.Nearest,
-        MipmapMode.None,
-      );
-      paint.setShader(
-        own(effectOf(source).makeShaderWithChildren(uniforms(texelPt), [own(texels)], placing)),
-      );
-      canvas.drawRect(to, paint);
+    for (const piece of pieces) {
+      paint.setShader(shaderOf(piece));
+      canvas.drawRect(fromMiddle(view, piece.box), paint);
     }
   });
 }
 
-export function reliefPainter(own: Own, scene: TerrainScene): Painter {
-  const { tints, sea, unsurveyed } = reliefInk[scene.isNight ? 'night' : 'day'];
+export function reliefPainter(own: Own, { view, cells, isNight }: TerrainScene): Painter {
+  const { tints, sea, unsurveyed } = reliefInk[isNight ? 'night' : 'day'];
   const palette = [
     ...TINT_STOPS_FT.map((feet) => feet * METRES_PER_FOOT),
     ...[...tints, sea, unsurveyed].flatMap((color) => [...Skia.Color(color)]),
   ];
-  const metresPerPt = METRES_PER_NM / pointsPerNm(scene.view, mercator);
-  return shadeCells(own, scene, { source: RELIEF, blend: BlendMode.SrcOver }, (texelPt) => {
-    const texelM = texelPt * metresPerPt;
-    return [(texelM / TRUE_SLOPE_TEXEL_M) ** STEEPENING / texelM, ...palette];
+  const metresPerPt = METRES_PER_NM / pointsPerNm(view, mercator);
+  return shade(own, view, cells, (cell) => {
+    const texelM = texelPt(view, cell) * metresPerPt;
+    const uniforms = [(texelM / TRUE_SLOPE_TEXEL_M) ** STEEPENING / texelM, ...palette];
+    const texels = own(texelsOf(cell.image, Skia.Matrix()));
+    return own(effectOf(RELIEF).makeShaderWithChildren(uniforms, [texels], placing(view, cell)));
   });
 }
 
-/** Turns the three flags into inks: hatch where not known, then amber, then red in its place. */
-function inkingPaint(isNight: boolean): SkPaint {
-  const [hatch, amber, red] = [clearanceInk.hatch, clearanceInk.amber, clearanceInk.red].map(
-    (color) => Skia.Color(color),
-  );
-  return imagePaint(
-    [0, 1, 2, 3].flatMap((channel) => {
-      const dim = isNight && channel < 3 ? NIGHT_BRIGHTNESS : 1;
-      return [
-        -hatch[channel],
-        dim * amber[channel],
-        dim * (red[channel] - amber[channel]),
-        0,
-        hatch[channel],
-      ];
-    }),
-  );
+function premultiplied(color: string, brightness: number): number[] {
+  const [red, green, blue, alpha] = Skia.Color(color);
+  return [...[red, green, blue].map((level) => level * brightness * alpha), alpha];
 }
 
-/** The layer starts out unknown, so a tile that is missing, loading or damaged stays hatched. */
+/** Covers the view and far round it. A tile that is missing, loading or damaged is hatched. */
 export function clearancePainter(
   own: Own,
-  scene: TerrainScene,
+  { view, cells, isNight }: TerrainScene,
   { redFromM, amberFromM }: ClearanceBands,
 ): Painter {
-  const inking = own(inkingPaint(scene.isNight));
-  const hatchGaps = own(imagePaint());
-  hatchGaps.setShader(own(effectOf(HATCH_GAPS).makeShader([])));
-  const raiseFlags = shadeCells(
-    own,
-    scene,
-    { source: CLEARANCE_FLAGS, blend: BlendMode.Screen },
-    () => [redFromM, amberFromM],
+  const brightness = isNight ? NIGHT_BRIGHTNESS : 1;
+  const uniforms = [
+    redFromM,
+    amberFromM,
+    ((view.x + view.y) * view.scale) % HATCH_PITCH_PT,
+    ...premultiplied(clearanceInk.red, brightness),
+    ...premultiplied(clearanceInk.amber, brightness),
+    ...premultiplied(clearanceInk.hatch, 1),
+  ];
+  function coloring(layers: TileCell<SkImage>[]): SkShader {
+    const tiles = layers.map((cell) => own(texelsOf(cell.image, placing(view, cell))));
+    return own(effectOf(clearanceSource(tiles.length)).makeShaderWithChildren(uniforms, tiles));
+  }
+  const unknown = coloring([]);
+  const reach = (COVERED_SCREENS * Math.hypot(view.width, view.height)) / view.scale;
+  const area = { x: view.x - reach, y: view.y - reach, width: 2 * reach, height: 2 * reach };
+  return shade(own, view, patchesOf(area, cells), (patch) =>
+    patch.cells.length > 0 ? coloring(patch.cells) : unknown,
   );
-  return (canvas, frame) => {
-    'worklet';
-    canvas.saveLayer(inking);
-    canvas.drawPaint(hatchGaps);
-    raiseFlags(canvas, frame);
-    canvas.restore();
-  };
 }
 
 export function oneOverAnother(under: Painter, over: Painter): Painter {

@@ -100,15 +100,11 @@ test('the wheel, a double tap and a pinch zoom about the fingers, and a flick co
   await page.mouse.move(spot.x, spot.y);
   await expectZoom(1.99, 2.01, () => page.mouse.wheel(0, -240));
   await expectZoom(1.99, 2.01, () => page.mouse.dblclick(spot.x, spot.y));
-  await expectZoom(1.3, 2.05, () =>
-    Promise.all([
-      touch('touchStart', ...fingers(60)),
-      ...[63, 66, 70].map((gap) => touch('touchMove', ...fingers(gap))),
-    ]).then(async () => {
-      for (let gap = 75; gap <= 120; gap += 5) await touch('touchMove', ...fingers(gap));
-      await touch('touchEnd');
-    }),
-  );
+  await expectZoom(1.3, 2.05, async () => {
+    await touch('touchStart', ...fingers(60));
+    for (let gap = 64; gap <= 120; gap += 4) await touch('touchMove', ...fingers(gap));
+    await touch('touchEnd');
+  });
 
   const before = await app.restingView();
   const start = Date.now() / 1000;

@@ -32,7 +32,7 @@ export function CourseIndicator({
   }
 
   return (
-    <View role="img" aria-label={inWords()} style={styles.scale}>
+    <View accessible role="img" aria-label={inWords()} style={styles.scale}>
       <View style={styles.rail} />
       {DOTS_NM.map((nm) => (
         <View

@@ -140,6 +140,16 @@ test('the colouring has exact edges, hatches what is unknown, and is off on the 
     await expect.poll(() => colorsAlong(300)).toEqual(['clear', 'other']);
     await expect(app.text(/^\D+ AGL$/)).toBeVisible();
   });
+
+  await test.step('the hatch stands out from a chart that is dimmed for the night', async () => {
+    await page.evaluate(() => isogon.services.settings.change({ appearance: 'night' }));
+    await expect(async () => {
+      const { at } = await app.pixels();
+      const greens = Array.from({ length: 48 }, (_, x) => at(50 + x, 300)[1]);
+      expect(Math.max(...greens)).toBeLessThan(160);
+      expect(Math.max(...greens) - Math.min(...greens)).toBeGreaterThan(30);
+    }).toPass({ timeout: 30_000 });
+  });
 });
 
 test('the Terrain layer is a map with heights on its strip and cards, and is idle while still', async ({
@@ -178,7 +188,7 @@ test('the Terrain layer is a map with heights on its strip and cards, and is idl
   await app.button('Layers').click();
   await app.toggle(/^Terrain warning/).click();
   await app.button('Close Layers').click({ position: { x: 30, y: 30 } });
-  await expect(app.text('Ground clearance under')).toBeVisible();
+  await expect(app.text('Clearance under')).toBeVisible();
   await expect(async () => {
     await workDone();
     await page.waitForTimeout(2200);

@@ -11,8 +11,12 @@ export const clearanceInk = {
   hatch: 'rgba(90,94,110,0.55)',
 } as const;
 
+/** The day's gray is the very shade of a dimmed chart, so the night has a lighter one. */
+export const hatchInk = (isNight: boolean): string =>
+  isNight ? 'rgba(175,180,195,0.5)' : clearanceInk.hatch;
+
 /** The elevations at which the Terrain layer's tints are pure. */
-export const TINT_STOPS_FT = [0, 1000, 2500, 4500, 7000, 10000];
+export const TINT_STOPS_FT = [0, 1000, 3000, 5000, 7000, 10000];
 
 // No tint is red or amber, which are kept for ground near the aircraft's altitude.
 export const reliefInk = {

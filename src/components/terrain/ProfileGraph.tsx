@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { AMBER_WITHIN_FT, clearanceInk, RED_WITHIN_FT } from '@/constants/terrain';
+import { AMBER_WITHIN_FT, clearanceInk, hatchInk, RED_WITHIN_FT } from '@/constants/terrain';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useServices } from '@/hooks/useServices';
@@ -64,7 +64,7 @@ function useFlyingAltitudeFt(): number | null {
 /** The ground from the side, in the map's red and amber where it is near the aircraft's altitude. */
 export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   const [width, setWidth] = useState(0);
   const flyingFt = useFlyingAltitudeFt() ?? Infinity;
   const altitudeFt = flyingFt - highest.elevationFt < ALTITUDE_SHOWN_WITHIN_FT ? flyingFt : null;
@@ -95,6 +95,7 @@ export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps
 
   return (
     <View
+      accessible
       role="img"
       aria-label="Terrain profile"
       style={styles.graph}
@@ -122,7 +123,7 @@ export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps
             .filter(({ tops }) => tops.length === 0)
             .map(hatching)
             .join('')}
-          stroke={clearanceInk.hatch}
+          stroke={hatchInk(isNight)}
         />
         {altitudeFt !== null && (
           <Path

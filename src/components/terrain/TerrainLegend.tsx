@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import {
   AMBER_WITHIN_FT,
   clearanceInk,
+  hatchInk,
   RED_WITHIN_FT,
   reliefInk,
   TINT_STOPS_FT,
@@ -18,7 +19,8 @@ import { formatFeet } from '@/utils/format';
 import { Glass } from '../common/Glass';
 import { Text, TextScaleLimit } from '../common/Text';
 
-const STOP_WIDTH = 32;
+// On the narrowest phone the legend ends left of the airplane, which Track Up sets low.
+const STOP_WIDTH = 19;
 const RAMP_WIDTH = STOP_WIDTH * TINT_STOPS_FT.length;
 const RAMP_HEIGHT = 8;
 const SWATCH = 10;
@@ -35,7 +37,7 @@ const KEYS = [
 ];
 
 const Caption = ({ children }: { children: string }): ReactNode => (
-  <Text variant="label" color="secondary">
+  <Text variant="label" color="secondary" style={styles.part}>
     {children}
   </Text>
 );
@@ -44,7 +46,7 @@ function ElevationRamp(): ReactNode {
   const { tints } = reliefInk[useTheme().isNight ? 'night' : 'day'];
   return (
     <View style={styles.part}>
-      <Caption>Elevation, thousands of feet</Caption>
+      <Caption>Elevation, 1,000 ft</Caption>
       <Svg aria-hidden width={RAMP_WIDTH} height={RAMP_HEIGHT}>
         <Defs>
           <LinearGradient id="elevation">
@@ -79,11 +81,12 @@ function ClearanceKey({ hasTerrain }: { hasTerrain: boolean }): ReactNode {
   const whyOff = useStore(useServices().terrain.store, ({ clearance }) =>
     typeof clearance === 'string' ? WHY_OFF[clearance] : null,
   );
+  const { isNight } = useTheme();
   if (!hasTerrain) return <Caption>Terrain unknown: see Downloads</Caption>;
   if (whyOff) return <Caption>{whyOff}</Caption>;
   return (
     <View style={styles.part}>
-      <Caption>Ground clearance under</Caption>
+      <Caption>Clearance under</Caption>
       <View style={styles.keys}>
         {KEYS.map(({ label, fill }) => (
           <View key={label} style={styles.key}>
@@ -93,7 +96,7 @@ function ClearanceKey({ hasTerrain }: { hasTerrain: boolean }): ReactNode {
               ) : (
                 <Path
                   d="M0 5L5 0M0 10L10 0M5 10L10 5"
-                  stroke={clearanceInk.hatch}
+                  stroke={hatchInk(isNight)}
                   strokeWidth={1.5}
                 />
               )}
@@ -123,15 +126,13 @@ export function TerrainLegend(): ReactNode {
 
 const styles = StyleSheet.create({
   legend: {
-    maxWidth: '100%',
     gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: space.sm,
+    padding: space.sm,
     pointerEvents: 'none',
   },
-  part: { gap: 3 },
+  part: { width: RAMP_WIDTH, gap: 3 },
   stops: { flexDirection: 'row' },
   stop: { width: STOP_WIDTH },
-  keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 3 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -9,7 +9,7 @@ import {
   type SkShader,
 } from '@shopify/react-native-skia';
 import { TILE_PIXELS } from '@/constants/packageKinds';
-import { clearanceInk, reliefInk, TINT_STOPS_FT } from '@/constants/terrain';
+import { clearanceInk, hatchInk, reliefInk, TINT_STOPS_FT } from '@/constants/terrain';
 import { METRES_PER_FOOT, METRES_PER_NM } from '@/constants/units';
 import type { Box, Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
@@ -122,7 +122,7 @@ export function clearancePainter(
     ((view.x + view.y) * view.scale) % HATCH_PITCH_PT,
     ...premultiplied(clearanceInk.red, brightness),
     ...premultiplied(clearanceInk.amber, brightness),
-    ...premultiplied(clearanceInk.hatch, 1),
+    ...premultiplied(hatchInk(isNight), 1),
   ];
   function coloring(layers: TileCell<SkImage>[]): SkShader {
     const tiles = layers.map((cell) => own(texelsOf(cell.image, placing(view, cell))));

@@ -11,6 +11,8 @@ const [SIDE, UNSURVEYED] = [TILE_PIXELS, VOID_POST];
 // Across this many pixels a projection is straight to within a small part of a post.
 const PATCH = 16;
 const KNOTS = SIDE / PATCH + 1;
+// A post this near an edge counts on both sides, so that rounding cannot drop it from both.
+const ON_EDGE = 1e-5;
 
 /** One height pixel for each pixel of a tile. */
 export type HeightTile = Uint32Array;
@@ -47,10 +49,13 @@ export function drawSurvey(
     const bottom = Math.max(ys[corner], ys[corner + 1], ys[below], ys[below + 1]);
     const nearestColumn = Math.floor((left + right) / 2);
     const nearestRow = Math.floor((top + bottom) / 2);
-    const firstColumn = Math.max(0, Math.min(nearestColumn, Math.ceil(left - 0.5)));
-    const lastColumn = Math.min(width - 1, Math.max(nearestColumn, Math.floor(right - 0.5)));
-    const firstRow = Math.max(0, Math.min(nearestRow, Math.ceil(top - 0.5)));
-    const lastRow = Math.min(height - 1, Math.max(nearestRow, Math.floor(bottom - 0.5)));
+    const firstColumn = Math.max(0, Math.min(nearestColumn, Math.ceil(left - 0.5 - ON_EDGE)));
+    const lastColumn = Math.min(
+      width - 1,
+      Math.max(nearestColumn, Math.floor(right - 0.5 + ON_EDGE)),
+    );
+    const firstRow = Math.max(0, Math.min(nearestRow, Math.ceil(top - 0.5 - ON_EDGE)));
+    const lastRow = Math.min(height - 1, Math.max(nearestRow, Math.floor(bottom - 0.5 + ON_EDGE)));
     let highest = UNCOVERED;
     let voids = 0;
     for (let row = firstRow; row <= lastRow; row++) {

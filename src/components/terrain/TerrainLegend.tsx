@@ -12,6 +12,7 @@ import {
 } from '@/constants/terrain';
 import { space } from '@/constants/theme';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
@@ -37,7 +38,7 @@ const KEYS = [
 ];
 
 const Caption = ({ children }: { children: string }): ReactNode => (
-  <Text variant="label" color="secondary" style={styles.part}>
+  <Text variant="label" color="secondary">
     {children}
   </Text>
 );
@@ -85,7 +86,7 @@ function ClearanceKey({ hasTerrain }: { hasTerrain: boolean }): ReactNode {
   if (!hasTerrain) return <Caption>Terrain unknown: see Downloads</Caption>;
   if (whyOff) return <Caption>{whyOff}</Caption>;
   return (
-    <View style={styles.part}>
+    <>
       <Caption>Clearance under</Caption>
       <View style={styles.keys}>
         {KEYS.map(({ label, fill }) => (
@@ -105,7 +106,7 @@ function ClearanceKey({ hasTerrain }: { hasTerrain: boolean }): ReactNode {
           </View>
         ))}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -113,12 +114,19 @@ export function TerrainLegend(): ReactNode {
   const hasTerrain = usePackagesInUse('terrain').length > 0;
   const relief = useSetting('layer') === 'terrain' && hasTerrain;
   const colored = useSetting('showTerrainWarning');
+  const isSideways = usePanelLayout().form === 'sideways';
   if (!relief && !colored) return null;
   return (
     <TextScaleLimit value={1.2}>
       <Glass corner="row" role="group" aria-label="Terrain legend" style={styles.legend}>
-        {relief && <ElevationRamp />}
-        {colored && <ClearanceKey hasTerrain={hasTerrain} />}
+        <View style={isSideways ? styles.low : styles.narrow}>
+          {relief && <ElevationRamp />}
+          {colored && (
+            <View style={styles.part}>
+              <ClearanceKey hasTerrain={hasTerrain} />
+            </View>
+          )}
+        </View>
       </Glass>
     </TextScaleLimit>
   );
@@ -126,11 +134,13 @@ export function TerrainLegend(): ReactNode {
 
 const styles = StyleSheet.create({
   legend: {
-    gap: 6,
-    padding: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
     pointerEvents: 'none',
   },
-  part: { width: RAMP_WIDTH, gap: 3 },
+  narrow: { width: RAMP_WIDTH, gap: 6, marginVertical: space.sm },
+  low: { flexDirection: 'row', gap: space.md, marginVertical: 3 },
+  part: { flexShrink: 1, gap: 2 },
   stops: { flexDirection: 'row' },
   stop: { width: STOP_WIDTH },
   keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 3 },

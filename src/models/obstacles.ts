@@ -8,6 +8,6 @@ export interface Obstacle extends LatLon {
 }
 
 /** Nothing this tall or shorter is ever marked or cautioned for. */
-export const UNMARKED_AGL_FT = 500;
+const UNMARKED_AGL_FT = 500;
 
 export const isTall = ({ aglFt }: Pick<Obstacle, 'aglFt'>): boolean => aglFt > UNMARKED_AGL_FT;

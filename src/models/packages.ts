@@ -24,7 +24,7 @@ const MOST_CHUNK_BYTES = 16 * 1024 * 1024;
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** One edition of one package, as the manifest offers it. */
-export const packageListingSchema = z.object({
+const packageListingSchema = z.object({
   /** Names the file on the phone too, so it can hold no path. */
   id: z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,119}$/),
   kind: z.enum(PACKAGE_KINDS),

@@ -44,7 +44,7 @@ export interface Motion {
   moving: boolean;
 }
 
-export function confine(view: Viewport, { extent }: CameraLimits): Viewport {
+function confine(view: Viewport, { extent }: CameraLimits): Viewport {
   'worklet';
   return {
     ...view,

@@ -34,7 +34,7 @@ export function boxAround(points: Point[]): Box {
 }
 
 /** Sorts items, and splits them wherever one lies more than `spread` past the first of its group. */
-export function groupNear<Item>(
+function groupNear<Item>(
   items: Item[],
   at: (item: Item) => number,
   spread: number,

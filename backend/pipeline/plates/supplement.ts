@@ -6,7 +6,7 @@ const NAME = 'CHART SUPPLEMENT';
 
 const dayOf = (at: number): string => new Date(at).toISOString().slice(0, 10);
 
-export const supplementEntry = (faaId: string, pdfs: string[]): Procedure => ({
+const supplementEntry = (faaId: string, pdfs: string[]): Procedure => ({
   id: plateId(faaId, 'supplement', NAME),
   airportIdent: faaId,
   name: NAME,

@@ -2,7 +2,7 @@ import { formatBytes } from '@/utils/format';
 import type { Verb } from '../verb';
 import { buildPlates, type PlateSources, type PlatesReport } from './buildPlates';
 
-export function describePlates(report: PlatesReport): string {
+function describePlates(report: PlatesReport): string {
   const { listings, listed, present, pages, georeferenced, failures, noPosition } = report;
   return [
     ...noPosition.map((line) => `No position on ${line}`),

@@ -1,7 +1,7 @@
 import { Geodesic } from 'geographiclib-geodesic';
 import type { LatLon } from '@/models/geo';
 
-/** GeographicLib on the spec's sphere, in nautical miles: the oracle for our own geodesy. */
+/** GeographicLib on the app's sphere, in nautical miles: the oracle for our own geodesy. */
 const sphere = new Geodesic.Geodesic(3440.065, 0);
 
 export function between(from: LatLon, to: LatLon) {

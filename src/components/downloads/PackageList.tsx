@@ -118,6 +118,8 @@ export function PackageList({ entries, query, header, footer }: PackageListProps
       tabIndex={0}
       data={isSearching ? searchPackages(entries, query).map(cardOf) : sections()}
       renderItem={({ item }) => item}
+      initialNumToRender={6}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={isSearching ? null : header}

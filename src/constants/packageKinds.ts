@@ -12,7 +12,7 @@ export const KIND_NAMES: Record<PackageKind, string> = {
   terrain: 'Terrain',
   canadaTopo: 'Canada Topo',
   plates: 'Plates',
-  diagrams: 'Airport diagrams',
+  diagrams: 'Airport Diagrams',
 };
 
 /** How long an edition lasts. Null never expires. */

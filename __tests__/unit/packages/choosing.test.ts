@@ -121,7 +121,7 @@ describe('Ready to fly?', () => {
         fix: [klamath],
       },
       plates: { state: 'lacking', fix: california },
-      terrain: { state: 'unknown', detail: 'None is known for part of the way' },
+      terrain: { state: 'unknown', detail: 'No package is known for part of the way' },
     });
   });
 

@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 /** With less than this for each cell, the names are set smaller. */
 const ROOMY_CELL = 70;
 
+// Percent. A cell may outgrow its share and wrap the row, so that large text breaks no word.
+const NEARLY_EQUAL = 96;
+
 interface ChoiceProps<Value extends string> {
   label: string;
   /** Each value with its name, in order. */
@@ -47,7 +50,11 @@ export function Choice<Value extends string>({
             role={asTabs ? 'tab' : 'radio'}
             aria-selected={asTabs ? chosen : undefined}
             aria-checked={asTabs ? undefined : chosen}
-            style={[styles.cell, !asTabs && styles.equal, chosen && styles.chosen]}
+            style={[
+              styles.cell,
+              !asTabs && { minWidth: `${NEARLY_EQUAL / values.length}%` },
+              chosen && styles.chosen,
+            ]}
             onPress={() => onChange(option)}
           >
             <Text
@@ -74,6 +81,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 1, borderRadius: radius.badge },
-  equal: { flexBasis: 0 },
   chosen: { backgroundColor: colors.accentWash },
 }));

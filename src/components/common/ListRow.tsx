@@ -11,12 +11,13 @@ import { Touchable } from './Touchable';
 interface RowLabelProps {
   title: string;
   detail?: string;
+  /** At the right, or under the title where both do not fit. */
+  value?: string;
   icon?: IconName;
   iconTone?: Tone;
 }
 
 interface ListRowProps extends RowLabelProps {
-  value?: string;
   /** Takes the chevron's place. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -33,7 +34,7 @@ interface OptionRowProps extends RowLabelProps {
   onPress: () => void;
 }
 
-function RowLabel({ title, detail, icon, iconTone = 'accent' }: RowLabelProps): ReactNode {
+function RowLabel({ title, detail, value, icon, iconTone = 'accent' }: RowLabelProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, onFill } = TONES[iconTone];
@@ -44,11 +45,18 @@ function RowLabel({ title, detail, icon, iconTone = 'accent' }: RowLabelProps): 
           <Icon name={icon} size={17} color={onFill} />
         </View>
       )}
-      <View style={styles.words}>
-        <Text variant="row">{title}</Text>
-        {detail && (
-          <Text variant="caption" color="secondary">
-            {detail}
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant="row">{title}</Text>
+          {detail && (
+            <Text variant="caption" color="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {value && (
+          <Text variant="row" color="secondary" style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
@@ -56,16 +64,11 @@ function RowLabel({ title, detail, icon, iconTone = 'accent' }: RowLabelProps): 
   );
 }
 
-export function ListRow({ value, accessory, onPress, ...label }: ListRowProps): ReactNode {
+export function ListRow({ accessory, onPress, ...label }: ListRowProps): ReactNode {
   const styles = useStyles();
   const content = (
     <>
       <RowLabel {...label} />
-      {value && (
-        <Text variant="row" color="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {accessory ?? (onPress && <Icon name="chevron-forward" size={17} color="secondary" />)}
     </>
   );
@@ -128,8 +131,15 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.tile,
   },
-  words: { flex: 1 },
-  value: { maxWidth: '62%', textAlign: 'right' },
+  words: { flexGrow: 1, flexShrink: 1 },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  value: { flexShrink: 1 },
   track: { width: 50, padding: 2, borderRadius: radius.round, backgroundColor: colors.switchOff },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accentFill },
   knob: {

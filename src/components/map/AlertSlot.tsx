@@ -1,4 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 import { ALERT_KINDS, type MapAlert } from '@/models/mapAlert';
 import { formatCount } from '@/utils/format';
 import { Banner } from '../common/Banner';
@@ -13,22 +17,30 @@ const byUrgency = (a: MapAlert, b: MapAlert): number =>
 /** The most urgent alert, with a count that opens the others. */
 export function AlertSlot({
   kinds = ALERT_KINDS,
+  style,
 }: {
   kinds?: readonly MapAlert['kind'][];
+  style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const raised = [
     ...useDeviceAlerts(),
     ...useObstacleAlerts(),
     ...usePositionAlerts(),
     ...usePermissionAlerts(),
-  ].filter(({ kind }) => kinds.includes(kind));
-  const [dismissed, setDismissed] = useState<string[]>([]);
+  ];
+  const { store, setDismissedAlerts } = useServices().map;
+  const dismissed = useStore(store, (state) => state.dismissedAlerts);
   const [showsAll, setShowsAll] = useState(false);
 
-  const stillDismissed = dismissed.filter((id) => raised.some((alert) => alert.id === id));
-  if (stillDismissed.length < dismissed.length) setDismissed(stillDismissed);
+  // An alert that has ended shows again when its condition recurs.
+  useEffect(() => {
+    const lasting = dismissed.filter((id) => raised.some((alert) => alert.id === id));
+    if (lasting.length < dismissed.length) setDismissedAlerts(lasting);
+  });
 
-  const alerts = raised.filter(({ id }) => !dismissed.includes(id)).sort(byUrgency);
+  const alerts = raised
+    .filter(({ id, kind }) => kinds.includes(kind) && !dismissed.includes(id))
+    .sort(byUrgency);
   const others = alerts.length - 1;
   if (showsAll && others < 1) setShowsAll(false);
   const toggle = {
@@ -37,15 +49,18 @@ export function AlertSlot({
     onPress: () => setShowsAll(!showsAll),
   };
 
-  return (showsAll ? alerts : alerts.slice(0, 1)).map(
+  const banners = (showsAll ? alerts : alerts.slice(0, 1)).map(
     ({ id, tone, message, action, dismissible }, index) => (
       <Banner
         key={id}
         tone={tone}
         message={message}
         actions={[...(action ? [action] : []), ...(index === 0 && others > 0 ? [toggle] : [])]}
-        onDismiss={dismissible ? () => setDismissed([...dismissed, id]) : undefined}
+        onDismiss={dismissible ? () => setDismissedAlerts([...dismissed, id]) : undefined}
       />
     ),
   );
+  return banners.length > 0 && <View style={[styles.stack, style]}>{banners}</View>;
 }
+
+const styles = StyleSheet.create({ stack: { gap: space.xs } });

@@ -92,9 +92,9 @@ export function MapControls({ surface, unreadable, onClearArea }: MapControlsPro
             inOneRow={sideways || width >= ONE_ROW_STRIP_MIN_WIDTH}
             small={sideways || width < NARROW_WIDTH}
           />
-          <Through style={styles.alerts}>
+          <Through style={sideways ? styles.alertsInRow : styles.alerts}>
             <MapPart name="Alerts">
-              <AlertSlot />
+              <AlertSlot style={sideways && styles.besideChips} />
             </MapPart>
             <StatusChips surface={surface} unreadable={unreadable} />
           </Through>
@@ -140,6 +140,8 @@ const styles = StyleSheet.create({
   head: { gap: space.sm },
   clearOfButtons: { marginRight: 2 * (CHART_TARGET + space.sm) },
   alerts: { gap: space.xs, maxWidth: NOTICE_MAX_WIDTH },
+  alertsInRow: { flexDirection: 'row', gap: space.sm },
+  besideChips: { width: '48%' },
   middle: { flex: 1, flexDirection: 'row', gap: space.sm, minHeight: CHART_TARGET },
   leftColumn: { flexShrink: 1, justifyContent: 'flex-end', gap: space.sm },
   rightColumn: { minWidth: BUTTONS_LENGTH },

@@ -47,7 +47,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
             onPress={() => go(to)}
           >
             <Emblem size={56} {...emblem} />
-            <Text variant="caption" weight="medium" centered>
+            <Text variant="caption" weight="medium" centered maxFontSizeMultiplier={1.1}>
               {label}
             </Text>
           </Touchable>

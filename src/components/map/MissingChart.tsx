@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useSetting } from '@/hooks/useSetting';
 import { covers } from '@/utils/bounds';
@@ -12,6 +13,7 @@ export function MissingChart({ surface }: { surface: SurfaceHandle }): ReactNode
   const layer = useSetting('layer');
   const charts = usePackagesInUse(layer);
   const place = mercator.toGround(useRestingView(surface));
-  if (charts.some((chart) => covers(chart, place))) return null;
+  const atRest = useStore(surface.sighting, (sighting) => sighting.atRest);
+  if (!atRest || charts.some((chart) => covers(chart, place))) return null;
   return <MissingChartCard kind={layer} place={place} />;
 }

@@ -1,7 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { space } from '@/constants/theme';
 import { useNavigator } from '@/hooks/useNavigator';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
@@ -12,7 +10,7 @@ import { isMagneticModelOld } from '@/utils/magnetic';
 import { Chip } from '../common/Chip';
 import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
-import { Through } from '../common/Through';
+import { StatusRow } from '../common/StatusRow';
 import { DownloadsChip } from '../downloads/DownloadsChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { PlateChips } from '../plates/PlateChips';
@@ -42,8 +40,11 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
   const modelIsOld = useStore(time, ({ now }) => isMagneticModelOld(now));
   const layer = useSetting('layer');
   return (
-    <Through style={styles.row}>
+    <StatusRow>
       <SimulatedChip overChart />
+      <MapPart name="Placed position">
+        <PlacedChip />
+      </MapPart>
       <StaleChartChip surface={surface} />
       <ExpiredChip subject="Database" editions={usePackagesInUse('database')} overChart />
       {unreadable.map(({ id, region }) => (
@@ -66,9 +67,6 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
           onPress={retry}
         />
       ))}
-      <MapPart name="Placed position">
-        <PlacedChip />
-      </MapPart>
       <MapPart name="TFR status">
         <TfrChip surface={surface} />
       </MapPart>
@@ -82,10 +80,6 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
         <Chip overChart tone="caution" label="Not an aeronautical chart" />
       )}
       {modelIsOld && <Chip overChart tone="caution" icon="compass" label="Old magnetic model" />}
-    </Through>
+    </StatusRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-});

@@ -23,6 +23,8 @@ interface MapState {
   drawing: boolean;
   card: MapCardRef | null;
   broken: BrokenPart[];
+  /** Ids of the alerts that the pilot has put away, on the map or on a plate. */
+  dismissedAlerts: string[];
 }
 
 export type MapFocus = { place: LatLon } | { bounds: Bounds };
@@ -36,6 +38,7 @@ export interface MapService {
   setDrawing(drawing: boolean): void;
   openCard(card: MapCardRef): void;
   closeCard(): void;
+  setDismissedAlerts(ids: string[]): void;
   reportBroken(part: BrokenPart): Cancel;
   /** Stops following and moves the map to a place or an area. */
   focusOn(focus: MapFocus): void;
@@ -52,7 +55,12 @@ const LOWER_48: Camera = { ...mercator.toPlane({ lat: 39, lon: -97 }), scale: 24
 
 export function createMapService({ keyValues }: Pick<Ports, 'keyValues'>): MapService {
   const view = createStoredStore(keyValues, VIEW_FORMAT, { camera: LOWER_48, following: true });
-  const store = createStore<MapState>(() => ({ drawing: false, card: null, broken: [] }));
+  const store = createStore<MapState>(() => ({
+    drawing: false,
+    card: null,
+    broken: [],
+    dismissedAlerts: [],
+  }));
   const events = new EventEmitter<{ focus: [MapFocus] }>();
 
   return {
@@ -64,6 +72,7 @@ export function createMapService({ keyValues }: Pick<Ports, 'keyValues'>): MapSe
     setDrawing: (drawing) => store.setState({ drawing }),
     openCard: (card) => store.setState({ card }),
     closeCard: () => store.setState({ card: null }),
+    setDismissedAlerts: (dismissedAlerts) => store.setState({ dismissedAlerts }),
     reportBroken(part) {
       store.setState(({ broken }) => ({ broken: [...broken, part] }));
       return () =>

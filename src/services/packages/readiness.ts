@@ -98,8 +98,9 @@ function judge(needs: Need[], trip: Trip): Verdict {
     const detail = others.length > 0 ? `${first} (and ${others.length} more)` : first;
     return { state: 'lacking', detail, fix: [...fix] };
   }
-  if (held.size === 0) return unknown('None is known for this flight');
-  if (needs.some((need) => need.length === 0)) return unknown('None is known for part of the way');
+  if (held.size === 0) return unknown('No package is known for this flight');
+  if (needs.some((need) => need.length === 0))
+    return unknown('No package is known for part of the way');
   return { state: 'ready', detail: describeHeld([...held], moments[1]), fix: [] };
 }
 

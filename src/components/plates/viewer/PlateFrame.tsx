@@ -83,7 +83,7 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
           >
             <Through style={styles.head}>
               {header}
-              {!card && status}
+              {status}
             </Through>
             {card || pins}
           </Through>

@@ -1,8 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { TARGET } from '@/constants/layout';
-import { space } from '@/constants/theme';
 import { useAirport } from '@/hooks/useAirport';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
@@ -18,7 +15,7 @@ import { Chip } from '../../common/Chip';
 import { Dialog } from '../../common/Dialog';
 import { ExpiredChip } from '../../common/ExpiredChip';
 import { SimulatedChip } from '../../common/SimulatedChip';
-import { Through } from '../../common/Through';
+import { StatusRow } from '../../common/StatusRow';
 import { PlacedChip } from '../../tools/PlacedChip';
 import { NotamCountChip } from '../../weather/NotamCountChip';
 import { TaxiChip } from '../TaxiChip';
@@ -90,7 +87,7 @@ export function PlateStatus({
     <Chip overChart tone="caution" icon="warning" label={label} />
   );
   return (
-    <Through style={styles.row}>
+    <StatusRow>
       <SimulatedChip overChart />
       <PlacedChip />
       {shown && (
@@ -113,17 +110,6 @@ export function PlateStatus({
         </>
       )}
       <TaxiChip shownPlateId={mark.plateId} />
-    </Through>
+    </StatusRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: space.sm,
-    minHeight: TARGET,
-  },
-});

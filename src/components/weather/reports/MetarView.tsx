@@ -90,7 +90,7 @@ export function NoReport({ stationId }: { stationId: string | null }): ReactNode
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  wide: { width: '45%' },
-  narrow: { width: '27.4%' },
+  wide: { minWidth: '42%', paddingRight: space.xs },
+  narrow: { minWidth: '27%', paddingRight: space.xs },
   text: { gap: 6 },
 });

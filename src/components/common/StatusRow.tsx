@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TARGET } from '@/constants/layout';
 import { space } from '@/constants/theme';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { Through } from './Through';
 
 /** Chips over a chart, the gravest first. They wrap, or scroll where there is no height to spare. */
-export function StatusRow({ children }: { children: ReactNode }): ReactNode {
-  if (!useIsShortScreen())
-    return <Through style={[styles.row, styles.wrapping]}>{children}</Through>;
+export function StatusRow({
+  scrolls,
+  children,
+}: {
+  scrolls: boolean;
+  children: ReactNode;
+}): ReactNode {
+  if (!scrolls) return <Through style={[styles.row, styles.wrapping]}>{children}</Through>;
   return (
     <ScrollView
       horizontal

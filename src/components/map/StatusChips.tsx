@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNavigator } from '@/hooks/useNavigator';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
@@ -40,7 +41,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
   const modelIsOld = useStore(time, ({ now }) => isMagneticModelOld(now));
   const layer = useSetting('layer');
   return (
-    <StatusRow>
+    <StatusRow scrolls={useIsShortScreen()}>
       <SimulatedChip overChart />
       <MapPart name="Placed position">
         <PlacedChip />

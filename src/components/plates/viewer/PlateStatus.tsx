@@ -77,9 +77,11 @@ function Notams({ ident }: AirportMark): ReactNode {
 export function PlateStatus({
   mark,
   shown,
+  inOneRow,
 }: {
   mark: PlateMark;
   shown: ShownPage | null;
+  inOneRow: boolean;
 }): ReactNode {
   const { plates } = useServices();
   const superseded = useStore(plates.opened, (held) => held.superseded);
@@ -87,7 +89,7 @@ export function PlateStatus({
     <Chip overChart tone="caution" icon="warning" label={label} />
   );
   return (
-    <StatusRow>
+    <StatusRow scrolls={inOneRow}>
       <SimulatedChip overChart />
       <PlacedChip />
       {shown && (

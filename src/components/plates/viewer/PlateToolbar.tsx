@@ -90,4 +90,7 @@ export function PlateToolbar({ mark, shown, modes, inOneRow }: PlateToolbarProps
   );
 }
 
-const styles = StyleSheet.create({ bar: { padding: 6, gap: 2 }, row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  bar: { minWidth: 76, padding: 6, gap: 2 },
+  row: { flexDirection: 'row' },
+});

@@ -71,7 +71,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           mark={mark}
           plate={plate}
           atSides={atSides}
-          status={<PlateStatus mark={mark} shown={shown} />}
+          status={<PlateStatus inOneRow={atSides && hasCard} mark={mark} shown={shown} />}
           pins={<PinRow inOneRow={!atSides} mark={mark} shown={shown} />}
           toolbar={
             <PlateToolbar

@@ -90,7 +90,7 @@ export function NoReport({ stationId }: { stationId: string | null }): ReactNode
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  wide: { minWidth: '42%', paddingRight: space.xs },
-  narrow: { minWidth: '27%', paddingRight: space.xs },
+  wide: { minWidth: '42%', paddingRight: space.sm },
+  narrow: { minWidth: '27%', paddingRight: space.sm },
   text: { gap: 6 },
 });

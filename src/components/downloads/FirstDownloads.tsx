@@ -3,12 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { OUTDATED_WARNING, SPACE_FACTOR } from '@/constants/downloads';
 import { space } from '@/constants/theme';
+import { useMinute } from '@/hooks/useMinute';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import type { PackageKind } from '@/models/packages';
 import { packageAt, packagesAround } from '@/services/packages/coverage';
 import { totalBytes } from '@/services/packages/editions';
 import { stillToFetch, type PackageEntry } from '@/services/packages/overview';
+import { hasExpired } from '@/utils/cycles';
 import { formatBytes } from '@/utils/format';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
@@ -46,6 +48,7 @@ interface PickRowProps {
 }
 
 function PickRow({ entry, purpose, picked, onChange }: PickRowProps): ReactNode {
+  const isExpired = hasExpired(entry.edition, useMinute());
   const label = (
     <>
       <Emblem icon={KIND_ICONS[entry.kind]} size={36} />
@@ -73,6 +76,7 @@ function PickRow({ entry, purpose, picked, onChange }: PickRowProps): ReactNode 
       onPress={() => onChange(!picked)}
     >
       {label}
+      {isExpired && <Badge tone="danger" label="Expired" />}
       <Icon
         name={picked ? 'checkmark-circle' : 'ellipse-outline'}
         size={26}

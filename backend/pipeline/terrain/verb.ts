@@ -6,7 +6,7 @@ import type { TerrainEdition } from './publishTerrain';
 export const terrainVerb: Verb = (program, { now }) => {
   program
     .command('terrain')
-    .description('cut elevation data into a package of height tiles')
+    .description('Cuts elevation data into a package of height tiles')
     .argument('<inputs...>', '.hgt cells (plain, gzipped or zipped) or GeoTIFFs, in metres')
     .requiredOption('--region <name>', 'the name that pilots see, such as "Cascades"')
     .option('--credit <text>', "the credit that the data's licence asks for")

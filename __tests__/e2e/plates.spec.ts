@@ -6,10 +6,16 @@ const PLATE = /^Plate /;
 const ILS = 'ILS OR LOC RWY 14R';
 const install = ['database', 'plates', 'diagrams'];
 const onFinal = fixAt(47.6, -122.362, { trackDeg: 150, groundSpeedKt: 0, altitudeFt: 1400 });
-const BFI = { lat: 47.53, lon: -122.302, label: 'BFI', waypoint: { kind: 'airport', ident: 'BFI' } };
+const BFI = {
+  lat: 47.53,
+  lon: -122.302,
+  label: 'BFI',
+  waypoint: { kind: 'airport', ident: 'BFI' },
+};
 
 const title = (app, name) => app.button(`${name}. Choose another plate`);
-const setActive = (app, point) => app.page.evaluate((to) => isogon.services.activePoint.set(to), point);
+const setActive = (app, point) =>
+  app.page.evaluate((to) => isogon.services.activePoint.set(to), point);
 const count = async (app, matches) => (await app.pixels()).where(matches).length;
 const isPaper = (rgb) => Math.min(...rgb) === 255;
 const isRedInk = ([red, green, blue]) => red > 190 && green < 80 && blue < 80;
@@ -24,7 +30,10 @@ async function switchTo(app, name) {
   await openFromList(app, name);
 }
 
-test("case I: the destination's approach is 2 taps away, and the plate stays as it was left", async ({ app, page }) => {
+test("case I: the destination's approach is 2 taps away, and the plate stays as it was left", async ({
+  app,
+  page,
+}) => {
   await app.launch({ install, controls: { held: onFinal } });
   await setActive(app, BFI);
   await app.button('Plates').click();
@@ -42,7 +51,9 @@ test("case I: the destination's approach is 2 taps away, and the plate stays as 
   const fitted = await app.restingView(PLATE);
   await page.mouse.move(120, 560);
   await page.mouse.wheel(0, -360);
-  await expect.poll(async () => (await app.restingView(PLATE)).scale).toBeGreaterThan(2.5 * fitted.scale);
+  await expect
+    .poll(async () => (await app.restingView(PLATE)).scale)
+    .toBeGreaterThan(2.5 * fitted.scale);
   const { x, y, scale } = await app.restingView(PLATE);
   await page.setViewportSize(SIZES.sideways);
   await app.button('Map').click();
@@ -98,7 +109,10 @@ test('a plate is measured on, written on and laid over the map', async ({ app, p
   await app.button('Plates').click();
   await app.button('Rotate').click();
   await expect(async () => {
-    const spot = planeToScreen(await app.restingView(PLATE), screenToPlane(view, { x: 130, y: 250 }));
+    const spot = planeToScreen(
+      await app.restingView(PLATE),
+      screenToPlane(view, { x: 130, y: 250 }),
+    );
     expect(spot.x).toBeGreaterThan(250);
     expect(isRedInk((await app.pixels()).at(spot.x, spot.y))).toBe(true);
   }).toPass({ timeout: 30_000 });
@@ -112,13 +126,18 @@ test('a plate is measured on, written on and laid over the map', async ({ app, p
   await expect.poll(() => count(app, isPaper)).toBeLessThan(5000);
 });
 
-test('after landing a chip offers the diagram, and on a tablet it stands beside the map', async ({ app, page }) => {
+test('after landing a chip offers the diagram, and on a tablet it stands beside the map', async ({
+  app,
+  page,
+}) => {
   await app.launch({ install, controls: { held: { ...onFinal, groundSpeedKt: 80 } } });
   await app.button('Plates').click();
   await openFromList(app, ILS);
   const offer = app.button('Taxi diagram for BFI');
   await expect(offer).toBeHidden();
-  await app.set({ held: fixAt(47.53, -122.302, { trackDeg: 150, groundSpeedKt: 0, altitudeFt: 20 }) });
+  await app.set({
+    held: fixAt(47.53, -122.302, { trackDeg: 150, groundSpeedKt: 0, altitudeFt: 20 }),
+  });
   await expect(offer).toBeVisible();
   await expect(title(app, `BFI · ${ILS}`)).toBeVisible();
   await offer.click();
@@ -127,12 +146,20 @@ test('after landing a chip offers the diagram, and on a tablet it stands beside 
   await page.setViewportSize(SIZES.tablet);
   await app.toggle('Split with the map').click();
   await expect(app.toggle('Center')).toBeVisible();
-  const halvesWithAirplane = async () => new Set((await app.pixels()).where(isOwnshipBlue).map(({ x }) => x < 590)).size;
+  const halvesWithAirplane = async () =>
+    new Set((await app.pixels()).where(isOwnshipBlue).map(({ x }) => x < 590)).size;
   await expect.poll(halvesWithAirplane).toBe(2);
 });
 
-test('cases J (first) and K (second): a cold start offline brings all back, with no bright frame at night', async ({ app, page }) => {
-  await app.launch({ install: [...install, 'sectional'], controls: { held: onFinal }, settings: { appearance: 'night' } });
+test('cases J (first) and K (second): a cold start offline brings all back, with no bright frame at night', async ({
+  app,
+  page,
+}) => {
+  await app.launch({
+    install: [...install, 'sectional'],
+    controls: { held: onFinal },
+    settings: { appearance: 'night' },
+  });
   const stopFilming = await filmBrightness(page);
   await setActive(app, BFI);
   await app.button('Plates').click();
@@ -140,7 +167,10 @@ test('cases J (first) and K (second): a cold start offline brings all back, with
   await app.button('Map').click();
   await app.openFromMenu('Downloads');
   await app.button('Delete Seattle Sectional').click();
-  await page.getByRole('dialog').getByRole('button', { name: /^(Cancel|Keep)/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Cancel|Keep)/ })
+    .click();
   await app.button('Close').click();
   await app.drag({ x: 200, y: 300 }, { x: 140, y: 380 });
   const { x, y, scale } = await app.restingView();
@@ -149,7 +179,9 @@ test('cases J (first) and K (second): a cold start offline brings all back, with
   await app.set({ online: false });
   await app.restart();
   expect(await app.restingView()).toMatchObject({ x, y, scale });
-  await expect.poll(() => shadesWithin(app, { x: 20, y: 300, width: 280, height: 300 })).toBeGreaterThan(10);
+  await expect
+    .poll(() => shadesWithin(app, { x: 20, y: 300, width: 280, height: 300 }))
+    .toBeGreaterThan(10);
   await expect(page.getByRole('region', { name: 'Flight data' })).toContainText('BFI');
   await app.button('Plates').click();
   await expect(title(app, `BFI · ${ILS}`)).toBeVisible();

@@ -34,11 +34,7 @@ export function boxAround(points: Point[]): Box {
 }
 
 /** Sorts items, and splits them wherever one lies more than `spread` past the first of its group. */
-function groupNear<Item>(
-  items: Item[],
-  at: (item: Item) => number,
-  spread: number,
-): Item[][] {
+function groupNear<Item>(items: Item[], at: (item: Item) => number, spread: number): Item[][] {
   const groups: Item[][] = [];
   for (const item of [...items].sort((a, b) => at(a) - at(b))) {
     const group = groups.at(-1);

@@ -70,7 +70,8 @@ export function OwnshipLayer({
   const isPlaced = position?.source === 'manual';
 
   useEffect(() => {
-    const shown = position && (isLive ? position : { ...position, groundSpeedKt: null, accuracyM: null });
+    const shown =
+      position && (isLive ? position : { ...position, groundSpeedKt: null, accuracyM: null });
     surface.setFix(shown && ground && toPlaneFix(ground, shown));
   }, [surface, ground, position, isLive]);
   useEffect(() => () => surface.setFix(null), [surface]);

@@ -29,6 +29,46 @@ function knotsOf(survey: Survey, { z, x, y }: TileAddress): { x: number; y: numb
   });
 }
 
+/** For each pixel of a patch, the first and last post under it along one of the survey's axes. */
+interface Spans {
+  first: Int32Array;
+  last: Int32Array;
+}
+
+const emptySpans = (): Spans => ({
+  first: new Int32Array(PATCH * PATCH),
+  last: new Int32Array(PATCH * PATCH),
+});
+
+/**
+ * The patch's first line of pixels runs from `a` to `b` on the axis, and its last from `c` to `d`.
+ * Returns the step from one line's spans to the next: 0 on a grid of degrees, where all are alike.
+ */
+function fillSpans({ first, last }: Spans, [a, b, c, d]: number[], postCount: number): number {
+  const place = (along: number, line: number): number =>
+    (a + ((b - a) * along) / PATCH) * (1 - line / PATCH) +
+    (c + ((d - c) * along) / PATCH) * (line / PATCH);
+  const lines = a === c && b === d ? 1 : PATCH;
+  for (let line = 0, at = 0; line < lines; line++) {
+    let [nearStart, farStart] = [place(0, line), place(0, line + 1)];
+    for (let along = 1; along <= PATCH; along++, at++) {
+      const nearEnd = place(along, line);
+      const farEnd = place(along, line + 1);
+      const low = Math.min(nearStart, farStart, nearEnd, farEnd);
+      const high = Math.max(nearStart, farStart, nearEnd, farEnd);
+      const nearest = Math.floor((low + high) / 2);
+      first[at] = Math.max(0, Math.min(nearest, Math.ceil(low - 0.5 - ON_EDGE)));
+      last[at] = Math.min(postCount - 1, Math.max(nearest, Math.floor(high - 0.5 + ON_EDGE)));
+      nearStart = nearEnd;
+      farStart = farEnd;
+    }
+  }
+  return lines === 1 ? 0 : PATCH;
+}
+
+const reaches = (corners: number[], postCount: number): boolean =>
+  Math.max(...corners) >= 0 && Math.min(...corners) <= postCount;
+
 /** Gives each pixel the highest post that stands in it or, if none does, the nearest post. */
 export function drawSurvey(
   tile: HeightTile,
@@ -38,28 +78,13 @@ export function drawSurvey(
 ): void {
   const { width, height } = survey;
   const knots = knotsOf(survey, address);
-  const xs = new Float64Array((PATCH + 1) ** 2);
-  const ys = new Float64Array((PATCH + 1) ** 2);
+  const [columns, rows] = [emptySpans(), emptySpans()];
 
-  function highestUnder(corner: number): number {
-    const below = corner + PATCH + 1;
-    const left = Math.min(xs[corner], xs[corner + 1], xs[below], xs[below + 1]);
-    const right = Math.max(xs[corner], xs[corner + 1], xs[below], xs[below + 1]);
-    const top = Math.min(ys[corner], ys[corner + 1], ys[below], ys[below + 1]);
-    const bottom = Math.max(ys[corner], ys[corner + 1], ys[below], ys[below + 1]);
-    const nearestColumn = Math.floor((left + right) / 2);
-    const nearestRow = Math.floor((top + bottom) / 2);
-    const firstColumn = Math.max(0, Math.min(nearestColumn, Math.ceil(left - 0.5 - ON_EDGE)));
-    const lastColumn = Math.min(
-      width - 1,
-      Math.max(nearestColumn, Math.floor(right - 0.5 + ON_EDGE)),
-    );
-    const firstRow = Math.max(0, Math.min(nearestRow, Math.ceil(top - 0.5 - ON_EDGE)));
-    const lastRow = Math.min(height - 1, Math.max(nearestRow, Math.floor(bottom - 0.5 + ON_EDGE)));
+  function highestUnder(columnSpan: number, rowSpan: number): number {
     let highest = UNCOVERED;
     let voids = 0;
-    for (let row = firstRow; row <= lastRow; row++) {
-      for (let column = firstColumn; column <= lastColumn; column++) {
+    for (let row = rows.first[rowSpan]; row <= rows.last[rowSpan]; row++) {
+      for (let column = columns.first[columnSpan]; column <= columns.last[columnSpan]; column++) {
         const metres = posts[row * width + column];
         if (metres === UNSURVEYED) voids = VOID;
         else highest = Math.max(highest, heightPixel(metres));
@@ -72,22 +97,16 @@ export function drawSurvey(
     const [a, b, c, d] = [0, 1, KNOTS, KNOTS + 1].map(
       (step) => knots[patchY * KNOTS + patchX + step],
     );
-    const isInside =
-      Math.max(a.x, b.x, c.x, d.x) >= 0 &&
-      Math.min(a.x, b.x, c.x, d.x) <= width &&
-      Math.max(a.y, b.y, c.y, d.y) >= 0 &&
-      Math.min(a.y, b.y, c.y, d.y) <= height;
-    if (!isInside) return;
-    for (let at = 0; at < xs.length; at++) {
-      const across = (at % (PATCH + 1)) / PATCH;
-      const down = Math.floor(at / (PATCH + 1)) / PATCH;
-      xs[at] = (a.x + (b.x - a.x) * across) * (1 - down) + (c.x + (d.x - c.x) * across) * down;
-      ys[at] = (a.y + (b.y - a.y) * across) * (1 - down) + (c.y + (d.y - c.y) * across) * down;
-    }
+    const xs = [a.x, b.x, c.x, d.x];
+    const ys = [a.y, c.y, b.y, d.y];
+    if (!reaches(xs, width) || !reaches(ys, height)) return;
+    const columnStep = fillSpans(columns, xs, width);
+    const rowStep = fillSpans(rows, ys, height);
     for (let y = 0; y < PATCH; y++) {
       const start = (patchY * PATCH + y) * SIDE + patchX * PATCH;
       for (let x = 0; x < PATCH; x++) {
-        tile[start + x] = overlaid(tile[start + x], highestUnder(y * (PATCH + 1) + x));
+        const highest = highestUnder(y * columnStep + x, x * rowStep + y);
+        tile[start + x] = overlaid(tile[start + x], highest);
       }
     }
   }

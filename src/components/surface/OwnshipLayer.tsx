@@ -1,4 +1,4 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, useEffect } from 'react';
 import { AIRPLANE_OUTLINE } from '@/constants/symbols';
 import { ink } from '@/constants/chartInks';
@@ -7,15 +7,18 @@ import { planeToScreen } from '@/utils/camera';
 import { toPlaneFix } from '@/utils/glide';
 import { clipToRegion, type Region } from './clipToRegion';
 import { drawPill, makePill, useLabelFont } from './labels';
-import type { Painter } from './painter';
-import { fillPaint, strokePaint } from './paints';
+import type { Own, Painter } from './painter';
+import { fillPaint, imagePaint, strokePaint } from './paints';
+import { makeSprite } from './sprite';
 import { usePainter, useSurface } from './surfaceHooks';
 
 const AIRPLANE = Skia.Path.MakeFromSVGString(AIRPLANE_OUTLINE)!;
 const SYMBOL_RADIUS = 20;
+const SYMBOL_BOX = { x: -25, y: -25, width: 50, height: 50 };
 const TICK_REACH = 6;
 const NOTE_DROP = 36;
 
+const PLAIN = imagePaint();
 const LIVE = fillPaint(ink.ownship);
 const STALE = fillPaint(ink.ownshipStale);
 const OUTLINE = strokePaint(ink.light, 4);
@@ -76,29 +79,45 @@ export function OwnshipLayer({
   }, [surface, ground, position, isLive]);
   useEffect(() => () => surface.setFix(null), [surface]);
 
-  const makePainter = useCallback((): Painter => {
-    const body = [SHADOW, OUTLINE, isLive ? LIVE : STALE];
-    const note = font && staleNote !== null ? makePill(font, staleNote) : null;
+  const makePainter = useCallback(
+    (own: Own): Painter => {
+      const body = [SHADOW, OUTLINE, isLive ? LIVE : STALE];
+      const note = font && staleNote !== null ? makePill(font, staleNote) : null;
+      const airplane = own(
+        makeSprite(SYMBOL_BOX, (canvas) =>
+          body.forEach((paint) => canvas.drawPath(AIRPLANE, paint)),
+        ),
+      );
+      const whole = { x: 0, y: 0, width: airplane.width(), height: airplane.height() };
 
-    return (canvas, frame) => {
-      'worklet';
-      if (!frame.ownship) return;
-      const { x, y } = planeToScreen(frame, frame.ownship);
-      const { angleDeg, accuracy, minuteReach } = frame.ownship;
-      if (within) clipToRegion(canvas, within, frame);
-      canvas.translate(x, y);
-      if (isPlaced) return drawCrosshair(canvas);
-      if (note) drawPill(canvas, note, { x: 0, y: NOTE_DROP });
-      if (accuracy * frame.scale > 4) {
-        for (const paint of ACCURACY) canvas.drawCircle(0, 0, accuracy * frame.scale, paint);
-      }
-      // With no track, an airplane would point somewhere that nobody measured.
-      if (angleDeg === null) return body.forEach((paint) => canvas.drawCircle(0, 0, 9, paint));
-      canvas.rotate(angleDeg - frame.bearingDeg, 0, 0);
-      drawTrackLine(canvas, minuteReach * frame.scale, trackMinutes);
-      for (const paint of body) canvas.drawPath(AIRPLANE, paint);
-    };
-  }, [isPlaced, font, staleNote, isLive, trackMinutes, within]);
+      return (canvas, frame) => {
+        'worklet';
+        if (!frame.ownship) return;
+        const { x, y } = planeToScreen(frame, frame.ownship);
+        const { angleDeg, accuracy, minuteReach } = frame.ownship;
+        if (within) clipToRegion(canvas, within, frame);
+        canvas.translate(x, y);
+        if (isPlaced) return drawCrosshair(canvas);
+        if (note) drawPill(canvas, note, { x: 0, y: NOTE_DROP });
+        if (accuracy * frame.scale > 4) {
+          for (const paint of ACCURACY) canvas.drawCircle(0, 0, accuracy * frame.scale, paint);
+        }
+        // With no track, an airplane would point somewhere that nobody measured.
+        if (angleDeg === null) return body.forEach((paint) => canvas.drawCircle(0, 0, 9, paint));
+        canvas.rotate(angleDeg - frame.bearingDeg, 0, 0);
+        drawTrackLine(canvas, minuteReach * frame.scale, trackMinutes);
+        canvas.drawImageRectOptions(
+          airplane,
+          whole,
+          SYMBOL_BOX,
+          FilterMode.Linear,
+          MipmapMode.None,
+          PLAIN,
+        );
+      };
+    },
+    [isPlaced, font, staleNote, isLive, trackMinutes, within],
+  );
   usePainter('ownship', makePainter);
 
   return null;

@@ -32,11 +32,11 @@ function ringPainter(rings: (RangeRing & { pill: Pill })[], { strokes }: typeof 
     for (const { radius, centreDrop, pill } of rings) {
       const { x, y } = planeToScreen(frame, { x: ownship.x, y: ownship.y + centreDrop });
       const reach = radius * frame.scale;
-      for (const paint of strokes) canvas.drawCircle(x, y, reach, paint);
-      drawPill(canvas, pill, {
-        x: x + reach * LABEL_DIRECTION.x,
-        y: y + reach * LABEL_DIRECTION.y,
-      });
+      // Away from the origin, rounding makes Skia take a circle for an ellipse and shade all inside it.
+      canvas.translate(x, y);
+      for (const paint of strokes) canvas.drawCircle(0, 0, reach, paint);
+      drawPill(canvas, pill, { x: reach * LABEL_DIRECTION.x, y: reach * LABEL_DIRECTION.y });
+      canvas.translate(-x, -y);
     }
   };
 }

@@ -5,13 +5,13 @@ import {
   type SkRect,
   type SkRSXform,
 } from '@shopify/react-native-skia';
-import { PixelRatio } from 'react-native';
 import { ink } from '@/constants/chartInks';
 import { ARROWHEAD_OUTLINE } from '@/constants/symbols';
 import { trafficInk } from '@/constants/traffic';
 import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { Point } from '@/models/geo';
 import { fillPaint, strokePaint } from '../surface/paints';
+import { makeSprite, SPRITE_PIXELS_PER_PT } from '../surface/sprite';
 
 const DIAMOND_OUTLINE = 'M0-9L9 0L0 9L-9 0Z';
 const THREAT_GROWTH = 28 / 22;
@@ -34,7 +34,6 @@ const CELL = 36;
 const INKED = { width: 24, height: 28 };
 const LINE_WIDTH = 4.5;
 export const LONGEST_LINE_PT = 240;
-const PIXELS_PER_PT = Math.max(2, Math.ceil(PixelRatio.get()));
 
 const PLAIN = Skia.Paint();
 
@@ -65,29 +64,22 @@ function drawColumn(canvas: SkCanvas, look: Look): void {
 
 /** Every symbol on one image, so that any number of targets is one draw. */
 export function makeSpriteSheet(): SkImage {
-  const columns = LOOK_NAMES.length * FADE_OPACITIES.length;
-  const surface = Skia.Surface.Make(
-    columns * CELL * PIXELS_PER_PT,
-    (3 * CELL + LONGEST_LINE_PT) * PIXELS_PER_PT,
-  )!;
-  const canvas = surface.getCanvas();
+  const width = LOOK_NAMES.length * FADE_OPACITIES.length * CELL;
+  const height = 3 * CELL + LONGEST_LINE_PT;
   const veil = Skia.Paint();
   // On a phone, `saveLayer` frees its copy of a plain rectangle before it reads it.
-  const column = Skia.XYWHRect(-CELL / 2, 0, CELL, surface.height());
-  canvas.scale(PIXELS_PER_PT, PIXELS_PER_PT);
-  canvas.translate(CELL / 2, 0);
-  for (const look of LOOK_NAMES) {
-    for (const opacity of FADE_OPACITIES) {
-      veil.setAlphaf(opacity);
-      canvas.saveLayer(veil, column);
-      drawColumn(canvas, look);
-      canvas.restore();
-      canvas.translate(CELL, 0);
+  const column = Skia.XYWHRect(-CELL / 2, 0, CELL, height);
+  return makeSprite({ x: -CELL / 2, y: 0, width, height }, (canvas) => {
+    for (const look of LOOK_NAMES) {
+      for (const opacity of FADE_OPACITIES) {
+        veil.setAlphaf(opacity);
+        canvas.saveLayer(veil, column);
+        drawColumn(canvas, look);
+        canvas.restore();
+        canvas.translate(CELL, 0);
+      }
     }
-  }
-  const sheet = surface.makeImageSnapshot();
-  surface.dispose();
-  return sheet;
+  });
 }
 
 /** A piece of a mark's column, and how far down it the mark's own position lies. */
@@ -112,14 +104,14 @@ function drawCuts(
     const cos = Math.cos((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
     const sin = Math.sin((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
     sources.push({
-      x: ((column + 0.5) * CELL - width / 2) * PIXELS_PER_PT,
-      y: top * PIXELS_PER_PT,
-      width: width * PIXELS_PER_PT,
-      height: height * PIXELS_PER_PT,
+      x: ((column + 0.5) * CELL - width / 2) * SPRITE_PIXELS_PER_PT,
+      y: top * SPRITE_PIXELS_PER_PT,
+      width: width * SPRITE_PIXELS_PER_PT,
+      height: height * SPRITE_PIXELS_PER_PT,
     });
     placings.push({
-      scos: cos / PIXELS_PER_PT,
-      ssin: sin / PIXELS_PER_PT,
+      scos: cos / SPRITE_PIXELS_PER_PT,
+      ssin: sin / SPRITE_PIXELS_PER_PT,
       tx: mark.x - (cos * width) / 2 + sin * pivot,
       ty: mark.y - (sin * width) / 2 - cos * pivot,
     });

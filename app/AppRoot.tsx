@@ -13,6 +13,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { ToastAnnouncer } from '@/components/common/ToastView';
 import { LABEL_FONT_SIZE, LabelFontContext } from '@/components/surface/labels';
 import { DAY_THEME, NIGHT_THEME } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
@@ -49,6 +50,7 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
             <LabelFontContext value={labelFont}>
               <StatusBar style={isNight ? 'light' : 'dark'} />
               {(fontsLoaded || fontError) && <RootNavigator />}
+              <ToastAnnouncer />
             </LabelFontContext>
           </ThemeContext>
         </ServicesContext>

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TARGET } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,9 @@ interface BannerProps {
 
 export function Banner({ tone, message, actions = [], onDismiss }: BannerProps): ReactNode {
   const { fill, onFill } = TONES[tone];
+  // A traffic alert's figures change faster than they can be spoken.
+  const [firstMessage] = useState(message);
+  useAnnouncement(firstMessage);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}>
       <Icon name="warning" size={18} color={onFill} />

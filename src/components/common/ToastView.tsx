@@ -4,9 +4,16 @@ import { useStore } from 'zustand';
 import { CHART_TARGET } from '@/constants/layout';
 import { radius, shadow, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Mounted once, since several screens can show the same toast. */
+export function ToastAnnouncer(): null {
+  useAnnouncement(useStore(useServices().toasts.store, ({ toast }) => toast?.message));
+  return null;
+}
 
 export function ToastView(): ReactNode {
   const styles = useStyles();
@@ -20,7 +27,7 @@ export function ToastView(): ReactNode {
   }
 
   return (
-    <View role="status" aria-live="polite" style={styles.toast}>
+    <View role="status" style={styles.toast}>
       <Text variant="detail" weight="medium" color="onFill" style={styles.message}>
         {toast.message}
       </Text>

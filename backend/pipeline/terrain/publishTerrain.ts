@@ -73,7 +73,10 @@ function encode(tile: HeightTile): Promise<Buffer> {
   }
   const raw = { width: TILE_PIXELS, height: TILE_PIXELS, channels: 3 } as const;
   // Lossless, so these set only how hard it tries. Effort 0 is 2.6 times the size; more gains 1%.
-  return sharp(rgb, { raw }).webp({ lossless: true, effort: 1, quality: 1 }).toBuffer();
+  // `exact` skips the search for transparent pixels to tidy, which is half of the time.
+  return sharp(rgb, { raw })
+    .webp({ lossless: true, effort: 1, quality: 1, exact: true })
+    .toBuffer();
 }
 
 async function cutPyramid(

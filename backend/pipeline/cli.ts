@@ -1,29 +1,26 @@
 import { Command } from 'commander';
 import { runCommand } from '../runCommand';
-import { addressesVerb } from './addresses/verb';
-import { appVersionVerb } from './build/appVersionVerb';
-import { buildVerb } from './build/verb';
-import { chartVerb } from './chart/verb';
-import { databaseVerb } from './database/verb';
-import { georefVerb } from './georef/verb';
-import { platesVerb } from './plates/verb';
 import { removeScratchInUse } from './scratch';
-import { terrainVerb } from './terrain/verb';
+import type { Verb } from './verb';
 
-const program = new Command('packages').description('Builds the packages that Isogon downloads');
-const verbs = [
-  chartVerb,
-  databaseVerb,
-  platesVerb,
-  georefVerb,
-  terrainVerb,
-  addressesVerb,
-  buildVerb,
-  appVersionVerb,
-];
-for (const addVerb of verbs) addVerb(program, { now: Date.now });
+// Loading every verb's libraries would cost each command most of a second.
+const VERBS = new Map<string, () => Promise<Verb>>([
+  ['chart', async () => (await import('./chart/verb')).chartVerb],
+  ['database', async () => (await import('./database/verb')).databaseVerb],
+  ['plates', async () => (await import('./plates/verb')).platesVerb],
+  ['georef', async () => (await import('./georef/verb')).georefVerb],
+  ['terrain', async () => (await import('./terrain/verb')).terrainVerb],
+  ['addresses', async () => (await import('./addresses/verb')).addressesVerb],
+  ['build', async () => (await import('./build/verb')).buildVerb],
+  ['app-version', async () => (await import('./build/appVersionVerb')).appVersionVerb],
+]);
 
 process.on('exit', removeScratchInUse);
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 
-runCommand(() => program.parseAsync());
+runCommand(async () => {
+  const program = new Command('packages').description('Builds the packages that Isogon downloads');
+  const named = VERBS.get(process.argv[2]);
+  for (const load of named ? [named] : VERBS.values()) (await load())(program, { now: Date.now });
+  await program.parseAsync();
+});

@@ -1,19 +1,19 @@
 import { pipeline } from 'node:stream/promises';
 import { Writable } from 'node:stream';
-import { parse } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 import { latLonSchema, type LatLon } from '@/models/geo';
 import { errorMessage } from '@/utils/errorMessage';
 import type { InputFile } from './inputs';
 
 const MOST_TITLE_ROWS = 10;
 const MOST_ROW_BYTES = 100_000;
+const DELIMITERS = [',', '|', ';', '\t'];
 
 export type CsvRow<Column extends string> = Record<Column, string>;
 
 export interface CsvLayout<Column extends string> {
   columns: readonly Column[];
   encoding: 'utf8' | 'latin1';
-  delimiter?: string;
 }
 
 /** Where each column is, or null for a row that names none of them, such as a title. */
@@ -26,25 +26,24 @@ function locateColumns(cells: string[], columns: readonly string[]): number[] | 
   return places;
 }
 
-/**
- * Streams the named columns of each row, trimmed. Blank rows and a title above the header are
- * passed over. Any failure, one thrown by `take` included, names the file and the row.
- */
-export async function readCsv<const Column extends string>(
+/** False, with no row taken, where this delimiter gives no header. */
+async function readDelimited<Column extends string>(
   file: InputFile,
-  { columns, encoding, delimiter = ',' }: CsvLayout<Column>,
+  delimiter: string,
+  { columns, encoding }: CsvLayout<Column>,
   take: (row: CsvRow<Column>) => void,
-): Promise<void> {
-  const noHeader = `no header has the column ${columns[0]}, with "${delimiter}" between columns`;
+): Promise<boolean> {
+  const noHeader = new Error();
   let places: number[] | null = null;
   let width = 0;
   let rowNumber = 0;
   let titleRows = 0;
+  let hasRows = false;
 
   function takeCells(cells: string[]): void {
     if (cells.every((cell) => cell.trim() === '')) return;
     if (!places) {
-      if (titleRows++ > MOST_TITLE_ROWS) throw new Error(noHeader);
+      if (titleRows++ > MOST_TITLE_ROWS) throw noHeader;
       places = locateColumns(cells, columns);
       width = cells.length;
       return;
@@ -54,6 +53,7 @@ export async function readCsv<const Column extends string>(
       const row = {} as CsvRow<Column>;
       places.forEach((place, index) => (row[columns[index]] = cells[place].trim()));
       take(row);
+      hasRows = true;
     } catch (cause) {
       throw new Error(`row ${rowNumber}: ${errorMessage(cause)}`, { cause });
     }
@@ -82,7 +82,29 @@ export async function readCsv<const Column extends string>(
   });
   try {
     await pipeline(await file.open(), parser, rows);
-    if (!places) throw new Error(noHeader);
+  } catch (error) {
+    const isMisread = error === noHeader || (!places && error instanceof CsvError);
+    if (!isMisread) throw error;
+  }
+  // An empty table would be published as a country with no runways, or no frequencies.
+  if (places && !hasRows) throw new Error('it has a header but no rows');
+  return hasRows;
+}
+
+/**
+ * Streams the named columns of each row, trimmed. Blank rows and a title above the header are
+ * passed over. Any failure, one thrown by `take` included, names the file and the row.
+ */
+export async function readCsv<const Column extends string>(
+  file: InputFile,
+  layout: CsvLayout<Column>,
+  take: (row: CsvRow<Column>) => void,
+): Promise<void> {
+  try {
+    for (const delimiter of DELIMITERS) {
+      if (await readDelimited(file, delimiter, layout, take)) return;
+    }
+    throw new Error(`no header has the column ${layout.columns[0]}`);
   } catch (cause) {
     throw new Error(`${file.name}: ${errorMessage(cause)}`, { cause });
   }

@@ -81,7 +81,7 @@ test.each([
   ['DOF.CSV', csv(MAST_ROW.replace('00501', '1.501')), /AGL is "1.501", not whole feet/],
   ['DOF.CSV', csv(MAST_ROW.replace('01200', '2.000')), /AMSL is "2.000", not whole feet/],
   ['DOF.CSV', csv(MAST_ROW).replace('AMSL', 'TOP'), /column AMSL is missing/],
-  ['DOF.CSV', csv(), /holds no obstacles/],
+  ['DOF.CSV', csv(), /a header but no rows/],
 ])('a bad %s is refused with its cause (%#)', async (name, text, cause) => {
   await expect(read({ [name]: text })).rejects.toThrow(cause);
 });

@@ -9,8 +9,9 @@ import { describeOnRealData, realData } from '../../support/realData';
 
 const NATIONWIDE = realData('feeds/nasr/2026-02-19');
 
-const line = (cells) => cells.map((cell) => `"${cell.replaceAll('"', '""')}"`).join();
-const plain = (rows, end = '\n') => Buffer.from(rows.map(line).join(end) + end, 'latin1');
+const quoted = (cell) => `"${cell.replaceAll('"', '""')}"`;
+const plain = (rows, end = '\n', between = ',') =>
+  Buffer.from(rows.map((cells) => cells.map(quoted).join(between) + end).join(''), 'latin1');
 
 describeOnRealData('importing NASR', () => {
   let folder, tables;
@@ -43,7 +44,9 @@ describeOnRealData('importing NASR', () => {
 
   test.each([
     ['CRLF', (rows) => plain(rows, '\r\n')],
-    ['a BOM', (rows) => `\uFEFF${rows.map(line).join('\n')}`],
+    ['a BOM', (rows) => `\uFEFF${plain(rows).toString('latin1')}`],
+    ['semicolons', (rows) => plain(rows, '\n', ';')],
+    ['tabs', (rows) => plain(rows, '\n', '\t')],
     ['reordered columns', (rows) => plain(rows.map((cells) => cells.toReversed()))],
     ['blank rows', (rows) => plain(rows.flatMap((cells) => [[], cells, cells.map(() => '')]))],
     ['a title', (rows) => plain([['NASR export'], ...rows])],
@@ -58,6 +61,11 @@ describeOnRealData('importing NASR', () => {
       plain(rows.map((cells) => cells.filter((_, at) => rows[0][at] !== 'RWY_LEN')));
     await expect(buildSaved(without)).rejects.toThrow('APT_RWY.csv: the column RWY_LEN is missing');
     expect(existsSync(join(folder.path, `out-${builds}`, 'manifest.json'))).toBe(false);
+  });
+
+  test('a table cut off after its header is refused', async () => {
+    const cutOff = (rows) => plain(rows[0].includes('RWY_LEN') ? [rows[0]] : rows);
+    await expect(buildSaved(cutOff)).rejects.toThrow('APT_RWY.csv: it has a header but no rows');
   });
 
   test('a runway reads the same in both layouts, though its lights moved a column', async () => {

@@ -34,7 +34,7 @@ export function readGazetteer(path: string): Promise<Gazetteer> {
     const file = files.length === 1 ? files[0] : findInput(files, /gaz_place/i);
     if (!file) throw new Error(`${path} holds no gazetteer of places`);
     const { towns, states }: Gazetteer = { towns: [], states: new Map() };
-    await readCsv(file, { columns: COLUMNS, encoding: 'utf8', delimiter: '|' }, (row) => {
+    await readCsv(file, { columns: COLUMNS, encoding: 'utf8' }, (row) => {
       const id = row.GEOID.padStart(7, '0');
       const place = TRUE_CENTRES[id] ?? placeIn(row, 'INTPTLAT', 'INTPTLONG');
       if (!place) throw new Error('it has no position');
@@ -46,7 +46,6 @@ export function readGazetteer(path: string): Promise<Gazetteer> {
       for (const words of spellingsOf(label, id))
         towns.push({ words, label, state, radiusNm, ...place });
     });
-    if (towns.length === 0) throw new Error(`${file.name} lists no places`);
     return { towns, states };
   });
 }

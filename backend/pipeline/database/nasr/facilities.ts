@@ -108,6 +108,5 @@ export async function readFacilities(
     sites.set(siteOf(row), facilityOf(row));
     effectiveDay ||= row.EFF_DATE;
   });
-  if (sites.size === 0) throw new Error('APT_BASE.csv lists no airports');
   return { sites, effectiveDay };
 }

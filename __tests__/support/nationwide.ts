@@ -1,0 +1,11 @@
+import { builtOnce } from './builtOnce';
+import { realData } from './realData';
+
+/** A packages folder that holds the database of every real table. Only read it. */
+export const nationwideDatabase = () =>
+  builtOnce('nationwide', [
+    'database',
+    ...['--nasr', realData('feeds/nasr/2026-02-19')],
+    ...['--dof', realData('feeds/dof/DOF_220807/DOF.agl-500-and-up.DAT.gz')],
+    ...['--ourairports', realData('feeds/ourairports')],
+  ]);

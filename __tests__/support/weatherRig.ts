@@ -34,7 +34,6 @@ export function weatherRig({
     api: Object.fromEntries(Object.keys(asked).map((name) => [name, call(name)])),
     handset: fakeHandset(),
     network: fakeNetwork(),
-    toasts: { shown: [], show: ({ message }) => needs.toasts.shown.push(message) },
     ownship: { store: createStore(() => ({ position: null, lastKnown: null })) },
     activePoint: { store: createStore(() => ({ point: null })) },
     database: { store: createStore(() => ({ edition: null })), all: noDatabase },

@@ -15,6 +15,7 @@ import { createPackageService } from './packages/packageService';
 import { createPlateLibrary } from './plateLibrary/plateLibrary';
 import { createPlateService } from './plates/plateService';
 import { createPressService } from './press/pressService';
+import { guardKeyValues } from './saving/guardedKeyValues';
 import { createSearchService } from './search/searchService';
 import { createSettingsService } from './settings/settingsService';
 import { createTerrainService } from './terrain/terrainService';
@@ -41,6 +42,7 @@ function assemble<Parts extends object>(parts: Parts): Assembly<Parts> {
 /** Each factory names what it needs, and may need only the ports and the services above it. */
 export function createServices(ports: Ports) {
   return assemble({ ...ports, time: createTimeStore(ports.clock) })
+    .add('keyValues', guardKeyValues)
     .add('settings', createSettingsService)
     .add('toasts', createToastService)
     .add('map', createMapService)

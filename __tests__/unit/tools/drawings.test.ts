@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createDrawingService } from '@/services/drawings/drawingService';
 import { INK_TILE_PT, inkTiles, stepAcross } from '@/services/drawings/inkTiles';
+import { guardKeyValues } from '@/services/saving/guardedKeyValues';
 import { createToastService } from '@/services/toasts/toastService';
 import { screenToPlane, withCamera } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
@@ -89,16 +90,18 @@ test('a damaged stroke costs only itself', () => {
   expect(dotsOn(app.restart().onPage('plate'))).toEqual([1, 3]);
 });
 
-test('a stroke that cannot be saved stays on the screen, with a warning', () => {
-  const app = launch({
+test('a stroke that cannot be saved stays on the screen, and the failure is reported', () => {
+  const full = {
     ...memoryKeyValues(),
     set() {
       throw new Error('Storage is full');
     },
-  });
+  };
+  const keyValues = guardKeyValues({ keyValues: full, clock: manualClock() });
+  const app = launch(keyValues);
   app.onPage('plate').add('red', dot(1));
   expect(dotsOn(app.onPage('plate'))).toEqual([1]);
-  expect(app.toast().message).toMatch(/will be lost.*Storage is full/);
+  expect(keyValues.saving.getState().failing).toBe(true);
 });
 
 test('thinning keeps both ends of a stroke', () => {

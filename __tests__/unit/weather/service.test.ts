@@ -1,4 +1,5 @@
 import { ApiError } from '@/models/apiError';
+import { guardKeyValues } from '@/services/saving/guardedKeyValues';
 import { MAX_REPORTS } from '@/services/weather/reportCache';
 import { laterCutOff, pirepsAlong, stationReport } from '@/services/weather/selectors';
 import { agesFrom, formatAge, isReportStale } from '@/utils/weather/age';
@@ -114,15 +115,19 @@ describe('reports', () => {
     expect(held()).toBeDefined();
   });
 
-  test('a full disk is told once, and the report still shows', async () => {
+  test('a full disk is reported, and the report still shows', async () => {
     const set = () => {
       throw new Error('No space');
     };
-    rig = weatherRig({ keyValues: { ...memoryKeyValues(), set } });
+    const keyValues = guardKeyValues({
+      keyValues: { ...memoryKeyValues(), set },
+      clock: rig.clock,
+    });
+    rig = weatherRig({ keyValues });
     await fetchReports('METAR KSEA 071653Z 10SM CLR');
     await fetchReports('METAR KSEA 071753Z 10SM CLR');
     expect(held().raw).toContain('071753Z');
-    expect(rig.toasts.shown).toEqual([expect.stringContaining('could not be saved')]);
+    expect(keyValues.saving.getState().failing).toBe(true);
   });
 });
 

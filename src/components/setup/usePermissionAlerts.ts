@@ -3,9 +3,10 @@ import { useServices } from '@/hooks/useServices';
 import type { MapAlert } from '@/models/mapAlert';
 
 export function usePermissionAlerts(): MapAlert[] {
-  const { internalGps, ownship, packages, handset } = useServices();
+  const { internalGps, ownship, packages, handset, keyValues } = useServices();
   const permission = useStore(internalGps.store, (state) => state.permission);
   const writable = useStore(packages.storage, (state) => state.writable);
+  const savesFail = useStore(keyValues.saving, (state) => state.failing);
   const hasOtherFix = useStore(ownship.store, ({ fix }) => fix !== null);
   const settings = { label: 'Settings', onPress: handset.openSystemSettings };
   const alerts: MapAlert[] = [];
@@ -31,6 +32,15 @@ export function usePermissionAlerts(): MapAlert[] {
       tone: 'caution',
       message: 'No downloads: storage is full or denied',
       action: settings,
+      dismissible: true,
+    });
+  }
+  if (savesFail) {
+    alerts.push({
+      kind: 'storage',
+      id: 'unsavedChanges',
+      tone: 'caution',
+      message: 'Storage is full: changes will be lost if the app closes',
       dismissible: true,
     });
   }

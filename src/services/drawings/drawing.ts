@@ -5,7 +5,6 @@ import type { GroundProjection, LatLon, Point } from '@/models/geo';
 import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { readStored, writeStored, type StoredFormat } from '@/stores/storedStore';
-import { errorMessage } from '@/utils/errorMessage';
 import type { ToastService } from '../toasts/toastService';
 
 /** The ink on one chart or page. Each stroke is stored by itself, as soon as it is drawn. */
@@ -66,12 +65,8 @@ export function openDrawing(
     store.setState(({ strokes }) => ({
       strokes: [...strokes, ...added].sort((a, b) => a.id - b.id),
     }));
-    try {
-      for (const { id, points, ...stroke } of added) {
-        writeStored(keyValues, formatOf(id), { ...stroke, points: points.map(toStored) });
-      }
-    } catch (error) {
-      toasts.show({ message: `This ink will be lost when the app closes: ${errorMessage(error)}` });
+    for (const { id, points, ...stroke } of added) {
+      writeStored(keyValues, formatOf(id), { ...stroke, points: points.map(toStored) });
     }
   }
 

@@ -3,11 +3,8 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/units';
 import type { Cancel, Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { readStored, type StoredFormat, writeStored } from '@/stores/storedStore';
-import { errorMessage } from '@/utils/errorMessage';
 
-export interface CacheNeeds extends Pick<Ports, 'clock' | 'handset' | 'keyValues'> {
-  onSaveFailure(message: string): void;
-}
+export type CacheNeeds = Pick<Ports, 'clock' | 'handset' | 'keyValues'>;
 
 interface SavedCache<State, Heard> {
   store: Readable<State>;
@@ -28,7 +25,7 @@ const BATCH_MS = SECOND_MS / 2;
 const SAVE_HEARD_MS = MINUTE_MS / 2;
 
 export function createSavedCache<State, Saved, Heard>(
-  { clock, handset, keyValues, onSaveFailure }: CacheNeeds,
+  { clock, handset, keyValues }: CacheNeeds,
   { format, restore, toSaved, addHeard }: CacheShape<State, Saved, Heard>,
 ): SavedCache<State, Heard> {
   const store = createStore<State>(() => restore(readStored(keyValues, format)));
@@ -46,11 +43,7 @@ export function createSavedCache<State, Saved, Heard>(
   function save(): void {
     cancelSave?.();
     cancelSave = null;
-    try {
-      writeStored(keyValues, format, toSaved(store.getState()));
-    } catch (error) {
-      onSaveFailure(errorMessage(error));
-    }
+    writeStored(keyValues, format, toSaved(store.getState()));
   }
 
   handset.onForegroundChange(() => {

@@ -11,7 +11,6 @@ import type { Readable } from '@/stores/readable';
 import { boundsAround } from '@/utils/bounds';
 import { reportKey } from '@/utils/weather/merge';
 import type { DatabaseService } from '../database/databaseService';
-import type { ToastService } from '../toasts/toastService';
 import { createFetcher, type Fetcher } from './fetcher';
 import { hold } from './heldNotam';
 import { createNotamCache, type NotamLists } from './notamCache';
@@ -45,7 +44,6 @@ export interface WeatherService extends WeatherIntake {
 interface Needs extends PrefetchNeeds, Pick<Ports, 'clock' | 'handset' | 'keyValues' | 'network'> {
   api: WeatherApi;
   database: Pick<DatabaseService, 'store' | 'all'>;
-  toasts: Pick<ToastService, 'show'>;
 }
 
 const CORRIDOR_NM = 25;
@@ -53,16 +51,10 @@ const CORRIDOR_NM = 25;
 export const areaKey = (bounds: Bounds): string => JSON.stringify(wholeDegrees(bounds));
 
 export function createWeatherService(needs: Needs): WeatherService {
-  const { api, airports, clock, database, toasts } = needs;
-  let hasFailedToSave = false;
-  function onSaveFailure(message: string): void {
-    if (!hasFailedToSave)
-      toasts.show({ message: `Weather could not be saved for use offline. ${message}` });
-    hasFailedToSave = true;
-  }
-  const reports = createReportCache({ ...needs, onSaveFailure });
-  const notams = createNotamCache({ ...needs, onSaveFailure });
-  const tfrs = createTfrCache({ ...needs, onSaveFailure });
+  const { api, airports, clock, database } = needs;
+  const reports = createReportCache(needs);
+  const notams = createNotamCache(needs);
+  const tfrs = createTfrCache(needs);
 
   const fetchers = {
     stations: createFetcher(needs, {

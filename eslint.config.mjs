@@ -55,5 +55,10 @@ export default typescript.config(
   ),
   forbid(['src/native/**'], [...layersAbove('utils'), '**/app/**', '**/backend/**']),
   forbid(['backend/**'], [...layersAbove('utils'), ...appAndAdapters], platform),
+  forbid(
+    ['backend/*.ts', 'backend/{server,formats,upstream}/**'],
+    [...layersAbove('utils'), ...appAndAdapters, '**/pipeline/**'],
+    platform,
+  ),
   prettier,
 );

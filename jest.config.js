@@ -14,8 +14,6 @@ const moduleOnly = [
   'p-limit',
   'p-retry',
   'quick-lru',
-  's2-pmtiles',
-  's2-tilejson',
   'yocto-queue',
 ];
 

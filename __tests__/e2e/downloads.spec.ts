@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { editionInEffect } from '@/utils/cycles';
-import { readManifest } from '../../backend/pipeline/manifestFile';
+import { readManifest } from '../../backend/formats/manifestFile';
 import { publishPackage } from '../../backend/pipeline/publish';
 import { publishSampleDatabase } from '../../dev/samples/database/maker';
 import { readSquawkAirports } from '../../dev/samples/database/squawkTables';

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { build } from '../../backend/pipeline/build/build';
 import { createSourceCache } from '../../backend/pipeline/build/sourceCache';
-import { readManifest } from '../../backend/pipeline/manifestFile';
+import { readManifest } from '../../backend/formats/manifestFile';
 import { createUpstream } from '../../backend/upstream/upstream';
 import { loopbackServer, scratchFolder } from './commands';
 

@@ -5,7 +5,7 @@ import type { PackageApi } from '@/models/packageApi';
 import { PACKAGE_KINDS, type PackageKind } from '@/models/packages';
 import { createPackageService } from '@/services/packages/packageService';
 import { createTimeStore } from '@/stores/timeStore';
-import { readManifest } from '../../backend/pipeline/manifestFile';
+import { readManifest } from '../../backend/formats/manifestFile';
 import { installPackages } from '../../dev/installPackages';
 import { scratchFolder } from './commands';
 import { fakeHandset, fakeNetwork, manualClock, memoryKeyValues } from './fakePorts';

@@ -3,8 +3,8 @@ import { createReadStream } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PackageListing } from '@/models/packages';
-import { readManifest, updateManifest } from './manifestFile';
-import { nameKey } from './nameKey';
+import { readManifest, updateManifest } from '../formats/manifestFile';
+import { nameKey } from '../formats/nameKey';
 import { removingAfter } from './scratch';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { cycleId } from '@/utils/cycles';
-import { readManifest, updateManifest } from '../../backend/pipeline/manifestFile';
+import { readManifest, updateManifest } from '../../backend/formats/manifestFile';
 import { chartsMaker } from './charts/maker';
 import { databaseMaker } from './database/maker';
 import { platesMaker } from './plates/maker';

@@ -6,7 +6,7 @@ export const LICENSES_FILE = 'src/components/help/licenses.json';
 
 const read = (...path: string[]): string => readFileSync(join(...path), 'utf8');
 
-/** The dependencies that the app's own code names. The others are the backend's. */
+/** The dependencies that the app's own code names. */
 function shippedPackages(): string[] {
   const source = ['app', 'src']
     .flatMap((folder) =>

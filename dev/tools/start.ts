@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { systemClock } from '@/utils/systemClock';
-import { manifestPath } from '../../backend/pipeline/manifestFile';
+import { manifestPath } from '../../backend/formats/manifestFile';
 import { runCommand } from '../../backend/runCommand';
 import { createServer } from '../../backend/server/createServer';
 import { loadSettings } from '../../backend/settings';

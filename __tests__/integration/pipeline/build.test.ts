@@ -4,7 +4,7 @@ import { zipSync } from 'fflate';
 import { writeArrayBuffer } from 'geotiff';
 import { editionInEffect } from '@/utils/cycles';
 import { scopeOfRegion } from '../../../backend/pipeline/build/scope';
-import { readManifest } from '../../../backend/pipeline/manifestFile';
+import { readManifest } from '../../../backend/formats/manifestFile';
 import { publishPackage } from '../../../backend/pipeline/publish';
 import { runPackages } from '../../support/commands';
 import { epsgKeys, faaMetadata, geoTiff } from '../../support/geoTiffs';

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
 import { buildChart } from '../../../backend/pipeline/chart/buildChart';
-import { readManifest } from '../../../backend/pipeline/manifestFile';
+import { readManifest } from '../../../backend/formats/manifestFile';
 import { runPackages, scratchFolder } from '../../support/commands';
 import { epsgKeys, faaMetadata, geoTiff } from '../../support/geoTiffs';
 import { describeOnRealData, realData } from '../../support/realData';

@@ -5,7 +5,7 @@ import { zipSync } from 'fflate';
 import sharp from 'sharp';
 import { createPlateLibrary } from '@/services/plateLibrary/plateLibrary';
 import { plateRegion } from '@/utils/plateRegion';
-import { readManifest } from '../../../backend/pipeline/manifestFile';
+import { readManifest } from '../../../backend/formats/manifestFile';
 import { buildPlates } from '../../../backend/pipeline/plates/buildPlates';
 import { buildPackages, scratchFolder } from '../../support/commands';
 import { manualClock } from '../../support/fakePorts';

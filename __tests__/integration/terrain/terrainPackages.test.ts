@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { writeArrayBuffer } from 'geotiff';
-import { readManifest } from '../../../backend/pipeline/manifestFile';
+import { readManifest } from '../../../backend/formats/manifestFile';
 import { runPackages, scratchFolder } from '../../support/commands';
 import { cutTerrain, hgtBytes, VOID_M, writeInputs } from '../../support/elevation';
 import { geoTiff, LAT_LON_KEYS } from '../../support/geoTiffs';

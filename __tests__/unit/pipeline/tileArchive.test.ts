@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { editionStarting } from '@/utils/cycles';
-import { readManifest } from '../../../backend/pipeline/manifestFile';
+import { readManifest } from '../../../backend/formats/manifestFile';
 import { publishTiles } from '../../../backend/pipeline/tileArchive';
 import { scratchFolder } from '../../support/commands';
 import { openArchive } from '../../support/tileArchives';

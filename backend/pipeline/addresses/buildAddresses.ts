@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import Sqlite, { type Database, type Statement } from 'better-sqlite3';
 import { withProgress } from '../progress';
 import { removingAfter } from '../scratch';
-import { ADDRESS_SCHEMA, addressIndexPath, checkFormat } from './addressIndex';
+import { ADDRESS_SCHEMA, addressIndexPath, checkFormat } from '../../formats/addressIndex';
 import { readGazetteer, type Gazetteer } from './gazetteer';
 import { readTiger } from './tiger';
 

@@ -2,8 +2,8 @@ import { METRES_PER_NM } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 import { numberIn, placeIn, readCsv } from '../csv';
 import { findInput, withInputs } from '../inputs';
-import type { Town } from './addressIndex';
-import { wordsOf } from './addressWords';
+import type { Town } from '../../formats/addressIndex';
+import { wordsOf } from '../../formats/addressWords';
 
 const COLUMNS = ['USPS', 'GEOID', 'NAME', 'ALAND', 'AWATER', 'INTPTLAT', 'INTPTLONG'] as const;
 const CLASS_OF_PLACE = /( (CDP|[a-z]+|\(balance\)))+$/;

@@ -2,8 +2,14 @@ import type { Feature } from 'geojson';
 import { open } from 'shapefile';
 import { errorMessage } from '@/utils/errorMessage';
 import { findInput, readInput, withInputs } from '../inputs';
-import type { AddressRange } from './addressIndex';
-import { houseNumber, streetOf, streetWord, wordsOf, type StreetWord } from './addressWords';
+import type { AddressRange } from '../../formats/addressIndex';
+import {
+  houseNumber,
+  streetOf,
+  streetWord,
+  wordsOf,
+  type StreetWord,
+} from '../../formats/addressWords';
 
 const SHAPEFILE = /_(\d{5})_addrfeat\.shp$/i;
 

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { manifestPath, updateManifest } from '../manifestFile';
+import { manifestPath, updateManifest } from '../../formats/manifestFile';
 import type { Verb } from '../verb';
 
 function versionIn(text: string): string | null {

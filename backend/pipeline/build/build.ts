@@ -5,7 +5,7 @@ import { editionInEffect } from '@/utils/cycles';
 import { errorMessage } from '@/utils/errorMessage';
 import { formatBytes, formatUtcDay } from '@/utils/format';
 import { readNasrAirports } from '../database/nasr/survey';
-import { manifestPath, readManifest } from '../manifestFile';
+import { manifestPath, readManifest } from '../../formats/manifestFile';
 import { addressStep } from './addressStep';
 import { canadaTopoStep, faaChartStep } from './chartSteps';
 import { databaseStep } from './databaseStep';

@@ -9,7 +9,7 @@ import { editionInMetadata } from '../chart/chartDates';
 import { publishSheets } from '../chart/publishChart';
 import type { SheetFile } from '../chart/sheet';
 import { stemOf, withSheetSources } from '../chart/sheetSources';
-import { nameKey } from '../nameKey';
+import { nameKey } from '../../formats/nameKey';
 import { isPublished, publishedIn, type Run, type Step } from './run';
 import { discard, trying } from './sourceCache';
 import { chartZipUrl, toporamaUrl } from './sourceUrls';

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { DAY_MS } from '@/constants/units';
 import { PACKAGE_KINDS, type PackageListing } from '@/models/packages';
 import { hasStarted } from '@/utils/cycles';
-import { readManifest, updateManifest } from '../manifestFile';
-import { nameKey } from '../nameKey';
+import { readManifest, updateManifest } from '../../formats/manifestFile';
+import { nameKey } from '../../formats/nameKey';
 
 /** Time for a phone to finish a download that it began from an older manifest. */
 const GRACE_MS = 7 * DAY_MS;

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { PackageListing } from '@/models/packages';
 import type { Edition } from '@/utils/cycles';
 import type { SurveyedAirport } from '../database/nasr/survey';
-import { readManifest } from '../manifestFile';
+import { readManifest } from '../../formats/manifestFile';
 import { packageId } from '../publish';
 import type { SourceCache } from './sourceCache';
 

@@ -5,7 +5,7 @@ import { boundsAround, covers } from '@/utils/bounds';
 import { destination } from '@/utils/geodesy';
 import { CATALOG, sheetsNamed, type CatalogSheet } from '../catalog/catalog';
 import { ntsArea } from '../catalog/nts';
-import { nameKey } from '../nameKey';
+import { nameKey } from '../../formats/nameKey';
 import { countiesOf, readAtlas, samplePlaces, type Atlas, type Ground } from './atlas';
 import { terrainBlocksOver, type TerrainBlock } from './terrainBlocks';
 

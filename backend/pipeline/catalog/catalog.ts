@@ -5,7 +5,7 @@ import type { Bounds, LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
 import { greatCirclePoints } from '@/utils/geodesy';
 import { boundsOfPlaces } from '../boundsOfPlaces';
-import { nameKey } from '../nameKey';
+import { nameKey } from '../../formats/nameKey';
 
 export type FaaChartKind = 'sectional' | 'tac' | 'wac' | 'ifrLow' | 'ifrHigh';
 

@@ -1,6 +1,6 @@
 import { CHART_LAYERS } from '@/models/packages';
 import { formatBytes } from '@/utils/format';
-import { nameKey } from '../nameKey';
+import { nameKey } from '../../formats/nameKey';
 import type { Verb } from '../verb';
 import { buildChart } from './buildChart';
 import type { ChartKind } from './publishChart';

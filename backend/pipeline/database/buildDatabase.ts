@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { PackageListing } from '@/models/packages';
 import { formatCount, formatWhole } from '@/utils/format';
-import { readManifest } from '../manifestFile';
+import { readManifest } from '../../formats/manifestFile';
 import { readObstacles } from '../obstacles/readObstacles';
 import { addForeignAirports } from './foreignAirports';
 import { readNasr } from './nasr/readNasr';

@@ -3,14 +3,14 @@ import type { Bounds, LatLon, LonLatRing } from '@/models/geo';
 import type { GeocodeResult } from '@/models/geocode';
 import { boundsAround } from '@/utils/bounds';
 import { destination, distanceNm, initialBearing } from '@/utils/geodesy';
-import type { AddressRange, Town } from '../../pipeline/addresses/addressIndex';
+import type { AddressRange, Town } from '../../formats/addressIndex';
 import {
   houseNumber,
   streetOf,
   streetWord,
   wordsOf,
   type StreetWord,
-} from '../../pipeline/addresses/addressWords';
+} from '../../formats/addressWords';
 import { readQuery, type AddressQuery, type Reading } from './readQuery';
 
 const MOST_RESULTS = 5;

@@ -1,5 +1,5 @@
 import { PLATE_REGIONS } from '@/constants/plateRegions';
-import { wordsOf } from '../../pipeline/addresses/addressWords';
+import { wordsOf } from '../../formats/addressWords';
 
 const LONGEST_STATE_WORDS = 3;
 const LONGEST_TOWN_WORDS = 6;

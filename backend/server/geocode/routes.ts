@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3';
 import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import { LONGEST_QUERY } from '@/constants/search';
-import { addressIndexPath, checkFormat } from '../../pipeline/addresses/addressIndex';
+import { addressIndexPath, checkFormat } from '../../formats/addressIndex';
 import type { ServerContext } from '../context';
 import { geocode } from './geocode';
 

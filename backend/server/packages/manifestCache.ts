@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { manifestPath, readManifest } from '../../pipeline/manifestFile';
+import { manifestPath, readManifest } from '../../formats/manifestFile';
 
 interface EncodedManifest {
   etag: string;

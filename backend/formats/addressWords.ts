@@ -1,5 +1,5 @@
 import { parseInformalAddress } from 'parse-address';
-import { nameKey } from '../nameKey';
+import { nameKey } from './nameKey';
 
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 const SHORT_FORMS = new Map([

@@ -26,7 +26,7 @@ export async function loopbackServer(
 }
 
 /** Runs one of the project's commands as a user would, with the government's hosts out of reach. */
-export async function runScript(script: string, words: string[], settings = {}) {
+export async function runScript(script: string, words: string[], settings = {}, stdin = '') {
   const mirror = await loopbackServer();
   const options = {
     env: { ...process.env, UPSTREAM_MIRROR: mirror.url, ...settings },
@@ -41,7 +41,7 @@ export async function runScript(script: string, words: string[], settings = {}) 
         mirror.close();
         resolve({ code: error ? Number(error.code) || -1 : 0, stdout, stderr });
       },
-    );
+    ).stdin?.end(stdin || undefined);
   });
 }
 

@@ -5,6 +5,7 @@ import { errorMessage } from '@/utils/errorMessage';
 import { formatCount } from '@/utils/format';
 import { runCommand } from '../../backend/runCommand';
 import { decodeRecording } from './decodeRecording';
+import { exitWhenOutputCloses } from './output';
 import { readRecording, type RecordedPart } from './recordingFile';
 
 const WRITE_CHARACTERS = 1 << 16;
@@ -43,11 +44,7 @@ async function decode(path: string, { at }: { at?: string }): Promise<void> {
   );
 }
 
-// A reader such as `head` may close the pipe early.
-process.stdout.on('error', ({ code }: NodeJS.ErrnoException) =>
-  process.exit(code === 'EPIPE' ? 0 : 1),
-);
-
+exitWhenOutputCloses();
 runCommand(() =>
   new Command('npm run decode --')
     .description('Runs a recording through the app’s decoders, and prints one JSON line per record')

@@ -4,9 +4,7 @@ import type { DeviceKind } from '@/models/devices';
 import type { Clock, PermissionState } from '@/models/ports';
 import type { Fix } from '@/models/position';
 import { systemClock } from '@/utils/systemClock';
-import { scriptedFlight } from './flight/scriptedFlight';
-
-export type Aircraft = Omit<Fix, 'at'>;
+import { scriptedFlight, type Aircraft } from './flight/scriptedFlight';
 
 /** What the dev panel and the browser tests can set. It survives a reload. */
 export interface DevControls {

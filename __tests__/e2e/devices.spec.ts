@@ -15,7 +15,7 @@ test('acceptance 10: an external GPS that is powered off is lost after 5 s, and 
   await app.openFromMenu('Devices');
   await app.toggle('External GPS').click();
   await page.getByRole('radio', { name: 'Sample GPS' }).click();
-  await expect(card(app, 'External GPS')).toContainText(/Connected.*Just now/);
+  await expect(card(app, 'External GPS')).toContainText(/Connected.*just now/);
   await app.button('Close').click();
 
   await app.openFromMenu('GPS Status');

@@ -1,7 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/units';
+import type { Fix } from '@/models/position';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
-import type { Aircraft } from '../world';
 import { ROUTE, type Phase, type RoutePoint } from './route';
+
+export type Aircraft = Omit<Fix, 'at'>;
 
 const STEPS_IN_A_TURN = 48;
 const PARKED_MS = 2 * MINUTE_MS;

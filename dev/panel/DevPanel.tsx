@@ -1,14 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import type { Services } from '@/services/createServices';
-import type { DevWorld } from '../world';
 import { DeviceControls } from './DeviceControls';
 import { FlightControls } from './FlightControls';
 import { PhoneControls } from './PhoneControls';
-
-export interface DevPanelProps {
-  world: DevWorld;
-  services: Services;
-}
+import type { DevPanelProps } from './props';
 
 /** Sets the pretend world. It is no part of the app, so it is plain HTML, styled by panel.css. */
 export function DevPanel(props: DevPanelProps): ReactNode {

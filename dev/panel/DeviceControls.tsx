@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { DEVICE_NAMES } from '@/constants/devices';
 import { DEVICE_KINDS } from '@/models/devices';
 import { playRecording, recordings, stopRecording } from '../fakes/links/recordings';
-import type { DevPanelProps } from './DevPanel';
 import { Group, Tick, useAttempt } from './fields';
+import type { DevPanelProps } from './props';
 
 export function DeviceControls({ world: { controls }, services }: DevPanelProps): ReactNode {
   const { unpowered } = useStore(controls);

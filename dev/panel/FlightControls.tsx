@@ -4,8 +4,8 @@ import { trueDeg } from '@/utils/angles';
 import { mercator } from '@/utils/mercator';
 import { PHASES, type Phase } from '../flight/route';
 import { phaseStartMs, SCRIPT_MS } from '../flight/scriptedFlight';
-import type { DevPanelProps } from './DevPanel';
 import { Group, Options, Tick } from './fields';
+import type { DevPanelProps } from './props';
 
 const FIELDS = [
   { name: 'lat', label: 'Latitude', decimals: 4, min: -90, max: 90, required: true },

@@ -4,8 +4,8 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '@/constants/units';
 import type { PermissionState } from '@/models/ports';
 import { cycleStart } from '@/utils/cycles';
 import { formatUtcDay, formatZulu } from '@/utils/format';
-import type { DevPanelProps } from './DevPanel';
 import { Group, Options, Tick } from './fields';
+import type { DevPanelProps } from './props';
 
 const BEFORE_CHANGEOVER_MS = 10 * SECOND_MS;
 

@@ -1,9 +1,7 @@
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
-/** Wall time. The caller renders again each time that it passes a multiple of the step. */
+/** Wall time, rounded down to a multiple of the step, so the caller renders once in each. */
 export function useNow(stepMs: number): number {
-  const { time } = useServices();
-  useStore(time, ({ now }) => Math.floor(now / stepMs));
-  return time.getState().now;
+  return useStore(useServices().time, ({ now }) => now - (now % stepMs));
 }

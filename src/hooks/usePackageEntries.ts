@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { MINUTE_MS } from '@/constants/units';
 import { listPackages, type PackageEntry } from '@/services/packages/overview';
-import { useMinute } from './useMinute';
+import { useNow } from './useNow';
 import { useServices } from './useServices';
 
 export function usePackageEntries(): PackageEntry[] {
@@ -9,7 +10,7 @@ export function usePackageEntries(): PackageEntry[] {
   const manifest = useStore(catalog, (state) => state.manifest);
   const editions = useStore(installed, (state) => state.editions);
   const downloads = useStore(queue, (state) => state.downloads);
-  const now = useMinute();
+  const now = useNow(MINUTE_MS);
   return useMemo(
     () => listPackages({ manifest, editions, downloads, now }),
     [manifest, editions, downloads, now],

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Cancel } from './ports';
 import type { Satellite } from './sky';
 
 export const DEVICE_KINDS = ['adsb', 'gps', 'autopilot', 'sim'] as const;
@@ -72,11 +71,13 @@ export interface LinkConnection {
   close(): void;
 }
 
+type StopScan = () => void;
+
 /** Moves bytes to and from one kind of transport. It decodes nothing. */
 export interface DeviceLink {
   transport: Transport;
   /** Never prompts, since it also runs by itself in flight. */
   open(address: string, listener: LinkListener): Promise<LinkConnection>;
   /** Bluetooth only. It asks for the permission if need be, and may name a device twice. */
-  scan?(onFound: (device: Endpoint) => void): Promise<Cancel>;
+  scan?(onFound: (device: Endpoint) => void): Promise<StopScan>;
 }

@@ -22,7 +22,7 @@ export interface CameraLimits {
 }
 
 /** Carries a point of the plane, or the airplane, to a spot on the screen. */
-export interface Tether {
+export interface Anchor {
   subject: Point | 'ownship';
   to: Point;
   /** Where on the screen the subject has got to. Null before the first frame. */
@@ -35,7 +35,7 @@ export interface Motion {
   limits: CameraLimits;
   /** Screen points per millisecond. */
   fling: Point | null;
-  tether: Tether | null;
+  anchor: Anchor | null;
   scaleGoal: number | null;
   /** Null holds the present bearing. */
   bearingGoal: number | 'track' | null;
@@ -85,7 +85,7 @@ function pull(from: Point, to: Point, elapsedMs: number): Point {
 export function advance(motion: Motion, elapsedMs: number): Motion {
   'worklet';
   const { limits, bearingGoal } = motion;
-  let { view, fling, tether, scaleGoal } = motion;
+  let { view, fling, anchor, scaleGoal } = motion;
   const glide = motion.glide && { ...motion.glide, ageMs: motion.glide.ageMs + elapsedMs };
   const pose = glide && glidePose(glide);
 
@@ -96,8 +96,8 @@ export function advance(motion: Motion, elapsedMs: number): Motion {
     if (Math.hypot(fling.x, fling.y) < STOPPED_PT_PER_MS) fling = null;
   }
 
-  const subject = tether && (tether.subject === 'ownship' ? pose : tether.subject);
-  const subjectAt = subject && (tether?.at ?? planeToScreen(view, subject));
+  const subject = anchor && (anchor.subject === 'ownship' ? pose : anchor.subject);
+  const subjectAt = subject && (anchor?.at ?? planeToScreen(view, subject));
 
   const upDeg = bearingGoal === 'track' ? (pose?.angleDeg ?? 0) : (bearingGoal ?? view.bearingDeg);
   const turnLeft = wrap180(upDeg - view.bearingDeg);
@@ -114,13 +114,13 @@ export function advance(motion: Motion, elapsedMs: number): Motion {
   });
   let settled = turn === turnLeft && zoom === zoomLeft && !fling;
 
-  if (tether && subject && subjectAt) {
-    const at = pull(subjectAt, tether.to, elapsedMs);
+  if (anchor && subject && subjectAt) {
+    const at = pull(subjectAt, anchor.to, elapsedMs);
     view = confine(placeUnder(view, subject, at), limits);
-    settled &&= at === tether.to;
-    tether = settled && tether.subject !== 'ownship' ? null : { ...tether, at };
+    settled &&= at === anchor.to;
+    anchor = settled && anchor.subject !== 'ownship' ? null : { ...anchor, at };
   }
 
   const moving = !settled || (glide !== null && isGliding(glide));
-  return { view, limits, fling, tether, scaleGoal, bearingGoal, glide, moving };
+  return { view, limits, fling, anchor, scaleGoal, bearingGoal, glide, moving };
 }

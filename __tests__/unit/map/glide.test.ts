@@ -28,7 +28,7 @@ test.each([
       ...motionAt(
         withCamera(PHONE, { ...mercator.toPlane(start), scale: READING_SCALE, bearingDeg: 0 }),
       ),
-      tether: { subject: 'ownship', to: spot, at: spot },
+      anchor: { subject: 'ownship', to: spot, at: spot },
       bearingGoal: 'track',
     };
     let worstPt = 0;

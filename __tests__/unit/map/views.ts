@@ -21,7 +21,7 @@ export const motionAt = (view) => ({
   view,
   limits: { minScale: 2 ** 11, maxScale: 2 ** 24, extent: { x: 0, y: 0, width: 1, height: 1 } },
   fling: null,
-  tether: null,
+  anchor: null,
   scaleGoal: null,
   bearingGoal: null,
   glide: null,

@@ -1,7 +1,7 @@
 import type { Point } from '@/models/geo';
 import { clamp } from '@/utils/clamp';
+import { boxAround } from '@/utils/polygon';
 import { apart } from './leastSquares';
-import { boxAround } from './panels';
 
 /** A centreline from end to end: on the ground in metres, on a page in points. */
 export interface Strip {

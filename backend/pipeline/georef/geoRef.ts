@@ -1,8 +1,8 @@
 import type { GeoRef, Placement } from '@/models/plates';
 import { wrap180 } from '@/utils/angles';
 import { pageProjection } from '@/utils/platePlacement';
+import { boxAround } from '@/utils/polygon';
 import { fitAffine, type Pair } from './leastSquares';
-import { boxAround } from './panels';
 
 const FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 

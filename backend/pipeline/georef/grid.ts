@@ -1,8 +1,8 @@
 import type { Box } from '@/models/camera';
 import type { GroundProjection, Point } from '@/models/geo';
+import { boxAround } from '@/utils/polygon';
 import type { Stroke } from '../plates/pdf/linework';
 import { apart } from './leastSquares';
-import { boxAround } from './panels';
 
 /** A printed line that runs north or east, beside the half-minute line nearest to it. */
 export interface GridPiece {

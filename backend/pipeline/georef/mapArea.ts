@@ -2,12 +2,13 @@ import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import type { Placement } from '@/models/plates';
 import { pageProjection } from '@/utils/platePlacement';
+import { boxAround } from '@/utils/polygon';
 import type { Circle, Linework, Stroke } from '../plates/pdf/linework';
 import { findDrawnRunways, offStrip } from './drawnRunways';
 import type { Transform } from './embedded';
 import { measureGrid } from './grid';
 import { apart } from './leastSquares';
-import { boxAround, findPanels, type Panel } from './panels';
+import { findPanels, type Panel } from './panels';
 
 type MapArea = Pick<Placement, 'outline' | 'insets'>;
 

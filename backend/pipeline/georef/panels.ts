@@ -1,5 +1,6 @@
 import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
+import { boxAround } from '@/utils/polygon';
 import type { Stroke } from '../plates/pdf/linework';
 
 /** An area of the page that upright and level rules close in. */
@@ -23,15 +24,6 @@ const SHORTEST_RULE_PT = 7;
 // Rules stop a little short of each other, and some insets are framed in dashes.
 const CORNER_GAP_PT = 1.5;
 const BREAK_PT = 4;
-
-export function boxAround(points: Point[]): Box {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    [left, right] = [Math.min(left, x), Math.max(right, x)];
-    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
-}
 
 /** Sorts items, and splits them wherever one lies more than `spread` past the first of its group. */
 function groupNear<Item>(items: Item[], at: (item: Item) => number, spread: number): Item[][] {

@@ -5,13 +5,13 @@ import type { Lambert } from '@/models/plates';
 import { applyAffine, invertAffine } from '@/utils/affine';
 import { lambertProjection } from '@/utils/lambert';
 import { pageProjection } from '@/utils/platePlacement';
+import { boxAround } from '@/utils/polygon';
 import type { SurveyedAirport } from '../database/nasr/survey';
 import type { Linework } from '../plates/pdf/linework';
 import { findDrawnRunways, stripBetween, type Strip } from './drawnRunways';
 import type { Transform } from './embedded';
 import { findGridStrokes, measureGrid, type GridPiece } from './grid';
 import { miss, sum } from './leastSquares';
-import { boxAround } from './panels';
 import { findRunwayFits, type RunwayFit } from './runwayFits';
 
 const GRID_LIMIT_M = { close: 12, loose: 30 };

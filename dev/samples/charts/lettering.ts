@@ -2,7 +2,7 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import { clamp } from '@/utils/clamp';
-import { boxAround, disc, paint, type Ink, type Pen, type Sheet } from './sheet';
+import { centredBox, disc, paint, type Ink, type Pen, type Sheet } from './sheet';
 
 const FACES = {
   plain: '500Medium',
@@ -125,7 +125,7 @@ export function slantedLabel(
   const count = Math.ceil(width / type.size);
   const boxes = Array.from({ length: count }, (_, index) => {
     const along = ((index + 0.5) / count - 0.5) * width;
-    return boxAround({ x: middle.x + along * cos, y: middle.y + along * sin }, type.size);
+    return centredBox({ x: middle.x + along * cos, y: middle.y + along * sin }, type.size);
   });
   if (!boxes.every(sheet.room.isFree)) return false;
   boxes.forEach(sheet.room.take);

@@ -86,7 +86,7 @@ export function pathOf(lines: Point[][], closed: boolean): Path2D {
   return path;
 }
 
-export const boxAround = ({ x, y }: Point, width: number, height = width): Box => ({
+export const centredBox = ({ x, y }: Point, width: number, height = width): Box => ({
   x: x - width / 2,
   y: y - height / 2,
   width,
@@ -107,7 +107,7 @@ export function createSheet({ bounds, scale }: SheetDesign, land: Land): Sheet {
     const [left, top, right, bottom] = path.getBounds();
     const pad = 2 * (ink.width ?? 1);
     const middle = { x: (left + right) / 2, y: (top + bottom) / 2 };
-    const box = boxAround(middle, right - left + pad, bottom - top + pad);
+    const box = centredBox(middle, right - left + pad, bottom - top + pad);
     marks.push({ pass, box, draw: (pen) => paint(pen, path, ink) });
   }
 
@@ -123,7 +123,7 @@ export function createSheet({ bounds, scale }: SheetDesign, land: Land): Sheet {
     stamp(pass, centre, reach, draw) {
       marks.push({
         pass,
-        box: boxAround(centre, 2 * reach),
+        box: centredBox(centre, 2 * reach),
         draw(pen) {
           pen.translate(centre.x, centre.y);
           draw(pen);

@@ -11,7 +11,7 @@ import { LoadingView, StateView } from '../common/StateView';
 import { MissingPackage } from '../downloads/MissingPackage';
 import { AirportNotams } from '../weather/AirportNotams';
 import { AirportWeather } from '../weather/AirportWeather';
-import { DatabaseFailure, ExpiredDatabase } from './DatabaseLapse';
+import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { AirportHeader } from './info/AirportHeader';
 import { DirectoryTab } from './info/DirectoryTab';
 import { FrequenciesTab } from './info/FrequenciesTab';

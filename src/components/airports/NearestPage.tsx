@@ -13,7 +13,7 @@ import { ListGroup } from '../common/ListGroup';
 import { Page } from '../common/Page';
 import { LoadingView, StateView } from '../common/StateView';
 import { PlacedChip } from '../tools/PlacedChip';
-import { DatabaseFailure, ExpiredDatabase } from './DatabaseLapse';
+import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { NearestRow } from './NearestRow';
 
 const FIRST_SCREENFUL = 9;

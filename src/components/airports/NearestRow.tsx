@@ -17,7 +17,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { AirportCategory } from '../weather/AirportCategory';
-import { RestrictionBadge } from './RestrictionBadge';
+import { RestrictionBadge } from '../common/RestrictionBadge';
 
 function Course({ airport }: { airport: AirportListing }): ReactNode {
   const course = useCourseTo(airport);

@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { DatabaseFailure } from './DatabaseLapse';
+import { DatabaseFailure } from '../downloads/DatabaseLapse';
 import { SearchResults } from './SearchResults';
 
 /** What the empty search box shows: recent places or, before there are any, what it takes. */

@@ -6,7 +6,7 @@ import { SearchField } from '../common/SearchField';
 import { StateView } from '../common/StateView';
 import { Text } from '../common/Text';
 import { AddressResults } from './AddressResults';
-import { DatabaseFailure, ExpiredDatabase } from './DatabaseLapse';
+import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
 

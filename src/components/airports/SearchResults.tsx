@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import type { SearchResult } from '@/models/search';
 import { ListGroup } from '../common/ListGroup';
 import { AirportShortcuts } from './AirportShortcuts';
-import { ResultRow } from './ResultRow';
+import { ResultRow } from '../common/ResultRow';
 
 /** A tap on a row goes direct to it. */
 export function SearchResults({

@@ -13,7 +13,7 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow, SwitchRow } from '../common/ListRow';
 import type { Tone } from '../common/tones';
 import { ConnectionEditor } from './ConnectionEditor';
-import { deviceHint, endpointName, formatAgo } from './deviceWords';
+import { deviceHint, endpointName, formatLastHeard } from './deviceWords';
 import { Hint } from './Hint';
 
 const STATES: Record<Device['state'], { label: string; tone: Tone }> = {
@@ -35,7 +35,7 @@ interface DeviceCardProps {
 
 function LastMessageRow({ kind, lastMessageAt }: Device): ReactNode {
   const title = kind === 'autopilot' ? 'Last sent' : 'Last message';
-  return <ListRow title={title} value={formatAgo(lastMessageAt, useNow(SECOND_MS))} />;
+  return <ListRow title={title} value={formatLastHeard(lastMessageAt, useNow(SECOND_MS))} />;
 }
 
 function RateRow({ messagesPerSecond, damagedMessages }: Device): ReactNode {

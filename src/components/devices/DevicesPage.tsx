@@ -11,7 +11,7 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Page } from '../common/Page';
 import { DeviceCard } from './DeviceCard';
-import { formatAgo, pointName } from './deviceWords';
+import { formatLastHeard, pointName } from './deviceWords';
 
 function TrafficRow(): ReactNode {
   const count = useStore(
@@ -33,7 +33,7 @@ function GroundStationRow(): ReactNode {
     <ListRow
       title="Weather uplink"
       detail={lastUplinkAt === null ? 'Often heard only once airborne' : undefined}
-      value={formatAgo(lastUplinkAt, useNow(SECOND_MS))}
+      value={formatLastHeard(lastUplinkAt, useNow(SECOND_MS))}
     />
   );
 }

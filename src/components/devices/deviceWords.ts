@@ -1,7 +1,9 @@
 import { TRANSPORT_NAMES } from '@/constants/devices';
+import { SECOND_MS } from '@/constants/units';
 import type { ActivePoint } from '@/models/activePoint';
 import type { Device, DeviceKind, Endpoint } from '@/models/devices';
-import { formatDuration, formatLatLon } from '@/utils/format';
+import { formatAge } from '@/utils/age';
+import { formatLatLon } from '@/utils/format';
 
 const WIFI_HINTS: Record<DeviceKind, string> = {
   adsb: 'Join the receiver’s Wi-Fi',
@@ -43,7 +45,6 @@ export function endpointName({ transport, address, name }: Endpoint): string {
 export const pointName = (point: ActivePoint): string => point.label ?? formatLatLon(point);
 
 /** The page's clock ticks once a second, so anything newer than two reads as now. */
-export function formatAgo(at: number | null, now: number): string {
-  if (at === null) return 'None yet';
-  return now - at < 2000 ? 'Just now' : `${formatDuration(now - at)} ago`;
+export function formatLastHeard(at: number | null, now: number): string {
+  return at === null ? 'None yet' : formatAge(at, now, 2 * SECOND_MS);
 }

@@ -14,7 +14,7 @@ import { Button } from '../common/Button';
 import { Page } from '../common/Page';
 import { SearchField } from '../common/SearchField';
 import { Text } from '../common/Text';
-import { PermissionBanners } from '../setup/PermissionBanners';
+import { PermissionBanners } from '../common/PermissionBanners';
 import { NoCatalog } from './CatalogStatus';
 import { FirstDownloads } from './FirstDownloads';
 import { PackageList } from './PackageList';

@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { OUTDATED_WARNING, SPACE_FACTOR } from '@/constants/downloads';
 import { space } from '@/constants/theme';
-import { useMinute } from '@/hooks/useMinute';
+import { MINUTE_MS } from '@/constants/units';
 import { useNavigator } from '@/hooks/useNavigator';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { PackageKind } from '@/models/packages';
 import { packageAt, packagesAround } from '@/services/packages/coverage';
@@ -20,7 +21,7 @@ import { ListRow } from '../common/ListRow';
 import { Emblem } from '../common/StateView';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { PermissionBanners } from '../setup/PermissionBanners';
+import { PermissionBanners } from '../common/PermissionBanners';
 import { FooterBar } from './FooterBar';
 import { KIND_ICONS } from './kindIcons';
 import { badgeOf, withSize } from './packageWords';
@@ -48,7 +49,7 @@ interface PickRowProps {
 }
 
 function PickRow({ entry, purpose, picked, onChange }: PickRowProps): ReactNode {
-  const isExpired = hasExpired(entry.edition, useMinute());
+  const isExpired = hasExpired(entry.edition, useNow(MINUTE_MS));
   const label = (
     <>
       <Emblem icon={KIND_ICONS[entry.kind]} size={36} />

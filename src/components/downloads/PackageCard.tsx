@@ -1,8 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
+import { MINUTE_MS } from '@/constants/units';
 import { makeStyles } from '@/hooks/makeStyles';
-import { useMinute } from '@/hooks/useMinute';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { totalBytes } from '@/services/packages/editions';
 import type { PackageEntry } from '@/services/packages/overview';
@@ -63,7 +64,7 @@ export const PackageCard = memo(function PackageCard({
   onFirstDownload,
 }: PackageCardProps): ReactNode {
   const styles = useStyles();
-  const now = useMinute();
+  const now = useNow(MINUTE_MS);
   const { series, kind, name, edition, wanted, downloads } = entry;
   const isInstalled = entry.installed.length > 0;
   const isIdle = downloads.length === 0;

@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TARGET } from '@/constants/layout';
 import { space, type ColorName } from '@/constants/theme';
+import { MINUTE_MS } from '@/constants/units';
 import { useConnection } from '@/hooks/useConnection';
 import { useNavigator } from '@/hooks/useNavigator';
-import { useMinute } from '@/hooks/useMinute';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { LatLon } from '@/models/geo';
 import { totalBytes } from '@/services/packages/editions';
@@ -69,7 +70,7 @@ function DayStepper({
   days: number;
   onChange: (days: number) => void;
 }): ReactNode {
-  const date = format(addDays(useMinute(), days), 'EEE d MMM');
+  const date = format(addDays(useNow(MINUTE_MS), days), 'EEE d MMM');
   const name = ['Today', 'Tomorrow'][days];
   return (
     <View style={styles.row}>

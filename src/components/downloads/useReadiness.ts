@@ -4,7 +4,7 @@ import { KIND_NAMES } from '@/constants/packageKinds';
 import { MINUTE_MS } from '@/constants/units';
 import { useDatabaseEdition } from '@/hooks/useAirport';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useMinute } from '@/hooks/useMinute';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { LatLon } from '@/models/geo';
@@ -16,7 +16,8 @@ import {
   type Verdict,
 } from '@/services/packages/readiness';
 import type { TfrCheck } from '@/services/weather/weatherService';
-import { formatCount, formatDuration } from '@/utils/format';
+import { formatAge } from '@/utils/age';
+import { formatCount } from '@/utils/format';
 import { plateRegion } from '@/utils/plateRegion';
 import { useRoughPlace } from './useRoughPlace';
 
@@ -35,8 +36,7 @@ function judgeTfrs(
   isToday: boolean,
 ): Verdict {
   if (confirmedAt === null) return { state: 'lacking', detail: 'TFRs unknown', fix: [] };
-  const age =
-    now - confirmedAt < MINUTE_MS ? 'just now' : `${formatDuration(now - confirmedAt)} ago`;
+  const age = formatAge(confirmedAt, now);
   if (stale) return { state: 'lacking', detail: `Stale: checked ${age}`, fix: [] };
   const found =
     count === 0 ? 'None drawn near the way' : `${formatCount(count, 'TFR')} near the way`;
@@ -67,7 +67,7 @@ export function useReadiness(entries: PackageEntry[], daysAhead: number): Flight
   const from = useRoughPlace();
   const to = useStore(activePoint.store, ({ point }) => point);
   const layer = useSetting('layer');
-  const now = useMinute();
+  const now = useNow(MINUTE_MS);
   const route = useMemo(() => (from ? (to ? [from, to] : [from]) : []), [from, to]);
   const plateRegions = usePlateRegions(route);
   const { database, charts, plates, terrain } = useMemo(

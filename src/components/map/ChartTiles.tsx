@@ -9,7 +9,7 @@ import type { TileCell } from '@/services/charts/resolveTiles';
 import type { Own } from '../surface/painter';
 import { imagePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
-import { useTiles } from './useTiles';
+import { useTiles } from '../surface/tiles/useTiles';
 
 // With the terrain's 22, decoded tiles stay under 96 MB.
 const CHART_TILE_CAPACITY = 68;

@@ -17,7 +17,7 @@ export function Compass({ surface }: { surface: SurfaceHandle }): ReactNode {
   const { settings } = useServices();
   const { colors } = useTheme();
   const { motion } = surface.shared;
-  const turned = useStore(surface.sighting, ({ view }) => view.bearingDeg !== 0);
+  const turned = useStore(surface.viewStore, ({ view }) => view.bearingDeg !== 0);
   const wholeDegrees = useDerivedValue(() => Math.round(motion.get().view.bearingDeg));
   const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${-wholeDegrees.get()}deg` }] }));
   if (!turned) return null;

@@ -10,7 +10,7 @@ import { Glass } from '../common/Glass';
 import { Text, TextScaleLimit } from '../common/Text';
 import { HeightAboveGround } from '../terrain/HeightAboveGround';
 import { ActivePointRow } from '../tools/ActivePointRow';
-import { MapPart } from './MapPart';
+import { MapPart } from '../common/MapPart';
 
 interface CellProps extends Reading {
   small: boolean;

@@ -8,7 +8,7 @@ import { ChartButton } from '../common/RoundButton';
 import { Through } from '../common/Through';
 import { DrawTools } from '../tools/DrawTools';
 import { LayerPicker } from './LayerPicker';
-import { MapPart } from './MapPart';
+import { MapPart } from '../common/MapPart';
 import { MenuSheet } from './MenuSheet';
 
 export function MapButtons({ inOneRow }: { inOneRow: boolean }): ReactNode {

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { SECOND_MS } from '@/constants/units';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { InstalledPackage } from '@/models/packages';
-import { formatDuration } from '@/utils/format';
+import { formatAge } from '@/utils/age';
 import { mercator } from '@/utils/mercator';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
 import { PlateLayer } from '../plates/PlateLayer';
@@ -16,9 +17,9 @@ import { TerrainLayers } from '../terrain/TerrainLayers';
 import { ToolLayers } from '../tools/ToolLayers';
 import { TrafficLayer } from '../traffic/TrafficLayer';
 import { WeatherLayers } from '../weather/WeatherLayers';
-import { BackdropLayer } from './BackdropLayer';
+import { BackdropLayer } from '../surface/BackdropLayer';
 import { ChartTiles } from './ChartTiles';
-import { MapPart } from './MapPart';
+import { MapPart } from '../common/MapPart';
 
 const TRACK_LINE_MINUTES = 2;
 
@@ -41,7 +42,7 @@ function MapOwnship(): ReactNode {
   const { ownship, time, map } = useServices();
   const { position, lastKnown } = useStore(ownship.store);
   const staleNote = useStore(time, ({ now }) =>
-    !position && lastKnown ? `${formatDuration(now - lastKnown.receivedAt)} ago` : null,
+    !position && lastKnown ? formatAge(lastKnown.receivedAt, now, SECOND_MS) : null,
   );
   useSurfaceTouch('ownship', { onPan: () => map.setFollowing(false) });
   return (

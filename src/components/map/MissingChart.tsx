@@ -13,7 +13,7 @@ export function MissingChart({ surface }: { surface: SurfaceHandle }): ReactNode
   const layer = useSetting('layer');
   const charts = usePackagesInUse(layer);
   const place = mercator.toGround(useRestingView(surface));
-  const atRest = useStore(surface.sighting, (sighting) => sighting.atRest);
+  const atRest = useStore(surface.viewStore, (report) => report.atRest);
   if (!atRest || charts.some((chart) => covers(chart, place))) return null;
   return <MissingChartCard kind={layer} place={place} />;
 }

@@ -8,9 +8,10 @@ import type { Box } from '@/models/camera';
 import type { InstalledPackage } from '@/models/packages';
 import { Through } from '../common/Through';
 import { createSurface } from '../surface/createSurface';
+import { MAP_LIMITS } from '../surface/mapLimits';
 import { MapControls } from './MapControls';
 import { MapView } from './MapView';
-import { MAP_LIMITS, useMapCamera } from './useMapCamera';
+import { useMapCamera } from './useMapCamera';
 
 export function MovingMap(): ReactNode {
   const styles = useStyles();

@@ -18,7 +18,7 @@ export function ScaleBar({ surface }: { surface: SurfaceHandle }): ReactNode {
   const styles = useStyles();
   const unit = useSetting('distanceUnit');
   const resting = useRestingView(surface);
-  const zooming = useStore(surface.sighting, ({ view }) => view.scale !== resting.scale);
+  const zooming = useStore(surface.viewStore, ({ view }) => view.scale !== resting.scale);
   const ptPerUnit = pointsPerNm(resting, mercator) / nmToUnit(1, unit);
   const length = roundFigureBelow(LONGEST_BAR_PT / ptPerUnit);
   return (

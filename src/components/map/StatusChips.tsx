@@ -20,7 +20,7 @@ import { useRestingView } from '../surface/surfaceHooks';
 import { PlacedChip } from '../tools/PlacedChip';
 import { TrafficChip } from '../traffic/TrafficChip';
 import { TfrChip } from '../weather/TfrChip';
-import { MapPart } from './MapPart';
+import { MapPart } from '../common/MapPart';
 
 interface StatusChipsProps {
   surface: SurfaceHandle;

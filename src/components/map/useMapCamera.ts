@@ -5,17 +5,11 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { Box } from '@/models/camera';
 import { boxCentre } from '@/utils/camera';
-import type { CameraLimits } from '@/utils/cameraMotion';
 import { mercatorBox } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import type { SurfaceHandle } from '../surface/createSurface';
 
 // Scales are screen points across the whole world.
-export const MAP_LIMITS: CameraLimits = {
-  minScale: 2 ** 11,
-  maxScale: 2 ** 22.5,
-  extent: { x: 0, y: 0.1, width: 1, height: 0.8 },
-};
 /** Where a sectional's print is comfortable to read. */
 const READING_SCALE = 2 ** 18.7;
 /** Further out than this, going to a place also zooms in. */
@@ -55,7 +49,7 @@ export function useMapCamera(surface: SurfaceHandle, clear: Box | null): void {
   }, [surface, clear, following, trackUp]);
 
   useEffect(() => {
-    const isFarOut = surface.sighting.getState().view.scale < OVERVIEW_SCALE;
+    const isFarOut = surface.viewStore.getState().view.scale < OVERVIEW_SCALE;
     if (following && hasPosition && isFarOut) surface.zoomTo(READING_SCALE);
   }, [surface, following, hasPosition]);
 
@@ -64,7 +58,7 @@ export function useMapCamera(surface: SurfaceHandle, clear: Box | null): void {
     return map.onFocus((focus) => {
       if ('place' in focus) {
         surface.moveTo(mercator.toPlane(focus.place), boxCentre(clear));
-        if (surface.sighting.getState().view.scale < OVERVIEW_SCALE) surface.zoomTo(READING_SCALE);
+        if (surface.viewStore.getState().view.scale < OVERVIEW_SCALE) surface.zoomTo(READING_SCALE);
       } else {
         const box = mercatorBox(focus.bounds);
         const fit = FIT_SHARE * Math.min(clear.width / box.width, clear.height / box.height);
@@ -75,9 +69,9 @@ export function useMapCamera(surface: SurfaceHandle, clear: Box | null): void {
   }, [map, surface, clear]);
 
   useEffect(() => {
-    let saved = surface.sighting.getState().view;
+    let saved = surface.viewStore.getState().view;
     return clock.every(SAVE_EVERY_MS, () => {
-      const { view } = surface.sighting.getState();
+      const { view } = surface.viewStore.getState();
       if (view !== saved) map.saveCamera((saved = view));
     });
   }, [map, clock, surface]);

@@ -16,10 +16,10 @@ import type { Own } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
 import { recordMark, uprightMarks, type UprightMark } from '../surface/uprightMarks';
-import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
+import { VIEW_STEP_PT } from '../surface/useFrameLoop';
 import { placeLabels } from './obstacleLabels';
 
-const MARGIN_PT = 2 * SIGHTING_STEP_PT;
+const MARGIN_PT = 2 * VIEW_STEP_PT;
 const BASELINES = [14, 28];
 const LABEL_PADDING = 4;
 
@@ -91,7 +91,7 @@ export function ObstacleLayer(): null {
         }
         const stops = [
           watchView(surface, (view) => refresh(view, true)),
-          obstacles.store.subscribe(() => refresh(surface.sighting.getState().view, false)),
+          obstacles.store.subscribe(() => refresh(surface.viewStore.getState().view, false)),
         ];
         return () => stops.forEach((stop) => stop());
       },

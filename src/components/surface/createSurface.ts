@@ -10,7 +10,7 @@ import { glideTo, type PlaneFix } from '@/utils/glide';
 import type { Scene, SceneLayer } from './scene';
 import type { TouchHandlers } from './touch';
 
-export interface Sighting {
+export interface ViewReport {
   view: Viewport;
   /** No finger is down and no fling or move is under way. Following counts as rest. */
   atRest: boolean;
@@ -18,8 +18,8 @@ export interface Sighting {
 
 /** A plane that can be panned, zoomed and drawn on: the map, or a plate. */
 export interface SurfaceHandle {
-  /** The view as JavaScript knows it: at most `SIGHTING_STEP_PT` behind, and exact once still. */
-  sighting: StoreApi<Sighting>;
+  /** The view as JavaScript knows it: at most `VIEW_STEP_PT` behind, and exact once still. */
+  viewStore: StoreApi<ViewReport>;
   jumpTo(camera: Camera): void;
   /** Eases a point of the plane to a spot on the screen. */
   moveTo(point: Point, screen: Point): void;
@@ -57,7 +57,7 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
     view,
     limits,
     fling: null,
-    tether: null,
+    anchor: null,
     scaleGoal: null,
     bearingGoal: null,
     glide: null,
@@ -80,8 +80,8 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
 
   function follow(to: Point | null): void {
     'worklet';
-    if (to) steer({ tether: { subject: 'ownship', to, at: null }, fling: null });
-    else if (motion.get().tether?.subject === 'ownship') steer({ tether: null });
+    if (to) steer({ anchor: { subject: 'ownship', to, at: null }, fling: null });
+    else if (motion.get().anchor?.subject === 'ownship') steer({ anchor: null });
   }
 
   function setFix(fix: PlaneFix | null): void {
@@ -103,10 +103,10 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
   }
 
   return {
-    sighting: createStore<Sighting>(() => ({ view, atRest: true })),
+    viewStore: createStore<ViewReport>(() => ({ view, atRest: true })),
     jumpTo: (to) => scheduleOnUI(jumpTo, to),
     moveTo: (subject, to) =>
-      scheduleOnUI(steer, { tether: { subject, to, at: null }, fling: null }),
+      scheduleOnUI(steer, { anchor: { subject, to, at: null }, fling: null }),
     zoomTo: (scaleGoal) => scheduleOnUI(steer, { scaleGoal }),
     turnTo: (bearingGoal) => scheduleOnUI(steer, { bearingGoal }),
     follow: (screen) => scheduleOnUI(follow, screen),

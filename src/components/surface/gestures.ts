@@ -30,12 +30,12 @@ interface Drag {
 /** Eases the zoom about a spot on the screen, or about the airplane while following it. */
 export function zoomStep(motion: Motion, factor: number, screen: Point): Motion {
   'worklet';
-  const { view, tether, scaleGoal } = motion;
+  const { view, anchor, scaleGoal } = motion;
   const pinned = { subject: screenToPlane(view, screen), to: screen, at: null };
   return {
     ...motion,
     scaleGoal: (scaleGoal ?? view.scale) * factor,
-    tether: tether?.subject === 'ownship' ? tether : pinned,
+    anchor: anchor?.subject === 'ownship' ? anchor : pinned,
     fling: null,
     moving: true,
   };
@@ -121,8 +121,8 @@ export function createGestures(
     if (fingers > 1) secondFingerDown();
     const { intent, underWay, start } = drag.get();
     const travel = { x: drag.get().travel.x + change.x, y: drag.get().travel.y + change.y };
-    const { view, tether } = motion.get();
-    const twoFingerSlop = tether?.subject === 'ownship' ? PINCH_DRIFT_PT : 0;
+    const { view, anchor } = motion.get();
+    const twoFingerSlop = anchor?.subject === 'ownship' ? PINCH_DRIFT_PT : 0;
     const slop = fingers > 1 ? twoFingerSlop : intent === 'pan' ? WOBBLE_PT : INK_START_PT;
     drag.set({ ...drag.get(), travel, underWay: underWay || pointGap(travel, origin) > slop });
     if (!drag.get().underWay) return;
@@ -137,7 +137,7 @@ export function createGestures(
       motion.set({
         ...motion.get(),
         view: panBy(motion.get(), step.x, step.y),
-        tether: null,
+        anchor: null,
         moving: true,
       });
     } else {

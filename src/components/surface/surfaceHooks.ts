@@ -26,17 +26,17 @@ export function useSurface(): SurfaceScope {
 
 /** The view where it last came to rest, so that a gesture renders nothing. Its width is 0 before layout. */
 export function useRestingView(surface: SurfaceHandle): Viewport {
-  const [resting] = useState({ view: surface.sighting.getState().view });
-  return useStore(surface.sighting, ({ view, atRest }) =>
+  const [resting] = useState({ view: surface.viewStore.getState().view });
+  return useStore(surface.viewStore, ({ view, atRest }) =>
     atRest ? (resting.view = view) : resting.view,
   );
 }
 
-/** Calls back with the view now, if it is laid out, and with each later sighting. */
-export function watchView({ sighting }: SurfaceHandle, onView: (view: Viewport) => void): Cancel {
+/** Calls back with the view now, if it is laid out, and with each later report of the view. */
+export function watchView({ viewStore }: SurfaceHandle, onView: (view: Viewport) => void): Cancel {
   const report = ({ view }: { view: Viewport }): void => void (view.width > 0 && onView(view));
-  report(sighting.getState());
-  return sighting.subscribe(report);
+  report(viewStore.getState());
+  return viewStore.subscribe(report);
 }
 
 /**
@@ -80,7 +80,7 @@ export function usePainter(level: PaintLevel, make: PainterMaker): void {
   );
 }
 
-/** A layer that is also prepared again for each sighting, to cull to the view or record for it. */
+/** A layer that is also prepared again for each report of the view, to cull to the view or record for it. */
 export function useViewPainter(
   level: PaintLevel,
   make: (own: Own, view: Viewport) => Painter | null,

@@ -34,7 +34,7 @@ function placeMarks(canvas: SkCanvas, view: Viewport, marks: UprightMark[]): voi
   }
 }
 
-/** Keeps marks upright and one size. A crowd is drawn as one, and righted at each sighting. */
+/** Keeps marks upright and one size. A crowd is drawn as one, and righted at each report of the view. */
 export function uprightMarks(own: Own, view: Viewport, marks: UprightMark[]): Painter | null {
   if (marks.length === 0) return null;
   if (marks.length > MOST_PLACED_EACH_FRAME) {

@@ -11,12 +11,12 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { viewShift } from '@/utils/camera';
 import { advance } from '@/utils/cameraMotion';
 import { glidePose } from '@/utils/glide';
-import type { Sighting, SurfaceHandle } from './createSurface';
+import type { ViewReport, SurfaceHandle } from './createSurface';
 import type { Frame } from './painter';
 import { frameShift, recordFrame, type Scene } from './scene';
 
 /** How far the view may move before JavaScript hears of it. Layers prepare this much margin. */
-export const SIGHTING_STEP_PT = 48;
+export const VIEW_STEP_PT = 48;
 
 // A stalled thread must not turn into one great leap of a fling.
 const LONGEST_FRAME_MS = 250;
@@ -26,13 +26,13 @@ interface FrameLoop {
   onFrame: (info: FrameInfo) => void;
 }
 
-function createFrameLoop({ shared, sighting }: SurfaceHandle): FrameLoop {
+function createFrameLoop({ shared, viewStore }: SurfaceHandle): FrameLoop {
   const { motion, scene, touching } = shared;
   const halfPixelPt = 0.5 / PixelRatio.get();
   const picture = makeMutable(createPicture(() => undefined));
   const drawn = makeMutable<{ frame: Frame; scene: Scene; spent: SkPicture } | null>(null);
-  const told = makeMutable(sighting.getState());
-  const tell = (latest: Sighting): void => sighting.setState(latest);
+  const told = makeMutable(viewStore.getState());
+  const tell = (latest: ViewReport): void => viewStore.setState(latest);
 
   function drawIfChanged(frame: Frame): void {
     'worklet';
@@ -44,7 +44,7 @@ function createFrameLoop({ shared, sighting }: SurfaceHandle): FrameLoop {
     picture.set(recordFrame(scene.get().layers, frame));
   }
 
-  function tellIfChanged(latest: Sighting, stepPt: number): void {
+  function tellIfChanged(latest: ViewReport, stepPt: number): void {
     'worklet';
     const { view, atRest } = told.get();
     const resized = view.width !== latest.view.width || view.height !== latest.view.height;
@@ -63,14 +63,14 @@ function createFrameLoop({ shared, sighting }: SurfaceHandle): FrameLoop {
     const next = advance(motion.get(), Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS));
     motion.set(next);
 
-    const { view, glide, fling, scaleGoal, tether, moving } = next;
+    const { view, glide, fling, scaleGoal, anchor, moving } = next;
     drawIfChanged({
       ...view,
       ownship: glide && glidePose(glide),
       wetStroke: scene.get().wetStroke,
     });
-    const atRest = !touching.get() && !fling && scaleGoal === null && tether?.at === tether?.to;
-    tellIfChanged({ view, atRest }, atRest && !moving && !tether ? halfPixelPt : SIGHTING_STEP_PT);
+    const atRest = !touching.get() && !fling && scaleGoal === null && anchor?.at === anchor?.to;
+    tellIfChanged({ view, atRest }, atRest && !moving && !anchor ? halfPixelPt : VIEW_STEP_PT);
   }
 
   return { picture, onFrame };

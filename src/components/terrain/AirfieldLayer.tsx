@@ -19,7 +19,7 @@ import type { Own } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
 import { recordMark, uprightMarks, type UprightMark } from '../surface/uprightMarks';
-import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
+import { VIEW_STEP_PT } from '../surface/useFrameLoop';
 
 const MOST_AIRFIELDS = 60;
 const REACH_PT = 14;
@@ -73,7 +73,7 @@ export function AirfieldLayer(): null {
         let latest: Viewport | null = null;
         const stop = watchView(surface, (view) => {
           latest = view;
-          airports.largestWithin(visibleBounds(view, 2 * SIGHTING_STEP_PT), MOST_AIRFIELDS).then(
+          airports.largestWithin(visibleBounds(view, 2 * VIEW_STEP_PT), MOST_AIRFIELDS).then(
             (fields) => {
               if (view !== latest) return;
               show((own) =>

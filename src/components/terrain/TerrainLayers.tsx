@@ -7,8 +7,8 @@ import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
-import { MapPart } from '../map/MapPart';
-import { useTiles } from '../map/useTiles';
+import { MapPart } from '../common/MapPart';
+import { useTiles } from '../surface/tiles/useTiles';
 import type { Own } from '../surface/painter';
 import { useSurface } from '../surface/surfaceHooks';
 import { AirfieldLayer } from './AirfieldLayer';
@@ -42,7 +42,7 @@ function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean })
           if (clearance !== before.clearance) repaint();
         }),
         // Off every package no tile changes as the view moves, but the hatch must keep up.
-        surface.sighting.subscribe(repaint),
+        surface.viewStore.subscribe(repaint),
       ];
       return () => stops.forEach((stop) => stop());
     },

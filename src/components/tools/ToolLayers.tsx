@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { MapPart } from '../map/MapPart';
+import { MapPart } from '../common/MapPart';
 import { CourseLayer } from './CourseLayer';
 import { InkLayer } from './ink/InkLayer';
 import { PressLayer } from './press/PressLayer';

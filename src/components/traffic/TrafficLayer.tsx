@@ -15,7 +15,7 @@ import {
   watchView,
   type PainterMaker,
 } from '../surface/surfaceHooks';
-import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
+import { VIEW_STEP_PT } from '../surface/useFrameLoop';
 import { makeTrafficPainter, marksInView } from './trafficPainter';
 import { makeSpriteSheet } from './trafficSprites';
 
@@ -38,11 +38,11 @@ export function TrafficLayer(): null {
 
   const feed = useCallback(
     (show: (make: PainterMaker) => void) => {
-      let { view } = surface.sighting.getState();
+      let { view } = surface.viewStore.getState();
       let isBlank = true;
 
       function draw(): void {
-        ({ view } = surface.sighting.getState());
+        ({ view } = surface.viewStore.getState());
         const targets = toShow(traffic.store.getState().targets, showsAll);
         const marks = view.width > 0 ? marksInView(targets, view, MARGIN_PT) : [];
         if (isBlank && marks.length === 0) return;
@@ -61,7 +61,7 @@ export function TrafficLayer(): null {
         const outgrown =
           latest.width !== view.width ||
           Math.abs(latest.scale / view.scale - 1) > MOST_STRETCH ||
-          viewShift(view, latest) > MARGIN_PT - SIGHTING_STEP_PT;
+          viewShift(view, latest) > MARGIN_PT - VIEW_STEP_PT;
         if (outgrown) draw();
       });
       return () => {

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useWeatherNow } from '@/hooks/useWeather';
 import type { ReportSource } from '@/models/weather';
-import { formatAge, isStale } from '@/utils/weather/age';
+import { formatAge } from '@/utils/age';
+import { isStale } from '@/utils/weather/age';
 import { Badge } from '../common/Badge';
 import { Text } from '../common/Text';
 

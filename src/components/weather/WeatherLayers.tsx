@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MapPart } from '../map/MapPart';
+import { MapPart } from '../common/MapPart';
 import { StationLayer } from './map/StationLayer';
 import { TfrLayer } from './map/TfrLayer';
 

@@ -1,8 +1,8 @@
 import type { Point } from '@/models/geo';
 import type { Affine } from '@/models/plates';
 import { applyAffine } from '@/utils/affine';
+import { boxAround } from '@/utils/polygon';
 import { apart } from '../../georef/leastSquares';
-import { boxAround } from '../../georef/panels';
 import { withMemory, type PdfPage } from './pdfium';
 
 export interface Stroke {

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE as RAD } from '@/constants/units';
 import type { Point } from '@/models/geo';
 import { hasTower, longestRunwayFt, type Airfield } from '../../land/airfields';
 import { CTAF_MARK, label, write, type Phrase } from '../lettering';
-import { boxAround, disc, paint, pathOf, type Pen, type Sheet } from '../sheet';
+import { centredBox, disc, paint, pathOf, type Pen, type Sheet } from '../sheet';
 import { BLUE, BROWN, GREEN, HALO, MAGENTA, WHITE } from './inks';
 
 /** A longer runway is drawn as a layout, without the disc. */
@@ -65,11 +65,11 @@ function drawVfrSymbol(pen: Pen, field: Airfield): void {
 export function addVfrAirports(sheet: Sheet, fields: Airfield[]): Airfield[] {
   return fields.filter((field) => {
     const spot = sheet.at(field);
-    const box = boxAround(spot, 2 * reachOf(field));
+    const box = centredBox(spot, 2 * reachOf(field));
     const isMinor = isPrivate(field) || field.facilityType !== 'AIRPORT';
     if (isMinor && !sheet.room.isFree(box)) return false;
     sheet.room.take(box);
-    if (field.beaconColor) sheet.room.take(boxAround({ x: spot.x, y: spot.y - 16 }, 8));
+    if (field.beaconColor) sheet.room.take(centredBox({ x: spot.x, y: spot.y - 16 }, 8));
     sheet.stamp('symbols', spot, 32, (pen) => drawVfrSymbol(pen, field));
     return true;
   });
@@ -122,7 +122,7 @@ export function labelVfrAirports(
 /** Green stands for a field with an instrument approach: here, any with a long runway. */
 export function addIfrAirports(sheet: Sheet, shortestFt: number): void {
   const fields = publicAirports(sheet).filter((field) => longestRunwayFt(field) >= shortestFt);
-  for (const field of fields) sheet.room.take(boxAround(sheet.at(field), 14));
+  for (const field of fields) sheet.room.take(centredBox(sheet.at(field), 14));
   for (const field of fields) {
     const colour = longestRunwayFt(field) > 3400 ? GREEN : BROWN;
     const symbol = `${disc(5)}M-8 0h3M5 0h3M0 -8v3M0 5v3`;

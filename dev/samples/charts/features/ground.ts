@@ -4,7 +4,7 @@ import { chance, meandering } from '../../land/noise';
 import { PEAKS } from '../../land/peaks';
 import { LAKES, RIVERS } from '../../land/waters';
 import { label, slantedLabel } from '../lettering';
-import { boxAround, disc, paint, type Ink, type Sheet } from '../sheet';
+import { centredBox, disc, paint, type Ink, type Sheet } from '../sheet';
 import { scatter } from './culture';
 import { BLACK, HALO, WATER_LINE } from './inks';
 import { CITY_LIMITS, HIGHWAYS, ROADS, SETTLEMENTS } from './places';
@@ -83,8 +83,8 @@ export function addRoads(sheet: Sheet, road: string, median: string): void {
 export function addPeaks(sheet: Sheet, figure: (feet: number) => string = String): void {
   for (const peak of PEAKS) {
     const spot = sheet.at(peak);
-    if (!sheet.room.isFree(boxAround(spot, 4))) continue;
-    sheet.room.take(boxAround(spot, 4));
+    if (!sheet.room.isFree(centredBox(spot, 4))) continue;
+    sheet.room.take(centredBox(spot, 4));
     sheet.stamp('symbols', spot, 3, (pen) => paint(pen, disc(2), { fill: BLACK }));
     const lines = [figure(peak.elevationFt), [{ text: peak.name, size: 8.5 }]];
     label(sheet, spot, lines, { size: 10, colour: BLACK, face: 'italic' }, { gaps: [6, 10] });

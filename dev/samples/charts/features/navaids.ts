@@ -5,7 +5,7 @@ import { distanceNm, initialBearing } from '@/utils/geodesy';
 import { SAMPLE_WAYPOINTS } from '../../database/waypoints';
 import { between } from '../../land/course';
 import { label, slantedLabel, write, type Type } from '../lettering';
-import { boxAround, disc, paint, type Ink, type Sheet } from '../sheet';
+import { centredBox, disc, paint, type Ink, type Sheet } from '../sheet';
 import { BLACK, HALO, MAGENTA, WHITE } from './inks';
 
 const NAVAIDS = SAMPLE_WAYPOINTS.filter(({ kind }) => kind === 'navaid');
@@ -31,7 +31,7 @@ const STATIONS: (LatLon & { ident: string; stationVariationDeg?: number | null }
 export function addNavaids(sheet: Sheet, colour: string, roseRadius: number): void {
   for (const navaid of NAVAIDS) {
     const spot = sheet.at(navaid);
-    sheet.room.take(boxAround(spot, 16));
+    sheet.room.take(centredBox(spot, 16));
     sheet.stamp('airspace', spot, 10, (pen) => {
       paint(pen, HEXAGON, { stroke: colour, width: 1.1 });
       if (navaid.type === 'VOR/DME') paint(pen, DME_BOX, { stroke: colour, width: 1.1 });
@@ -69,7 +69,7 @@ export function addWaypoints(sheet: Sheet, kind: 'fix' | 'visualWaypoint'): void
       : ['M0 0V-14L9 -11L0 -8', { fill: MAGENTA, stroke: MAGENTA }];
   for (const waypoint of SAMPLE_WAYPOINTS.filter((each) => each.kind === kind)) {
     const spot = sheet.at(waypoint);
-    const box = boxAround(kind === 'fix' ? spot : { x: spot.x + 4, y: spot.y - 7 }, 11);
+    const box = centredBox(kind === 'fix' ? spot : { x: spot.x + 4, y: spot.y - 7 }, 11);
     if (!sheet.room.isFree(box)) continue;
     sheet.room.take(box);
     sheet.stamp('symbols', spot, 15, (pen) => paint(pen, symbol, ink));

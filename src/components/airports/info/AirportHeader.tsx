@@ -11,7 +11,7 @@ import { ActionTiles } from '../../common/ActionTiles';
 import { Text } from '../../common/Text';
 import { PlacedChip } from '../../tools/PlacedChip';
 import { AirportCategory } from '../../weather/AirportCategory';
-import { RestrictionBadge } from '../RestrictionBadge';
+import { RestrictionBadge } from '../../common/RestrictionBadge';
 
 export function AirportHeader({ airport }: { airport: AirportDetails }): ReactNode {
   const { activePoint } = useServices();

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useMinute } from '@/hooks/useMinute';
+import { MINUTE_MS } from '@/constants/units';
+import { useNow } from '@/hooks/useNow';
 import type { AirportDetails } from '@/models/airports';
 import { describeFuel } from '@/services/airports/airportWords';
 import { daylightAt } from '@/services/airports/daylight';
@@ -29,7 +30,7 @@ function Figures({ figures }: { figures: Record<string, string> }): ReactNode {
 }
 
 function SunCard({ airport }: { airport: AirportDetails }): ReactNode {
-  const { dawn, sunrise, sunset, dusk } = daylightAt(airport, useMinute());
+  const { dawn, sunrise, sunset, dusk } = daylightAt(airport, useNow(MINUTE_MS));
   const zulu = (at: number | null): string => (at === null ? DASH : formatZulu(at));
   return (
     <Card title="Sun today" icon="sunny">

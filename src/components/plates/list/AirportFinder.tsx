@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSearch } from '@/hooks/useSearch';
-import { DatabaseFailure } from '../../airports/DatabaseLapse';
-import { ResultRow } from '../../airports/ResultRow';
+import { DatabaseFailure } from '../../downloads/DatabaseLapse';
+import { ResultRow } from '../../common/ResultRow';
 import { ListGroup } from '../../common/ListGroup';
 import { Page } from '../../common/Page';
 import { SearchField } from '../../common/SearchField';

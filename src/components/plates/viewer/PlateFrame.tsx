@@ -13,7 +13,7 @@ import type { LibraryPlate } from '@/services/plateLibrary/plateLibrary';
 import { TextScaleLimit } from '../../common/Text';
 import { Through } from '../../common/Through';
 import { ToastView } from '../../common/ToastView';
-import { AlertSlot } from '../../map/AlertSlot';
+import { AlertSlot } from '../../alerts/AlertSlot';
 import type { SurfaceHandle } from '../../surface/createSurface';
 import { PlateHeader } from './PlateHeader';
 
@@ -45,7 +45,7 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
   const isLarge = usePanelLayout().form === 'large';
   const margins = useFloatingMargins();
   const { sideBySide } = useFlightView();
-  const isWide = useStore(surface.sighting, ({ view }) => view.width >= ONE_ROW_HEADER_MIN_WIDTH);
+  const isWide = useStore(surface.viewStore, ({ view }) => view.width >= ONE_ROW_HEADER_MIN_WIDTH);
 
   // Print is small, so upright the page also takes the side margins.
   const bleed = atSides ? 0 : space.md;

@@ -47,7 +47,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
     [notes, plate, page, pageIndex],
   );
   const atSides = useStore(
-    surface.sighting,
+    surface.viewStore,
     ({ view }) => view.width > SIDE_BARS_ASPECT * view.height,
   );
   const isDrawn = shown !== null && image.status === 'ready';

@@ -50,8 +50,8 @@ export function usePageCamera(
   { plate, page, quarterTurns, clear, following }: PageCameraOptions,
 ): void {
   const { views } = useServices().plates;
-  const width = useStore(surface.sighting, ({ view }) => view.width);
-  const height = useStore(surface.sighting, ({ view }) => view.height);
+  const width = useStore(surface.viewStore, ({ view }) => view.width);
+  const height = useStore(surface.viewStore, ({ view }) => view.height);
   const fit = useMemo(
     () => (page && clear && width > 0 ? fitted(page, quarterTurns, clear, width, height) : null),
     [page, quarterTurns, clear, width, height],
@@ -70,9 +70,9 @@ export function usePageCamera(
 
   useEffect(() => {
     if (!plate || !fit) return undefined;
-    // A sighting of the plate before this one may still be on its way.
+    // A viewStore of the plate before this one may still be on its way.
     let moved = false;
-    return surface.sighting.subscribe(({ view, atRest }) => {
+    return surface.viewStore.subscribe(({ view, atRest }) => {
       moved ||= !atRest;
       if (!moved || !atRest) return;
       const { x, y, scale, bearingDeg } = view;

@@ -10,7 +10,7 @@ import type { SurfaceHandle } from '../../surface/createSurface';
 import { imagePaint } from '../../surface/paints';
 import { recordForView } from '../../surface/recording';
 import { watchView, type PainterMaker } from '../../surface/surfaceHooks';
-import { SIGHTING_STEP_PT } from '../../surface/useFrameLoop';
+import { VIEW_STEP_PT } from '../../surface/useFrameLoop';
 import { drawStrokes, type PenSet } from './strokes';
 
 const MAX_DENSITY = 2;
@@ -63,7 +63,7 @@ export function feedDryInk(
 
   function lay(strokes: Stroke[], view: Viewport, scale: number): PainterMaker {
     return (own) => {
-      const tiles = inkTiles(strokes, view, scale, SLACK_PT + SIGHTING_STEP_PT).map((tile) => ({
+      const tiles = inkTiles(strokes, view, scale, SLACK_PT + VIEW_STEP_PT).map((tile) => ({
         ...tile,
         image: images.get(tile.key) ?? rasterise(tile, scale, view.wraps, pens),
       }));
@@ -91,7 +91,7 @@ export function feedDryInk(
   }
 
   function refresh(): void {
-    const { view, atRest } = surface.sighting.getState();
+    const { view, atRest } = surface.viewStore.getState();
     const { strokes } = drawing.store.getState();
     if (view.width === 0) return;
     const drawnAt = laid?.scale ?? view.scale;

@@ -23,7 +23,7 @@ import { Badge } from '../../common/Badge';
 import { Button } from '../../common/Button';
 import { CardFrame } from '../../common/CardFrame';
 import { Text } from '../../common/Text';
-import { MapPart } from '../../map/MapPart';
+import { MapPart } from '../../common/MapPart';
 import { GroundElevation } from '../../terrain/GroundElevation';
 import { TerrainProfile } from '../../terrain/TerrainProfile';
 import { AirportCategory } from '../../weather/AirportCategory';

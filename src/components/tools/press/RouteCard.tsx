@@ -17,7 +17,7 @@ import { distanceNm } from '@/utils/geodesy';
 import { consecutivePairs, describeLeg, measureLeg } from '@/utils/legs';
 import { CardFrame } from '../../common/CardFrame';
 import { Text } from '../../common/Text';
-import { MapPart } from '../../map/MapPart';
+import { MapPart } from '../../common/MapPart';
 import { TerrainProfile } from '../../terrain/TerrainProfile';
 import { CandidateChips } from './CandidateChips';
 import { Facts } from './Facts';

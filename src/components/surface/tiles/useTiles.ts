@@ -9,10 +9,10 @@ import type { Cancel } from '@/models/ports';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import { createTileLoader } from '@/services/charts/tileLoader';
 import { toSheets, wantedTiles } from '@/services/charts/wantedTiles';
-import { decodeImage } from '../surface/decodeImage';
-import type { Own, Painter, PaintLevel } from '../surface/painter';
-import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
-import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
+import { decodeImage } from '../decodeImage';
+import type { Own, Painter, PaintLevel } from '../painter';
+import { usePainterFeed, useSurface, watchView } from '../surfaceHooks';
+import { VIEW_STEP_PT } from '../useFrameLoop';
 
 // The rest of the cache holds stand-ins and what has just scrolled out of sight.
 const WANTED_SHARE = 0.85;
@@ -58,7 +58,7 @@ export function useTiles({
         let reported: InstalledPackage[] | null = null;
         let cells: TileCell<SkImage>[] = [];
         const repaint = (): void =>
-          show((own) => makePainter(own, surface.sighting.getState().view, cells));
+          show((own) => makePainter(own, surface.viewStore.getState().view, cells));
         const loader = createTileLoader<SkImage>({
           capacity,
           async load(tile) {
@@ -74,7 +74,7 @@ export function useTiles({
         });
         const demand = {
           density,
-          marginPt: SIGHTING_STEP_PT,
+          marginPt: VIEW_STEP_PT,
           maxTiles: Math.floor(capacity * WANTED_SHARE),
         };
         const stopWatching = watchView(surface, (view) =>

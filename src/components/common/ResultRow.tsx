@@ -4,11 +4,11 @@ import { space } from '@/constants/theme';
 import { useCourseTo } from '@/hooks/useCourseTo';
 import type { SearchResult } from '@/models/search';
 import { dotted } from '@/services/airports/airportWords';
-import type { IconName } from '../common/Icon';
-import { Emblem } from '../common/StateView';
-import { Text } from '../common/Text';
-import type { Tone } from '../common/tones';
-import { Touchable } from '../common/Touchable';
+import type { IconName } from './Icon';
+import { Emblem } from './StateView';
+import { Text } from './Text';
+import type { Tone } from './tones';
+import { Touchable } from './Touchable';
 import { RestrictionBadge } from './RestrictionBadge';
 
 const EMBLEMS: Record<SearchResult['kind'], { icon: IconName; tone: Tone }> = {

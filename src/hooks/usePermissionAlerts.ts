@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from './useServices';
 import type { MapAlert } from '@/models/mapAlert';
 
 export function usePermissionAlerts(): MapAlert[] {

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useServices } from '@/hooks/useServices';
 import type { BrokenPart } from '@/services/map/mapService';
-import { CrashGuard } from '../common/CrashGuard';
+import { CrashGuard } from './CrashGuard';
 
 function Broken({ name, retry }: BrokenPart): null {
   const { map } = useServices();

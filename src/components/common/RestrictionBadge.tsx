@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { SearchResult } from '@/models/search';
-import { Badge } from '../common/Badge';
+import { Badge } from './Badge';
 
 export function RestrictionBadge({ restriction }: Pick<SearchResult, 'restriction'>): ReactNode {
   if (!restriction) return null;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Banner } from '../common/Banner';
-import { usePermissionAlerts } from './usePermissionAlerts';
+import { Banner } from './Banner';
+import { usePermissionAlerts } from '@/hooks/usePermissionAlerts';
 
 /** The map's permission alerts, for a screen that hides the map. */
 export function PermissionBanners(): ReactNode {

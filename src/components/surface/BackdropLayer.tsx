@@ -8,21 +8,17 @@ import { backdropWithin, type Line } from '@/services/charts/backdrop';
 import { covers } from '@/utils/bounds';
 import { planeToScreen, screenToPlane, viewShift, visibleBox } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
-import type { Own, Painter } from '../surface/painter';
-import { fillPaint, strokePaint } from '../surface/paints';
-import { recordForView } from '../surface/recording';
-import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
-import { SIGHTING_STEP_PT } from '../surface/useFrameLoop';
+import type { Own, Painter } from './painter';
+import { fillPaint, strokePaint } from './paints';
+import { recordForView } from './recording';
+import { usePainterFeed, useSurface, watchView } from './surfaceHooks';
+import { VIEW_STEP_PT } from './useFrameLoop';
 
 const MARGIN_PT = 320;
 const NO_CHARTS: InstalledPackage[] = [];
 
 function isHidden(view: Viewport, charts: InstalledPackage[]): boolean {
-  const spots = (length: number): number[] => [
-    -SIGHTING_STEP_PT,
-    length / 2,
-    length + SIGHTING_STEP_PT,
-  ];
+  const spots = (length: number): number[] => [-VIEW_STEP_PT, length / 2, length + VIEW_STEP_PT];
   return spots(view.width).every((x) =>
     spots(view.height).every((y) => {
       const place = mercator.toGround(screenToPlane(view, { x, y }));

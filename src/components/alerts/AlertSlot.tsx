@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/format';
 import { Banner } from '../common/Banner';
 import { useDeviceAlerts } from '../devices/useDeviceAlerts';
 import { useObstacleAlerts } from '../obstacles/useObstacleAlerts';
-import { usePermissionAlerts } from '../setup/usePermissionAlerts';
+import { usePermissionAlerts } from '@/hooks/usePermissionAlerts';
 import { usePositionAlerts } from './usePositionAlerts';
 
 const byUrgency = (a: MapAlert, b: MapAlert): number =>

@@ -3,7 +3,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { ExpiredChip } from '../common/ExpiredChip';
 import { StateView } from '../common/StateView';
-import { MissingPackage } from '../downloads/MissingPackage';
+import { MissingPackage } from './MissingPackage';
 
 export function ExpiredDatabase(): ReactNode {
   return <ExpiredChip subject="Database" editions={usePackagesInUse('database')} />;

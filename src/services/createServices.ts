@@ -8,6 +8,7 @@ import { createDatabaseService } from './database/databaseService';
 import { createDeviceService } from './devices/deviceService';
 import { createDrawingService } from './drawings/drawingService';
 import { createMapService } from './map/mapService';
+import { createMotionService } from './motion/motionService';
 import { createObstacleService } from './obstacles/obstacleService';
 import { createInternalGps } from './ownship/internalGps';
 import { createOwnshipService } from './ownship/ownshipService';
@@ -57,6 +58,7 @@ export function createServices(ports: Ports) {
     .add('press', createPressService)
     .add('drawings', createDrawingService)
     .add('terrain', createTerrainService)
+    .add('motion', createMotionService)
     .add('obstacles', createObstacleService)
     .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)

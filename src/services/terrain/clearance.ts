@@ -19,8 +19,11 @@ export function clearanceBands(altitudeFt: number): ClearanceBands {
 }
 
 /** A slow aircraft that is well above the ground, hovering or facing a gale, is still flying. */
+export function isFlying(fix: Position, aboveGroundFt: number | null): boolean {
+  return (fix.groundSpeedKt ?? 0) >= FLYING_KT || (aboveGroundFt ?? 0) >= SURELY_ALOFT_FT;
+}
+
 export function clearanceFor(fix: Position | null, aboveGroundFt: number | null): Clearance {
   if (!fix || fix.altitudeFtMsl === null) return 'noAltitude';
-  const isFlying = (fix.groundSpeedKt ?? 0) >= FLYING_KT || (aboveGroundFt ?? 0) >= SURELY_ALOFT_FT;
-  return isFlying ? clearanceBands(fix.altitudeFtMsl) : 'onGround';
+  return isFlying(fix, aboveGroundFt) ? clearanceBands(fix.altitudeFtMsl) : 'onGround';
 }

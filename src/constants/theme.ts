@@ -91,7 +91,7 @@ export const radius = {
   row: 12,
   card: 16,
   panel: 22,
-  sheet: 28,
+  drawer: 28,
   round: 999,
 } as const;
 

@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 
 /** Whether the map stands beside Plates when that is the chosen tab. A page's panel takes its room. */
 export function useMapBesidePlates(): boolean {
-  const wanted = useStore(useServices().plates.binder, ({ besideMap }) => besideMap);
+  const wanted = useStore(useServices().plates.arrangement, ({ besideMap }) => besideMap);
   const panelCover = useContext(PanelCoverContext);
   return usePanelLayout().form === 'large' && wanted && panelCover === 0;
 }

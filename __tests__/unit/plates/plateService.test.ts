@@ -138,7 +138,7 @@ describe('the open plate', () => {
     const again = launch();
     await settle();
     expect(again.views.of(again.opened.getState().plate)).toMatchObject(left);
-    expect(again.binder.getState().pins).toEqual([held().mark]);
+    expect(again.arrangement.getState().pins).toEqual([held().mark]);
   });
 
   test("gives way once to a new destination's list, and not to a missed approach fix", async () => {

@@ -11,7 +11,7 @@ import { isMagneticModelOld } from '@/utils/magnetic';
 import { ActionTiles, type TileAction } from './ActionTiles';
 import { Glass } from './Glass';
 import { RoundButton } from './RoundButton';
-import { Grabber } from './Sheet';
+import { Grabber } from './Drawer';
 import { Text } from './Text';
 import { useReveal } from './useReveal';
 

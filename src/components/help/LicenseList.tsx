@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
+import { Drawer } from '../common/Drawer';
 import { Text } from '../common/Text';
 
 /** As `npm run licenses` writes it. Packages with one text share a record. */
@@ -31,10 +31,10 @@ export function LicenseList(): ReactNode {
         })}
       </ListGroup>
       {open && (
-        <Sheet title={open.name} onClose={() => setOpen(null)}>
+        <Drawer title={open.name} onClose={() => setOpen(null)}>
           <Text weight="semibold">{open.packages.join(', ')}</Text>
           <Text variant="detail">{open.text}</Text>
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

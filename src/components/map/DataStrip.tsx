@@ -60,7 +60,7 @@ export function DataStrip({ inOneRow, small }: DataStripProps): ReactNode {
     <TextScaleLimit value={1.2}>
       <Glass
         fill="strip"
-        corner={small ? 'panel' : 'sheet'}
+        corner={small ? 'panel' : 'drawer'}
         role="region"
         aria-label="Flight data"
         style={inOneRow && styles.oneRow}

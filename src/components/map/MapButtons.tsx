@@ -9,7 +9,7 @@ import { Through } from '../common/Through';
 import { DrawTools } from '../tools/DrawTools';
 import { LayerPicker } from './LayerPicker';
 import { MapPart } from '../common/MapPart';
-import { MenuSheet } from './MenuSheet';
+import { MenuDrawer } from './MenuDrawer';
 
 export function MapButtons({ inOneRow }: { inOneRow: boolean }): ReactNode {
   const { map, settings, ownship, toasts, handset } = useServices();
@@ -51,7 +51,7 @@ export function MapButtons({ inOneRow }: { inOneRow: boolean }): ReactNode {
         />
         <ChartButton label="Center" icon="locate" on={following} onPress={center} />
       </Through>
-      {opened === 'menu' && <MenuSheet onClose={close} />}
+      {opened === 'menu' && <MenuDrawer onClose={close} />}
       {opened === 'layers' && <LayerPicker onClose={close} />}
     </Through>
   );

@@ -9,7 +9,7 @@ import { Touchable } from '../common/Touchable';
 
 export function PinButton({ mark, onStrip }: { mark: PlateMark; onStrip?: boolean }): ReactNode {
   const { plates } = useServices();
-  const pinned = useStore(plates.binder, ({ pins }) =>
+  const pinned = useStore(plates.arrangement, ({ pins }) =>
     pins.some(({ plateId }) => plateId === mark.plateId),
   );
   const onCard = pinned ? 'accent' : 'secondary';

@@ -23,7 +23,10 @@ interface PlanViewProps {
 
 function PlanView({ placement, image, pageWidthPt }: PlanViewProps): null {
   const { isNight } = useTheme();
-  const opacity = useStore(useServices().plates.binder, (binder) => binder.opacityPercent / 100);
+  const opacity = useStore(
+    useServices().plates.arrangement,
+    (arrangement) => arrangement.opacityPercent / 100,
+  );
   const mesh = useMemo(() => planViewMesh(placement), [placement]);
 
   const makePainter = useCallback(

@@ -15,11 +15,11 @@ const OPACITIES: Record<string, string> = { 25: '25%', 50: '50%', 75: '75%', 100
 
 export function PlateOverlayCard(): ReactNode {
   const { plates, map } = useServices();
-  const { onMap, opacityPercent } = useStore(plates.binder);
+  const { onMap, opacityPercent } = useStore(plates.arrangement);
   useEffect(() => void (onMap || map.closeCard()), [map, onMap]);
   if (!onMap) return null;
   return (
-    <Glass corner="sheet" role="region" aria-label="Plate on the map" style={styles.card}>
+    <Glass corner="drawer" role="region" aria-label="Plate on the map" style={styles.card}>
       <View style={styles.header}>
         <View style={styles.words}>
           <Text variant="subheading" numberOfLines={1}>

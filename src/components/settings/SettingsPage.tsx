@@ -9,7 +9,7 @@ import { Choice } from '../common/Choice';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow, OptionRow } from '../common/ListRow';
 import { Page } from '../common/Page';
-import { Sheet } from '../common/Sheet';
+import { Drawer } from '../common/Drawer';
 import { MAP_OVERLAYS, SettingSwitch } from './SettingSwitch';
 
 type ChoiceSetting = 'distanceUnit' | 'orientation' | 'orientationLock' | 'appearance';
@@ -64,7 +64,7 @@ function DefaultLayerRow(): ReactNode {
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Sheet title="Default layer" onClose={() => setChoosing(false)}>
+        <Drawer title="Default layer" onClose={() => setChoosing(false)}>
           <ListGroup footer="The chart that the map shows when Isogon starts.">
             {(['lastUsed', ...CHART_LAYERS] as const).map((layer) => (
               <OptionRow
@@ -75,7 +75,7 @@ function DefaultLayerRow(): ReactNode {
               />
             ))}
           </ListGroup>
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

@@ -16,7 +16,7 @@ import { createPlateNotes, type NoteNeeds, type PlateNotes } from './plateNotes'
 
 const RECENT_AIRPORTS = 6;
 
-const binderSchema = z.object({
+const arrangementSchema = z.object({
   open: plateMarkSchema.nullable(),
   pins: z.array(plateMarkSchema),
   recentAirports: z.array(airportMarkSchema),
@@ -24,10 +24,10 @@ const binderSchema = z.object({
   opacityPercent: z.number().min(0).max(100),
   besideMap: z.boolean(),
 });
-type Binder = z.infer<typeof binderSchema>;
+type Arrangement = z.infer<typeof arrangementSchema>;
 
-const FORMAT = { key: 'plates.binder', version: 1, schema: binderSchema };
-const EMPTY: Binder = {
+const FORMAT = { key: 'plates.binder', version: 1, schema: arrangementSchema };
+const EMPTY: Arrangement = {
   open: null,
   pins: [],
   recentAirports: [],
@@ -45,7 +45,7 @@ export interface ListRequest {
 
 export interface PlateService {
   /** What the pilot has arranged. It survives a restart and a new cycle. */
-  binder: Readable<Binder>;
+  arrangement: Readable<Arrangement>;
   /** The list that is up over the plate, if one is. */
   list: Readable<{ request: ListRequest | null }>;
   opened: Readable<HeldPlate>;
@@ -59,7 +59,7 @@ export interface PlateService {
   enter(): void;
   togglePin(mark: PlateMark): void;
   showOnMap(mark: PlateMark | null): void;
-  arrange(changes: Partial<Pick<Binder, 'opacityPercent' | 'besideMap'>>): void;
+  arrange(changes: Partial<Pick<Arrangement, 'opacityPercent' | 'besideMap'>>): void;
 }
 
 interface Needs extends OfferNeeds, NoteNeeds {
@@ -67,12 +67,12 @@ interface Needs extends OfferNeeds, NoteNeeds {
 }
 
 export function createPlateService(needs: Needs): PlateService {
-  const binder = createStoredStore(needs.keyValues, FORMAT, EMPTY);
+  const arrangement = createStoredStore(needs.keyValues, FORMAT, EMPTY);
   const list = createStore<{ request: ListRequest | null }>(() => ({ request: null }));
   const opened = createPlateHolder(needs);
   const onMap = createPlateHolder(needs);
-  opened.hold(binder.getState().open);
-  onMap.hold(binder.getState().onMap);
+  opened.hold(arrangement.getState().open);
+  onMap.hold(arrangement.getState().onMap);
 
   function destination(): string | null {
     const waypoint = needs.activePoint.store.getState().point?.waypoint;
@@ -86,7 +86,7 @@ export function createPlateService(needs: Needs): PlateService {
   }
 
   return {
-    binder,
+    arrangement,
     list,
     showList,
     opened: opened.store,
@@ -94,12 +94,12 @@ export function createPlateService(needs: Needs): PlateService {
     views: createPageViews(needs.keyValues),
     notes: createPlateNotes(needs),
     diagramOffer: createDiagramOffer(needs),
-    arrange: (changes) => binder.setState(changes),
+    arrange: (changes) => arrangement.setState(changes),
 
     open(mark) {
-      const { recentAirports } = binder.getState();
+      const { recentAirports } = arrangement.getState();
       const others = recentAirports.filter(({ ident }) => ident !== mark.airport.ident);
-      binder.setState({
+      arrangement.setState({
         open: mark,
         recentAirports: [mark.airport, ...others].slice(0, RECENT_AIRPORTS),
       });
@@ -108,20 +108,20 @@ export function createPlateService(needs: Needs): PlateService {
     },
 
     enter() {
-      const { open } = binder.getState();
+      const { open } = arrangement.getState();
       const airport = destination();
       const isNew = airport !== null && airport !== knownDestination;
       if (isNew && airport !== open?.airport.ident) showList({ airport });
     },
 
     togglePin(mark) {
-      const { pins } = binder.getState();
+      const { pins } = arrangement.getState();
       const others = pins.filter(({ plateId }) => plateId !== mark.plateId);
-      binder.setState({ pins: others.length < pins.length ? others : [...pins, mark] });
+      arrangement.setState({ pins: others.length < pins.length ? others : [...pins, mark] });
     },
 
     showOnMap(mark) {
-      binder.setState({ onMap: mark });
+      arrangement.setState({ onMap: mark });
       onMap.hold(mark);
     },
   };

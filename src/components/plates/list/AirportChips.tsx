@@ -17,7 +17,7 @@ interface AirportChipsProps {
 /** The active airport, the nearest and the recent ones, one tap apart. */
 export function AirportChips({ listed, onChoose, onFind }: AirportChipsProps): ReactNode {
   const { plates, airports, activePoint } = useServices();
-  const recent = useStore(plates.binder, (binder) => binder.recentAirports);
+  const recent = useStore(plates.arrangement, (arrangement) => arrangement.recentAirports);
   const active = useStore(activePoint.store, ({ point }) =>
     point?.waypoint?.kind === 'airport' ? point.waypoint.ident : null,
   );

@@ -19,7 +19,10 @@ interface PlateRowProps {
 }
 
 export function PlateRow({ plate, mark, onOpen }: PlateRowProps): ReactNode {
-  const isOpen = useStore(useServices().plates.binder, ({ open }) => open?.plateId === plate.id);
+  const isOpen = useStore(
+    useServices().plates.arrangement,
+    ({ open }) => open?.plateId === plate.id,
+  );
   const placed = isGeoreferenced(plate);
   const detail = [placed && 'Shows your position', describePlate(plate)]
     .filter(Boolean)

@@ -46,7 +46,7 @@ function Pager({ plate, pageIndex }: ShownPage): ReactNode {
 /** The pinned plates, and the way through this plate's pages. */
 export function PinRow({ mark, shown, inOneRow }: PinRowProps): ReactNode {
   const { plates } = useServices();
-  const pins = useStore(plates.binder, (binder) => binder.pins);
+  const pins = useStore(plates.arrangement, (arrangement) => arrangement.pins);
   return (
     <Through style={inOneRow ? styles.row : styles.column}>
       {pins.length > 0 && (

@@ -23,8 +23,8 @@ export function PlateToolbar({ mark, shown, modes, inOneRow }: PlateToolbarProps
   const { plates, map } = useServices();
   const { showMap } = useNavigator();
   const { form } = usePanelLayout();
-  const besideMap = useStore(plates.binder, (binder) => binder.besideMap);
-  const isOnMap = useStore(plates.binder, ({ onMap }) => onMap?.plateId === mark.plateId);
+  const besideMap = useStore(plates.arrangement, (arrangement) => arrangement.besideMap);
+  const isOnMap = useStore(plates.arrangement, ({ onMap }) => onMap?.plateId === mark.plateId);
   const placement = shown?.page.placement;
 
   function rotate(): void {

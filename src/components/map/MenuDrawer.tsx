@@ -5,7 +5,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import type { Pages } from '@/models/routes';
 import type { IconName } from '../common/Icon';
-import { Sheet } from '../common/Sheet';
+import { Drawer } from '../common/Drawer';
 import { Emblem } from '../common/StateView';
 import { Text } from '../common/Text';
 import type { Tone } from '../common/tones';
@@ -26,7 +26,7 @@ const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[
   { to: 'Help', label: 'Help', icon: 'help-buoy', tone: 'neutral' },
 ];
 
-export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function MenuDrawer({ onClose }: { onClose: () => void }): ReactNode {
   const { openPage, showPlates } = useNavigator();
   const width = usePanelLayout().form === 'upright' ? '25%' : '20%';
 
@@ -37,7 +37,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <Sheet title="Menu" onClose={onClose}>
+    <Drawer title="Menu" onClose={onClose}>
       <View style={styles.grid}>
         {SHORTCUTS.map(({ to, label, ...emblem }) => (
           <Touchable
@@ -53,7 +53,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
           </Touchable>
         ))}
       </View>
-    </Sheet>
+    </Drawer>
   );
 }
 

@@ -14,7 +14,7 @@ import { Text } from './Text';
 const CLOSING_FLICK_PT_PER_S = 900;
 const CLOSING_DRAG_PT = 120;
 
-interface SheetProps {
+interface DrawerProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -25,7 +25,7 @@ export function Grabber(): ReactNode {
 }
 
 /** Rises from the bottom while it is mounted. Its spring follows the system's Reduce Motion. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Drawer({ title, onClose, children }: DrawerProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const drop = useSharedValue(useWindowDimensions().height / 2);
@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   return (
     <Overlay label={title} onClose={onClose} style={styles.anchor}>
-      <Animated.View style={[styles.sheet, slide]}>
+      <Animated.View style={[styles.drawer, slide]}>
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
             <Grabber />
@@ -67,12 +67,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   anchor: { alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
-  sheet: {
+  drawer: {
     width: '100%',
     maxWidth: READING_WIDTH,
     maxHeight: '92%',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopLeftRadius: radius.drawer,
+    borderTopRightRadius: radius.drawer,
     borderCurve: 'continuous',
     backgroundColor: colors.page,
     boxShadow: shadow.high,

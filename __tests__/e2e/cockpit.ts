@@ -32,6 +32,20 @@ export interface Launch {
   api?: string;
 }
 
+/**
+ * A script clicks sooner than a pilot could read the screen, which the app takes for a double tap.
+ * So each click is dated a second after the last, and the second of a `dblclick` 150 ms after it.
+ */
+function paceClicks() {
+  let value = 0;
+  const date = (click: MouseEvent) =>
+    Object.defineProperty(click, 'timeStamp', {
+      value: (value += click.detail > 1 ? 150 : 1000),
+      configurable: true,
+    });
+  addEventListener('click', date, { capture: true });
+}
+
 /** Drives the app as a pilot does, and its surroundings as the dev panel does. */
 export class Cockpit {
   constructor(readonly page: Page) {}
@@ -60,6 +74,7 @@ export class Cockpit {
       },
       { state, saved },
     );
+    await this.page.addInitScript(paceClicks);
     await this.page.goto(api ? `/?api=${encodeURIComponent(api)}` : '/');
     await this.started();
     if (install.length > 0) await this.page.evaluate((kinds) => isogon.install(kinds), install);

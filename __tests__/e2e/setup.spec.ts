@@ -54,3 +54,24 @@ test('the first run asks for storage and the notice, then fetches everything for
   expect(kinds).toEqual(expect.arrayContaining(['ifrLow', 'tac']));
   expect(kinds).not.toContain('ifrHigh');
 });
+
+test('a double tap does what one tap does, whatever comes under the finger', async ({ app }) => {
+  await app.launch({ firstRun: true, controls: { held } });
+  await app.button('Continue').dblclick({ delay: 60 });
+  await app.frames(10);
+  await expect(app.text('Not for primary navigation')).toBeVisible();
+  await app.button('I accept').dblclick({ delay: 60 });
+  await app.frames(10);
+  await expect(app.button(/^Download and fly/)).toBeVisible();
+  await app.button('Close').click();
+
+  await app.button('Menu').dblclick({ delay: 60 });
+  await app.frames(10);
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Downloads' }).click();
+
+  await test.step('both taps on a stepper count', async () => {
+    await app.button('Day after').dblclick();
+    await app.button('Day before').click();
+    await expect(app.text(/^Tomorrow/)).toBeVisible();
+  });
+});

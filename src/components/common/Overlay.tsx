@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useTheme } from '@/hooks/useTheme';
 
 interface OverlayProps {
@@ -15,6 +16,7 @@ interface OverlayProps {
 /** Above everything while it is mounted. A tap outside, or the back button, closes it. */
 export function Overlay({ label, onClose, clear, style, children }: OverlayProps): ReactNode {
   const backgroundColor = useTheme().colors[clear ? 'clear' : 'scrim'];
+  const onTapOutside = useGuardedPress({ onPress: onClose });
   return (
     <Modal
       transparent
@@ -29,7 +31,7 @@ export function Overlay({ label, onClose, clear, style, children }: OverlayProps
           role="button"
           aria-label={`Close ${label}`}
           style={[styles.scrim, { backgroundColor }]}
-          onPress={onClose}
+          onPress={onTapOutside}
         />
         {children}
       </GestureHandlerRootView>

@@ -8,12 +8,13 @@ import {
 } from 'react-native';
 import { TARGET } from '@/constants/layout';
 import { opacity } from '@/constants/theme';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: thumb-sized, and dimmed while pressed or disabled. */
+/** The base of every control: thumb-sized, dimmed while pressed or disabled, and safe to tap twice. */
 export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactNode {
   return (
     <Pressable
@@ -25,6 +26,7 @@ export function Touchable({ style, role = 'button', ...rest }: TouchableProps): 
         rest.disabled && styles.disabled,
       ]}
       {...rest}
+      onPress={useGuardedPress(rest)}
     />
   );
 }

@@ -6,6 +6,7 @@ import type { Viewport } from '@/models/camera';
 import type { GroundProjection, Point } from '@/models/geo';
 import { planeToScreen, pointGap, screenToPlane } from '@/utils/camera';
 import { panBy, zoomAbout, type Motion } from '@/utils/cameraMotion';
+import { tapGuard } from '@/utils/tapGuard';
 import type { SurfaceHandle } from './createSurface';
 import type { SurfaceTouch, TouchHandlers } from './touch';
 
@@ -59,8 +60,10 @@ function createDispatch({ touchHandlers, shared }: SurfaceHandle, ground: Ground
   }
 
   return {
-    tapped: (screen: Point, view: Viewport): void =>
-      void topFirst().some((layer) => layer.onTap?.(touchAt(screen, view))),
+    tapped(screen: Point, view: Viewport, inWindow: Point, wallTime: number): void {
+      if (tapGuard.followsControl(inWindow, wallTime)) return;
+      topFirst().some((layer) => layer.onTap?.(touchAt(screen, view)));
+    },
     pressed: (screen: Point, view: Viewport): void =>
       topFirst().forEach((layer) => layer.onLongPress?.(touchAt(screen, view))),
     gripped: (grip: number, screen: Point, view: Viewport, released: boolean): void =>
@@ -196,7 +199,7 @@ export function createGestures(
   const tap = Gesture.Tap()
     .maxDuration(LONG_PRESS_MS)
     .maxDistance(WOBBLE_PT)
-    .onStart(({ x, y }) => {
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
       if (drag.get().underWay || drag.get().spent) return;
       const screen = { x, y };
       const isSecond =
@@ -205,7 +208,8 @@ export function createGestures(
         pointGap(lastTap.get(), screen) < 2 * WOBBLE_PT;
       lastTap.set({ x, y, at: isSecond ? 0 : Date.now() });
       if (isSecond) motion.set(zoomStep(motion.get(), 2, screen));
-      else scheduleOnRN(tapped, screen, motion.get().view);
+      else
+        scheduleOnRN(tapped, screen, motion.get().view, { x: absoluteX, y: absoluteY }, Date.now());
     });
 
   return Gesture.Simultaneous(pan, pinch, longPress, tap);

@@ -3,12 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
 import { TRAFFIC_FADE_AFTER_MS } from '@/constants/traffic';
+import { SECOND_MS } from '@/constants/units';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { DistanceUnit } from '@/models/settings';
 import type { Target, Traffic, TrafficSource } from '@/models/traffic';
 import { whereToLook } from '@/services/traffic/trafficWords';
-import { DASH, formatBearing, formatDuration, formatWhole, nmToUnit } from '@/utils/format';
+import { formatAge } from '@/utils/age';
+import { DASH, formatBearing, formatWhole, nmToUnit } from '@/utils/format';
 import { toMagnetic } from '@/utils/magnetic';
 import { Badge } from '../common/Badge';
 import { Glass } from '../common/Glass';
@@ -131,7 +133,7 @@ export function TrafficCard({ id }: { id: string }): ReactNode {
             </Text>
           </View>
           {target && target.ageMs > TRAFFIC_FADE_AFTER_MS && (
-            <Badge tone="caution" label={`${formatDuration(target.ageMs)} old`} />
+            <Badge tone="caution" label={formatAge(0, target.ageMs, SECOND_MS)} />
           )}
           <RoundButton label="Close" onPress={map.closeCard} />
         </View>

@@ -81,6 +81,13 @@ function pull(from: Point, to: Point, elapsedMs: number): Point {
   return { x: from.x + ((to.x - from.x) * step) / gap, y: from.y + ((to.y - from.y) * step) / gap };
 }
 
+/** Whether a fling, zoom or slide is under way. Following, or waiting for a fix to follow, is not. */
+export function isTravelling({ fling, scaleGoal, anchor, glide }: Motion): boolean {
+  'worklet';
+  const hasSubject = anchor !== null && (anchor.subject !== 'ownship' || glide !== null);
+  return fling !== null || scaleGoal !== null || (hasSubject && anchor.at !== anchor.to);
+}
+
 /** One frame on. */
 export function advance(motion: Motion, elapsedMs: number): Motion {
   'worklet';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import proj4 from 'proj4';
 import { planeToScreen, pointGap, screenToPlane, viewShift, withCamera } from '@/utils/camera';
-import { advance, panBy, zoomAbout } from '@/utils/cameraMotion';
+import { advance, isTravelling, panBy, zoomAbout } from '@/utils/cameraMotion';
 import { mercator } from '@/utils/mercator';
 import { anyView, between, motionAt, PHONE, SEEDED } from './views';
 
@@ -93,4 +93,12 @@ test('a turn from 350° to 010° goes through north', () => {
   const turning = { ...motionAt(overStLouis(350)), bearingGoal: 10 };
   expect(Math.abs(advance(turning, 100).view.bearingDeg)).toBeLessThan(10);
   expect(runToRest(turning).view.bearingDeg).toBe(10);
+});
+
+test('following with no fix counts as rest, so that the view is reported', () => {
+  const view = withCamera(PHONE, { x: 0.2, y: 0.4, scale: 2 ** 18, bearingDeg: 0 });
+  const afterAFrame = (subject) =>
+    advance({ ...motionAt(view), anchor: { subject, to: { x: 9, y: 9 }, at: null } }, 16);
+  expect(isTravelling(afterAFrame('ownship'))).toBe(false);
+  expect(isTravelling(afterAFrame(view))).toBe(true);
 });

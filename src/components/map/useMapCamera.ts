@@ -24,21 +24,24 @@ const SAVE_EVERY_MS = 1000;
 export function useMapCamera(surface: SurfaceHandle, clear: Box | null): void {
   const { map, ownship, clock } = useServices();
   const following = useStore(map.view, (view) => view.following);
-  const hasPosition = useStore(ownship.store, ({ position }) => position !== null);
+  // From the last known position, so that a dropout neither turns nor zooms the chart.
+  const hasPosition = useStore(ownship.store, ({ lastKnown }) => lastKnown !== null);
   const hasTrack = useStore(
     ownship.store,
-    ({ position }) =>
-      position !== null &&
-      position.trackDeg !== null &&
-      (position.groundSpeedKt ?? 0) >= TRACK_UP_MIN_KT,
+    ({ lastKnown }) =>
+      lastKnown !== null &&
+      lastKnown.position.trackDeg !== null &&
+      (lastKnown.position.groundSpeedKt ?? 0) >= TRACK_UP_MIN_KT,
   );
   const trackUp = useSetting('orientation') === 'trackUp' && hasTrack;
 
-  // A chart that turned while the pilot studied another part of it would slide away.
-  useEffect(
-    () => surface.turnTo(trackUp ? (following ? 'track' : null) : 0),
-    [surface, trackUp, following],
-  );
+  useEffect(() => {
+    if (!trackUp) return surface.turnTo(0);
+    // A chart that turned while the pilot studied another part of it would slide away.
+    if (!following) return undefined;
+    surface.turnTo('track');
+    return () => surface.turnTo(null);
+  }, [surface, trackUp, following]);
 
   useEffect(() => {
     const spot = clear && {

@@ -1,7 +1,7 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Camera, Viewport } from '@/models/camera';
+import type { Box, Camera, Viewport } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import type { Cancel } from '@/models/ports';
 import { withCamera } from '@/utils/camera';
@@ -14,12 +14,23 @@ export interface ViewReport {
   view: Viewport;
   /** No finger is down and no fling or move is under way. Following counts as rest. */
   atRest: boolean;
+  /** Where on the screen the airplane is held, while it is followed. */
+  followedAt: Point | null;
+}
+
+/** What labels keep clear of. */
+export interface Obstructions {
+  controls: Box[];
+  airplane: Point | null;
 }
 
 /** A plane that can be panned, zoomed and drawn on: the map, or a plate. */
 export interface SurfaceHandle {
   /** The view as JavaScript knows it: at most `VIEW_STEP_PT` behind, and exact once still. */
   viewStore: StoreApi<ViewReport>;
+  obstructions: StoreApi<Obstructions>;
+  /** Where controls float over the surface, in screen points. */
+  setControls(boxes: Box[]): void;
   jumpTo(camera: Camera): void;
   /** Eases a point of the plane to a spot on the screen. */
   moveTo(point: Point, screen: Point): void;
@@ -66,6 +77,7 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
   const scene = makeMutable<Scene>({ layers: [], wetStroke: [] });
   const grips = makeMutable<Point[]>([]);
   const inking = makeMutable(false);
+  const obstructions = createStore<Obstructions>(() => ({ controls: [], airplane: null }));
   let layerCount = 0;
 
   function steer(changes: Partial<Motion>): void {
@@ -103,7 +115,9 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
   }
 
   return {
-    viewStore: createStore<ViewReport>(() => ({ view, atRest: true })),
+    viewStore: createStore<ViewReport>(() => ({ view, atRest: true, followedAt: null })),
+    obstructions,
+    setControls: (controls) => obstructions.setState({ controls }),
     jumpTo: (to) => scheduleOnUI(jumpTo, to),
     moveTo: (subject, to) =>
       scheduleOnUI(steer, { anchor: { subject, to, at: null }, fling: null }),
@@ -111,7 +125,10 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
     turnTo: (bearingGoal) => scheduleOnUI(steer, { bearingGoal }),
     follow: (screen) => scheduleOnUI(follow, screen),
     setLimits: (next) => scheduleOnUI(steer, { limits: next }),
-    setFix: (fix) => scheduleOnUI(setFix, fix),
+    setFix(fix) {
+      scheduleOnUI(setFix, fix);
+      obstructions.setState({ airplane: fix });
+    },
     setGrips: (points) => grips.set(points),
     setInking: (on) => inking.set(on),
     addLayer(layer) {

@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { viewShift } from '@/utils/camera';
-import { advance } from '@/utils/cameraMotion';
+import { advance, isTravelling } from '@/utils/cameraMotion';
 import { glidePose } from '@/utils/glide';
 import type { ViewReport, SurfaceHandle } from './createSurface';
 import type { Frame } from './painter';
@@ -63,14 +63,18 @@ function createFrameLoop({ shared, viewStore }: SurfaceHandle): FrameLoop {
     const next = advance(motion.get(), Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS));
     motion.set(next);
 
-    const { view, glide, fling, scaleGoal, anchor, moving } = next;
+    const { view, glide, anchor, moving } = next;
     drawIfChanged({
       ...view,
       ownship: glide && glidePose(glide),
       wetStroke: scene.get().wetStroke,
     });
-    const atRest = !touching.get() && !fling && scaleGoal === null && anchor?.at === anchor?.to;
-    tellIfChanged({ view, atRest }, atRest && !moving && !anchor ? halfPixelPt : VIEW_STEP_PT);
+    const atRest = !touching.get() && !isTravelling(next);
+    const followedAt = anchor?.subject === 'ownship' ? anchor.at : null;
+    tellIfChanged(
+      { view, atRest, followedAt },
+      atRest && !moving && !anchor ? halfPixelPt : VIEW_STEP_PT,
+    );
   }
 
   return { picture, onFrame };

@@ -22,6 +22,12 @@ describe('the position', () => {
     });
   });
 
+  test('is unknown when the phone’s own GPS reports 0, 0', () => {
+    const { ownship, state } = start();
+    ownship.report('internal', fixAt(0, 0));
+    expect(state()).toMatchObject({ position: null, lastKnown: null });
+  });
+
   test('comes from an external GPS, then the simulator, then the phone, each held for 3 s', () => {
     const { ownship, clock, state } = start();
     const after = (ms, ...origins) => {

@@ -47,10 +47,9 @@ export function nearestTimeOfDay(msAfterMidnight: number, near: number): number 
   return msAfterMidnight + Math.round((near - msAfterMidnight) / DAY_MS) * DAY_MS;
 }
 
-/** Receivers without a fix report exactly 0, 0, whatever else they claim. NaN fails too. */
-export function isRealPlace(lat: number, lon: number): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-}
+/** Compares times of day alone, since few messages have the date. */
+export const timeOfDayGapMs = (a: number, b: number): number =>
+  Math.abs(nearestTimeOfDay(a % DAY_MS, b) - b);
 
 /** A blank or garbled field is unknown, not zero. */
 export function numberIn(field: string | undefined): number | null {

@@ -2,7 +2,8 @@ import { METRES_PER_FOOT, METRES_PER_NM } from '@/constants/units';
 import type { LatLon, TrueDeg } from '@/models/geo';
 import { trueDeg } from '@/utils/angles';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
-import { isRealPlace, numberIn, unlessNegative, type DecoderListener } from './decoding';
+import { isRealPlace } from '@/utils/isRealPlace';
+import { numberIn, unlessNegative, type DecoderListener } from './decoding';
 
 const KT_PER_MPS = 3600 / METRES_PER_NM;
 const MAX_CALLSIGN_LENGTH = 10;

@@ -3,6 +3,7 @@ import type { LatLon } from '@/models/geo';
 import type { Ports } from '@/models/ports';
 import type { Fix, FixOrigin, Position, PositionSource } from '@/models/position';
 import type { Readable } from '@/stores/readable';
+import { isRealPlace } from '@/utils/isRealPlace';
 import { chooseFix, type FixSlots } from './chooseFix';
 import { altitudeFtMsl } from './seaLevel';
 
@@ -28,7 +29,7 @@ export interface OwnshipState {
 
 export interface OwnshipService {
   store: Readable<OwnshipState>;
-  /** Takes valid fixes only. */
+  /** Takes the fixes that a source calls valid. 0, 0 is none, whoever gives it. */
   report(origin: FixOrigin, fix: Fix): void;
   /** Drops a source's fix at once, as when it is switched off. */
   forget(origin: FixOrigin): void;
@@ -78,6 +79,7 @@ export function createOwnshipService({
   return {
     store,
     report(origin, fix) {
+      if (!isRealPlace(fix.lat, fix.lon)) return;
       const position = toPosition(fix, SOURCE_OF[origin]);
       slots[origin] = { origin, position, arrivedAt: clock.monotonic() };
       publish();

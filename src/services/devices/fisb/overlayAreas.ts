@@ -3,7 +3,7 @@ import type { LonLatRing } from '@/models/geo';
 import type { AltitudeLimit, TfrArea, TfrPeriod } from '@/models/weather';
 import { toInstant } from '@/utils/weather/reportTime';
 import { circleRing, tfrArea } from '@/utils/weather/tfrAreas';
-import { isRealPlace } from '../decoding';
+import { isRealPlace } from '@/utils/isRealPlace';
 import type { Overlay, Vertex } from './overlays';
 
 const SURFACE: AltitudeLimit = { feet: 0, reference: 'AGL' };

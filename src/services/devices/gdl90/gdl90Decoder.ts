@@ -1,4 +1,5 @@
-import { isRealPlace, type DecoderListener, type FormatDecoder } from '../decoding';
+import { isRealPlace } from '@/utils/isRealPlace';
+import { type DecoderListener, type FormatDecoder } from '../decoding';
 import { createUplinkReader } from '../fisb/uplink';
 import { createFrameReader } from './frames';
 import { createOwnPosition } from './ownPosition';

@@ -1,7 +1,8 @@
 import { DEVICE_FIX_PRIORITY_MS } from '@/constants/thresholds';
 import { DAY_MS, SECOND_MS } from '@/constants/units';
 import type { Fix } from '@/models/position';
-import { isRealPlace, nearestTimeOfDay, type DecoderListener } from '../decoding';
+import { isRealPlace } from '@/utils/isRealPlace';
+import { nearestTimeOfDay, type DecoderListener } from '../decoding';
 import { accuracyOf, readPositionReport } from './positionReport';
 
 // The ends of the field's range are over 160,000 ft from the ground, so can only mean "unknown".

@@ -2,7 +2,7 @@ import type { TrueDeg } from '@/models/geo';
 import type { Traffic, TrafficSource } from '@/models/traffic';
 import { trueDeg } from '@/utils/angles';
 import { variationDeg } from '@/utils/magnetic';
-import { isRealPlace } from '../decoding';
+import { isRealPlace } from '@/utils/isRealPlace';
 
 /** By address type. The rest are reserved. */
 export const ADDRESS_TYPES: TrafficSource[] = [

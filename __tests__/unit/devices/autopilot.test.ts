@@ -186,3 +186,24 @@ test.each(['no fix', 'a placed position', 'a simulator'])(
     expect(tcp.written.at(-1)).not.toMatch(/4700|12200/);
   },
 );
+
+test('Undo after Steer brings the old point back and asks, with the agreed course untouched', async () => {
+  const { steerTo, activePoint, autopilot, secondAt, toasts } = withAutopilot();
+  await steerTo(NORTH);
+  activePoint.set(EAST);
+  await secondAt(47.04);
+  autopilot.acceptProposed();
+  toasts.store.getState().toast.action.onPress();
+  expect(autopilot.store.getState()).toEqual({ steeringTo: EAST, proposed: NORTH });
+  expect((await secondAt(47.04)).RMB).toMatchObject({ to: 'EST', crossTrack: '0.00' });
+});
+
+test('a new course to the same point is asked about too', async () => {
+  const { steerTo, activePoint, autopilot, secondAt } = withAutopilot();
+  await steerTo(NORTH);
+  await secondAt(47.05, -122 - 1 / 60);
+  activePoint.set(NORTH);
+  expect((await secondAt(47.05, -122 - 1 / 60)).RMB.crossTrack).toBe('0.68');
+  autopilot.acceptProposed();
+  expect((await secondAt(47.05, -122 - 1 / 60)).RMB.crossTrack).toBe('0.00');
+});

@@ -12,6 +12,8 @@ export interface ActivePointService {
   store: Readable<ActiveCourse>;
   /** Sets or clears the point, and offers Undo in a toast. The course starts at the present fix. */
   set(point: ActivePoint | null): void;
+  /** Runs the course to the same point from the present fix. */
+  restartCourse(): void;
 }
 
 interface Needs extends Pick<Ports, 'keyValues'> {
@@ -41,6 +43,7 @@ export function createActivePointService({
 
   return {
     store,
+    restartCourse: () => store.setState({ origin: originAt(ownship.store.getState().fix) }),
     set(point) {
       const before = store.getState();
       if (!point && !before.point) return;

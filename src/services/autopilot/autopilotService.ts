@@ -31,6 +31,9 @@ interface Needs extends Pick<Ports, 'clock'> {
 
 const IDLE: AutopilotState = { steeringTo: null, proposed: null };
 
+const isAt = (place: LatLon, other: LatLon | null): boolean =>
+  place.lat === other?.lat && place.lon === other.lon;
+
 /** Only a real GPS may fly the airplane: never a placed position, and never a simulator. */
 export function steerableFix({ fix }: OwnshipState): Position | null {
   return fix?.source === 'simulator' ? null : fix;
@@ -57,8 +60,11 @@ export function createAutopilotService({
     const { point, origin } = activePoint.store.getState();
     const { steeringTo } = store.getState();
     if (!point || !stopSending) return store.setState(IDLE);
-    const isAgreed = point.lat === steeringTo?.lat && point.lon === steeringTo.lon;
-    if (isAgreed) legOrigin = origin?.simulated ? null : origin;
+    const realOrigin = origin?.simulated ? null : origin;
+    // A course that was agreed to with no fix starts at the first one.
+    const keepsOrigin = !legOrigin || !realOrigin || isAt(realOrigin, legOrigin);
+    const isAgreed = isAt(point, steeringTo) && keepsOrigin;
+    if (isAgreed) legOrigin ??= realOrigin;
     store.setState({ proposed: isAgreed ? null : point });
   }
 
@@ -75,9 +81,11 @@ export function createAutopilotService({
     acceptProposed() {
       const { proposed } = store.getState();
       if (!proposed) return;
+      // The map then draws the line that will be flown.
+      activePoint.restartCourse();
+      legOrigin = null;
       store.setState({ steeringTo: proposed });
-      // Setting it again starts the course here, so the map draws the line that will be flown.
-      activePoint.set(proposed);
+      followActivePoint();
     },
   };
 }

@@ -162,12 +162,26 @@ describe('keeping a link open', () => {
   test('one Bluetooth unit serves one card, since closing either would cut off both', () => {
     const { devices } = deviceRig();
     devices.connectTo('gps', PUCK);
-    devices.connectTo('adsb', PUCK);
+    expect(devices.connectTo('adsb', PUCK)).toContain(`External GPS is using ${PUCK.name}`);
     expect(devices.store.getState()).toMatchObject({
-      gps: { enabled: false },
-      adsb: { enabled: true },
+      gps: { enabled: true },
+      adsb: { enabled: false },
     });
   });
+
+  test.each(['4000, 43211', '10110, 43211'])(
+    'the GPS card is refused ports %s, and the receiver stays on',
+    (address) => {
+      const { devices } = deviceRig();
+      devices.setEnabled('adsb', true);
+      const refusal = devices.connectTo('gps', { transport: 'udp', address, name: null });
+      expect(refusal).toMatch(/^ADS-B receiver is using port (4000|43211)/);
+      expect(devices.store.getState()).toMatchObject({
+        gps: { enabled: false, endpoint: null },
+        adsb: { enabled: true },
+      });
+    },
+  );
 });
 
 describe('scanning', () => {

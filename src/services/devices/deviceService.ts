@@ -15,16 +15,17 @@ import { readStored, writeStored, type StoredFormat } from '@/stores/storedStore
 import { consumersOf, forgetDevice, type ConsumingServices } from './consumers';
 import { scanForDevices, type ScanProgress } from './deviceScan';
 import { startSession, type DeviceSession } from './deviceSession';
+import { endpointClash } from './endpointClash';
 
 export type Devices = Record<DeviceKind, Device>;
 type Choice = Pick<Device, 'endpoint' | 'enabled'>;
 
 export interface DeviceService {
   store: Readable<Devices>;
-  /** A device with no endpoint stays off. */
-  setEnabled(kind: DeviceKind, enabled: boolean): void;
-  /** Remembers the endpoint, and switches the device on. */
-  connectTo(kind: DeviceKind, endpoint: Endpoint): void;
+  /** A device with no endpoint stays off. It refuses as `connectTo` does. */
+  setEnabled(kind: DeviceKind, enabled: boolean): string | null;
+  /** Switches the device on there. If another card has that link, it changes nothing and says so. */
+  connectTo(kind: DeviceKind, endpoint: Endpoint): string | null;
   scan(onProgress: (progress: ScanProgress) => void): Cancel;
   sendToAutopilot(sentences: string[]): void;
 }
@@ -84,18 +85,15 @@ export function createDeviceService(needs: Needs): DeviceService {
     sessions.set(kind, session);
   }
 
-  function choose(kind: DeviceKind, { endpoint, enabled }: Choice): void {
-    // A unit has one connection, so two cards that shared it would keep cutting each other off.
-    for (const other of Object.values(store.getState())) {
-      if (enabled && other.enabled && other.kind !== kind && shallow(other.endpoint, endpoint)) {
-        choose(other.kind, { endpoint, enabled: false });
-      }
-    }
+  function choose(kind: DeviceKind, { endpoint, enabled }: Choice): string | null {
+    const clash = endpoint && endpointClash(kind, endpoint, Object.values(store.getState()));
+    if (enabled && clash) return clash;
     apply(kind, { endpoint, enabled });
     writeStored(keyValues, formatOf(kind), {
       endpoint,
       enabled: enabled && !OFF_AT_LAUNCH.includes(kind),
     });
+    return null;
   }
 
   for (const kind of DEVICE_KINDS) {

@@ -1,6 +1,7 @@
 import type { DeviceLink, LinkError, LinkListener, Transport } from '@/models/devices';
 import type { Traffic } from '@/models/traffic';
 import { createActivePointService } from '@/services/activePoint/activePointService';
+import { createAircraftService } from '@/services/aircraft/aircraftService';
 import { createAutopilotService } from '@/services/autopilot/autopilotService';
 import { createDeviceService } from '@/services/devices/deviceService';
 import { createOwnshipService } from '@/services/ownship/ownshipService';
@@ -60,7 +61,8 @@ export function deviceRig({
   const ownship = createOwnshipService(ports);
   const toasts = createToastService(ports);
   const activePoint = createActivePointService({ ...ports, ownship, toasts });
-  const traffic = createTrafficService({ ...ports, ownship });
+  const aircraft = createAircraftService(ports);
+  const traffic = createTrafficService({ ...ports, aircraft, ownship });
   const devices = createDeviceService({ ...ports, ownship, traffic, weather });
   const autopilot = createAutopilotService({ ...ports, activePoint, devices, ownship });
 
@@ -83,6 +85,7 @@ export function deviceRig({
     ownship,
     toasts,
     activePoint,
+    aircraft,
     traffic,
     devices,
     autopilot,

@@ -1,6 +1,7 @@
 import type { Ports } from '@/models/ports';
 import { createTimeStore } from '@/stores/timeStore';
 import { createActivePointService } from './activePoint/activePointService';
+import { createAircraftService } from './aircraft/aircraftService';
 import { createAirportService } from './airports/airportService';
 import { createAutopilotService } from './autopilot/autopilotService';
 import { createChartService } from './charts/chartService';
@@ -45,6 +46,7 @@ export function createServices(ports: Ports) {
   return assemble({ ...ports, time: createTimeStore(ports.clock) })
     .add('keyValues', guardKeyValues)
     .add('settings', createSettingsService)
+    .add('aircraft', createAircraftService)
     .add('toasts', createToastService)
     .add('map', createMapService)
     .add('ownship', createOwnshipService)

@@ -193,3 +193,26 @@ describe('the list', () => {
     expect(second()).toEqual([]);
   });
 });
+
+describe('a target that the pilot has called their own', () => {
+  const identity = { address: 'A00001', callsign: 'N1' };
+
+  test('raises no alert from then on, after a restart too', () => {
+    const { second, aircraft, keyValues } = flying();
+    expect(second(at(0, 0.02))).toMatchObject([{ threat: 'danger' }]);
+    aircraft.change({ identity });
+    expect(second(at(0, 0.3, { address: 'B00002' }))).toMatchObject([{ id: 'B00002' }]);
+    expect(deviceRig({ keyValues }).aircraft.store.getState().identity).toEqual(identity);
+  });
+
+  test('is traffic like any other on a day when someone else flies it', () => {
+    const { second, aircraft } = flying();
+    aircraft.change({ identity });
+    second(at(0, 2));
+    expect(second(at(0, 0.2))).toMatchObject([{ threat: 'danger' }]);
+  });
+});
+
+test('a simulator’s traffic is left out while a real GPS gives the position', () => {
+  expect(flying().second(at(0, 0.2, { source: 'simulator' }))).toEqual([]);
+});

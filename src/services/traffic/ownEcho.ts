@@ -15,6 +15,13 @@ const APART_NM = 1;
 const APPROXIMATE_MARGIN_FT = 400;
 const FOLLOWING_MS = 10_000;
 
+export const couldBeOwn = ({ distanceNm }: Pick<Target, 'distanceNm'>): boolean =>
+  distanceNm !== null && distanceNm <= KEEP.nm;
+
+/** For the identity that the pilot has claimed. A rented airplane may be someone else's today. */
+export const judgeClaimed = (before: EchoVerdict, target: Target): EchoVerdict =>
+  before !== 'apart' && couldBeOwn(target) ? 'echo' : 'apart';
+
 export function judgeEcho(
   before: EchoVerdict,
   { report, distanceNm, height }: Pick<Target, 'report' | 'distanceNm' | 'height'>,

@@ -7,10 +7,11 @@ import type { OwnReport, Target, Threat, Traffic } from '@/models/traffic';
 import type { Readable } from '@/stores/readable';
 import { wrap360 } from '@/utils/angles';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
+import type { AircraftService } from '../aircraft/aircraftService';
 import type { OwnshipService } from '../ownship/ownshipService';
 import { createClimbMeter } from './climbMeter';
 import { assessThreat, ENCOUNTER_RANGE_NM, relativeHeight, type OwnState } from './encounter';
-import { judgeEcho, type EchoVerdict } from './ownEcho';
+import { judgeClaimed, judgeEcho, type EchoVerdict } from './ownEcho';
 
 const PUBLISH_MS = 500;
 const MAX_TARGETS = 1000;
@@ -36,7 +37,10 @@ interface Track {
   threatAt: number;
 }
 
-type Needs = Pick<Ports, 'clock' | 'handset'> & { ownship: Pick<OwnshipService, 'store'> };
+interface Needs extends Pick<Ports, 'clock' | 'handset'> {
+  aircraft: Pick<AircraftService, 'store'>;
+  ownship: Pick<OwnshipService, 'store'>;
+}
 
 /** ADS-B and TIS-B share ICAO addresses. Every other source numbers its own targets. */
 function targetId({ source, address }: Traffic): string {
@@ -51,7 +55,7 @@ function clockHour(fix: Position | null, report: Traffic): number | null {
 const byUrgency = (a: Target, b: Target): number =>
   URGENCY[b.threat] - URGENCY[a.threat] || (a.distanceNm ?? 0) - (b.distanceNm ?? 0);
 
-export function createTrafficService({ clock, handset, ownship }: Needs): TrafficService {
+export function createTrafficService({ aircraft, clock, handset, ownship }: Needs): TrafficService {
   const store = createStore<{ targets: Target[] }>(() => ({ targets: [] }));
   const tracks = new Map<string, Track>();
   const measureClimb = createClimbMeter();
@@ -92,12 +96,16 @@ export function createTrafficService({ clock, handset, ownship }: Needs): Traffi
   function publish(): void {
     const now = clock.monotonic();
     const own = ownState(now);
+    const ownAddress = aircraft.store.getState().identity?.address;
     const targets: Target[] = [];
     tracks.forEach((track, id) => {
       if (now - track.arrivedAt >= TRAFFIC_LIFETIME_MS) return void tracks.delete(id);
+      // Only a simulated position puts SIMULATED on the screen.
+      if (track.report.source === 'simulator' && own.fix?.source !== 'simulator') return;
+      const judge = track.report.address === ownAddress ? judgeClaimed : judgeEcho;
       const target = toTarget(id, track, own, now);
       // Once a report: an echo that falls silent would otherwise come to light as we fly on.
-      if (!track.isJudged && own.fix) track.echo = judgeEcho(track.echo, target, own.fix, now);
+      if (!track.isJudged && own.fix) track.echo = judge(track.echo, target, own.fix, now);
       track.isJudged = true;
       if (track.echo !== 'echo' && id !== ownReport?.icaoAddress) targets.push(target);
     });
@@ -112,6 +120,15 @@ export function createTrafficService({ clock, handset, ownship }: Needs): Traffi
   }
 
   clock.every(PUBLISH_MS, publish);
+
+  aircraft.store.subscribe(({ identity }, before) => {
+    if (identity === before.identity) return;
+    const changed = [identity?.address, before.identity?.address];
+    tracks.forEach((track, id) => {
+      if (!changed.includes(track.report.address)) return;
+      tracks.set(id, { ...track, echo: 'unjudged', isJudged: false });
+    });
+  });
 
   // A sleeping phone stops its monotonic clock, which would pass old targets off as fresh.
   handset.onForegroundChange(() => {

@@ -84,6 +84,11 @@ export const DEVICES: HelpTopic = {
       keywords: 'adsb wifi connect fisb',
     },
     {
+      title: 'Your own airplane as traffic',
+      text: 'A receiver with no address set reports your own ADS-B Out. Tap that target, then This is me. Forget, on the receiver’s card in Devices, takes it back.',
+      keywords: 'ghost shadow echo ownship transponder',
+    },
+    {
       title: 'External GPS',
       text: 'Switch it on in Devices and choose the unit. On an iPhone or iPad, a Garmin GLO, Dual or Bad Elf needs only pairing in the system’s settings, and then shows as internal.',
       keywords: 'bluetooth nmea connect',

@@ -54,14 +54,21 @@ export function DeviceCard({ kind, footer, children, ...label }: DeviceCardProps
   const { devices } = useServices();
   const device = useDevice(kind);
   const [editing, setEditing] = useState(false);
+  const [refusal, setRefusal] = useState<string | null>(null);
   const { endpoint, enabled, state, error } = device;
-  const hint = deviceHint(device);
+  const hint = refusal ?? deviceHint(device);
   // Nothing answers an autopilot's feed, so "connected" would claim more than is known.
   const isSending = kind === 'autopilot' && state === 'connected';
 
   function choose(chosen: Endpoint): void {
-    devices.connectTo(kind, chosen);
-    setEditing(false);
+    const problem = devices.connectTo(kind, chosen);
+    setRefusal(problem);
+    setEditing(problem !== null);
+  }
+
+  function toggleEditor(): void {
+    setRefusal(null);
+    setEditing(!editing);
   }
 
   return (
@@ -71,7 +78,7 @@ export function DeviceCard({ kind, footer, children, ...label }: DeviceCardProps
           {...label}
           title={DEVICE_NAMES[kind]}
           on={enabled}
-          onChange={(on) => (endpoint ? devices.setEnabled(kind, on) : setEditing(!editing))}
+          onChange={(on) => (endpoint ? setRefusal(devices.setEnabled(kind, on)) : toggleEditor())}
         />
         <ListRow
           title="Link"
@@ -79,7 +86,7 @@ export function DeviceCard({ kind, footer, children, ...label }: DeviceCardProps
           accessory={
             <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={17} color="secondary" />
           }
-          onPress={() => setEditing(!editing)}
+          onPress={toggleEditor}
         />
         {editing && <ConnectionEditor kind={kind} current={endpoint} onChoose={choose} />}
         <ListRow

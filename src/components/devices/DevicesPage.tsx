@@ -53,7 +53,8 @@ function SteeringRow(): ReactNode {
 }
 
 export function DevicesPage(): ReactNode {
-  const { autopilot } = useServices();
+  const { aircraft, autopilot } = useServices();
+  const identity = useStore(aircraft.store, (state) => state.identity);
   const { openPage } = useNavigator();
   const proposed = useStore(autopilot.store, (state) => state.proposed);
   return (
@@ -67,6 +68,19 @@ export function DevicesPage(): ReactNode {
       >
         <TrafficRow />
         <GroundStationRow />
+        {identity && (
+          <ListRow
+            title="Your aircraft"
+            detail={`${identity.callsign ?? identity.address} is not shown as traffic`}
+            accessory={
+              <Button
+                look="tinted"
+                label="Forget"
+                onPress={() => aircraft.change({ identity: null })}
+              />
+            }
+          />
+        )}
       </DeviceCard>
       <DeviceCard
         kind="gps"

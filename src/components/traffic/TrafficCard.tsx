@@ -17,6 +17,7 @@ import { Glass } from '../common/Glass';
 import { Hairline } from '../common/ListGroup';
 import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
+import { OwnAircraftButton } from './OwnAircraftButton';
 
 const SOURCE_NAMES: Record<TrafficSource, string> = {
   adsb: 'ADS-B',
@@ -138,6 +139,7 @@ export function TrafficCard({ id }: { id: string }): ReactNode {
           <RoundButton label="Close" onPress={map.closeCard} />
         </View>
         {target && <TargetDetails target={target} />}
+        {target && <OwnAircraftButton target={target} />}
       </ScrollView>
     </Glass>
   );

@@ -5,6 +5,8 @@ import { runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_PHONES = /^\/(dev|backend|__tests__)\/|canvaskit/;
+// These bundles are only checked, never shipped, so they need no real backend.
+const NO_SERVER = 'https://isogon.invalid';
 
 function sourcesOf(platform: string): string[] {
   const folder = join('dist/_expo/static/js', platform);
@@ -16,12 +18,16 @@ function sourcesOf(platform: string): string[] {
 runCommand(async () => {
   // Hermes publishes no compiler for Linux on Arm.
   const canCompile = process.platform !== 'linux' || process.arch === 'x64';
-  await runExpo('.', [
-    'export',
-    '--source-maps',
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...(canCompile ? [] : ['--no-bytecode']),
-  ]);
+  await runExpo(
+    '.',
+    [
+      'export',
+      '--source-maps',
+      ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+      ...(canCompile ? [] : ['--no-bytecode']),
+    ],
+    { EXPO_PUBLIC_API_URL: NO_SERVER },
+  );
   for (const platform of PLATFORMS) {
     const sources = sourcesOf(platform);
     const stray = sources.find((source) => NOT_FOR_PHONES.test(source));

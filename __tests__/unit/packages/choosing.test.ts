@@ -34,6 +34,7 @@ const entriesOf = (packages = OFFERED, installed: typeof OFFERED = []) =>
   listPackages({
     manifest: { format: 1, latestAppVersion: null, packages },
     editions: installed.map((listing) => ({ ...listing, localPath: fileNameOf(listing) })),
+    damaged: [],
     downloads: [],
     now: NOW,
   });
@@ -76,6 +77,22 @@ describe('by place', () => {
       'Seattle Sectional',
       undefined,
     ]);
+  });
+
+  test.each([
+    ['STL', 38.7487, -90.37, 'Missouri'],
+    ['SUS', 38.6621, -90.652, 'Missouri'],
+    ['CPS', 38.5704, -90.1551, 'Illinois'],
+    ['UIN', 39.9422, -91.1924, 'Illinois'],
+  ])('at %s, in the boxes of two states, the plates are its own state’s', (_, lat, lon, state) => {
+    const boxes = {
+      Illinois: { west: -91.24, south: 37.01, east: -87.48, north: 42.47 },
+      Missouri: { west: -95.42, south: 36.05, east: -89.31, north: 40.5 },
+    };
+    const offered = Object.entries(boxes).map(
+      ([region, bounds]) => makeEdition('plates', region, '2027-02-10', { bounds }).listing,
+    );
+    expect(packageAt(entriesOf(offered), 'plates', { lat, lon })?.edition.region).toBe(state);
   });
 
   test('a sheet across 180° is found from both sides', () => {

@@ -2,10 +2,12 @@ import { AREA_RADIUS_NM } from '@/constants/downloads';
 import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 import type { PackageKind } from '@/models/packages';
+import { PLATE_PACKAGE_KINDS } from '@/models/plates';
 import { wrap180 } from '@/utils/angles';
 import { boundsAround, boundsCentre, boundsOverlap, covers } from '@/utils/bounds';
 import { distanceNm } from '@/utils/geodesy';
 import { nearestOnOutline } from '@/utils/polygon';
+import { stateContains } from '@/utils/states';
 import type { PackageEntry } from './overview';
 
 const NM_PER_DEGREE = 60;
@@ -27,13 +29,17 @@ export function packagesByDistance(
     .map(({ entry }) => entry);
 }
 
-/** Where sheets overlap, the one that has the place nearest its middle. */
+/** Where several cover a place: that of its own state, or the sheet with it nearest the middle. */
 export function packageAt(
   entries: PackageEntry[],
   kind: PackageKind,
   place: LatLon,
 ): PackageEntry | undefined {
-  return packagesByDistance(entries, kind, place).find(({ edition }) => covers(edition, place));
+  const over = packagesByDistance(entries, kind, place).filter(({ edition }) =>
+    covers(edition, place),
+  );
+  const isByState = PLATE_PACKAGE_KINDS.some((stateKind) => stateKind === kind);
+  return over.find(({ edition }) => isByState && stateContains(edition.region, place)) ?? over[0];
 }
 
 function reachesNear({ edition }: PackageEntry, place: LatLon): boolean {

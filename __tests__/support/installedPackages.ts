@@ -1,5 +1,6 @@
 import { PACKAGE_KINDS, type PackageKind } from '@/models/packages';
 import { createPackageService } from '@/services/packages/packageService';
+import { guardKeyValues } from '@/services/saving/guardedKeyValues';
 import { createTimeStore } from '@/stores/timeStore';
 import { installPackages } from '../../dev/installPackages';
 import { nodePorts } from '../../dev/node/phone';
@@ -14,7 +15,7 @@ export async function installedPackages(
   { clock = manualClock(), kinds = PACKAGE_KINDS as readonly PackageKind[] } = {},
 ) {
   const ports = { ...nodePorts({ packagesDir }), clock, time: createTimeStore(clock) };
-  const packages = createPackageService(ports);
+  const packages = createPackageService({ ...ports, keyValues: guardKeyValues(ports) });
   await installPackages({ packages, clock }, kinds);
   await packages.checkStorage();
   return { ...ports, packages };

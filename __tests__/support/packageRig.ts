@@ -4,6 +4,7 @@ import type { FileStore } from '@/models/storage';
 import { createDataApi } from '@/native/api/dataApi';
 import { listPackages } from '@/services/packages/overview';
 import { createPackageService } from '@/services/packages/packageService';
+import { guardKeyValues } from '@/services/saving/guardedKeyValues';
 import { createTimeStore } from '@/stores/timeStore';
 import { editionInEffect } from '@/utils/cycles';
 import { fakeHandset, fakeNetwork, manualClock, memoryKeyValues, settle } from './fakePorts';
@@ -50,29 +51,33 @@ export function makeEdition(
 export type TestEdition = ReturnType<typeof makeEdition>;
 
 /** A server behind `fetch`, which counts what it sends and misbehaves when asked. */
-function fakeServer() {
+function fakeServer(now: () => number) {
   const server = {
     editions: [] as TestEdition[],
     latestAppVersion: null as string | null,
     requests: [] as { id: string; from: number }[],
     sentBytes: 0,
+    /** Set it to keep the right time while the phone's is wrong. */
+    time: null as string | null,
     /** Asked before each answer. */
     answerFault: (): NetworkFault | void => {},
     /** Asked before each piece of a body. */
     pieceFault: (_offset: number): NetworkFault | void => {},
     fetch: (async (url: string, init: RequestInit) => {
       const fault = server.answerFault();
-      if (fault === 'sign-in page') return new Response('<h1>Welcome to Hotel Wi-Fi</h1>');
-      if (url.endsWith('/manifest')) return Response.json(manifest());
+      if (fault === 'sign-in page')
+        return new Response('<h1>Welcome to Hotel Wi-Fi</h1>', {
+          headers: { 'content-type': 'text/html' },
+        });
+      const date = new Date(server.time ?? now()).toUTCString();
+      if (url.endsWith('/manifest')) return Response.json(manifest(), { headers: { date } });
       const edition = server.editions.find(({ listing }) => url.endsWith(`/${listing.url}`));
       if (!edition) return new Response('', { status: 404 });
       const { bytes, listing } = edition;
       const [from, to] = new Headers(init.headers).get('range')!.match(/\d+/g)!.map(Number);
       server.requests.push({ id: listing.id, from });
       return fault === 'range ignored'
-        ? new Response(body(listing.url, 0, bytes.length), {
-            headers: { 'content-length': String(bytes.length) },
-          })
+        ? new Response(body(listing.url, 0, bytes.length))
         : new Response(body(listing.url, from, to + 1), {
             status: 206,
             headers: { 'content-range': `bytes ${from}-${to}/${bytes.length}` },
@@ -107,7 +112,7 @@ function fakeServer() {
 
 /** The package service and the real HTTP client, on a phone in memory that can be killed. */
 export function packageRig(startAt = '2027-01-07T18:00:00Z') {
-  const server = fakeServer();
+  const server = fakeServer(() => rig.app?.clock.now() ?? Date.parse(startAt));
   const disk = new Map<string, Buffer>();
   const keyValues = memoryKeyValues();
   const freeBytes = () => rig.capacity - Buffer.concat([...disk.values()]).length;
@@ -156,7 +161,13 @@ export function packageRig(startAt = '2027-01-07T18:00:00Z') {
       ...ports,
       files,
       time: createTimeStore(clock),
-      keyValues: { ...keyValues, set: (key, value) => void (step() && keyValues.set(key, value)) },
+      keyValues: guardKeyValues({
+        clock,
+        keyValues: {
+          ...keyValues,
+          set: (key, value) => void (step() && keyValues.set(key, value)),
+        },
+      }),
       api: createDataApi('http://127.0.0.1', (...request) =>
         ports.network.current().online && !life.killed
           ? server.fetch(...request)

@@ -10,6 +10,7 @@ export interface ByteStream {
 }
 
 export interface PackageApi {
-  fetchManifest(): Promise<Manifest>;
+  /** `servedAt` is the time on the server's own clock, where it gives one. */
+  fetchManifest(): Promise<Manifest & { servedAt?: number }>;
   streamPackage(listing: Pick<PackageListing, 'url' | 'sizeBytes'>, fromByte: number): ByteStream;
 }

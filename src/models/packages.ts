@@ -59,6 +59,17 @@ export const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
+const isKnownKind = ({ kind }: { kind: string }): boolean =>
+  PACKAGE_KINDS.some((known) => known === kind);
+
+/** The manifest as the app reads it: a later server may offer kinds that this app has no use for. */
+export const receivedManifestSchema = manifestSchema.extend({
+  packages: z
+    .array(z.looseObject({ kind: z.string() }))
+    .transform((listings): unknown => listings.filter(isKnownKind))
+    .pipe(manifestSchema.shape.packages),
+});
+
 export type PackageStatus = 'notInstalled' | 'downloading' | 'installed' | 'outdated' | 'failed';
 
 /** An edition that is whole and verified on the phone. */
@@ -71,7 +82,8 @@ export type InstalledPackage = z.infer<typeof installedPackageSchema>;
 /** An edition that the pilot has asked for, and that is not yet whole. */
 export const downloadSchema = z.object({
   listing: packageListingSchema,
-  state: z.enum(['queued', 'paused', 'failed']),
+  /** A held one is an update that waits for its cycle's database. */
+  state: z.enum(['queued', 'held', 'paused', 'failed']),
   /** Why it failed, in words fit to show. */
   problem: z.string().nullable(),
   mayUseMobileData: z.boolean(),

@@ -1,4 +1,5 @@
 import { seriesOf } from '@/services/packages/editions';
+import { formatShortfall } from '@/services/packages/storageCheck';
 import { settle } from '../../support/fakePorts';
 import { makeEdition, packageRig } from '../../support/packageRig';
 
@@ -44,6 +45,80 @@ test('a download needs 1.2 times its size, and fetches nothing without it', asyn
   rig.capacity = 1200;
   await rig.download(seattle);
   expect(rig.entries()[0].status).toBe('installed');
+});
+
+test.each([
+  [1, '1 kB'],
+  [1_040_000, '1.1 MB'],
+  [12_000_000, '12 MB'],
+  [12_400_000, '13 MB'],
+  [1_240_000_000, '1.3 GB'],
+])('with %d bytes lacking, freeing the %s named is enough', (bytes, words) => {
+  expect(formatShortfall(bytes)).toBe(words);
+});
+
+test('deleting a package to make room starts the download that lacked it', async () => {
+  const rig = packageRig();
+  rig.capacity = 2000;
+  await rig.install(database, seattle);
+  expect(rig.downloads()).toMatchObject([{ state: 'failed' }]);
+  await rig.app.packages.remove(seriesOf(database.listing));
+  await rig.rest();
+  expect(await rig.flying('sectional')).toEqual(seattle.bytes);
+});
+
+test('a host that ignores ranges and sends no length serves new and half-done downloads', async () => {
+  const rig = await stalledAt(450);
+  rig.server.answerFault = () => 'range ignored';
+  await rig.restart();
+  await rig.install(seattle, database);
+  expect([...rig.disk.values()]).toEqual([seattle.bytes, database.bytes]);
+  expect(rig.downloads()).toEqual([]);
+});
+
+test('a kind of package that the app does not know is skipped, and the rest are offered', async () => {
+  const rig = packageRig();
+  await rig.offer({ listing: { kind: 'helicopterRoutes', sheets: 3 } }, seattle);
+  expect(rig.entries().map(({ name }) => name)).toEqual(['Seattle Sectional']);
+});
+
+test('the size to fetch leaves out what is already on the phone', async () => {
+  const rig = await stalledAt(450);
+  rig.app.packages.pause([seattle.listing.id]);
+  await rig.restart();
+  expect(rig.app.packages.bytesToFetch([seattle.listing, database.listing])).toBe(1600);
+});
+
+describe('a damaged package', () => {
+  async function damaged() {
+    const rig = packageRig();
+    await rig.install(seattle);
+    [...rig.disk.values()][0][350] ^= 1;
+    rig.app.packages.reportDamage(rig.inUse()[0]);
+    await rig.restart();
+    return rig;
+  }
+
+  test('stays marked through a restart, and is repaired from its first bad chunk, past the gate', async () => {
+    const rig = await damaged();
+    const [before] = rig.inUse();
+    expect(rig.entries()).toMatchObject([{ damaged: [before], wanted: [seattle.listing] }]);
+
+    await rig.download(seattle);
+    expect(rig.server.requests.map(({ from }) => from)).toEqual([300]);
+    expect(await rig.flying('sectional')).toEqual(seattle.bytes);
+    // A read that began before the repair fails after it.
+    rig.app.packages.reportDamage(before);
+    expect(rig.entries()).toMatchObject([{ status: 'installed', damaged: [], wanted: [] }]);
+  });
+
+  test('is kept when its repair is cancelled', async () => {
+    const rig = await damaged();
+    void rig.app.packages.download([seattle.listing]);
+    await rig.app.packages.cancel([seattle.listing.id]);
+    expect(await rig.flying('sectional')).toHaveLength(1000);
+    expect(rig.entries()[0].damaged).toHaveLength(1);
+  });
 });
 
 test('case B (first): killed at 60%, then sent a sign-in page, an update later resumes from 60%', async () => {

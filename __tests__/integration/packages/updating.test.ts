@@ -55,6 +55,23 @@ test('a corrected edition is an update, and an older one is not', async () => {
   expect([...rig.disk.values()]).toEqual([database.bytes, corrected.bytes]);
 });
 
+test('an update whose record cannot be saved leaves the old edition for the next launch', async () => {
+  const rig = rigToday();
+  await rig.install(oldDatabase, oldChart);
+  await rig.offer(database);
+  const refusal = jest.spyOn(rig.keyValues, 'set').mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+  await rig.download(database);
+  await rig.app.packages.remove(seriesOf(oldChart.listing));
+  await rig.rest();
+  expect([...rig.disk.values()]).toEqual([oldDatabase.bytes, database.bytes]);
+  rig.kill();
+  refusal.mockRestore();
+  await rig.restart();
+  expect(await rig.flying('database')).toEqual(oldDatabase.bytes);
+});
+
 describe('the next cycle', () => {
   async function holdingBoth() {
     const rig = rigToday();
@@ -89,6 +106,32 @@ describe('the next cycle', () => {
     expect(await rig.flying('sectional')).toEqual(chart.bytes);
   });
 
+  test('costs no chart when a launch with the date ahead reaches the server', async () => {
+    const rig = await holdingBoth();
+    rig.app.network.set({ online: true });
+    rig.server.time = '2027-02-17T18:00:00Z';
+    await rig.restart('2027-02-18T18:00:00Z');
+    await rig.restart(rig.server.time);
+    expect(await rig.flying('sectional')).toEqual(chart.bytes);
+    expect(await rig.flying('database')).toEqual(database.bytes);
+  });
+
+  test('costs nothing, whole or partial, when it is fetched with the date ahead', async () => {
+    const rig = rigToday();
+    await rig.install(database);
+    await rig.offer(database, nextDatabase, chart, nextChart);
+    rig.server.pieceFault = (at) => void (at === 450 && rig.app.packages.pause([chart.listing.id]));
+    await rig.download(chart);
+    rig.server.time = '2027-02-17T18:00:00Z';
+    await rig.restart('2027-02-18T18:00:00Z');
+    await rig.download(nextDatabase);
+    expect([...rig.disk.values()]).toEqual([
+      database.bytes,
+      chart.bytes.subarray(0, 400),
+      nextDatabase.bytes,
+    ]);
+  });
+
   test('is fetched in place of an edition that was left paused past its end', async () => {
     const rig = rigToday();
     await rig.offer(chart);
@@ -117,7 +160,7 @@ describe('the gate', () => {
       databases: [database.listing],
     });
     await rig.download(chart);
-    expect(rig.downloads()).toMatchObject([{ problem: 'Update the aviation database first' }]);
+    expect(rig.downloads()).toMatchObject([{ state: 'held' }]);
 
     await rig.download(chart, database);
     expect(rig.server.requests.map(({ id }) => id)).toEqual([
@@ -126,13 +169,24 @@ describe('the gate', () => {
     ]);
   });
 
-  test('holds the charts back when the database ahead of them fails', async () => {
-    const rig = rigToday();
-    await rig.install(oldDatabase, oldChart);
-    await rig.offer({ ...database, bytes: nextDatabase.bytes }, chart);
-    expect(await updateAll(rig)).not.toContain(chart.listing.id);
-    expect(await rig.flying('sectional')).toEqual(oldChart.bytes);
-  });
+  test.each(['fails', 'is paused'])(
+    'holds the charts back while the database ahead of them %s, and no longer',
+    async (setback) => {
+      const rig = rigToday();
+      await rig.install(oldDatabase, oldChart);
+      await rig.offer({ ...database, bytes: nextDatabase.bytes }, chart);
+      void rig.app.packages.download(allUpdates(rig.entries()));
+      if (setback === 'is paused') rig.app.packages.pause([database.listing.id]);
+      await rig.rest();
+      expect(rig.downloads()[1]).toMatchObject({ state: 'held', problem: null });
+      expect(rig.server.requests.map(({ id }) => id)).not.toContain(chart.listing.id);
+      expect(await rig.flying('sectional')).toEqual(oldChart.bytes);
+
+      rig.server.editions = [database, chart];
+      await rig.download(database);
+      expect(await rig.flying('sectional')).toEqual(chart.bytes);
+    },
+  );
 
   test('asks for the next database before a chart of the next cycle', async () => {
     const rig = rigToday();

@@ -45,7 +45,9 @@ function libraryOn(folder, alter = (bytes) => bytes) {
   const reader = (edition) => ({
     read: async (from, length) => files.get(edition).subarray(from, from + length),
   });
-  return createPlateLibrary({ packages: { inUse: { getState: () => ({ packages }) }, reader } });
+  return createPlateLibrary({
+    packages: { inUse: { getState: () => ({ packages }) }, reader, reportDamage() {} },
+  });
 }
 
 const plateAt = async (airport, name, from = library) =>
@@ -253,7 +255,7 @@ test('a damaged byte anywhere gives a clear error or changes nothing', async () 
       const flip = (bytes) => ((bytes[(offset + bytes.length) % bytes.length] ^= 1 << bit), bytes);
       const outcome = await contents(libraryOn(at('out'), flip)).catch(({ message }) => message);
       if (typeof outcome !== 'string') return void expect(outcome).toEqual(sound);
-      expect(outcome).toMatch(/for California cannot be read .* download it again/);
+      expect(outcome).toMatch(/for California cannot be read .* Repair the package/);
       refusals++;
     }),
     { seed: 4, numRuns: 150 },

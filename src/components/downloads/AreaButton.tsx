@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { LatLon } from '@/models/geo';
 import { packagesAround } from '@/services/packages/coverage';
-import { stillToFetch, type PackageEntry } from '@/services/packages/overview';
+import { isUnfit, stillToFetch, type PackageEntry } from '@/services/packages/overview';
 import { Button } from '../common/Button';
 import { withSize } from './packageWords';
 import { useDownloadRequest } from './useDownloadRequest';
@@ -17,7 +17,7 @@ export function AreaButton({
   const { request, prompt } = useDownloadRequest();
   const lacking = stillToFetch(
     packagesAround(entries, place).filter(
-      ({ installed, expired }) => installed.length === 0 || expired,
+      (entry) => entry.installed.length === 0 || isUnfit(entry),
     ),
   );
   if (lacking.length === 0) return null;

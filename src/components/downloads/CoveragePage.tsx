@@ -25,6 +25,7 @@ import { AreaButton } from './AreaButton';
 import { NoCatalog } from './CatalogStatus';
 import { CoverageLayer } from './CoverageLayer';
 import { PackageCard } from './PackageCard';
+import { QueueBar } from './QueueBar';
 import { useRoughPlace } from './useRoughPlace';
 
 const TITLE = 'Coverage';
@@ -107,6 +108,7 @@ export function CoveragePage(): ReactNode {
           {place && <AreaButton entries={entries} place={place} />}
         </ScrollView>
       </View>
+      <QueueBar entries={[]} />
     </Page>
   );
 }

@@ -18,7 +18,7 @@ export function DatabaseFailure({ message }: { message: string }): ReactNode {
       icon="alert-circle"
       tone="danger"
       title="The database cannot be read"
-      message={`${message}. Delete it in Downloads, and download it again.`}
+      message={`${message}. Download it again in Downloads.`}
       action={{ label: 'Open Downloads', onPress: () => openPage('Downloads') }}
     />
   );

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
-import { STAGE_NAMES, useDownloadBytes, useDownloadStage } from './useDownloadProgress';
+import { RESUMABLE, STAGE_NAMES, useDownloadBytes, useDownloadStage } from './useDownloadProgress';
 import { useDownloadRequest } from './useDownloadRequest';
 
 interface DownloadProgressProps {
@@ -31,7 +31,6 @@ export function DownloadProgress({
   const ids = listings.map(({ id }) => id);
   const problem = downloads.find((download) => download.problem)?.problem;
   const color = stage === 'active' ? 'accent' : 'secondary';
-  const isHeld = stage === 'paused' || stage === 'metered';
   const showsBytes = stage === 'active' || stage === 'failed';
 
   return (
@@ -61,7 +60,7 @@ export function DownloadProgress({
             spokenLabel={`Retry ${name}`}
             onPress={() => request(listings)}
           />
-        ) : isHeld ? (
+        ) : RESUMABLE.includes(stage) ? (
           <RoundButton icon="play" label={`Resume ${name}`} onPress={() => request(listings)} />
         ) : (
           <RoundButton icon="pause" label={`Pause ${name}`} onPress={() => packages.pause(ids)} />

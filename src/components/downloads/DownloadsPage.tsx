@@ -18,6 +18,7 @@ import { PermissionBanners } from '../common/PermissionBanners';
 import { NoCatalog } from './CatalogStatus';
 import { FirstDownloads } from './FirstDownloads';
 import { PackageList } from './PackageList';
+import { creditLines } from './packageWords';
 import { QueueBar } from './QueueBar';
 import { ReadyCard } from './ReadyCard';
 import { StorageCard } from './StorageCard';
@@ -54,11 +55,10 @@ function Summary({
 }
 
 function SmallPrint({ entries }: { entries: PackageEntry[] }): ReactNode {
-  const credits = new Set(entries.flatMap(({ edition }) => edition.credit ?? []));
   const warning = entries.some(({ expired }) => expired) ? [] : [OUTDATED_WARNING];
   return (
     <View style={[styles.stack, styles.smallPrint]}>
-      {[...warning, ...credits].map((line) => (
+      {[...warning, ...creditLines(entries)].map((line) => (
         <Text key={line} variant="caption" color="secondary">
           {line}
         </Text>

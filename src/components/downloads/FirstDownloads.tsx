@@ -11,6 +11,7 @@ import type { PackageKind } from '@/models/packages';
 import { packageAt, packagesAround } from '@/services/packages/coverage';
 import { totalBytes } from '@/services/packages/editions';
 import { stillToFetch, type PackageEntry } from '@/services/packages/overview';
+import { formatShortfall } from '@/services/packages/storageCheck';
 import { hasExpired } from '@/utils/cycles';
 import { formatBytes } from '@/utils/format';
 import { Badge } from '../common/Badge';
@@ -145,7 +146,7 @@ export function FirstDownloads({ entries, onBrowse }: FirstDownloadsProps): Reac
       <FooterBar>
         {lackingBytes > 0 && (
           <Text role="alert" variant="detail" weight="medium" color="danger" centered>
-            Not enough storage. Choose less, or free {formatBytes(lackingBytes)}.
+            Not enough storage. Choose less, or free {formatShortfall(lackingBytes)}.
           </Text>
         )}
         {listings.length > 0 ? (

@@ -16,7 +16,13 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { DownloadProgress } from './DownloadProgress';
 import { KIND_ICONS } from './kindIcons';
-import { badgeOf, describeEdition, describeOutlook, describeValidity } from './packageWords';
+import {
+  badgeOf,
+  describeEdition,
+  describeOutlook,
+  describeValidity,
+  verbOf,
+} from './packageWords';
 import { useDownloadRequest } from './useDownloadRequest';
 
 interface PackageCardProps {
@@ -70,7 +76,7 @@ export const PackageCard = memo(function PackageCard({
   const isIdle = downloads.length === 0;
   const { request, prompt } = useDownloadRequest(() => isInstalled || onFirstDownload?.(series));
   const outlook = describeOutlook(entry, now);
-  const verb = isInstalled ? 'Update' : 'Download';
+  const verb = verbOf(entry);
 
   return (
     <View role="group" aria-label={name} style={styles.card}>
@@ -101,7 +107,7 @@ export const PackageCard = memo(function PackageCard({
               onPress={() => request(wanted)}
             />
           )}
-          {isIdle && isInstalled && <DeleteButton entry={entry} />}
+          {isInstalled && <DeleteButton entry={entry} />}
         </View>
       </View>
       {outlook && (

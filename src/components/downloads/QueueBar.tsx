@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import type { Download, PackageListing } from '@/models/packages';
-import { allUpdates, type PackageEntry } from '@/services/packages/overview';
+import { allUpdates, packageName, type PackageEntry } from '@/services/packages/overview';
 import { formatBytes, formatCount } from '@/utils/format';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { FooterBar } from './FooterBar';
 import { withSize } from './packageWords';
-import { STAGE_NAMES, useDownloadBytes, useDownloadStage } from './useDownloadProgress';
+import { RESUMABLE, STAGE_NAMES, useDownloadBytes, useDownloadStage } from './useDownloadProgress';
 import { useDownloadRequest } from './useDownloadRequest';
 
 interface QueueSummaryProps {
@@ -24,7 +24,7 @@ function QueueSummary({ downloads, onResume }: QueueSummaryProps): ReactNode {
   const { done, total } = useDownloadBytes(downloads);
   const listings = downloads.map(({ listing }) => listing);
   const isRunning = stage === 'active' || stage === 'queued';
-  const isStopped = stage === 'paused' || stage === 'failed' || stage === 'metered';
+  const isStopped = stage === 'failed' || RESUMABLE.includes(stage);
   return (
     <View style={[styles.row, styles.half]}>
       <View style={styles.fill}>
@@ -60,9 +60,15 @@ export function QueueBar({ entries }: { entries: PackageEntry[] }): ReactNode {
   const updates = allUpdates(entries);
   const asked = new Set(downloads.map(({ listing }) => listing.id));
   const offersUpdates = updates.some(({ id }) => !asked.has(id));
+  const failed = downloads.find(({ problem }) => problem);
   if (downloads.length === 0 && !offersUpdates) return null;
   return (
     <FooterBar>
+      {failed && (
+        <Text variant="detail" weight="medium" color="danger">
+          {packageName(failed.listing)}: {failed.problem}
+        </Text>
+      )}
       <View style={[styles.row, styles.wrapping]}>
         {downloads.length > 0 && <QueueSummary downloads={downloads} onResume={request} />}
         {offersUpdates && (

@@ -11,16 +11,20 @@ export const STAGE_NAMES = {
   queued: 'Waiting its turn',
   offline: 'Waiting for internet',
   metered: 'Waiting for Wi-Fi',
+  held: 'Waiting for the database',
   paused: 'Paused',
   failed: 'Failed',
 } as const;
 
 type Stage = keyof typeof STAGE_NAMES;
 
+/** The waits that the pilot can end with a tap. */
+export const RESUMABLE: Stage[] = ['paused', 'metered', 'held'];
+
 function idleStageOf(downloads: Download[], connection: Connection): Stage {
   const queued = downloads.filter(({ state }) => state === 'queued');
-  if (queued.length === 0)
-    return downloads.some(({ state }) => state === 'failed') ? 'failed' : 'paused';
+  const has = (wanted: Stage): boolean => downloads.some(({ state }) => state === wanted);
+  if (queued.length === 0) return has('failed') ? 'failed' : has('paused') ? 'paused' : 'held';
   if (queued.some((download) => connectionAllows(download, connection))) return 'queued';
   return connection.online ? 'metered' : 'offline';
 }

@@ -2,7 +2,6 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { LARGE_DOWNLOAD_BYTES } from '@/constants/downloads';
 import { useServices } from '@/hooks/useServices';
 import type { PackageListing } from '@/models/packages';
-import { totalBytes } from '@/services/packages/editions';
 import type { Gate } from '@/services/packages/updateGate';
 import { formatBytes } from '@/utils/format';
 import { Dialog } from '../common/Dialog';
@@ -45,7 +44,7 @@ export function useDownloadRequest(onStarted?: () => void): DownloadRequest {
     const both = [...gate.databases, ...listings];
     return {
       title,
-      message: `${WHY_THE_ORDER} Isogon can fetch the database and then this update, ${formatBytes(totalBytes(both))} in all.`,
+      message: `${WHY_THE_ORDER} Isogon can fetch the database and then this update, ${formatBytes(packages.bytesToFetch(both))} in all.`,
       confirm: { label: 'Update both', onPress: () => request(both) },
     };
   }
@@ -54,7 +53,7 @@ export function useDownloadRequest(onStarted?: () => void): DownloadRequest {
     const answer = (overMobileData: boolean) => () => start(listings, { overMobileData });
     return {
       title: 'Use mobile data?',
-      message: `This download is ${formatBytes(totalBytes(listings))}, and your carrier may charge for it.`,
+      message: `This download is ${formatBytes(packages.bytesToFetch(listings))}, and your carrier may charge for it.`,
       confirm: { label: 'Use mobile data', onPress: answer(true) },
       alternative: { label: 'Wait for Wi-Fi', onPress: answer(false) },
     };
@@ -62,7 +61,8 @@ export function useDownloadRequest(onStarted?: () => void): DownloadRequest {
 
   function request(listings: PackageListing[]): void {
     const gate = packages.gate(listings);
-    const isCostly = network.current().metered && totalBytes(listings) > LARGE_DOWNLOAD_BYTES;
+    const isCostly =
+      network.current().metered && packages.bytesToFetch(listings) > LARGE_DOWNLOAD_BYTES;
     if (gate) setQuestion(gateQuestion(gate, listings));
     else if (isCostly) setQuestion(mobileDataQuestion(listings));
     else start(listings);

@@ -1,6 +1,6 @@
 import { ApiError } from '@/models/apiError';
 import type { PackageApi } from '@/models/packageApi';
-import { manifestSchema } from '@/models/packages';
+import { receivedManifestSchema } from '@/models/packages';
 import type { HttpClient } from './httpClient';
 
 // A phone's fetch buffers whatever arrives, read or not, so the size of a request bounds memory.
@@ -11,21 +11,33 @@ interface Body {
   /** Where in the file its next byte belongs. */
   offset: number;
   end: number;
+  /** Only says what to blame if it ends early. The checksums judge the bytes. */
+  isWebPage: boolean;
 }
 
-/** Which bytes of the file an answer holds. A proxy may ignore the range and send them all. */
+/** Which bytes of the file an answer holds. A host may ignore the range and send them all. */
 function extentOf({ status, headers }: Response, sizeBytes: number): [number, number] {
-  if (status === 206) {
-    const range = /^bytes (\d+)-(\d+)\//.exec(headers.get('content-range') ?? '');
-    if (range) return [Number(range[1]), Number(range[2]) + 1];
-  } else if (status !== 200) throw new ApiError('refused', status);
-  else if (Number(headers.get('content-length')) === sizeBytes) return [0, sizeBytes];
-  throw new ApiError('notData');
+  if (status === 200) return [0, sizeBytes];
+  if (status !== 206) throw new ApiError('refused', status);
+  const range = /^bytes (\d+)-(\d+)\//.exec(headers.get('content-range') ?? '');
+  if (!range) throw new ApiError('notData');
+  return [Number(range[1]), Number(range[2]) + 1];
 }
 
-export function createPackageApi(http: HttpClient, send: typeof fetch): PackageApi {
+export function createPackageApi(
+  http: HttpClient,
+  send: typeof fetch,
+  manifestPath = 'manifest',
+): PackageApi {
   return {
-    fetchManifest: () => http.getJson('manifest', {}, manifestSchema),
+    async fetchManifest() {
+      const [manifest, headers] = await http.getJsonWithHeaders(
+        manifestPath,
+        {},
+        receivedManifestSchema,
+      );
+      return { ...manifest, servedAt: Date.parse(headers.get('date') ?? '') || undefined };
+    },
 
     streamPackage({ url, sizeBytes }, fromByte) {
       let controller: AbortController | undefined;
@@ -43,7 +55,8 @@ export function createPackageApi(http: HttpClient, send: typeof fetch): PackageA
         });
         const [offset, end] = extentOf(response, sizeBytes);
         if (!response.body || offset > position || end <= position) throw new ApiError('notData');
-        return { reader: response.body.getReader(), offset, end };
+        const isWebPage = /html/i.test(response.headers.get('content-type') ?? '');
+        return { reader: response.body.getReader(), offset, end, isWebPage };
       }
 
       async function read(): Promise<Uint8Array> {
@@ -52,7 +65,7 @@ export function createPackageApi(http: HttpClient, send: typeof fetch): PackageA
           const { value } = await body.reader.read();
           if (!value) {
             if (position < body.end || controller?.signal.aborted)
-              throw new ApiError('unreachable');
+              throw new ApiError(body.isWebPage ? 'notData' : 'unreachable');
             body = null;
             continue;
           }

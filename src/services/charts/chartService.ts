@@ -21,7 +21,7 @@ const decompress: DecompressFunc = async (bytes, compression) =>
 export function createChartService({
   packages,
 }: {
-  packages: Pick<PackageService, 'reader'>;
+  packages: Pick<PackageService, 'reader' | 'reportDamage'>;
 }): ChartService {
   const archives = new WeakMap<InstalledPackage, PMTiles>();
 
@@ -49,6 +49,7 @@ export function createChartService({
       } catch (error) {
         // The archive would go on answering from its cache of the failed read.
         archives.delete(source);
+        packages.reportDamage(source);
         throw error;
       }
     },

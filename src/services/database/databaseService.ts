@@ -3,6 +3,7 @@ import { DATABASE_FORMAT } from '@/models/airports';
 import type { InstalledPackage } from '@/models/packages';
 import type { SqlDatabase, SqlReader, SqlValue } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
+import { errorMessage } from '@/utils/errorMessage';
 import type { PackageService } from '../packages/packageService';
 
 export type Query = SqlDatabase['all'];
@@ -16,13 +17,17 @@ export interface DatabaseService {
   read<Result>(work: (query: Query) => Promise<Result>): Promise<Result>;
 }
 
+// SQLite's words for SQLITE_CORRUPT, SQLITE_NOTADB and SQLITE_IOERR. Other errors are the query's.
+const DAMAGE = /image is malformed|malformed database|corrupt|not a database|disk I\/O/i;
+
 interface Connection {
+  edition: InstalledPackage;
   opened: Promise<SqlDatabase>;
   reads: Set<Promise<unknown>>;
 }
 
 interface Needs {
-  packages: Pick<PackageService, 'inUse'>;
+  packages: Pick<PackageService, 'inUse' | 'reportDamage'>;
   sql: SqlReader;
 }
 
@@ -42,7 +47,7 @@ export function createDatabaseService({ packages, sql }: Needs): DatabaseService
       if (connection?.opened === opened) connection = null;
       throw error;
     });
-    return { opened, reads: new Set() };
+    return { edition, opened, reads: new Set() };
   }
 
   async function retire({ opened, reads }: Connection): Promise<void> {
@@ -60,11 +65,14 @@ export function createDatabaseService({ packages, sql }: Needs): DatabaseService
   });
 
   async function read<Result>(work: (query: Query) => Promise<Result>): Promise<Result> {
-    const { opened, reads } = (connection ??= connect());
+    const { edition, opened, reads } = (connection ??= connect());
     const reading = opened.then((database) => work((text, values) => database.all(text, values)));
     reads.add(reading);
     try {
       return await reading;
+    } catch (error) {
+      if (DAMAGE.test(errorMessage(error))) packages.reportDamage(edition);
+      throw error;
     } finally {
       reads.delete(reading);
     }

@@ -29,6 +29,11 @@ export interface Catalog {
   store: Readable<CatalogState>;
   /** Never rejects: a failure is in the store. */
   refresh(): Promise<void>;
+  /**
+   * A time that both the phone's clock and the server's have reached, or 0 until the server has
+   * answered. Whatever deletes by date goes by it, so that a wrong clock destroys nothing.
+   */
+  agreedTime(): number;
 }
 
 export function createCatalog({
@@ -45,12 +50,15 @@ export function createCatalog({
     error: null,
     ...readStored(keyValues, FORMAT),
   }));
+  let serverTime = 0;
   let checking: Promise<void> | null = null;
 
   async function check(): Promise<void> {
     store.setState({ checking: true });
     try {
-      const answer = { manifest: await api.fetchManifest(), checkedAt: clock.now() };
+      const { servedAt = 0, ...manifest } = await api.fetchManifest();
+      const answer = { manifest, checkedAt: clock.now() };
+      serverTime = servedAt;
       store.setState({ ...answer, checking: false, error: null });
       writeStored(keyValues, FORMAT, answer);
     } catch (cause) {
@@ -70,5 +78,5 @@ export function createCatalog({
   void refresh();
   network.onChange(refreshIfDue);
   handset.onForegroundChange((inForeground) => inForeground && refreshIfDue());
-  return { store, refresh };
+  return { store, refresh, agreedTime: () => Math.min(serverTime, clock.now()) };
 }

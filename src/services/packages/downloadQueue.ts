@@ -9,6 +9,7 @@ import { errorMessage } from '@/utils/errorMessage';
 import { fileNameOf } from './editions';
 import type { Library } from './library';
 import { startTransfer, type Transfer, type TransferPorts } from './transfer';
+import type { Gate } from './updateGate';
 
 const PROGRESS_PERIOD_MS = 200;
 
@@ -37,14 +38,15 @@ export interface DownloadQueue {
   add(listings: PackageListing[], mayUseMobileData: boolean): Promise<void>;
   /** Swaps each listing for what is now offered in its place. */
   relist(latestOf: (listing: PackageListing) => PackageListing): void;
+  retryFailed(): void;
   pause(ids: string[]): void;
   cancel(ids: string[]): Promise<void>;
 }
 
 interface QueueParts extends TransferPorts, Pick<Ports, 'keyValues' | 'network' | 'handset'> {
   library: Library;
-  /** Why an edition may not be fetched when its turn comes, if it may not. */
-  refusalOf(listing: PackageListing): string | null;
+  /** What must be updated before an edition, asked when its turn comes. */
+  gateOf(listing: PackageListing): Gate | null;
   onFailure(): void;
 }
 
@@ -58,7 +60,7 @@ const nameOf = ({ listing }: Download): string => fileNameOf(listing);
 
 /** Fetches one edition at a time, databases first. It outlives screens, and the app itself. */
 export function createDownloadQueue(parts: QueueParts): DownloadQueue {
-  const { keyValues, files, clock, network, handset, library, refusalOf, onFailure } = parts;
+  const { keyValues, files, clock, network, handset, library, gateOf, onFailure } = parts;
   const store = createStoredStore(keyValues, FORMAT, { downloads: [] });
   const progress = createStore<QueueProgress>(() => ({ activeFile: null, bytes: {} }));
   let active: Attempt | null = null;
@@ -68,13 +70,16 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
   const runnable = (): Download[] =>
     all().filter((item) => item.state === 'queued' && connectionAllows(item, network.current()));
 
+  // A repair has no partial file: it writes into the one that is installed.
+  const isPartial = ({ listing }: Download): boolean => !library.holds(listing);
+
   function setBytes(name: string, count: number | undefined): void {
     progress.setState(({ bytes }) => ({ bytes: { ...bytes, [name]: count } }));
   }
 
   /** The last of each edition is kept, in the place of the first. */
   function setList(wanted: Download[]): void {
-    const missing = wanted.filter(({ listing }) => !library.holds(listing));
+    const missing = wanted.filter(({ listing }) => !library.holdsSound(listing));
     const unique = [...new Map(missing.map((item) => [item.listing.id, item])).values()];
     const downloads = [...unique.filter(isDatabase), ...unique.filter((item) => !isDatabase(item))];
     if (!shallow(downloads, all())) store.setState({ downloads });
@@ -88,7 +93,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
     setList(all());
     const measure = async (name: string): Promise<void> =>
       setBytes(name, (await files.sizeOf(name)) ?? 0);
-    await Promise.allSettled(all().map(nameOf).map(measure));
+    await Promise.allSettled(all().filter(isPartial).map(nameOf).map(measure));
   }
 
   async function fetchEdition(listing: PackageListing): Promise<void> {
@@ -98,8 +103,9 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
     let shownAt = -Infinity;
     progress.setState({ activeFile: name });
     try {
-      const refusal = refusalOf(listing);
-      if (refusal) throw new Error(refusal);
+      const needs = gateOf(listing)?.needs;
+      if (needs === 'app') throw new Error('Update the app first');
+      if (needs) return setList(changed((item) => nameOf(item) === name, { state: 'held' }));
       await library.reserve(name);
       if (attempt.stopped) return;
       attempt.transfer = startTransfer(parts, listing, (count) => {
@@ -111,7 +117,9 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
       await attempt.transfer.done;
       if (attempt.stopped) return;
       const replacing = library.install(listing);
-      setList(all().filter((item) => nameOf(item) !== name));
+      const isFreed = ({ state }: Download): boolean =>
+        state === 'held' && listing.kind === 'database';
+      setList(changed(isFreed, { state: 'queued' }));
       await replacing;
     } catch (error) {
       if (attempt.stopped) return;
@@ -127,8 +135,10 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
 
   async function discardUnlisted(downloads: Download[]): Promise<void> {
     const listed = new Set(all().map(nameOf));
-    const partial = downloads.filter(({ listing }) => !library.holds(listing));
-    const unwanted = partial.map(nameOf).filter((name) => !listed.has(name));
+    const unwanted = downloads
+      .filter(isPartial)
+      .map(nameOf)
+      .filter((name) => !listed.has(name));
     for (const name of unwanted) setBytes(name, undefined);
     if (unwanted.length > 0) await library.discard(unwanted);
   }
@@ -151,7 +161,8 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
 
   function retryFailed(): void {
     const { online } = network.current();
-    void pursue(changed(({ state }) => online && state === 'failed', { state: 'queued' }));
+    const isStuck = ({ state }: Download): boolean => state === 'failed' || state === 'held';
+    void pursue(online ? changed(isStuck, { state: 'queued' }) : all());
   }
 
   retryFailed();
@@ -161,6 +172,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
   return {
     store,
     progress,
+    retryFailed,
 
     add(listings, mayUseMobileData) {
       const added = listings.map((listing): Download => ({

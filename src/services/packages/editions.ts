@@ -41,11 +41,12 @@ export function editionAt<Edition extends AnyEdition>(editions: Edition[], at: n
   return editions.filter((edition) => hasStarted(edition, at)).pop() ?? editions[0];
 }
 
-/** What would bring one installed package up to date: today's edition, a correction, the next. */
+/** What an installed package lacks: today's edition, a correction or repair, the next. */
 export function updatesFor(
   installed: InstalledPackage[],
   offered: PackageListing[],
   now: number,
+  damaged: InstalledPackage[],
 ): PackageListing[] {
   if (installed.length === 0 || offered.length === 0) return [];
   const inUse = editionAt(installed, now);
@@ -56,6 +57,6 @@ export function updatesFor(
   return offered.filter(
     (listing) =>
       startOf(listing) >= from &&
-      !installed.some(({ localPath }) => localPath === fileNameOf(listing)),
+      !installed.some((held) => held.localPath === fileNameOf(listing) && !damaged.includes(held)),
   );
 }

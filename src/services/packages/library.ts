@@ -11,14 +11,23 @@ import type { RangeReader } from '@/models/storage';
 import type { Readable } from '@/stores/readable';
 import { createStoredStore } from '@/stores/storedStore';
 import type { TimeStore } from '@/stores/timeStore';
+import type { GuardedKeyValues } from '../saving/guardedKeyValues';
 import { editionAt, fileNameOf, groupBySeries, seriesOf, startOf } from './editions';
 import { createOpenFiles } from './openFiles';
 
+export interface Holdings {
+  editions: InstalledPackage[];
+  /** The files of those that failed to be read. They stay in use, since most of each may be sound. */
+  damaged: string[];
+}
+
 export interface Library {
-  installed: Readable<{ editions: InstalledPackage[] }>;
+  installed: Readable<Holdings>;
   inUse: Readable<{ packages: InstalledPackage[] }>;
   reader(edition: InstalledPackage): RangeReader;
   holds(listing: PackageListing): boolean;
+  holdsSound(listing: PackageListing): boolean;
+  reportDamage(edition: InstalledPackage): void;
   /** Lists a verified file in place of the editions that it replaces, in one step. */
   install(listing: PackageListing): Promise<void>;
   /** Forgets these files, whole or partial, and then deletes them. */
@@ -33,11 +42,13 @@ export interface Library {
 
 const FORMAT = {
   key: 'packages.installed',
-  version: 1,
+  version: 2,
+  migrations: { 1: (record: unknown) => ({ ...(record as object), damaged: [] }) },
   schema: z.object({
     editions: z.array(installedPackageSchema),
     /** Files still to delete. No other file ever is, so a damaged record costs no chart. */
     discarded: z.array(z.string()),
+    damaged: z.array(z.string()),
   }),
 };
 
@@ -50,13 +61,20 @@ function superseded(editions: InstalledPackage[], now: number): InstalledPackage
 const namesOf = (editions: InstalledPackage[]): string[] =>
   editions.map(({ localPath }) => localPath);
 
+interface LibraryParts extends Pick<Ports, 'files' | 'clock'> {
+  keyValues: GuardedKeyValues;
+  time: TimeStore;
+  agreedTime(): number;
+}
+
 export function createLibrary({
   keyValues,
   files,
   clock,
   time,
-}: Pick<Ports, 'keyValues' | 'files' | 'clock'> & { time: TimeStore }): Library {
-  const record = createStoredStore(keyValues, FORMAT, { editions: [], discarded: [] });
+  agreedTime,
+}: LibraryParts): Library {
+  const record = createStoredStore(keyValues, FORMAT, { editions: [], discarded: [], damaged: [] });
   const inUse = createStore<{ packages: InstalledPackage[] }>(() => ({ packages: [] }));
   const openFiles = createOpenFiles(files);
   const launchedAt = clock.now();
@@ -80,27 +98,33 @@ export function createLibrary({
   const keep = (name: string): void =>
     record.setState(({ discarded }) => ({ discarded: discarded.filter((due) => due !== name) }));
 
-  async function deleteDiscarded(): Promise<void> {
-    // A file that cannot be deleted now stays on the list for the next launch.
-    await Promise.allSettled(
-      record.getState().discarded.map(async (name) => {
-        await openFiles.close(name);
-        await files.remove(name);
-        keep(name);
-      }),
-    );
+  async function deleteIfDue(name: string): Promise<void> {
+    if (!record.getState().discarded.includes(name)) return;
+    await openFiles.close(name);
+    await files.remove(name);
+    keep(name);
   }
 
-  function commit(editions: InstalledPackage[], unwanted: string[]): Promise<void> {
-    record.setState(({ discarded }) => ({
-      editions: editions.filter(({ localPath }) => !unwanted.includes(localPath)),
+  // A file that cannot be deleted now stays on the list for the next launch.
+  const deleteFiles = (due: string[]): Promise<void> =>
+    (deleting = deleting.then(async () => void (await Promise.allSettled(due.map(deleteIfDue)))));
+
+  function commit(unwanted: string[], added: InstalledPackage[] = []): void {
+    const stays = (name: string): boolean => ![...unwanted, ...namesOf(added)].includes(name);
+    record.setState(({ editions, discarded, damaged }) => ({
+      editions: [...editions.filter(({ localPath }) => stays(localPath)), ...added],
       discarded: [...new Set([...discarded, ...unwanted])],
+      damaged: damaged.filter(stays),
     }));
-    return (deleting = deleting.then(deleteDiscarded));
   }
 
-  const discard = (unwanted: string[]): Promise<void> =>
-    commit(record.getState().editions, unwanted);
+  function discard(unwanted: string[]): Promise<void> {
+    commit(unwanted);
+    return deleteFiles(unwanted);
+  }
+
+  const isSound = (name: string): boolean =>
+    names.has(name) && !record.getState().damaged.includes(name);
 
   chooseEditions();
   record.subscribe(chooseEditions);
@@ -113,6 +137,13 @@ export function createLibrary({
     inUse,
     discard,
     holds: (listing) => names.has(fileNameOf(listing)),
+    holdsSound: (listing) => isSound(fileNameOf(listing)),
+
+    reportDamage(edition) {
+      const { editions, damaged } = record.getState();
+      if (editions.includes(edition) && isSound(edition.localPath))
+        record.setState({ damaged: [...damaged, edition.localPath] });
+    },
 
     reader: ({ id, localPath }) => ({
       read: (offset, length) =>
@@ -121,13 +152,21 @@ export function createLibrary({
           : Promise.reject(new Error(`${id} is not installed`)),
     }),
 
-    install({ chunkChecksums, ...listing }) {
+    async install({ chunkChecksums, ...listing }) {
       const added = { ...listing, localPath: fileNameOf(listing) };
       const { editions } = record.getState();
-      const earlier = editions.filter((edition) => seriesOf(edition) === seriesOf(added));
-      const corrected = earlier.filter((edition) => startOf(edition) === startOf(added));
-      const replaced = [...corrected, ...superseded([...earlier, added], clock.now())];
-      return commit([...editions, added], namesOf(replaced));
+      const others = editions.filter(
+        (edition) => seriesOf(edition) === seriesOf(added) && edition.localPath !== added.localPath,
+      );
+      const outlived = superseded([...others, added], agreedTime());
+      const replaced = namesOf(
+        others.filter((other) => startOf(other) === startOf(added) || outlived.includes(other)),
+      );
+      // A repaired file is opened afresh.
+      void openFiles.close(added.localPath);
+      commit(replaced, [added]);
+      // Until the record is saved, the next launch would look for the replaced files.
+      if (!keyValues.saving.getState().failing) await deleteFiles(replaced);
     },
 
     async reserve(name) {
@@ -143,11 +182,11 @@ export function createLibrary({
         const size = sizes[index];
         return size.status === 'fulfilled' && size.value !== sizeBytes;
       });
-      if (lost.length + discarded.length > 0) await discard(namesOf(lost));
+      if (lost.length + discarded.length > 0) await discard([...namesOf(lost), ...discarded]);
     },
 
     async discardReplaced() {
-      const replaced = superseded(record.getState().editions, Math.min(launchedAt, clock.now()));
+      const replaced = superseded(record.getState().editions, Math.min(launchedAt, agreedTime()));
       if (replaced.length > 0) await discard(namesOf(replaced));
     },
   };

@@ -11,6 +11,7 @@ import {
 } from '@/models/packages';
 import { hasExpired } from '@/utils/cycles';
 import { editionAt, groupBySeries, seriesOf, updatesFor, type AnyEdition } from './editions';
+import type { Holdings } from './library';
 
 /** One package as the pilot thinks of it: all its editions, offered, on the way and installed. */
 export interface PackageEntry {
@@ -22,9 +23,11 @@ export interface PackageEntry {
   edition: AnyEdition;
   /** Oldest first. */
   installed: InstalledPackage[];
+  /** Those of `installed` that failed to be read. */
+  damaged: InstalledPackage[];
   offered: PackageListing[];
   downloads: Download[];
-  /** What Download or Update would fetch. */
+  /** What Download, Update or Repair would fetch. */
   wanted: PackageListing[];
   /** The edition in use has expired, whatever has become of its update. */
   expired: boolean;
@@ -32,9 +35,8 @@ export interface PackageEntry {
   withdrawn: boolean;
 }
 
-interface Holdings {
+interface PackageFacts extends Holdings {
   manifest: Manifest | null;
-  editions: InstalledPackage[];
   downloads: Download[];
   now: number;
 }
@@ -42,6 +44,10 @@ interface Holdings {
 export function packageName({ kind, region }: Pick<AnyEdition, 'kind' | 'region'>): string {
   return kind === 'database' ? KIND_NAMES.database : `${region} ${KIND_NAMES[kind]}`;
 }
+
+/** Installed, but not to be flown on. */
+export const isUnfit = ({ expired, damaged }: PackageEntry): boolean =>
+  expired || damaged.length > 0;
 
 function statusOf(downloads: Download[], isInstalled: boolean, expired: boolean): PackageStatus {
   if (downloads.some(({ state }) => state === 'failed')) return 'failed';
@@ -55,7 +61,8 @@ const sortKeyOf = (series: string): string =>
   series.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 
 /** Every package that is offered or held, by kind and then by name. */
-export function listPackages({ manifest, editions, downloads, now }: Holdings): PackageEntry[] {
+export function listPackages(facts: PackageFacts): PackageEntry[] {
+  const { manifest, editions, downloads, now } = facts;
   const offers = groupBySeries(manifest?.packages ?? []);
   const held = groupBySeries(editions);
   const asked = groupBySeries(downloads.map((download) => ({ ...download.listing, download })));
@@ -70,6 +77,7 @@ export function listPackages({ manifest, editions, downloads, now }: Holdings): 
     const firstDownload = offered.length > 0 ? [editionAt(offered, now)] : [];
     const edition = isInstalled ? editionAt(installed, now) : (requests[0] ?? firstDownload[0]);
     const expired = isInstalled && hasExpired(edition, now);
+    const damaged = installed.filter(({ localPath }) => facts.damaged.includes(localPath));
     const underWay = requests.map(({ download }) => download);
     return {
       series,
@@ -78,9 +86,10 @@ export function listPackages({ manifest, editions, downloads, now }: Holdings): 
       status: statusOf(underWay, isInstalled, expired),
       edition,
       installed,
+      damaged,
       offered,
       downloads: underWay,
-      wanted: isInstalled ? updatesFor(installed, offered, now) : firstDownload,
+      wanted: isInstalled ? updatesFor(installed, offered, now, damaged) : firstDownload,
       expired,
       withdrawn: isInstalled && manifest !== null && offered.length === 0,
     };

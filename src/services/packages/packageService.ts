@@ -5,23 +5,26 @@ import type { Ports } from '@/models/ports';
 import type { RangeReader } from '@/models/storage';
 import type { Readable } from '@/stores/readable';
 import type { TimeStore } from '@/stores/timeStore';
+import type { GuardedKeyValues } from '../saving/guardedKeyValues';
 import { createCatalog, type CatalogState } from './catalog';
 import { createDownloadQueue, type QueueProgress } from './downloadQueue';
-import { editionAt, groupBySeries, seriesOf, startOf, totalBytes } from './editions';
-import { createLibrary } from './library';
+import { editionAt, fileNameOf, groupBySeries, seriesOf, startOf } from './editions';
+import { createLibrary, type Holdings } from './library';
 import { createStorageCheck, type StorageState } from './storageCheck';
 import { gateFor, type Gate } from './updateGate';
 
 export interface PackageService {
   /**
    * The one edition of each package to fly with now, known from the first render. An edition's
-   * record stays the same object for as long as it is installed.
+   * record stays the same object until it is deleted or repaired.
    */
   inUse: Readable<{ packages: InstalledPackage[] }>;
   /** Reads a package in place. The service opens, shares and closes the file. */
   reader(edition: InstalledPackage): RangeReader;
+  /** For whoever fails to read or decode a package. It shows as damaged until it is repaired. */
+  reportDamage(edition: InstalledPackage): void;
   /** Every whole edition on the phone, the next cycle's too. */
-  installed: Readable<{ editions: InstalledPackage[] }>;
+  installed: Readable<Holdings>;
   catalog: Readable<CatalogState>;
   queue: Readable<{ downloads: Download[] }>;
   progress: Readable<QueueProgress>;
@@ -30,8 +33,10 @@ export interface PackageService {
   checkStorage(): Promise<void>;
   /** What must be updated before these. A database that is on its way counts. */
   gate(listings: PackageListing[]): Gate | null;
+  /** Their size, less what is already on the phone. */
+  bytesToFetch(listings: PackageListing[]): number;
   /**
-   * Starts, resumes or retries. Resolves when nothing more can be fetched; a failure is in `queue`.
+   * Starts, resumes or repairs. Resolves when nothing more can be fetched; a failure is in `queue`.
    * Unless allowed, a large request waits for Wi-Fi.
    */
   download(listings: PackageListing[], options?: { overMobileData: boolean }): Promise<void>;
@@ -42,19 +47,15 @@ export interface PackageService {
   remove(series: string): Promise<void>;
 }
 
-type PackageParts = Pick<Ports, 'files' | 'keyValues' | 'clock' | 'network' | 'handset'> & {
+type PackageParts = Pick<Ports, 'files' | 'clock' | 'network' | 'handset'> & {
   api: PackageApi;
+  keyValues: GuardedKeyValues;
   time: TimeStore;
 };
 
-const REFUSALS: Record<Gate['needs'], string> = {
-  app: 'Update the app first',
-  database: 'Update the aviation database first',
-};
-
 export function createPackageService(parts: PackageParts): PackageService {
-  const library = createLibrary(parts);
   const catalog = createCatalog(parts);
+  const library = createLibrary({ ...parts, agreedTime: catalog.agreedTime });
   const storage = createStorageCheck(parts);
 
   const gateNow = (listings: PackageListing[]): Gate | null =>
@@ -70,10 +71,7 @@ export function createPackageService(parts: PackageParts): PackageService {
     library,
     // The cause may be a file that the server has replaced, or a full disk.
     onFailure: () => void Promise.all([catalog.refresh(), storage.check()]),
-    refusalOf(listing) {
-      const gate = gateNow([listing]);
-      return gate && REFUSALS[gate.needs];
-    },
+    gateOf: (listing) => gateNow([listing]),
   });
 
   const requested = (matches: (download: Download) => boolean): PackageListing[] =>
@@ -90,14 +88,20 @@ export function createPackageService(parts: PackageParts): PackageService {
         (other) => other.kind === listing.kind && seriesOf(other) === seriesOf(listing),
       ),
     ).values();
-    const latest = series && editionAt(series, Math.max(parts.clock.now(), startOf(listing)));
+    const latest = series && editionAt(series, Math.max(catalog.agreedTime(), startOf(listing)));
     return latest && startOf(latest) >= startOf(listing) ? latest : listing;
+  }
+
+  function bytesToFetch(listings: PackageListing[]): number {
+    const { bytes } = queue.progress.getState();
+    return listings
+      .filter((listing) => !library.holdsSound(listing))
+      .reduce((sum, listing) => sum + listing.sizeBytes - (bytes[fileNameOf(listing)] ?? 0), 0);
   }
 
   catalog.store.subscribe(({ manifest }, before) => {
     if (manifest === before.manifest) return;
     queue.relist(latestOf);
-    // Only with the server in reach, so that a wrong clock costs nothing that cannot be fetched.
     void library.discardReplaced();
   });
   library.installed.subscribe(() => void storage.check());
@@ -105,6 +109,7 @@ export function createPackageService(parts: PackageParts): PackageService {
   return {
     inUse: library.inUse,
     reader: library.reader,
+    reportDamage: library.reportDamage,
     installed: library.installed,
     catalog: catalog.store,
     queue: queue.store,
@@ -114,6 +119,7 @@ export function createPackageService(parts: PackageParts): PackageService {
     checkStorage: storage.check,
     pause: queue.pause,
     cancel: queue.cancel,
+    bytesToFetch,
 
     gate: (listings) =>
       gateNow([
@@ -124,15 +130,17 @@ export function createPackageService(parts: PackageParts): PackageService {
     download: (listings, options) =>
       queue.add(
         listings.map(latestOf),
-        options?.overMobileData ?? totalBytes(listings) <= LARGE_DOWNLOAD_BYTES,
+        options?.overMobileData ?? bytesToFetch(listings) <= LARGE_DOWNLOAD_BYTES,
       ),
 
-    remove(series) {
+    async remove(series) {
       const partial = requested(({ listing }) => seriesOf(listing) === series);
       void queue.cancel(partial.map(({ id }) => id));
       const { editions } = library.installed.getState();
       const whole = editions.filter((edition) => seriesOf(edition) === series);
-      return library.discard(whole.map(({ localPath }) => localPath));
+      await library.discard(whole.map(({ localPath }) => localPath));
+      // It may have been deleted to make room.
+      queue.retryFailed();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
+import { formatBytes } from '@/utils/format';
 
 const PROBE_FILE = 'write-probe';
 
@@ -13,6 +14,12 @@ export interface StorageState {
 export interface StorageCheck {
   store: Readable<StorageState>;
   check(): Promise<void>;
+}
+
+/** Rounded up to two figures, so that freeing the amount named is always enough. */
+export function formatShortfall(bytes: number): string {
+  const step = 10 ** (Math.floor(Math.log10(bytes)) - 1);
+  return formatBytes(Math.ceil(bytes / step) * step);
 }
 
 /** Neither system prompts for an app's own folder, so a trial write stands for the permission. */

@@ -4,8 +4,8 @@ import type { PackageApi } from '@/models/packageApi';
 import type { PackageListing } from '@/models/packages';
 import type { Cancel, Ports } from '@/models/ports';
 import type { WritableFile } from '@/models/storage';
-import { formatBytes } from '@/utils/format';
 import { fileNameOf } from './editions';
+import { formatShortfall } from './storageCheck';
 
 export type TransferPorts = Pick<Ports, 'files' | 'clock'> & { api: PackageApi };
 
@@ -64,7 +64,7 @@ export function startTransfer(
 
   async function requireSpace(heldBytes: number): Promise<void> {
     const lacking = sizeBytes * SPACE_FACTOR - heldBytes - (await files.freeBytes());
-    if (lacking > 0) throw new Error(`Not enough storage. Free ${formatBytes(lacking)} more`);
+    if (lacking > 0) throw new Error(`Not enough storage. Free ${formatShortfall(lacking)} more`);
   }
 
   async function explainWriteFailure(cause: unknown): Promise<never> {

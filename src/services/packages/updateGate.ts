@@ -1,6 +1,6 @@
 import { NEWEST_PACKAGE_FORMAT } from '@/constants/downloads';
 import type { InstalledPackage, Manifest, PackageListing } from '@/models/packages';
-import { isValidAt, seriesOf, startOf, type AnyEdition } from './editions';
+import { fileNameOf, isValidAt, seriesOf, startOf, type AnyEdition } from './editions';
 
 export interface GateFacts {
   installed: InstalledPackage[];
@@ -30,8 +30,8 @@ const isDatabaseAt = (at: number) => (edition: AnyEdition) =>
   edition.kind === 'database' && isValidAt(edition, at);
 
 /**
- * What has to be updated before these editions may be fetched. A first download and the database
- * itself need only be readable. A database among them counts as installed, since it goes first.
+ * What has to be updated before these editions may be fetched. A first download, a repair and the
+ * database need only be readable. A database among them counts as installed, since it goes first.
  */
 export function gateFor(
   wanted: PackageListing[],
@@ -40,7 +40,10 @@ export function gateFor(
   if (wanted.some(({ format }) => format > NEWEST_PACKAGE_FORMAT)) return { needs: 'app' };
 
   const held = new Set(installed.map(seriesOf));
-  const updates = wanted.filter((item) => item.kind !== 'database' && held.has(seriesOf(item)));
+  const files = new Set(installed.map(fileNameOf));
+  const updates = wanted.filter(
+    (item) => item.kind !== 'database' && held.has(seriesOf(item)) && !files.has(fileNameOf(item)),
+  );
   if (updates.length === 0) return null;
 
   if (newerAppVersion(manifest, appVersion)) return { needs: 'app' };

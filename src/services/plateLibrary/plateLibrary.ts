@@ -30,8 +30,8 @@ export interface AirportPlates {
 }
 
 export interface PlateLibrary {
-  /** From the editions in use now. Ask again when `packages.inUse` changes. */
-  platesOf(airport: PlateAirport): Promise<AirportPlates>;
+  /** From the editions in use, unless others are given. Ask again when `packages.inUse` changes. */
+  platesOf(airport: PlateAirport, editions?: InstalledPackage[]): Promise<AirportPlates>;
   /** The encoded image of one page. Rejects with a sentence for the pilot. */
   pageImage(plate: LibraryPlate, pageIndex: number): Promise<Uint8Array>;
 }
@@ -39,28 +39,29 @@ export interface PlateLibrary {
 const byCategory = (plates: LibraryPlate[]): LibraryPlate[] =>
   PLATE_CATEGORIES.flatMap((category) => plates.filter((plate) => plate.category === category));
 
-const failure = ({ kind, region }: InstalledPackage, cause: unknown): string =>
-  `${KIND_NAMES[kind]} for ${region} cannot be read (${errorMessage(cause)}). ` +
-  'Delete the package and download it again.';
-
 export function createPlateLibrary({
   packages,
 }: {
-  packages: Pick<PackageService, 'inUse' | 'reader'>;
+  packages: Pick<PackageService, 'inUse' | 'reader' | 'reportDamage'>;
 }): PlateLibrary {
+  function reportFailure(edition: InstalledPackage, cause: unknown): string {
+    packages.reportDamage(edition);
+    const name = `${KIND_NAMES[edition.kind]} for ${edition.region}`;
+    return `${name} cannot be read (${errorMessage(cause)}). Repair the package in Downloads.`;
+  }
+
   const archiveOf = (edition: InstalledPackage): PlateArchive => ({
     sizeBytes: edition.sizeBytes,
     read: (offset, length) => packages.reader(edition).read(offset, length),
   });
 
   return {
-    async platesOf(airport) {
+    async platesOf(airport, installed = packages.inUse.getState().packages) {
       const found: AirportPlates = { plates: [], leftOut: [], missing: [], unreadable: [] };
       const { faaId } = airport;
       const region = plateRegion(airport);
       if (faaId === null || region === null) return found;
 
-      const installed = packages.inUse.getState().packages;
       for (const kind of PLATE_PACKAGE_KINDS) {
         const ofKind = installed.filter((edition) => edition.kind === kind);
         const home = ofKind.find((edition) => edition.region === region);
@@ -71,7 +72,7 @@ export function createPlateLibrary({
           try {
             plates = await readAirportPlates(archiveOf(edition), faaId);
           } catch (cause) {
-            found.unreadable.push({ edition, message: failure(edition, cause) });
+            found.unreadable.push({ edition, message: reportFailure(edition, cause) });
           }
           if (plates === null) continue;
           for (const plate of plates) {
@@ -89,7 +90,7 @@ export function createPlateLibrary({
       try {
         return await readPageImage(archiveOf(edition), pages[pageIndex].imagePath);
       } catch (cause) {
-        throw new Error(failure(edition, cause), { cause });
+        throw new Error(reportFailure(edition, cause), { cause });
       }
     },
   };

@@ -14,7 +14,11 @@ const CACHED_TILES = 8;
 /** The height pixel at each point of the Mercator square, at the nearest zoom that a sheet has. */
 export type HeightReader = (sheets: Sheet[], points: Point[], zoom: number) => Promise<number[]>;
 
-export function createHeightReader(charts: ChartService, images: ImageReader): HeightReader {
+export function createHeightReader(
+  charts: ChartService,
+  images: ImageReader,
+  onDamage: (source: Sheet['source']) => void,
+): HeightReader {
   /** Least recently used first. */
   const tiles = new Map<string, Promise<Uint8Array | null>>();
 
@@ -27,6 +31,7 @@ export function createHeightReader(charts: ChartService, images: ImageReader): H
         .then((bytes) => bytes && images.pixels(bytes))
         .catch((error: unknown) => {
           tiles.delete(key);
+          onDamage(source);
           throw error;
         });
     tiles.delete(key);

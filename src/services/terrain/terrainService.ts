@@ -27,14 +27,14 @@ export interface TerrainService {
 }
 
 interface Needs extends Pick<Ports, 'images'> {
-  packages: Pick<PackageService, 'inUse'>;
+  packages: Pick<PackageService, 'inUse' | 'reportDamage'>;
   charts: ChartService;
   ownship: Pick<OwnshipService, 'store'>;
 }
 
 export function createTerrainService({ packages, charts, images, ownship }: Needs): TerrainService {
   const store = createStore<TerrainState>(() => ({ aboveGroundFt: null, clearance: 'noAltitude' }));
-  const readHeights = createHeightReader(charts, images);
+  const readHeights = createHeightReader(charts, images, packages.reportDamage);
   const installed = (): Sheet[] =>
     toSheets(packages.inUse.getState().packages.filter(({ kind }) => kind === 'terrain'));
   let sheets = installed();

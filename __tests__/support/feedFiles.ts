@@ -60,7 +60,7 @@ export function aixmMessage(
     pos,
     canceled,
     simpleText = text,
-    issued = '2027-01-07T10:00:00.000Z',
+    issued = '2027-01-07T17:50:00.000Z',
     end = 'PERM',
   }: Record<string, string> = {},
 ) {

@@ -1,5 +1,8 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { feedBackend } from '../../support/feedBackend';
-import { aixmMessage } from '../../support/feedFiles';
+import { aixmBulk, aixmMessage } from '../../support/feedFiles';
 import { madeFeeds, PATHS, updatesBody } from '../../support/feedMirror';
 
 let backend: Awaited<ReturnType<typeof feedBackend>>;
@@ -104,4 +107,83 @@ test('a bulk request that is refused is tried again, with a new token after a 40
 test('a notice whose local form is "NOT AVAILABLE" shows its own text', async () => {
   await update(aixmMessage(9, '!PAE 01/009 PAE AD AP CLSD', { simpleText: 'NOT AVAILABLE' }));
   expect((await backend.get('/notams?location=PAE')).json()[0].text).toContain('AD AP CLSD');
+});
+
+test('a notice with no location is filed under its heading, or else its account', async () => {
+  const withoutLocation = (xml: string) =>
+    xml.replace(/<event:location>.*?<\/event:location>/, '<fnse:accountId>PAE</fnse:accountId>');
+  await update(
+    withoutLocation(aixmMessage(7, '!PAE 01/007 S43 RWY 15L CLSD')),
+    withoutLocation(aixmMessage(8, 'TWY B CLSD')),
+  );
+  expect(await ids('location=S43')).toEqual(['PAE 01/007']);
+  expect((await backend.get('/notams?location=PAE')).json()).toMatchObject([
+    { text: 'TWY B CLSD' },
+  ]);
+});
+
+test('one garbled change spoils no other, and its own airport is told of it', async () => {
+  await update(
+    aixmMessage(7, '!PAE 01/007 PAE TWY A & B CLSD'),
+    aixmMessage(8, '!BFI 01/008 BFI TWY B CLSD'),
+  );
+  expect(await ids('location=BFI')).toEqual(['BFI 01/008']);
+  expect((await backend.get('/notams?location=PAE')).json()[0].text).toContain('could not be read');
+  expect((await backend.health()).notams.problem).toBe('1 of the changes could not be read');
+});
+
+describe('a restart during the first bulk download', () => {
+  const MANY = Array.from({ length: 4000 }, (_, key) =>
+    aixmMessage(100 + key, `!PAE 01/${key} PAE TWY ${key} CLSD`),
+  );
+  const WHOLE = aixmBulk('2027-01-07T17:55:00.000Z', MANY);
+
+  beforeEach(async () => {
+    backend.mirror.served[PATHS.bulk] = (_, response) =>
+      response.write(WHOLE.subarray(0, WHOLE.length >> 1));
+    await backend.listen();
+    const saved = join(backend.cache.path, 'feeds/notam-bulk.xml.gz');
+    while (statSync(saved, { throwIfNoEntry: false })?.size !== WHOLE.length >> 1) await sleep(5);
+    await backend.restart();
+  });
+
+  test('takes it up again by the same link', async () => {
+    backend.mirror.served[PATHS.bulk] = WHOLE;
+    await backend.settled();
+    expect((await backend.health()).notams).toMatchObject({
+      items: 4000,
+      confirmedAt: '2027-01-07T17:55:00.000Z',
+      problem: null,
+    });
+    expect(pulls()).toEqual([1, 0]);
+  });
+
+  test('once the link has lapsed, serves what came and the changes as a partial list', async () => {
+    backend.mirror.served[PATHS.bulk] = (_, response) => response.writeHead(403).end();
+    await update(aixmMessage(1, '!SEA 01/001 SEA RWY 16L/34R CLSD'));
+    await update();
+    expect(await ids()).toEqual(['SEA 01/001']);
+    expect((await ids('location=PAE')).length).toBeGreaterThan(1500);
+    expect((await backend.health()).notams).toMatchObject({ confirmedAt: null, isDown: true });
+    expect(backend.mirror.requestsFor(PATHS.updates)[1].url).toContain('2027-01-07T17:53:00Z');
+    expect(backend.mirror.requestsFor(PATHS.bulk)).toHaveLength(2);
+  });
+});
+
+test('one pull with the clock 12 hours ahead is reported, loses no notice and stops no pulls', async () => {
+  await update(aixmMessage(7, '!PAE 01/007 PAE TWY A CLSD', { end: '202701072300' }));
+  backend.clock.setWall('2027-01-08T06:03:00Z');
+  await backend.wait(3);
+  expect((await backend.health()).notams.problem).toContain('clock is ahead');
+  expect(await ids('location=PAE')).toEqual(['PAE 01/007']);
+
+  backend.clock.setWall('2027-01-07T18:06:00Z');
+  await backend.wait(3);
+  await backend.wait(3);
+  expect(pulls()).toEqual([1, 3]);
+  expect(await ids('location=PAE')).toEqual(['PAE 01/007']);
+  expect((await backend.health()).notams).toMatchObject({
+    confirmedAt: '2027-01-07T18:12:00.000Z',
+    problem: null,
+  });
 });

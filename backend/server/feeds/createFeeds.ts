@@ -1,12 +1,12 @@
 import { setMaxListeners } from 'node:events';
-import type { WeatherReport } from '@/models/weather';
+import { type WeatherReport, weatherReportSchema } from '@/models/weather';
 import { createUpstream } from '../../upstream/upstream';
 import type { ServerContext } from '../context';
-import type { NmsNotice } from '../notams/aixm';
+import { type NmsNotice, nmsNoticeSchema } from '../notams/aixm';
 import { nmsSource } from '../notams/nmsSource';
-import { type ListedTfr, tfrSource } from '../notams/tfrSource';
+import { type ListedTfr, listedTfrSchema, tfrSource } from '../notams/tfrSource';
 import { bulkReportSource } from '../weather/bulkReportSource';
-import { type GfsFile, gfsSource } from '../weather/gfsSource';
+import { type GfsFile, gfsFileSchema, gfsSource } from '../weather/gfsSource';
 import { createFeed, type Feed, type FeedContext } from './feed';
 
 export type Feeds = {
@@ -29,11 +29,11 @@ export function createFeeds(server: ServerContext, signal: AbortSignal): Feeds {
   const context: FeedContext = { ...server, upstream, signal };
   setMaxListeners(0, signal);
   return {
-    metars: createFeed('metars', bulkReportSource('metar', context), context),
-    tafs: createFeed('tafs', bulkReportSource('taf', context), context),
-    pireps: createFeed('pireps', bulkReportSource('pirep', context), context),
-    winds: createFeed('winds', gfsSource(context), context),
-    tfrs: createFeed('tfrs', tfrSource(context), context),
-    notams: createFeed('notams', nmsSource(context), context),
+    metars: createFeed('metars', weatherReportSchema, bulkReportSource('metar', context), context),
+    tafs: createFeed('tafs', weatherReportSchema, bulkReportSource('taf', context), context),
+    pireps: createFeed('pireps', weatherReportSchema, bulkReportSource('pirep', context), context),
+    winds: createFeed('winds', gfsFileSchema, gfsSource(context), context),
+    tfrs: createFeed('tfrs', listedTfrSchema, tfrSource(context), context),
+    notams: createFeed('notams', nmsNoticeSchema, nmsSource(context), context),
   };
 }

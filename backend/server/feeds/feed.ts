@@ -1,11 +1,14 @@
 import { join } from 'node:path';
+import type { ZodType } from 'zod';
 import { MINUTE_MS } from '@/constants/units';
 import type { Cancel } from '@/models/ports';
 import type { FeedName } from '@/models/weather';
 import { errorMessage } from '@/utils/errorMessage';
+import type { BackendSettings } from '../../settings';
 import type { Upstream } from '../../upstream/upstream';
 import { UpstreamError } from '../../upstream/upstreamError';
 import type { ServerContext } from '../context';
+import { CLOCK_SKEW_MS } from './confirmation';
 import { loadSnapshot, saveSnapshot, type Snapshot } from './snapshotFile';
 
 export interface FeedContext extends ServerContext {
@@ -16,7 +19,7 @@ export interface FeedContext extends ServerContext {
 
 export interface Pull<Item> extends Snapshot<Item> {
   nextPullMs: number;
-  /** Why the list is not whole, when it is not. */
+  /** Why the list is not whole or not current, when it is not. */
   problem?: string;
 }
 
@@ -27,7 +30,8 @@ export type FeedSource<Item> = (held: Snapshot<Item>) => Promise<Pull<Item>>;
 export interface Feed<Item> {
   name: FeedName;
   snapshot(): Snapshot<Item>;
-  status(): { pulling: boolean; problem: string | null };
+  /** It is down when its problem kept the last pull from confirming it. One unread row does not. */
+  status(): { pulling: boolean; problem: string | null; isDown: boolean };
   /** Starts pulling, if it has not. Resolves when the first pull has ended, well or badly. */
   start(): Promise<void>;
   /** After the signal is aborted, resolves when nothing is left running. */
@@ -37,16 +41,22 @@ export interface Feed<Item> {
 const FIRST_RETRY_MS = MINUTE_MS;
 const LONGEST_RETRY_MS = 15 * MINUTE_MS;
 
+export const cachePath = ({ CACHE_DIR }: BackendSettings, file: string): string =>
+  join(CACHE_DIR, 'feeds', file);
+
+/** `itemSchema` checks what is read back from disk after a restart. */
 export function createFeed<Item>(
   name: FeedName,
+  itemSchema: ZodType<Item>,
   source: FeedSource<Item>,
   { settings, clock, signal, log }: FeedContext,
 ): Feed<Item> {
-  const path = join(settings.CACHE_DIR, 'feeds', `${name}.jsonl`);
+  const path = cachePath(settings, `${name}.jsonl`);
   let snapshot: Snapshot<Item> = { items: [], confirmedAt: null };
   let problem: string | null = null;
   let failures = 0;
   let pulling = false;
+  let wasConfirmed = false;
   let firstPull: Promise<void> | undefined;
   let lastPull: Promise<void> | undefined;
   let cancelNext: Cancel | undefined;
@@ -57,13 +67,23 @@ export function createFeed<Item>(
     problem = found;
   }
 
+  /** A confirmation from the future would read as fresh for as long as the source stayed down. */
+  function forgetFutureTimes(): void {
+    const { items, confirmedAt, partialAt } = snapshot;
+    if ((partialAt ?? confirmedAt ?? 0) <= clock.now() + CLOCK_SKEW_MS) return;
+    snapshot = { items, confirmedAt: null };
+    setProblem("this machine's clock has gone back");
+  }
+
   async function pull(): Promise<void> {
     let waitMs: number;
+    const startedAt = clock.now();
     pulling = true;
     try {
-      const { items, confirmedAt, nextPullMs, problem: found = null } = await source(snapshot);
-      if (items !== snapshot.items || confirmedAt !== snapshot.confirmedAt) {
-        snapshot = { items, confirmedAt };
+      forgetFutureTimes();
+      const { nextPullMs, problem: found = null, ...pulled } = await source(snapshot);
+      if (pulled.items !== snapshot.items || pulled.confirmedAt !== snapshot.confirmedAt) {
+        snapshot = pulled;
         await saveSnapshot(path, snapshot);
       }
       setProblem(found);
@@ -75,13 +95,14 @@ export function createFeed<Item>(
       waitMs = Math.max(backoffMs, error instanceof UpstreamError ? error.retryAfterMs : 0);
     }
     pulling = false;
+    wasConfirmed = (snapshot.confirmedAt ?? 0) >= startedAt;
     if (!signal.aborted) cancelNext = clock.after(waitMs, () => void (lastPull = pull()));
   }
 
   async function restoreThenPull(): Promise<void> {
     pulling = true;
     try {
-      snapshot = await loadSnapshot(path);
+      snapshot = await loadSnapshot(path, itemSchema);
     } catch (error) {
       setProblem(errorMessage(error));
     }
@@ -91,7 +112,7 @@ export function createFeed<Item>(
   return {
     name,
     snapshot: () => snapshot,
-    status: () => ({ pulling, problem }),
+    status: () => ({ pulling, problem, isDown: problem !== null && !wasConfirmed }),
     start: () => (firstPull ??= lastPull = restoreThenPull()),
     stopped: async () => lastPull,
   };

@@ -4,9 +4,15 @@ import { gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { SECOND_MS } from '@/constants/units';
 import type { Clock } from '@/models/ports';
-import { CONFIRMED_HEADER } from '@/models/weather';
+import { CONFIRMED_HEADER, type FeedName } from '@/models/weather';
 import { toInstant } from '@/utils/weather/reportTime';
 import type { Feed } from './feed';
+
+export interface FeedAnswer<Item = unknown> {
+  items: Item[];
+  /** For a feed that is less certain about this query than about its whole list. */
+  confirmedAt?: Partial<Record<FeedName, number | null>>;
+}
 
 interface ReadyAnswer {
   json: Buffer;
@@ -25,7 +31,7 @@ const MIN_GZIP_BYTES = 1400;
 export function feedRoute(
   feeds: Feed<unknown>[],
   clock: Clock,
-  answer: (query: unknown) => unknown[],
+  answer: (query: unknown) => FeedAnswer,
 ): RouteHandlerMethod {
   const answers = new Map<string, ReadyAnswer>();
   let cachedBytes = 0;
@@ -43,10 +49,11 @@ export function feedRoute(
   }
 
   function build(query: unknown): ReadyAnswer {
-    const json = Buffer.from(JSON.stringify(answer(query)));
+    const { items, confirmedAt: own = {} } = answer(query);
+    const json = Buffer.from(JSON.stringify(items));
     const confirmed = feeds
       .map(({ name, snapshot }) => {
-        const { confirmedAt } = snapshot();
+        const { [name]: confirmedAt = snapshot().confirmedAt } = own;
         return `${name}=${confirmedAt === null ? 'never' : toInstant(confirmedAt)}`;
       })
       .join(', ');

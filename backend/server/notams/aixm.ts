@@ -1,18 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { type LatLon, latLonSchema } from '@/models/geo';
-import type { Notam } from '@/models/weather';
+import { z } from 'zod';
+import { latLonSchema } from '@/models/geo';
+import { notamSchema } from '@/models/weather';
 import { isTfrText, notamIdentity, readNotamTime } from '@/utils/weather/readNotam';
 import { toInstant } from '@/utils/weather/reportTime';
 import { hasEnded } from '@/utils/weather/schedule';
-import type { XmlLayout, XmlRecord } from '../feeds/xmlRecords';
+import { recordParser, type XmlLayout, type XmlRecord } from '../feeds/xmlRecords';
 
-export interface NmsNotice {
+export const nmsNoticeSchema = z.object({
   /** The NMS's own key. Notices' numbers are reused. */
-  key: string;
-  icaoLocation: string | null;
-  place: LatLon | null;
-  notam: Notam;
-}
+  key: z.string(),
+  icaoLocation: z.string().nullable(),
+  place: latLonSchema.nullable(),
+  notam: notamSchema,
+});
+export type NmsNotice = z.infer<typeof nmsNoticeSchema>;
 
 interface NmsMessage {
   notice: NmsNotice;
@@ -27,6 +29,7 @@ const FIELDS = [
   'issued',
   'location',
   'icaoLocation',
+  'accountId',
   'effectiveStart',
   'effectiveEnd',
   'text',
@@ -39,15 +42,25 @@ type Field = (typeof FIELDS)[number];
 /** `!FDC 6/8279 FDC CANCEL 6/8279 GPT` withdraws notice 6/8279 of GPT. */
 const CANCELLATION = /^!\S+ \S+ \S+ CANCEL (\d+\/\d+)\s+(\w+)/;
 
-function toNotice(key: string, fields: XmlRecord<Field>): NmsNotice | null {
-  const { series = '', number, year = '', effectiveEnd } = fields;
-  const location = fields.location?.trim();
-  const hasSimpleText = fields.simpleText && fields.simpleText.trim() !== 'NOT AVAILABLE';
-  const text = (hasSimpleText ? fields.simpleText : fields.text)?.replaceAll('\r', '').trim();
-  const startAt = readNotamTime(fields.effectiveStart);
-  const issuedAt = Date.parse(fields.issued ?? '') || startAt;
-  if (!location || !text || !issuedAt) return null;
+const UNREAD_TEXT = 'The FAA has a NOTAM here whose text could not be read. (INCMPL)';
 
+function toNotice(key: string, fields: XmlRecord<Field>, now: number): NmsNotice | null {
+  const { series = '', number = '?', year = '', effectiveEnd } = fields;
+  const hasSimpleText = fields.simpleText && fields.simpleText.trim() !== 'NOT AVAILABLE';
+  const given = hasSimpleText ? fields.simpleText : fields.text;
+  const text = given?.replaceAll('\r', '').trim() ?? UNREAD_TEXT;
+  const heading = notamIdentity(text);
+  // The heading comes before the account, which may be a flight service station or "FDC".
+  const location = (
+    fields.location ??
+    heading?.location ??
+    fields.accountId ??
+    fields.icaoLocation
+  )?.trim();
+  if (!location) return null;
+
+  const startAt = readNotamTime(fields.effectiveStart);
+  const issuedAt = Date.parse(fields.issued ?? '') || (startAt ?? now);
   const endAt = readNotamTime(effectiveEnd);
   const [lat, lon] = (fields.pos ?? '').split(' ').map(parseFloat);
   return {
@@ -55,7 +68,7 @@ function toNotice(key: string, fields: XmlRecord<Field>): NmsNotice | null {
     icaoLocation: fields.icaoLocation ?? null,
     place: latLonSchema.safeParse({ lat, lon }).data ?? null,
     notam: {
-      id: notamIdentity(text)?.id ?? `${location} ${series}${number}/${year.slice(2)}`,
+      id: heading?.id ?? `${location} ${series}${number}/${year.slice(2)}`,
       location,
       title: null,
       text,
@@ -72,6 +85,7 @@ function toNotice(key: string, fields: XmlRecord<Field>): NmsNotice | null {
 
 /** Collects messages from the bulk file or from single updates, and the time that the file gives. */
 export function aixmReader(
+  now: number,
   held: NmsNotice[] = [],
 ): XmlLayout<Field> & { messages: NmsMessage[]; madeAt(): number } {
   const messages: NmsMessage[] = [];
@@ -90,12 +104,32 @@ export function aixmReader(
       key = structuredClone(id);
     },
     onRecord(fields) {
-      const read = toNotice(key, fields);
+      const read = toNotice(key, fields, now);
       // Most of a day's load is already held, and a second copy would double the memory.
       const notice = isDeepStrictEqual(read, known.get(key)) ? known.get(key) : read;
       if (notice) messages.push({ notice, isCancelled: fields.canceled !== undefined });
     },
   };
+}
+
+/** A document that is not XML leaves a notice that says so, where it names a place. */
+export function readChanges(
+  documents: string[],
+  now: number,
+): { messages: NmsMessage[]; unread: number } {
+  const reader = aixmReader(now);
+  let unread = 0;
+  for (const xml of documents) {
+    try {
+      recordParser(reader).write(xml).close();
+    } catch {
+      unread++;
+      const location = /\b(?:location|accountId)>(\w+)</.exec(xml)?.[1];
+      const notice = toNotice(`unread ${location}`, { location }, now);
+      if (notice) reader.messages.push({ notice, isCancelled: false });
+    }
+  }
+  return { messages: reader.messages, unread };
 }
 
 /** The notices in force after these messages, which may repeat ones already applied. */

@@ -7,9 +7,11 @@ import { groupBy } from '@/utils/groupBy';
 import { mayTouch } from '@/utils/weather/tfrAreas';
 import type { Feeds } from '../feeds/createFeeds';
 import { derived } from '../feeds/feed';
+import type { FeedAnswer } from '../feeds/feedRoute';
 import { BadQuery, idList, parseQuery } from '../feeds/query';
 import type { NmsNotice } from './aixm';
 import { centreBounds } from './centres';
+import { tfrsWithin } from './tfrsWithin';
 
 const MAX_NOTAMS = 20_000;
 const BBOX_HINT = 'bbox takes west,south,east,north in degrees, such as -123,47,-121,48';
@@ -48,14 +50,17 @@ function indexNotices(all: NmsNotice[]) {
 }
 
 /** `GET /notams?bbox=` and `GET /notams?location=` */
-export function answerNotams(feeds: Feeds): (query: unknown) => Notam[] {
+export function answerNotams(feeds: Feeds): (query: unknown) => FeedAnswer<Notam> {
   const index = derived(feeds.notams, indexNotices);
 
   /** The NMS has no shapes, so its copy of a TFR serves only until tfr.faa.gov lists it. */
-  function tfrsIn(bounds: Bounds): Notam[] {
-    const listed = feeds.tfrs.snapshot().items.map(({ notam }) => notam);
-    const unlisted = index().tfrs.filter(({ id }) => !listed.some((tfr) => tfr.id === id));
-    return [...listed, ...unlisted].filter((tfr) => mayTouch(tfr, bounds));
+  function tfrsIn(bounds: Bounds): FeedAnswer<Notam> {
+    const listed = feeds.tfrs.snapshot();
+    const unlisted = index().tfrs.filter(
+      (tfr) => !listed.items.some(({ notam }) => notam.id === tfr.id) && mayTouch(tfr, bounds),
+    );
+    const { notams, confirmedAt } = tfrsWithin(listed, bounds);
+    return { items: [...notams, ...unlisted], confirmedAt: { tfrs: confirmedAt } };
   }
 
   /** A notice that cannot be placed is in every box. */
@@ -85,6 +90,7 @@ export function answerNotams(feeds: Feeds): (query: unknown) => Notam[] {
       throw new BadQuery(
         `That is over ${formatWhole(MAX_NOTAMS)} NOTAMs. Ask for a smaller area, or add only=tfrs`,
       );
-    return [...(bbox ? tfrsIn(bbox) : []), ...notices.map(({ notam }) => notam)];
+    const tfrs = bbox ? tfrsIn(bbox) : { items: [] };
+    return { ...tfrs, items: [...tfrs.items, ...notices.map(({ notam }) => notam)] };
   };
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '@/models/geo';
 
-/** The city of each en route centre in the lower 48, to the degree. */
+/** The city of each en route centre outside Alaska, to the degree. */
 const CITIES: Record<string, [lat: number, lon: number]> = {
   ZAB: [35, -107],
   ZAU: [42, -88],
@@ -8,6 +8,7 @@ const CITIES: Record<string, [lat: number, lon: number]> = {
   ZDC: [39, -78],
   ZDV: [40, -105],
   ZFW: [33, -97],
+  ZHN: [21, -158],
   ZHU: [30, -95],
   ZID: [40, -86],
   ZJX: [31, -82],
@@ -21,7 +22,9 @@ const CITIES: Record<string, [lat: number, lon: number]> = {
   ZOA: [38, -122],
   ZOB: [41, -82],
   ZSE: [47, -122],
+  ZSU: [18, -66],
   ZTL: [33, -84],
+  ZUA: [13, 145],
 };
 
 /** More than any of them reaches over land. */

@@ -1,129 +1,106 @@
-import { join } from 'node:path';
-import { z } from 'zod';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/units';
-import { toInstant } from '@/utils/weather/reportTime';
+import { DAY_MS, HOUR_MS } from '@/constants/units';
+import { errorMessage } from '@/utils/errorMessage';
 import { UpstreamError } from '../../upstream/upstreamError';
-import type { FeedContext, FeedSource, Pull } from '../feeds/feed';
-import { loadSnapshot, saveSnapshot, type Snapshot } from '../feeds/snapshotFile';
-import { readGzippedXml, recordParser } from '../feeds/xmlRecords';
-import { aixmReader, applyMessages, type NmsNotice } from './aixm';
+import { cachePath, type FeedContext, type FeedSource } from '../feeds/feed';
+import type { NmsNotice } from './aixm';
+import { BULK_PERIOD_MS, createNmsApi, PULL_PERIOD_MS } from './nmsApi';
+import { createNmsLedger, type Pulls } from './nmsLedger';
+import { canCatchUp, changesFrom, type NmsList, withBulkFile, withChanges } from './nmsList';
 
-const HOST = 'https://api-nms.aim.faa.gov';
-const NOTAMS_URL = `${HOST}/nmsapi/v1/notams`;
-
-// The FAA's limits for one credential.
-const PULL_PERIOD_MS = 3 * MINUTE_MS;
-const BULK_PERIOD_MS = DAY_MS;
-const LOOK_BACK_MS = DAY_MS - MINUTE_MS;
-
-const OVERLAP_MS = 10 * MINUTE_MS;
 /** Changes are pulled meanwhile, so that a broken bulk file does not age the rest. */
-const BULK_RETRY_MS = 60 * MINUTE_MS;
-const SMALL_BYTES = 1e5;
-const UPDATES_BYTES = 250e6;
-const BULK = { maxBytes: 300e6, timeoutMs: 30 * MINUTE_MS, retries: 2 };
+const BULK_RETRY_MS = HOUR_MS;
 
-const tokenSchema = z.object({ access_token: z.string(), expires_in: z.coerce.number() });
-const bulkLinkSchema = z.object({ data: z.object({ url: z.string() }) });
-const updatesSchema = z.object({
-  status: z.literal('Success'),
-  data: z.object({ aixm: z.array(z.string()).default([]) }),
-});
+/**
+ * The FAA's NOTAM Management Service: the whole set once a day, and changes in between. The day's
+ * file stays on disk, since with the changes since then it can make the list again.
+ */
+export function nmsSource(context: FeedContext): FeedSource<NmsNotice> {
+  const { clock, settings, signal } = context;
+  const api = createNmsApi(context);
+  const ledger = createNmsLedger(context);
+  const bulkPath = cachePath(settings, 'notam-bulk.xml.gz');
+  let isFirstPull = true;
 
-/** When the FAA was last asked. It is saved before each request, so that a crash forgets none. */
-interface Ledger {
-  pulledAt: number;
-  bulkAt: number;
-}
-
-/** The FAA's NOTAM Management Service: the whole set once a day, and changes in between. */
-export function nmsSource({ upstream, clock, settings }: FeedContext): FeedSource<NmsNotice> {
-  const { NMS_CLIENT_ID: clientId, NMS_CLIENT_SECRET: secret } = settings;
-  const ledgerPath = join(settings.CACHE_DIR, 'feeds', 'notam-pulls.jsonl');
-  const record = (ledger: Ledger): Promise<void> =>
-    saveSnapshot(ledgerPath, { items: [ledger], confirmedAt: null });
-  let token = { value: '', expiresAt: 0 };
-
-  async function signIn(): Promise<Record<string, string>> {
-    if (clock.now() >= token.expiresAt) {
-      const request = {
-        maxBytes: SMALL_BYTES,
-        headers: {
-          authorization: `Basic ${Buffer.from(`${clientId}:${secret}`).toString('base64')}`,
-        },
-        form: { grant_type: 'client_credentials' },
-      };
-      const grant = await upstream.json(`${HOST}/v1/auth/token`, request, tokenSchema);
-      const lifeMs = grant.expires_in * SECOND_MS - PULL_PERIOD_MS;
-      token = { value: grant.access_token, expiresAt: clock.now() + lifeMs };
+  async function askForLink(held: NmsList): Promise<Pulls> {
+    const now = clock.now();
+    const pulls = await ledger.save({ pulledAt: now, bulkAt: now });
+    try {
+      return await ledger.save({ ...pulls, link: await api.bulkLink() });
+    } catch (error) {
+      // A request that plainly failed has not used up the day's one.
+      const failed = error instanceof UpstreamError && error.status && error.status !== 429;
+      const waitMs = held.confirmedAt === null ? 0 : BULK_RETRY_MS;
+      if (failed) await ledger.save({ ...pulls, bulkAt: now - BULK_PERIOD_MS + waitMs });
+      throw error;
     }
-    return { authorization: `Bearer ${token.value}`, nmsResponseFormat: 'AIXM' };
   }
 
-  async function pullEverything(held: Snapshot<NmsNotice>): Promise<Pull<NmsNotice>> {
-    const headers = await signIn();
-    const now = clock.now();
-    await record({ pulledAt: now, bulkAt: now });
-    const { data } = await upstream
-      .json(
-        `${NOTAMS_URL}/il?allowRedirect=false`,
-        { maxBytes: SMALL_BYTES, headers },
-        bulkLinkSchema,
-      )
-      .catch(async (error: unknown) => {
-        // A request that plainly failed has not used up the day's one.
-        const failed = error instanceof UpstreamError && error.status && error.status !== 429;
-        const waitMs = held.confirmedAt === null ? 0 : BULK_RETRY_MS;
-        if (failed) await record({ pulledAt: now, bulkAt: now - BULK_PERIOD_MS + waitMs });
-        throw error;
-      });
-
-    const link = new URL(data.url, HOST);
-    const request = { ...BULK, headers: link.origin === HOST ? headers : {} };
-    const file = await upstream.read(link.href, request, async (body) => {
-      const reader = aixmReader(held.items);
-      await readGzippedXml(body, reader);
-      return reader;
-    });
-    if (file.messages.length === 0) throw new Error('The bulk NOTAM file is empty');
-    const confirmedAt = Math.min(file.madeAt() || now, now);
-    const items = applyMessages([], file.messages, confirmedAt);
-    return { items, confirmedAt, nextPullMs: PULL_PERIOD_MS };
+  /** The link is tried on every pull, after a restart too, until it works or is refused. */
+  async function followLink(held: NmsList, link: string, pulls: Pulls): Promise<NmsList> {
+    let list = held;
+    let mayWorkLater = false;
+    try {
+      await api.download(link, bulkPath);
+    } catch (error) {
+      signal.throwIfAborted();
+      list = { ...held, problem: errorMessage(error) };
+      const isRefused = error instanceof UpstreamError && !error.transient;
+      mayWorkLater = !isRefused && clock.now() - pulls.bulkAt < BULK_RETRY_MS;
+    }
+    if (!mayWorkLater) await ledger.save({ ...pulls, link: undefined });
+    return withBulkFile(list, bulkPath, clock.now());
   }
 
-  async function pullChanges(ledger: Ledger, held: Snapshot<NmsNotice>): Promise<Pull<NmsNotice>> {
-    const headers = await signIn();
-    const now = clock.now();
-    await record({ ...ledger, pulledAt: now });
-    const wantedFrom = (held.confirmedAt ?? 0) - OVERLAP_MS;
-    const since = Math.max(wantedFrom, now - LOOK_BACK_MS);
-    const url = `${NOTAMS_URL}?lastUpdatedDate=${toInstant(since).replace(/\.\d+/, '')}`;
-    const { data } = await upstream.json(url, { maxBytes: UPDATES_BYTES, headers }, updatesSchema);
+  /** Makes whichever requests the FAA's limits allow now. */
+  async function update(held: NmsList, last: Pulls): Promise<NmsList> {
+    const mayPull = clock.now() - last.pulledAt >= PULL_PERIOD_MS;
+    if (!mayPull && !last.link) return held;
+    await api.signIn();
+    const bulkIsDue = mayPull && clock.now() - last.bulkAt >= BULK_PERIOD_MS;
+    const pulls = bulkIsDue ? await askForLink(held) : last;
+    const list = pulls.link ? await followLink(held, pulls.link, pulls) : held;
+    if (bulkIsDue || !mayPull) return list;
+    return catchUp(list).catch((error: unknown) => keep(held, list, error));
+  }
 
-    const reader = aixmReader();
-    for (const xml of data.aixm) recordParser(reader).write(xml).close();
-    const pull = {
-      items: applyMessages(held.items, reader.messages, now),
-      nextPullMs: PULL_PERIOD_MS,
-    };
-    return since === wantedFrom
-      ? { ...pull, confirmedAt: now }
-      : { ...pull, confirmedAt: held.confirmedAt, problem: 'waiting for the next bulk pull' };
+  async function catchUp(list: NmsList): Promise<NmsList> {
+    const now = clock.now();
+    await ledger.save({ ...(await loadPulls(list)), pulledAt: now });
+    return withChanges(list, await api.changesSince(changesFrom(list, now)), now);
+  }
+
+  /** A failed request must not lose what was read from the bulk file before it. */
+  function keep(held: NmsList, list: NmsList, error: unknown): NmsList {
+    if (error instanceof UpstreamError && error.status === 401) api.signOut();
+    if (list.items === held.items) throw error;
+    return { ...list, problem: errorMessage(error) };
+  }
+
+  function loadPulls(held: NmsList): Promise<Pulls> {
+    const now = clock.now();
+    return ledger.load({ pulledAt: now, bulkAt: canCatchUp(held, now) ? now : 0 });
   }
 
   return async (held) => {
-    if (!clientId || !secret)
+    if (!settings.NMS_CLIENT_ID || !settings.NMS_CLIENT_SECRET)
       return { ...held, nextPullMs: DAY_MS, problem: 'off, since no NMS credentials are set' };
-    const [ledger = { pulledAt: 0, bulkAt: 0 }] = (await loadSnapshot<Ledger>(ledgerPath)).items;
-    const waitMs = ledger.pulledAt + PULL_PERIOD_MS - clock.now();
-    if (waitMs > 0) return { ...held, nextPullMs: Math.min(waitMs, PULL_PERIOD_MS) };
 
-    const bulkIsDue = clock.now() - ledger.bulkAt >= BULK_PERIOD_MS;
-    try {
-      return await (bulkIsDue ? pullEverything(held) : pullChanges(ledger, held));
-    } catch (error) {
-      if (error instanceof UpstreamError && error.status === 401) token.expiresAt = 0;
-      throw error;
-    }
+    let pulls = await loadPulls(held);
+    const now = clock.now();
+    const clockWentBack = pulls.pulledAt > now;
+    if (clockWentBack)
+      pulls = await ledger.save({ ...pulls, pulledAt: now, bulkAt: Math.min(pulls.bulkAt, now) });
+    const mayLackNotices = clockWentBack || (isFirstPull && !canCatchUp(held, now));
+    isFirstPull = false;
+
+    const restored = mayLackNotices ? await withBulkFile(held, bulkPath, now) : held;
+    const list = await update(restored, pulls).catch((error) => keep(held, restored, error));
+    const waitMs = pulls.pulledAt + PULL_PERIOD_MS - now;
+    const partial = canCatchUp(list, now) ? undefined : 'partial until the next bulk pull';
+    return {
+      ...list,
+      problem: list.problem ?? partial,
+      nextPullMs: waitMs > 0 ? waitMs : PULL_PERIOD_MS,
+    };
   };
 }

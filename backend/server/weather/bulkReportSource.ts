@@ -6,6 +6,7 @@ import { mergeReport, reportKey } from '@/utils/weather/merge';
 import { decodeMetar } from '@/utils/weather/metar';
 import { toInstant } from '@/utils/weather/reportTime';
 import type { FeedContext, FeedSource } from '../feeds/feed';
+import { wholeFileSource } from '../feeds/wholeFileSource';
 import { readGzippedXml, type XmlRecord } from '../feeds/xmlRecords';
 
 const CACHE_URL = 'https://aviationweather.gov/data/cache';
@@ -13,12 +14,19 @@ const MAX_BYTES = 20e6;
 
 // A silent station drops out of the files within 90 minutes, so its last report is kept for longer.
 const FILES = {
-  metar: { name: 'metars', record: 'METAR', periodMs: MINUTE_MS, keepMs: DAY_MS },
-  taf: { name: 'tafs', record: 'TAF', periodMs: 5 * MINUTE_MS, keepMs: DAY_MS },
+  metar: {
+    name: 'metars',
+    record: 'METAR',
+    periodMs: MINUTE_MS,
+    quietMs: 25 * MINUTE_MS,
+    keepMs: DAY_MS,
+  },
+  taf: { name: 'tafs', record: 'TAF', periodMs: 5 * MINUTE_MS, quietMs: HOUR_MS, keepMs: DAY_MS },
   pirep: {
     name: 'aircraftreports',
     record: 'AircraftReport',
     periodMs: 2 * MINUTE_MS,
+    quietMs: 45 * MINUTE_MS,
     keepMs: HOUR_MS,
   },
 };
@@ -37,17 +45,17 @@ const FIELDS = [
   'report_type',
 ] as const;
 
-function toReport(
-  kind: Kind,
-  record: XmlRecord<(typeof FIELDS)[number]>,
-  fetchedAt: string,
-): WeatherReport | null {
+type Fields = XmlRecord<(typeof FIELDS)[number]>;
+
+const timeOf = (record: Fields): number =>
+  Date.parse(record.observation_time ?? record.issue_time ?? '');
+
+function toReport(kind: Kind, record: Fields, fetchedAt: string): WeatherReport | null {
   const raw = record.raw_text?.trim();
-  const [at, from, to] = [
-    record.observation_time ?? record.issue_time,
-    record.valid_time_from,
-    record.valid_time_to,
-  ].map((time) => Date.parse(time ?? ''));
+  const at = timeOf(record);
+  const [from, to] = [record.valid_time_from, record.valid_time_to].map((time) =>
+    Date.parse(time ?? ''),
+  );
   // Most aircraft reports are airliners' automatic AIREPs.
   if (!raw || !at || (kind === 'pirep' && !record.report_type?.includes('PIREP'))) return null;
 
@@ -70,30 +78,35 @@ export function bulkReportSource(
   kind: Kind,
   { upstream, clock }: FeedContext,
 ): FeedSource<WeatherReport> {
-  const { name, record, periodMs, keepMs } = FILES[kind];
-  const url = `${CACHE_URL}/${name}.cache.xml.gz`;
+  const { name, record, periodMs, quietMs, keepMs } = FILES[kind];
 
-  return async (held) => {
-    const confirmedAt = clock.now();
-    const [fetchedAt, keepFrom] = [confirmedAt, confirmedAt - keepMs].map(toInstant);
-    const kept = held.items.filter((report) => report.fetchedAt > keepFrom);
-    const reports = new Map(kept.map((report) => [reportKey(report), report]));
-    let records = 0;
-
-    await upstream.read(url, { maxBytes: MAX_BYTES }, (body) =>
-      readGzippedXml(body, {
-        record,
-        fields: FIELDS,
-        onRecord(fields) {
-          records++;
-          const report = toReport(kind, fields, fetchedAt);
-          if (!report) return;
-          const key = reportKey(report);
-          reports.set(key, mergeReport(reports.get(key), report));
-        },
-      }),
-    );
-    if (records === 0) throw new Error(`${url} holds no reports`);
-    return { items: [...reports.values()], confirmedAt, nextPullMs: periodMs };
-  };
+  return wholeFileSource<Fields, WeatherReport>(clock, {
+    periodMs,
+    quietMs,
+    timeOf,
+    async read() {
+      const records: Fields[] = [];
+      await upstream.read(`${CACHE_URL}/${name}.cache.xml.gz`, { maxBytes: MAX_BYTES }, (body) =>
+        readGzippedXml(body, { record, fields: FIELDS, onRecord: (read) => records.push(read) }),
+      );
+      return records.filter((fields) => fields.raw_text);
+    },
+    toItems(records, confirmedAt, held) {
+      const [fetchedAt, keepFrom] = [confirmedAt, confirmedAt - keepMs].map(toInstant);
+      // A file proves to be frozen only after it has been confirmed for a while.
+      const kept = held
+        .filter((report) => report.fetchedAt > keepFrom)
+        .map((report) =>
+          report.fetchedAt > fetchedAt && report.observedAt <= fetchedAt
+            ? { ...report, fetchedAt }
+            : report,
+        );
+      const reports = new Map(kept.map((report) => [reportKey(report), report]));
+      for (const report of records.flatMap((fields) => toReport(kind, fields, fetchedAt) ?? [])) {
+        const key = reportKey(report);
+        reports.set(key, mergeReport(reports.get(key), report));
+      }
+      return [...reports.values()];
+    },
+  });
 }

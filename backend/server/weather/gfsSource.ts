@@ -1,17 +1,20 @@
+import { z } from 'zod';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/units';
 import type { Bounds } from '@/models/geo';
 import { errorMessage } from '@/utils/errorMessage';
 import { toInstant } from '@/utils/weather/reportTime';
 import { UpstreamError } from '../../upstream/upstreamError';
+import { type Confirmation, confirmByAge } from '../feeds/confirmation';
 import type { FeedContext, FeedSource } from '../feeds/feed';
 import { readGrib } from './grib';
 
-export interface GfsFile {
-  runAt: number;
-  forecastHour: number;
+export const gfsFileSchema = z.object({
+  runAt: z.number(),
+  forecastHour: z.number(),
   /** Base64. */
-  grib: string;
-}
+  grib: z.string(),
+});
+export type GfsFile = z.infer<typeof gfsFileSchema>;
 
 const FILTER_URL = 'https://nomads.ncep.noaa.gov/cgi-bin/filter_gfs_0p25.pl';
 const VARIABLES = ['UGRD', 'VGRD', 'HGT', 'TMP'];
@@ -25,6 +28,8 @@ const MAX_BYTES = 40e6;
 
 const RUN_PERIOD_MS = 6 * HOUR_MS;
 const POSTED_AFTER_MS = 4 * HOUR_MS;
+/** The age of the newest run when the one after it is a whole period late. */
+const QUIET_MS = POSTED_AFTER_MS + 2 * RUN_PERIOD_MS;
 /** NOAA asks for this between requests. */
 const PAUSE_MS = 10 * SECOND_MS;
 const CONFIRM_PERIOD_MS = 30 * MINUTE_MS;
@@ -48,19 +53,23 @@ const validAt = ({ runAt, forecastHour }: GfsFile): number => runAt + forecastHo
 export function gfsSource({ upstream, clock }: FeedContext): FeedSource<GfsFile> {
   let lateRun = { runAt: 0, askAgainAt: 0 };
 
-  async function fetchGrib(runAt: number, forecastHour: number, area: Bounds): Promise<string> {
+  async function fetchGrib(
+    runAt: number,
+    forecastHour: number,
+    area: Bounds,
+  ): Promise<Confirmation & { grib: string }> {
     const file = await upstream.bytes(subsetUrl(runAt, forecastHour, area), {
       maxBytes: MAX_BYTES,
     });
     try {
-      readGrib(file);
+      const runs = readGrib(file).map((field) => field.runAt);
+      return { grib: file.toString('base64'), ...confirmByAge(runs, QUIET_MS, clock.now()) };
     } catch (error) {
       throw new UpstreamError(
         FILTER_URL,
         `sent a file that cannot be used: ${errorMessage(error)}`,
       );
     }
-    return file.toString('base64');
   }
 
   return async (held) => {
@@ -74,16 +83,17 @@ export function gfsSource({ upstream, clock }: FeedContext): FeedSource<GfsFile>
     );
 
     if (forecastHour === undefined) {
-      await fetchGrib(runAt, FORECAST_HOURS[0], PROBE_AREA);
-      return { items: held.items, confirmedAt: now, nextPullMs: CONFIRM_PERIOD_MS };
+      const { confirmedAt, problem } = await fetchGrib(runAt, FORECAST_HOURS[0], PROBE_AREA);
+      return { items: held.items, confirmedAt, problem, nextPullMs: CONFIRM_PERIOD_MS };
     }
     try {
-      const file = { runAt, forecastHour, grib: await fetchGrib(runAt, forecastHour, AREA) };
+      const { grib, ...confirmation } = await fetchGrib(runAt, forecastHour, AREA);
+      const file = { runAt, forecastHour, grib };
       const kept = held.items.filter(
         (old) => validAt(old) !== validAt(file) && validAt(old) > runAt,
       );
       const nextPullMs = later.length > 0 ? PAUSE_MS : CONFIRM_PERIOD_MS;
-      return { items: [...kept, file], confirmedAt: now, nextPullMs };
+      return { items: [...kept, file], ...confirmation, nextPullMs };
     } catch (error) {
       // A run that is not posted yet gives a 404 or a web page. The one before it serves meanwhile.
       if (isLate || !(error instanceof UpstreamError) || error.transient) throw error;

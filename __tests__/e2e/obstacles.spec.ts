@@ -64,7 +64,7 @@ test('acceptance 5: at 3,000 ft, of towers at 2,900 and 2,700 ft only the first 
     credit: 'Test',
     airports: [],
     waypoints: [],
-    obstacles: OBSTACLES,
+    tables: { obstacles: OBSTACLES },
   });
   const backend = await startBackend({ PACKAGES_DIR: out.path });
   try {

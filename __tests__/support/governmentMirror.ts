@@ -7,9 +7,9 @@ import { loopbackServer, scratchFolder } from './commands';
 
 /**
  * A loopback mirror with a packages folder to build into. `files` is keyed by "<host>/<path>", and
- * a function there answers with bytes or a status.
+ * a function there answers with bytes or a status. A database is whole with `nationalCounts` rows.
  */
-export async function governmentMirror(files = {}) {
+export async function governmentMirror(files = {}, nationalCounts = {}) {
   const requests = [];
   const server = await loopbackServer(({ url }, response) => {
     const path = url.slice(1);
@@ -36,7 +36,8 @@ export async function governmentMirror(files = {}) {
         createUpstream({ mirror: server.url, backoffMs: 1 }),
       );
       const say = (line) => said.push(line);
-      const report = await build({ target, cycle, out, now: Date.parse(at), sources, say });
+      const now = Date.parse(at);
+      const report = await build({ target, cycle, out, now, sources, nationalCounts, say });
       return { ...report, said, ids: report.published.map(({ id }) => id) };
     },
     close() {

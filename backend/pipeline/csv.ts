@@ -1,19 +1,45 @@
+import { isUtf8 } from 'node:buffer';
 import { pipeline } from 'node:stream/promises';
 import { Writable } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { latLonSchema, type LatLon } from '@/models/geo';
 import { errorMessage } from '@/utils/errorMessage';
+import { formatWhole } from '@/utils/format';
 import type { InputFile } from './inputs';
 
 const MOST_TITLE_ROWS = 10;
 const MOST_ROW_BYTES = 100_000;
 const DELIMITERS = [',', '|', ';', '\t'];
+const MOST_UNJOINED_SHARE = 0.01;
+
+/** What `take` returns for a row that belongs to nothing in the table that it refers to. */
+export const UNJOINED = Symbol('unjoined');
 
 export type CsvRow<Column extends string> = Record<Column, string>;
 
 export interface CsvLayout<Column extends string> {
   columns: readonly Column[];
+  /** The publisher's. A Latin-1 file may also be saved in Unicode with a byte-order mark. */
   encoding: 'utf8' | 'latin1';
+  /** Refuses the file if over 1% of its rows are unjoined. Otherwise they are only reported. */
+  mustJoin?: boolean;
+}
+
+async function* strictUtf8(chunks: AsyncIterable<Buffer | string>): AsyncIterable<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  for await (const chunk of chunks) {
+    try {
+      yield decoder.decode(Buffer.from(chunk), { stream: true });
+    } catch (cause) {
+      throw new Error('it is not in UTF-8: save it as "CSV UTF-8"', { cause });
+    }
+  }
+}
+
+function checkLatin1(cell: string): void {
+  if (/[\xC2-\xF4]/.test(cell) && isUtf8(Buffer.from(cell, 'latin1'))) {
+    throw new Error('it is in UTF-8 with no byte-order mark: save it as "CSV UTF-8" or in Latin-1');
+  }
 }
 
 /** Where each column is, or null for a row that names none of them, such as a title. */
@@ -26,19 +52,20 @@ function locateColumns(cells: string[], columns: readonly string[]): number[] | 
   return places;
 }
 
-/** False, with no row taken, where this delimiter gives no header. */
+/** How many rows it took: none, where this delimiter gives no header. */
 async function readDelimited<Column extends string>(
   file: InputFile,
   delimiter: string,
-  { columns, encoding }: CsvLayout<Column>,
-  take: (row: CsvRow<Column>) => void,
-): Promise<boolean> {
+  { columns, encoding, mustJoin }: CsvLayout<Column>,
+  take: (row: CsvRow<Column>) => unknown,
+): Promise<number> {
   const noHeader = new Error();
   let places: number[] | null = null;
   let width = 0;
   let rowNumber = 0;
   let titleRows = 0;
-  let hasRows = false;
+  let rowCount = 0;
+  const unjoined: number[] = [];
 
   function takeCells(cells: string[]): void {
     if (cells.every((cell) => cell.trim() === '')) return;
@@ -52,8 +79,9 @@ async function readDelimited<Column extends string>(
       if (cells.length !== width) throw new Error(`it has ${cells.length} of ${width} columns`);
       const row = {} as CsvRow<Column>;
       places.forEach((place, index) => (row[columns[index]] = cells[place].trim()));
-      take(row);
-      hasRows = true;
+      if (encoding === 'latin1') for (const place of places) checkLatin1(cells[place]);
+      if (take(row) === UNJOINED) unjoined.push(rowNumber);
+      rowCount += 1;
     } catch (cause) {
       throw new Error(`row ${rowNumber}: ${errorMessage(cause)}`, { cause });
     }
@@ -81,28 +109,37 @@ async function readDelimited<Column extends string>(
     max_record_size: MOST_ROW_BYTES,
   });
   try {
-    await pipeline(await file.open(), parser, rows);
+    const bytes = await file.open();
+    await pipeline(encoding === 'utf8' ? strictUtf8(bytes) : bytes, parser, rows);
   } catch (error) {
     const isMisread = error === noHeader || (!places && error instanceof CsvError);
     if (!isMisread) throw error;
   }
   // An empty table would be published as a country with no runways, or no frequencies.
-  if (places && !hasRows) throw new Error('it has a header but no rows');
-  return hasRows;
+  if (places && rowCount === 0) throw new Error('it has a header but no rows');
+  if (unjoined.length > 0) {
+    const loss = `${formatWhole(unjoined.length)} of its ${formatWhole(rowCount)} rows, from row ${unjoined[0]}, match nothing in the other tables`;
+    if (mustJoin && unjoined.length > rowCount * MOST_UNJOINED_SHARE) {
+      throw new Error(`${loss}, so one of those is cut short or changed`);
+    }
+    console.error(`${file.name}: ${loss} and are left out`);
+  }
+  return rowCount;
 }
 
 /**
- * Streams the named columns of each row, trimmed. Blank rows and a title above the header are
- * passed over. Any failure, one thrown by `take` included, names the file and the row.
+ * Streams the named columns of each row, trimmed, and counts them. Blank rows and a title above the
+ * header are passed over. Any failure, one thrown by `take` included, names the file and the row.
  */
 export async function readCsv<const Column extends string>(
   file: InputFile,
   layout: CsvLayout<Column>,
-  take: (row: CsvRow<Column>) => void,
-): Promise<void> {
+  take: (row: CsvRow<Column>) => unknown,
+): Promise<number> {
   try {
     for (const delimiter of DELIMITERS) {
-      if (await readDelimited(file, delimiter, layout, take)) return;
+      const rowCount = await readDelimited(file, delimiter, layout, take);
+      if (rowCount > 0) return rowCount;
     }
     throw new Error(`no header has the column ${layout.columns[0]}`);
   } catch (cause) {
@@ -110,15 +147,34 @@ export async function readCsv<const Column extends string>(
   }
 }
 
-/** Null for an empty cell. */
-export function numberIn<Column extends string>(
+/** For degrees and megahertz, where a point or a comma can only be the decimal mark. Null if empty. */
+export function decimalIn<Column extends string>(
   row: CsvRow<Column>,
   column: Column,
 ): number | null {
   const text = row[column];
   if (text === '') return null;
-  if (!Number.isFinite(Number(text))) throw new Error(`${column} is "${text}", not a number`);
-  return Number(text);
+  const value = Number(text.replace(',', '.'));
+  if (!Number.isFinite(value)) throw new Error(`${column} is "${text}", not a number`);
+  return value;
+}
+
+/** For feet and other figures that run to thousands, where "5.000" must not pass for five. */
+export function numberIn<Column extends string>(
+  row: CsvRow<Column>,
+  column: Column,
+): number | null {
+  if (/^[-+]?[1-9]\d{0,2}([.,]\d{3})+$/.test(row[column])) {
+    throw new Error(`${column} is "${row[column]}": write it with no thousands separator`);
+  }
+  return decimalIn(row, column);
+}
+
+/** A numeric id, less the zeros, separators or ".0" that a spreadsheet adds or drops. */
+export function idIn<Column extends string>(row: CsvRow<Column>, column: Column): number {
+  const digits = /^(\d+|\d{1,3}(?:[.,\s]\d{3})+)(?:[.,]00?)?$/.exec(row[column])?.[1];
+  if (!digits) throw new Error(`${column} is "${row[column]}", not a whole number`);
+  return Number(digits.replace(/\D/g, ''));
 }
 
 /** Decimal degrees. Null where either cell is empty. */
@@ -127,8 +183,8 @@ export function placeIn<Column extends string>(
   latColumn: Column,
   lonColumn: Column,
 ): LatLon | null {
-  const lat = numberIn(row, latColumn);
-  const lon = numberIn(row, lonColumn);
+  const lat = decimalIn(row, latColumn);
+  const lon = decimalIn(row, lonColumn);
   if (lat === null || lon === null) return null;
   if (!latLonSchema.safeParse({ lat, lon }).success) {
     throw new Error(`${latColumn}, ${lonColumn} is ${lat}, ${lon}, which is not on the Earth`);

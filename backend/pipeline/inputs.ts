@@ -41,14 +41,15 @@ export async function withInputs<Result>(
   }
   if (!/\.zip$/i.test(path)) return use([diskFile(path)]);
 
-  const zip = new StreamZip.async({ file: path });
+  // The FAA's zips may name members with backslashes. No name is ever used as a path to write to.
+  const zip = new StreamZip.async({ file: path, skipEntryNameValidation: true });
   const entries = await zip.entries().catch((cause: unknown) => {
     throw new Error(`${path} is not a readable zip: ${errorMessage(cause)}`, { cause });
   });
   try {
     const files = Object.values(entries)
       .filter((entry) => entry.isFile)
-      .map((entry) => inputFile(entry.name, () => zip.stream(entry)));
+      .map((entry) => inputFile(entry.name.replaceAll('\\', '/'), () => zip.stream(entry)));
     return await use(files.filter(isVisible));
   } finally {
     await zip.close();

@@ -1,11 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
+import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PackageListing } from '@/models/packages';
 import { readManifest, updateManifest } from '../formats/manifestFile';
 import { nameKey } from '../formats/nameKey';
-import { removingAfter } from './scratch';
+import { withDraft } from './scratch';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
 const LONGEST_REGION = 100;
@@ -28,7 +28,7 @@ export function packageId({
   return [kind, ...words.split(' '), cycle].join('-');
 }
 
-async function digestFile(path: string): Promise<Digests> {
+export async function digestFile(path: string): Promise<Digests> {
   const whole = createHash('sha256');
   const chunkChecksums: string[] = [];
   let sizeBytes = 0;
@@ -51,9 +51,7 @@ export async function publishPackage(
 ): Promise<PackageListing> {
   // A damaged manifest stops the work before it starts.
   readManifest(folder);
-  await mkdir(folder, { recursive: true });
-  const draft = join(folder, `.draft-${randomUUID()}`);
-  return removingAfter(draft, async () => {
+  return withDraft(folder, async (draft) => {
     const facts = await write(draft);
     const digests = await digestFile(draft);
     const id = packageId(facts);

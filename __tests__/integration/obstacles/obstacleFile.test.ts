@@ -78,8 +78,8 @@ test.each([
   ['DOF.DAT', '<html>Sign in</html>', /DOF\.DAT has no obstacle records/],
   ['DOF.CSV', csv(MAST_ROW.replace('00501', '')), /row 2: .* height is missing/],
   ['DOF.CSV', csv(MAST_ROW.replace('00501', 'tall')), /AGL is "tall", not a number/],
-  ['DOF.CSV', csv(MAST_ROW.replace('00501', '1.501')), /AGL is "1.501", not whole feet/],
-  ['DOF.CSV', csv(MAST_ROW.replace('01200', '2.000')), /AMSL is "2.000", not whole feet/],
+  ['DOF.CSV', csv(MAST_ROW.replace('00501', '1.501')), /AGL is "1.501": .* no thousands sep/],
+  ['DOF.CSV', csv(MAST_ROW.replace('01200', '2.000')), /AMSL is "2.000": .* no thousands sep/],
   ['DOF.CSV', csv(MAST_ROW).replace('AMSL', 'TOP'), /column AMSL is missing/],
   ['DOF.CSV', csv(), /a header but no rows/],
 ])('a bad %s is refused with its cause (%#)', async (name, text, cause) => {

@@ -1,11 +1,12 @@
-import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
 import { writeArrayBuffer } from 'geotiff';
 import { editionInEffect } from '@/utils/cycles';
 import { scopeOfRegion } from '../../../backend/pipeline/build/scope';
 import { readManifest } from '../../../backend/formats/manifestFile';
-import { publishPackage } from '../../../backend/pipeline/publish';
+import { NATIONAL_COUNTS } from '../../../backend/pipeline/database/nationalCounts';
+import { publishDatabase } from '../../../backend/pipeline/database/writeDatabase';
 import { runPackages } from '../../support/commands';
 import { epsgKeys, faaMetadata, geoTiff } from '../../support/geoTiffs';
 import { governmentMirror } from '../../support/governmentMirror';
@@ -35,11 +36,9 @@ afterEach(() => mirror.close());
 
 async function withDatabasesOf(...days) {
   for (const day of days) {
-    await publishPackage(mirror.out, 'sqlite', async (path) => {
-      writeFileSync(path, day);
-      const edition = editionInEffect('database', Date.parse(day));
-      return { kind: 'database', region: 'US', ...edition, format: 1, bounds: null };
-    });
+    const edition = editionInEffect('database', Date.parse(day));
+    const empty = { edition, credit: 'Test', airports: [], waypoints: [] };
+    await publishDatabase(mirror.out, { ...empty, counts: NATIONAL_COUNTS });
   }
 }
 const charts = () => mirror.listed().filter((id) => !id.startsWith('database'));
@@ -59,6 +58,19 @@ test('a download is retried and cached, and a finished package is skipped', asyn
   expect(mirror.requests).toEqual([]);
 });
 
+test.each([
+  ['cut short', (bytes) => bytes.subarray(0, 1000)],
+  ['changed in one byte', (bytes) => bytes.with(500, ~bytes[500])],
+])('a rerun mends a published file that was %s', async (_, damage) => {
+  await withDatabasesOf(NOVEMBER);
+  const { ids, published } = await mirror.build(WICHITA, NOVEMBER);
+  const path = join(mirror.out, published[0].url);
+  const whole = readFileSync(path);
+  writeFileSync(path, damage(whole));
+  expect((await mirror.build(WICHITA, NOVEMBER)).ids).toEqual(ids);
+  expect(readFileSync(path).equals(whole)).toBe(true);
+});
+
 test('the next edition is listed early, and the old one goes at 0901Z with its file a week later', async () => {
   await withDatabasesOf(MID_DECEMBER, CHANGEOVER);
   const [old] = (await mirror.build(WICHITA, MID_DECEMBER)).published;
@@ -68,7 +80,7 @@ test('the next edition is listed early, and the old one goes at 0901Z with its f
   await mirror.build(WICHITA, '2026-12-24T09:00Z', 'next');
   expect(charts()).toEqual(['sectional-wichita-2611', 'sectional-wichita-2613']);
   await mirror.build(WICHITA, CHANGEOVER);
-  expect(mirror.listed()).toEqual(['database-us-2613', 'sectional-wichita-2613']);
+  expect(mirror.listed()).toEqual(['database-nationwide-2613', 'sectional-wichita-2613']);
   expect(readdirSync(mirror.cache)).toEqual(['until-2027-02-18']);
 
   await mirror.build(WICHITA, '2026-12-31T09:00Z');

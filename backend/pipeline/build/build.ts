@@ -19,7 +19,7 @@ import { terrainStep } from './terrainStep';
 
 export type Target = { near: string; radiusNm: number } | { region: string } | 'all';
 
-export interface BuildRequest extends Omit<Run, 'edition' | 'airports'> {
+export interface BuildRequest extends Omit<Run, 'edition' | 'airports' | 'fail'> {
   target: Target;
   cycle: 'current' | 'next';
 }
@@ -29,14 +29,14 @@ export interface BuildReport {
   failures: { name: string; cause: string }[];
 }
 
-function startRun(request: BuildRequest): Run {
+function startRun(request: BuildRequest, fail: Run['fail']): Run {
   const edition = editionInEffect('database', request.now, request.cycle === 'next' ? 1 : 0);
   const readAirports: Run['airports'] = async () => {
     const nasr = await request.sources.fetch(nasrUrl(edition), edition);
     return trying([nasr], () => readNasrAirports(nasr));
   };
   let airports: ReturnType<Run['airports']> | undefined;
-  return { ...request, edition, airports: () => (airports ??= readAirports()) };
+  return { ...request, edition, fail, airports: () => (airports ??= readAirports()) };
 }
 
 async function findAirport(run: Run, typed: string): Promise<LatLon> {
@@ -61,7 +61,7 @@ async function scopeOf(run: Run, target: Target): Promise<Scope> {
  * except that a failed database is thrown: the app updates no chart ahead of its cycle's database.
  */
 export async function build(request: BuildRequest): Promise<BuildReport> {
-  const run = startRun(request);
+  const run = startRun(request, fail);
   const { out, now, edition, say } = run;
   const report: BuildReport = { published: [], failures: [] };
 

@@ -10,8 +10,8 @@ import { publishSheets } from '../chart/publishChart';
 import type { SheetFile } from '../chart/sheet';
 import { stemOf, withSheetSources } from '../chart/sheetSources';
 import { nameKey } from '../../formats/nameKey';
-import { isPublished, publishedIn, type Run, type Step } from './run';
-import { discard, trying } from './sourceCache';
+import { isPublished, wholePackages, type Run, type Step } from './run';
+import { trying, usingUp } from './sourceCache';
 import { chartZipUrl, toporamaUrl } from './sourceUrls';
 
 function publishFromZip(
@@ -40,7 +40,7 @@ export function faaChartStep(run: Run, sheet: CatalogSheet): Step {
   return {
     name: `${KIND_NAMES[sheet.kind]} ${sheet.region}`,
     async work() {
-      if (isPublished(run.out, { ...sheet, ...edition })) return [];
+      if (await isPublished(run.out, { ...sheet, ...edition })) return [];
       const zip = await run.sources.fetch(chartZipUrl(sheet, edition), edition);
       return [await trying([zip], () => publishFromZip(run.out, zip, sheet, edition))];
     },
@@ -63,23 +63,23 @@ export function canadaTopoStep({ out, now, edition, sources }: Run, areaName: st
   return {
     name,
     async work() {
-      if (publishedIn(out).some((other) => other.kind === kind && other.region === region))
-        return [];
+      const published = await wholePackages(
+        out,
+        (other) => other.kind === kind && other.region === region,
+      );
+      if (published.length > 0) return [];
       const urls = Array.from({ length: SHEETS_IN_NTS_AREA }, (_, index) =>
         toporamaUrl(areaName, index + 1),
       );
       const zips = await sources.fetchExisting(name, urls, edition);
       if (zips.length === 0) throw new Error('Natural Resources Canada has no sheet there');
-      const listing = publishSheets(
-        out,
-        { kind, region, ...editionInEffect(kind, now) },
-        async (scratch) => {
+      const publish = (): Promise<PackageListing> =>
+        publishSheets(out, { kind, region, ...editionInEffect(kind, now) }, async (scratch) => {
           const files: SheetFile[] = [];
           for (const zip of zips) files.push(await unzipToporama(zip, scratch));
           return files;
-        },
-      );
-      return [await listing.finally(() => discard(zips))];
+        });
+      return [await usingUp(zips, publish)];
     },
   };
 }

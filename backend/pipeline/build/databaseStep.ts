@@ -1,42 +1,54 @@
-import { basename, dirname } from 'node:path';
+import { join } from 'node:path';
 import { KIND_NAMES } from '@/constants/packageKinds';
-import type { Edition } from '@/utils/cycles';
-import { changeoverOn } from '../chart/chartDates';
-import { buildDatabase } from '../database/buildDatabase';
-import { withNasr } from '../database/nasr/tables';
-import { publishedIn, type Run, type Step } from './run';
-import { trying } from './sourceCache';
-import { nasrUrl, OBSTACLES_URL, OURAIRPORTS_URLS } from './sourceUrls';
+import { readDatabase } from '../database/readDatabase';
+import { NASR, readRowCounts, shortTables, type PartCounts } from '../database/rowCounts';
+import { publishDatabase } from '../database/writeDatabase';
+import { wholePackages, type Run, type Step } from './run';
+import { discard, trying } from './sourceCache';
+import { nasrUrl } from './sourceUrls';
 
-async function checkDate(nasr: string, { effectiveAt }: Edition): Promise<void> {
-  let day = '';
-  await withNasr(nasr, ({ read }) =>
-    read('APT_BASE', ['EFF_DATE'], (row) => (day ||= row.EFF_DATE)),
-  );
-  if (changeoverOn(day) !== Date.parse(effectiveAt)) {
-    throw new Error(`${basename(nasr)} holds the tables of ${day}, so it was not published`);
+/** Builds the cycle's database, and builds it again for as long as it lacks a part. */
+export function databaseStep({ out, edition, sources, nationalCounts, fail }: Run): Step {
+  const gapsIn = (counts: PartCounts): string[] =>
+    Object.keys(nationalCounts).filter(
+      (part) => shortTables(counts[part] ?? {}, nationalCounts[part]).length > 0,
+    );
+
+  async function work(): ReturnType<Step['work']> {
+    const databases = (await wholePackages(out, ({ kind }) => kind === 'database')).map(
+      ({ cycle, url }) => ({ cycle, counts: readRowCounts(join(out, url)) }),
+    );
+    const standing = databases.find(({ cycle }) => cycle === edition.cycle);
+    const gapsBefore = standing && gapsIn(standing.counts);
+    if (gapsBefore?.length === 0) return [];
+
+    const nasr = await sources.fetch(nasrUrl(edition), edition);
+    const { contents, absentTables } = await trying([nasr], () =>
+      readDatabase(nasr, {
+        edition,
+        yardsticks: [nationalCounts, ...databases.map(({ counts }) => counts)],
+        async supply({ name, source }, add) {
+          try {
+            const path = source ? await source.fetch(sources, edition) : nasr;
+            await trying([path], () => add(path));
+          } catch (error) {
+            fail(name, error);
+          }
+        },
+      }),
+    );
+    if (absentTables.length > 0) {
+      fail(NASR, `its zip lacks ${absentTables.join(', ')}`);
+      await discard([nasr]);
+    }
+
+    // Pilots keep the database that they have unless this one adds to it and takes nothing away.
+    if (gapsBefore) {
+      const gaps = gapsIn(contents.counts);
+      const losesNothing = gaps.every((part) => gapsBefore.includes(part));
+      if (!losesNothing || gaps.length === gapsBefore.length) return [];
+    }
+    return [await publishDatabase(out, contents)];
   }
-}
-
-export function databaseStep({ out, edition, sources, say }: Run): Step {
-  const { cycle } = edition;
-  return {
-    name: KIND_NAMES.database,
-    async work() {
-      if (publishedIn(out).some((other) => other.kind === 'database' && other.cycle === cycle)) {
-        return [];
-      }
-      const nasr = await sources.fetch(nasrUrl(edition), edition);
-      const dof = await sources.fetch(OBSTACLES_URL, edition);
-      const foreign = await sources.fetchExisting('OurAirports', OURAIRPORTS_URLS, edition);
-      const ourairports =
-        foreign.length === OURAIRPORTS_URLS.length ? dirname(foreign[0]) : undefined;
-      if (!ourairports) say("OurAirports was not found, so only the FAA's airports are read");
-
-      return trying([nasr, dof, ...foreign], async () => {
-        await checkDate(nasr, edition);
-        return [await buildDatabase({ nasr, dof, ourairports, out, refuseShrinking: true })];
-      });
-    },
-  };
+  return { name: KIND_NAMES.database, work };
 }

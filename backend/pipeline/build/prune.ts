@@ -12,7 +12,6 @@ const GRACE_MS = 7 * DAY_MS;
 const PACKAGE_FILE = new RegExp(
   `^(${PACKAGE_KINDS.join('|')})-[a-z0-9-]+-[0-9a-f]{12}\\.[a-z0-9]+$`,
 );
-const DRAFT_FILE = /^\.draft-[0-9a-f-]{36}$/;
 
 // An empty file beside a package, whose time says since when the package has not been listed.
 const MARK = '.unlisted-';
@@ -29,7 +28,7 @@ function isReplaced(listing: PackageListing, all: PackageListing[], now: number)
 
 /**
  * Unlists each edition whose successor is in effect, so the last one of a package always stays. Its
- * file is deleted a week later, as is a draft that a killed run left. No other file is touched.
+ * file is deleted a week later. No other file is touched.
  */
 export async function prune(out: string, now: number): Promise<void> {
   updateManifest(out, (manifest) => ({
@@ -40,7 +39,7 @@ export async function prune(out: string, now: number): Promise<void> {
   const names = new Set(await readdir(out));
 
   for (const name of names) {
-    if (!PACKAGE_FILE.test(name) && !DRAFT_FILE.test(name)) continue;
+    if (!PACKAGE_FILE.test(name)) continue;
     const mark = join(out, MARK + name);
     if (listed.has(name)) {
       await rm(mark, { force: true });

@@ -5,11 +5,14 @@ import pLimit from 'p-limit';
 import { hasExpired, type Edition } from '@/utils/cycles';
 import type { Upstream } from '../../upstream/upstream';
 import { UpstreamError } from '../../upstream/upstreamError';
+import { diskFault } from '../diskFaults';
 import { withProgress } from '../progress';
+import { removeLeftovers } from '../scratch';
 
 const LARGEST_SOURCE_BYTES = 2e9;
 const DOWNLOADS_AT_ONCE = 4;
 const EDITION_FOLDER = /^until-(\d{4}-\d\d-\d\d)$/;
+const PARTIAL_DOWNLOAD = /\.(\d+)\.part$/;
 
 /** Downloads that are kept until the edition which they belong to expires. */
 export interface SourceCache {
@@ -17,14 +20,18 @@ export interface SourceCache {
   fetch(url: string, edition: Edition): Promise<string>;
   /** The paths of those that exist. Any failure but "not found" is thrown. */
   fetchExisting(label: string, urls: string[], edition: Edition): Promise<string[]>;
+  /** Also removes the half-finished downloads of a killed run. */
   removeExpired(now: number): Promise<void>;
 }
 
 export async function discard(paths: string[]): Promise<void> {
-  await Promise.all(paths.map((path) => rm(path, { force: true })));
+  await Promise.all(paths.map((path) => rm(path, { force: true, recursive: true })));
 }
 
-/** Discards the downloads if the work on them fails, so that a damaged one cannot fail every rerun. */
+/**
+ * Discards the downloads if the work on them fails, so that a damaged one cannot fail every rerun.
+ * They are kept if the fault is this machine's disk.
+ */
 export async function trying<Outcome>(
   paths: string[],
   work: () => Promise<Outcome>,
@@ -32,9 +39,19 @@ export async function trying<Outcome>(
   try {
     return await work();
   } catch (error) {
-    await discard(paths);
+    if (!diskFault(error)) await discard(paths);
     throw error;
   }
+}
+
+/** For downloads that only one package is ever made from. */
+export async function usingUp<Outcome>(
+  paths: string[],
+  work: () => Promise<Outcome>,
+): Promise<Outcome> {
+  const outcome = await trying(paths, work);
+  await discard(paths);
+  return outcome;
 }
 
 export function createSourceCache(folder: string, upstream: Upstream): SourceCache {
@@ -80,7 +97,9 @@ export function createSourceCache(folder: string, upstream: Upstream): SourceCac
       }),
 
     async removeExpired(now) {
-      for (const name of existsSync(folder) ? await readdir(folder) : []) {
+      if (!existsSync(folder)) return;
+      await removeLeftovers(folder, PARTIAL_DOWNLOAD, { recursive: true });
+      for (const name of await readdir(folder)) {
         const day = EDITION_FOLDER.exec(name)?.[1];
         if (day && hasExpired({ expiresAt: `${day}T09:01Z` }, now)) {
           await rm(join(folder, name), { recursive: true });

@@ -29,12 +29,6 @@ export function chartZipUrl({ kind, zip }: CatalogSheet, edition: Edition): stri
 export const nasrUrl = (edition: Edition): string =>
   `https://nfdc.faa.gov/webContent/28DaySub/extra/${firstDay(edition, 'dd_MMM_yyyy')}_CSV.zip`;
 
-export const OBSTACLES_URL = `${AERONAV}/Obst_Data/DAILY_DOF_CSV.ZIP`;
-
-export const OURAIRPORTS_URLS = ['airports', 'runways', 'airport-frequencies'].map(
-  (table) => `https://davidmegginson.github.io/ourairports-data/${table}.csv`,
-);
-
 export const metafileUrl = ({ cycle }: Edition): string =>
   `${AERONAV}/d-tpp/${cycle}/xml_data/d-tpp_Metafile.xml`;
 

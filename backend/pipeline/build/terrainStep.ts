@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import { buildTerrain } from '../terrain/buildTerrain';
-import { publishedIn, type Run, type Step } from './run';
-import { discard } from './sourceCache';
+import { wholePackages, type Run, type Step } from './run';
+import { usingUp } from './sourceCache';
 import { elevationUrl } from './sourceUrls';
 import type { TerrainBlock } from './terrainBlocks';
 
@@ -17,8 +17,11 @@ export function terrainStep({ out, now, edition, sources }: Run, block: TerrainB
   return {
     name,
     async work() {
-      const terrain = publishedIn(out).filter(({ kind }) => kind === 'terrain');
-      if (terrain.some((other) => other.region.endsWith(`, ${corner}`))) return [];
+      const published = await wholePackages(
+        out,
+        (other) => other.kind === 'terrain' && other.region.endsWith(`, ${corner}`),
+      );
+      if (published.length > 0) return [];
       const inputs = await sources.fetchExisting(name, cells.map(elevationUrl), edition);
       if (inputs.length === 0) {
         if (landless.length === cells.length) return [];
@@ -28,15 +31,8 @@ export function terrainStep({ out, now, edition, sources }: Run, block: TerrainB
       const seaCells = landless
         .filter((cell) => !found.has(basename(elevationUrl(cell))))
         .map(({ lat, lon }) => ({ west: lon, south: lat, east: lon + 1, north: lat + 1 }));
-      const listing = buildTerrain({
-        inputs,
-        seaCells,
-        region,
-        credit: COPERNICUS_CREDIT,
-        out,
-        now,
-      });
-      return [await listing.finally(() => discard(inputs))];
+      const request = { inputs, seaCells, region, credit: COPERNICUS_CREDIT, out, now };
+      return [await usingUp(inputs, () => buildTerrain(request))];
     },
   };
 }

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { formatCount } from '@/utils/format';
 import { loadSettings } from '../../settings';
 import { createUpstream } from '../../upstream/upstream';
+import { NATIONAL_COUNTS } from '../database/nationalCounts';
 import type { Verb } from '../verb';
 import { build, type BuildRequest, type Target } from './build';
 import { createSourceCache } from './sourceCache';
@@ -56,6 +57,7 @@ export const buildVerb: Verb = (program, { now }) => {
         out: options.out,
         now: now(),
         sources: createSourceCache(cache, createUpstream({ mirror })),
+        nationalCounts: NATIONAL_COUNTS,
         say: (line) => console.error(line),
       });
       const summary = `${formatCount(published.length, 'new package')} in ${options.out}`;

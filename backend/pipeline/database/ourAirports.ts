@@ -1,6 +1,6 @@
 import { FACILITY_NAMES } from '@/constants/facilityTypes';
 import type { FacilityType, FrequencyType, RunwayEnd } from '@/models/airports';
-import { numberIn, placeIn, readCsv, type CsvRow } from '../csv';
+import { decimalIn, idIn, numberIn, placeIn, readCsv, UNJOINED, type CsvRow } from '../csv';
 import { findInput, withInputs } from '../inputs';
 import type { AirportRecord, FrequencyRecord, RunwayRecord } from './records';
 import { surfaceInWords } from './surfaces';
@@ -52,6 +52,7 @@ const AIRPORT = [
   'gps_code',
   'local_code',
 ] as const;
+const CODES = AIRPORT.filter((column) => /^(ident|continent|iso_.*|.*_code)$/.test(column));
 const ENDS = ['le', 'he'] as const;
 const END = ['ident', 'latitude_deg', 'longitude_deg', 'displaced_threshold_ft'] as const;
 const RUNWAY = [
@@ -65,6 +66,8 @@ const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 // OurAirports marks a mistaken row in its name, as in "(Duplicate)YEG", and does not remove it.
 const WITHDRAWN = /^[[(](duplicate|delete|misplaced)/i;
 
+const isSet = (flag: string): boolean => /^(1([.,]0+)?|true|yes)$/i.test(flag);
+
 function airportOf(row: CsvRow<(typeof AIRPORT)[number]>): AirportRecord | null {
   const type = FACILITY_TYPES[row.type];
   const country = row.iso_country;
@@ -75,7 +78,7 @@ function airportOf(row: CsvRow<(typeof AIRPORT)[number]>): AirportRecord | null 
   const icaoId = [row.icao_code, row.gps_code].find((code) => /^[A-Z]{4}$/.test(code)) ?? null;
   // A three-letter local code, as Mexico has, would pass for an FAA identifier.
   const ident = [row.icao_code, row.gps_code, row.local_code].find((code) => code.length === 4);
-  const reportsWeather = row.scheduled_service === 'yes' || /^(large|medium)/.test(row.type);
+  const reportsWeather = isSet(row.scheduled_service) || /^(large|medium)/.test(row.type);
   const town = joinPresent([row.municipality, countryNames.of(country)], ', ');
   return {
     ident: (ident ?? row.ident).toUpperCase(),
@@ -117,14 +120,14 @@ function runwayOf(row: CsvRow<(typeof RUNWAY)[number]>): RunwayRecord {
     surface: surfaceInWords(row.surface),
     condition: null,
     // Zero is also what the column holds where nobody has said.
-    lighted: row.lighted === '1' || null,
+    lighted: isSet(row.lighted) || null,
     lights: null,
     ends,
   };
 }
 
 function frequencyOf(row: CsvRow<(typeof FREQUENCY)[number]>): FrequencyRecord[] {
-  const mhz = numberIn(row, 'frequency_mhz');
+  const mhz = decimalIn(row, 'frequency_mhz');
   const code = row.type.toUpperCase();
   const type = FREQUENCY_CODES.find(([pattern]) => pattern.test(code))?.[1] ?? 'Other';
   const kind = code === 'MF' ? 'Mandatory frequency' : type === 'Other' && code;
@@ -140,24 +143,31 @@ export function readOurAirports(path: string): Promise<AirportRecord[]> {
     function read<Column extends string>(
       table: string,
       columns: readonly Column[],
-      take: (row: CsvRow<Column>) => void,
-    ): Promise<void> {
+      take: (row: CsvRow<Column>) => unknown,
+    ): Promise<unknown> {
       const file = findInput(files, new RegExp(`^${table}(\\..+)?\\.csv$`, 'i'));
       if (!file) throw new Error(`${path} has no ${table}.csv`);
-      return readCsv(file, { columns, encoding: 'utf8' }, take);
+      return readCsv(file, { columns, encoding: 'utf8', mustJoin: true }, take);
     }
 
-    const airports = new Map<string, AirportRecord>();
+    // Null for a field that is not wanted.
+    const airports = new Map<number, AirportRecord | null>();
     await read('airports', AIRPORT, (row) => {
-      const airport = airportOf(row);
-      if (airport) airports.set(row.id, airport);
+      for (const column of CODES) row[column] = row[column].toUpperCase();
+      airports.set(idIn(row, 'id'), airportOf({ ...row, type: row.type.toLowerCase() }));
     });
     await read('runways', RUNWAY, (row) => {
-      if (row.closed !== '1') airports.get(row.airport_ref)?.runways.push(runwayOf(row));
+      const airport = airports.get(idIn(row, 'airport_ref'));
+      if (airport === undefined) return UNJOINED;
+      return isSet(row.closed) || airport?.runways.push(runwayOf(row));
     });
-    await read('airport-frequencies', FREQUENCY, (row) =>
-      airports.get(row.airport_ref)?.frequencies.push(...frequencyOf(row)),
-    );
-    return [...airports.values()];
+    await read('airport-frequencies', FREQUENCY, (row) => {
+      const airport = airports.get(idIn(row, 'airport_ref'));
+      return airport === undefined ? UNJOINED : airport?.frequencies.push(...frequencyOf(row));
+    });
+    const wanted = [...airports.values()].filter((airport) => airport !== null);
+    // Some programs take the continent "NA" for "not available", and save it as an empty cell.
+    if (wanted.length === 0) throw new Error(`${path} has no open field whose continent is "NA"`);
+    return wanted;
   });
 }

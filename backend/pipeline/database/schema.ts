@@ -49,8 +49,4 @@ CREATE TABLE waypoints (
 ) WITHOUT ROWID;
 CREATE INDEX waypointsByIdent ON waypoints (ident);
 CREATE INDEX navaidsByName ON waypoints (name COLLATE NOCASE) WHERE name IS NOT NULL;
-
-CREATE TABLE obstacles (
-  id TEXT PRIMARY KEY, lat REAL NOT NULL, lon REAL NOT NULL, aglFt INTEGER NOT NULL, mslFt INTEGER NOT NULL
-) WITHOUT ROWID;
 `;

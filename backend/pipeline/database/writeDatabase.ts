@@ -1,11 +1,13 @@
+import { writeFile } from 'node:fs/promises';
 import Sqlite, { type Database } from 'better-sqlite3';
 import { DATABASE_FORMAT } from '@/models/airports';
-import type { Obstacle } from '@/models/obstacles';
 import type { PackageListing } from '@/models/packages';
-import type { Edition } from '@/utils/cycles';
 import { latitudeBand, unitVector } from '@/utils/spatialIndex';
 import { publishPackage } from '../publish';
+import type { Essentials, PartContents } from './parts/part';
+import { PARTS } from './parts/parts';
 import type { AirportRecord, WaypointRecord } from './records';
+import { ROW_COUNTS_SCHEMA, rowCountRows, type PartCounts } from './rowCounts';
 import { SCHEMA } from './schema';
 import {
   callingFrequencies,
@@ -16,12 +18,9 @@ import {
 } from './summary';
 import { isPaved } from './surfaces';
 
-export interface DatabaseContents {
-  edition: Edition;
+export interface DatabaseContents extends Essentials, Pick<PartContents, 'tables'> {
   credit: string;
-  airports: AirportRecord[];
-  waypoints: WaypointRecord[];
-  obstacles: Obstacle[];
+  counts?: PartCounts;
 }
 
 /** Fills each of a table's columns from the first of the sources that has a field of its name. */
@@ -90,14 +89,18 @@ export function publishDatabase(out: string, contents: DatabaseContents): Promis
     const database = new Sqlite(':memory:');
     try {
       database.pragma(`user_version = ${DATABASE_FORMAT}`);
-      database.exec(SCHEMA);
+      database.exec([SCHEMA, ROW_COUNTS_SCHEMA, ...PARTS.map(({ schema }) => schema)].join('\n'));
       database.transaction(() => {
         writeAirports(database, contents.airports);
         writeWaypoints(database, contents.waypoints);
-        const addObstacle = inserter(database, 'obstacles');
-        for (const obstacle of contents.obstacles) addObstacle(obstacle);
+        const tables = { ...contents.tables, rowCounts: rowCountRows(contents.counts ?? {}) };
+        for (const [table, rows] of Object.entries(tables)) {
+          const add = inserter(database, table);
+          for (const row of rows) add(row);
+        }
       })();
-      database.prepare('VACUUM INTO ?').run(path);
+      // Written by Node, whose errors say why a write failed where SQLite's do not.
+      await writeFile(path, database.exec('VACUUM').serialize());
     } finally {
       database.close();
     }

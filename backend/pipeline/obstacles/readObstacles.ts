@@ -1,6 +1,6 @@
 import { latLonSchema } from '@/models/geo';
 import { isTall, type Obstacle } from '@/models/obstacles';
-import { numberIn, placeIn, readCsv, type CsvRow } from '../csv';
+import { numberIn, placeIn, readCsv } from '../csv';
 import { readInput, withInputs, type InputFile } from '../inputs';
 
 type Take = (obstacle: Obstacle) => void;
@@ -41,19 +41,10 @@ async function readFixedColumns(file: InputFile, take: Take): Promise<void> {
   }
 }
 
-/** A spreadsheet may have written a thousand feet as "1.000", which must not pass for one foot. */
-function feetIn(row: CsvRow<'AGL' | 'AMSL'>, column: 'AGL' | 'AMSL'): number | null {
-  const feet = numberIn(row, column);
-  if (feet !== null && !/^[-+]?\d+(\.00?)?$/.test(row[column])) {
-    throw new Error(`${column} is "${row[column]}", not whole feet`);
-  }
-  return feet;
-}
-
-function readCommaSeparated(file: InputFile, take: Take): Promise<void> {
+function readCommaSeparated(file: InputFile, take: Take): Promise<unknown> {
   return readCsv(file, { columns: CSV_COLUMNS, encoding: 'latin1' }, (row) => {
     const place = placeIn(row, 'LATDEC', 'LONDEC');
-    const [aglFt, mslFt] = [feetIn(row, 'AGL'), feetIn(row, 'AMSL')];
+    const [aglFt, mslFt] = [numberIn(row, 'AGL'), numberIn(row, 'AMSL')];
     if (!row.OAS || !place || aglFt === null || mslFt === null) {
       throw new Error('its number, its position or a height is missing');
     }

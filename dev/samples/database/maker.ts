@@ -16,7 +16,7 @@ export async function publishSampleDatabase(
   return publishDatabase(folder, {
     ...(await readNasr(squawkTables(airports, effectiveDay))),
     waypoints: SAMPLE_WAYPOINTS,
-    obstacles: SAMPLE_OBSTACLES,
+    tables: { obstacles: SAMPLE_OBSTACLES },
     credit: 'Sample, from FAA data',
   });
 }

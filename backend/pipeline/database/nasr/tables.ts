@@ -1,18 +1,26 @@
 import type { LatLon } from '@/models/geo';
-import { placeIn, readCsv, type CsvRow } from '../../csv';
+import { placeIn, readCsv, UNJOINED, type CsvRow } from '../../csv';
 import { findInput, withInputs } from '../../inputs';
+import type { RowCounts } from '../rowCounts';
+import { oneCycle } from './effectiveDays';
+import { joinChecker } from './joins';
+import { cellRestorer } from './spreadsheetCells';
 
 export interface NasrTables {
   has(table: string): boolean;
+  /** `take` may return UNJOINED. Rows whose facility is not in APT_BASE never reach it. */
   read<const Column extends string>(
     table: string,
     columns: readonly Column[],
-    take: (row: CsvRow<Column>) => void,
+    take: (row: CsvRow<Column>) => unknown,
   ): Promise<void>;
 }
 
-// Their values are compared with capitals, where "o" for "O" would close an open field.
-const CODE_COLUMN = /_(CODE|ID|STATUS|FLAG|TYPES?|USE|FACILITY|AIRSPACE)$/;
+/** What has been read so far, and what was asked for in vain. */
+interface Tally {
+  rowCounts: RowCounts;
+  absent: Set<string>;
+}
 
 export const SITE = ['SITE_NO', 'SITE_TYPE_CODE'] as const;
 export const PLACE = ['LAT_DECIMAL', 'LONG_DECIMAL'] as const;
@@ -27,28 +35,33 @@ export function placeOf(row: CsvRow<(typeof PLACE)[number]>): LatLon {
   return place;
 }
 
-/** Lends the CSV tables of the FAA's 28-day NASR subscription. */
+/** Lends the CSV tables of one cycle of the FAA's NASR subscription. Read APT_BASE first. */
 export function withNasr<Result>(
   path: string,
-  use: (tables: NasrTables) => Promise<Result>,
-  onAbsent?: (table: string) => void,
+  use: (tables: NasrTables, tally: Tally) => Promise<Result>,
 ): Promise<Result> {
-  return withInputs(path, (files) =>
-    use({
+  const tally: Tally = { rowCounts: {}, absent: new Set() };
+  const [dayOf, joins] = [oneCycle(), joinChecker()];
+  return withInputs(path, (files) => {
+    const tables: NasrTables = {
       has(table) {
-        const isThere = findInput(files, `${table}.csv`) !== undefined;
-        if (!isThere) onAbsent?.(table);
-        return isThere;
+        if (!findInput(files, `${table}.csv`)) tally.absent.add(table);
+        return !tally.absent.has(table);
       },
-      async read(table, columns, take) {
+      async read(table, wanted, take) {
         const file = findInput(files, `${table}.csv`);
         if (!file) throw new Error(`${path} has no ${table}.csv`);
-        const codes = columns.filter((column) => CODE_COLUMN.test(column));
-        await readCsv(file, { columns, encoding: 'latin1' }, (row) => {
-          for (const column of codes) row[column] = row[column].toUpperCase();
-          take(row);
+        const columns = [...new Set([...wanted, 'EFF_DATE' as const])];
+        const restore = cellRestorer(columns);
+        const mustJoin = table.startsWith('APT_RWY');
+        const layout = { columns, encoding: 'latin1', mustJoin } as const;
+        tally.rowCounts[table] = await readCsv(file, layout, (row) => {
+          restore(row);
+          row.EFF_DATE = dayOf(table, row.EFF_DATE);
+          return joins(table, row) ? take(row) : UNJOINED;
         });
       },
-    }),
-  );
+    };
+    return use(tables, tally);
+  });
 }

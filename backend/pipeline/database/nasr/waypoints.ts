@@ -1,4 +1,4 @@
-import { numberIn } from '../../csv';
+import { decimalIn, numberIn } from '../../csv';
 import type { WaypointRecord } from '../records';
 import { titleCase } from '../wording';
 import { PLACE, placeOf, type NasrTables } from './tables';
@@ -28,7 +28,7 @@ export async function readWaypoints(tables: NasrTables): Promise<WaypointRecord[
         name: titleCase(row.NAME),
         type: row.NAV_TYPE,
         state: row.STATE_CODE || null,
-        frequency: numberIn(row, 'FREQ'),
+        frequency: decimalIn(row, 'FREQ'),
         stationVariationDeg: variation && row.MAG_VARN_HEMIS === 'W' ? -variation : variation,
         ...placeOf(row),
       });

@@ -25,6 +25,7 @@ export interface Airport extends AirportIds, LatLon {
   isPublic: boolean;
   isOpen: boolean;
   elevationFt: number | null;
+  /** As filed. Only in `AirportDetails` has it been checked against the remarks. */
   patternAltitudeFtMsl: number | null;
   /** Null where the source does not say. */
   fuel: string[] | null;
@@ -36,6 +37,7 @@ export interface AirportListing extends Airport {
   /** Of the runways that suit its type: a landplane field's water lanes and helipads do not count. */
   longestRunwayFt: number | null;
   longestRunwaySurface: string | null;
+  /** Any one of the tower's. Show `fieldCall`, which chooses the one for the pilot. */
   towerMhz: number | null;
   ctafMhz: number | null;
   unicomMhz: number | null;
@@ -117,8 +119,6 @@ export interface AirportDetails extends AirportListing {
   notes: AirportNotes;
   runways: Runway[];
   frequencies: Frequency[];
-  /** The frequency on which to call the field: its tower, else its CTAF, else its UNICOM. */
-  contact: Frequency | null;
 }
 
 export type WaypointKind = 'airport' | 'navaid' | 'visualWaypoint' | 'fix';

@@ -4,8 +4,8 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import { groupFrequencies } from '@/services/airports/frequencyGroups';
-import { buildPackages, scratchFolder } from '../../support/commands';
 import { openDirectory } from '../../support/directory';
+import { nationwideDatabase } from '../../support/nationwide';
 import { describeOnRealData, realData } from '../../support/realData';
 import { between, SEEDED } from '../../unit/map/views';
 
@@ -14,21 +14,9 @@ const SEATTLE = { lat: 47.6, lon: -122.33 };
 const LAX = { lat: 33.9425, lon: -118.408 };
 
 describeOnRealData('the nationwide directory', () => {
-  const out = scratchFolder();
   let phone;
-  beforeAll(async () => {
-    await buildPackages([
-      'database',
-      '--nasr',
-      NASR,
-      '--ourairports',
-      realData('feeds/ourairports'),
-      '--out',
-      out.path,
-    ]);
-    phone = await openDirectory(out.path);
-  });
-  afterAll(() => [out, phone].forEach((folder) => folder.remove()));
+  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  afterAll(() => phone.remove());
 
   async function found(text, from = SEATTLE) {
     phone.ownship.place(from);

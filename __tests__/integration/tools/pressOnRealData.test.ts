@@ -1,56 +1,42 @@
-import { createAirportService } from '@/services/airports/airportService';
-import { createDatabaseService } from '@/services/database/databaseService';
+import { fieldCall } from '@/services/airports/calling';
+import { radioName } from '@/services/airports/radioName';
 import { arrivalFacts } from '@/services/press/arrivalFacts';
 import { createPressSession } from '@/services/press/pressSession';
-import { positionCall, radialDeg, spokenName } from '@/services/press/radioCall';
-import { createToastService } from '@/services/toasts/toastService';
-import { buildPackages, scratchFolder } from '../../support/commands';
-import { manualClock } from '../../support/fakePorts';
-import { installedPackages } from '../../support/installedPackages';
-import { describeOnRealData, realData } from '../../support/realData';
+import { positionCall, radialDeg } from '@/services/press/radioCall';
+import { DASH } from '@/utils/format';
+import { openDirectory } from '../../support/directory';
+import { nationwideDatabase } from '../../support/nationwide';
+import { describeOnRealData } from '../../support/realData';
 import { travel } from '../../support/sphere';
 
 const SPIRIT = { lat: 38.66211722, lon: -90.65204666 };
 const FORISTELL_VOR = { lat: 38.69433369, lon: -90.97126933 };
 
 describeOnRealData('a press on the FAA’s tables', () => {
-  const built = scratchFolder();
   let phone;
-  let airports;
-
-  beforeAll(async () => {
-    await buildPackages([
-      'database',
-      '--nasr',
-      realData('feeds/nasr/2026-02-19'),
-      '--out',
-      built.path,
-    ]);
-    phone = await installedPackages(built.path, { clock: manualClock('2026-03-01T18:00:00Z') });
-    airports = createAirportService({ database: createDatabaseService(phone) });
-  });
-  afterAll(() => [built, phone].forEach((folder) => folder?.remove()));
+  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  afterAll(() => phone?.remove());
 
   async function pressNear(place) {
-    const session = createPressSession({ ...phone, airports, toasts: createToastService(phone) });
+    const session = createPressSession(phone);
     await session.press(travel(place, 160, 0.9), 1.5);
     return session.store.getState().points[0].waypoint;
   }
 
   test('gives the call and the arrival facts for Spirit of St Louis', async () => {
-    const field = await pressNear(SPIRIT);
+    const field = await phone.airports.details((await pressNear(SPIRIT)).ident);
     const airplane = { ...travel(SPIRIT, 45, 8.2), altitudeFtMsl: 3470 };
-    expect(positionCall(airplane, field, spokenName(field), phone.clock.now())).toBe(
-      '8 miles northeast of Spirit of St Louis, 3,500',
+    expect(positionCall(airplane, field, radioName(field), phone.clock.now())).toBe(
+      '8 miles northeast of Spirit, 3,500',
     );
-    const facts = arrivalFacts(await airports.details(field.ident));
+    const facts = arrivalFacts(field, fieldCall(field, airplane, phone.clock.now()));
     expect(facts.map((fact) => Object.values(fact).filter(Boolean))).toEqual([
       ['Tower', '124.75', [expect.stringContaining('0600-2300')]],
       ['CTAF', '124.75'],
       ['ATIS', '134.8'],
       ['Field elevation', '463 ft'],
-      // The tables give 1,273 ft above the field.
-      ['Pattern altitude, MSL', '1,736 ft', [expect.stringContaining('08L/26R PROP 837 FT AGL')]],
+      // The tables give 1,273 ft above the field, and the remark 1,237 or 837 by runway.
+      ['Pattern altitude, MSL', DASH, [expect.stringContaining('08L/26R PROP 837 FT AGL')]],
       ['Right traffic', '08R, 26R'],
     ]);
   });

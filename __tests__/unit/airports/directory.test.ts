@@ -38,13 +38,13 @@ test('the sketch has the published length and true heading, and leaves out what 
 });
 
 test.each([
-  [120.6, null, 122.95, 'Tower 120.6'],
-  [124.7, 124.7, 122.95, 'Tower/CTAF 124.7'],
-  [118.3, 122.725, null, 'Tower 118.3 · CTAF 122.725'],
-  [null, null, 122.8, 'UNICOM 122.8'],
-  [null, null, null, null],
-])('tower %s, CTAF %s and UNICOM %s read as %s', (towerMhz, ctafMhz, unicomMhz, words) => {
-  expect(describeCalling({ towerMhz, ctafMhz, unicomMhz })).toBe(words);
+  ['Tower', 120.6, 'RWY 14R/32L', null, 'Tower 120.6 (RWY 14R/32L)'],
+  ['Tower', 124.7, '', 124.7, 'Tower/CTAF 124.7'],
+  ['Tower', 118.3, '', 122.725, 'Tower 118.3 · CTAF 122.725'],
+  ['CTAF', 122.9, '', 122.9, 'CTAF 122.9'],
+  ['UNICOM', 122.8, '', null, 'UNICOM 122.8'],
+])('%s %s for "%s", with CTAF %s, reads as %s', (type, mhz, qualifier, ctafMhz, words) => {
+  expect(describeCalling({ type, mhz, qualifier }, ctafMhz)).toBe(words);
 });
 
 test('unknown fuel is not called none', () => {

@@ -193,7 +193,6 @@ describe('the words to say', () => {
 
   test.each([
     ['Spirit of St Louis', 'Spirit of St Louis'],
-    ['Boeing Fld/King County Intl', 'Boeing Field'],
     ['Chicago/Rockford Intl', 'Chicago/Rockford International'],
     ['St Louis Rgnl', 'St Louis Regional'],
     ['Munising', 'Munising'],

@@ -69,6 +69,12 @@ const ROWS: Record<string, (airport: SquawkAirport) => Cells[]> = {
         RWY_END_LGTS_FLAG: end.hasReil && 'Y',
       })),
     ),
+  // The package names no airspace class, but a main airport lists frequencies for its own.
+  CLS_ARSP: ({ frequencies }) => {
+    const lists = (wanted: string): boolean => frequencies.some(({ use }) => use === wanted);
+    const letter = ['B', 'C'].find((each) => lists(`CLASS ${each}`) && lists('D-ATIS'));
+    return letter ? [{ [`CLASS_${letter}_AIRSPACE`]: 'Y' }] : [];
+  },
   FRQ: ({ faaId, frequencies }) =>
     frequencies.map(({ frequencyMhz, use, sectorization }) => ({
       SERVICED_FACILITY: faaId,

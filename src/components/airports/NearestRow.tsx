@@ -1,7 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { useAirport } from '@/hooks/useAirport';
 import { useCourseTo } from '@/hooks/useCourseTo';
+import { useFieldCall } from '@/hooks/useFieldCall';
 import { useNavigator } from '@/hooks/useNavigator';
 import type { AirportListing } from '@/models/airports';
 import {
@@ -11,6 +13,7 @@ import {
   dotted,
   restrictionOf,
 } from '@/services/airports/airportWords';
+import { radioRemarks } from '@/services/airports/radioRemarks';
 import { FACILITY_NAMES } from '@/constants/facilityTypes';
 import { DASH } from '@/utils/format';
 import { Icon } from '../common/Icon';
@@ -46,13 +49,34 @@ function Course({ airport }: { airport: AirportListing }): ReactNode {
   );
 }
 
+function Calling({ ident }: { ident: string }): ReactNode {
+  const loaded = useAirport(ident);
+  const airport = loaded.status === 'ready' ? loaded.value : null;
+  const call = useFieldCall(airport);
+  if (loaded.status === 'loading') return null;
+  if (airport && call) {
+    return (
+      <Text variant="detail" weight="semibold" color="accent" numeric style={styles.call}>
+        {describeCalling(call, airport.ctafMhz)}
+      </Text>
+    );
+  }
+  const absence =
+    airport &&
+    (radioRemarks(airport.notes).length > 0 ? 'Radio: see remarks' : 'No frequency listed');
+  return (
+    <Text variant="detail" color="secondary">
+      {absence ?? 'Frequency unknown'}
+    </Text>
+  );
+}
+
 export const NearestRow = memo(function NearestRow({
   airport,
 }: {
   airport: AirportListing;
 }): ReactNode {
   const { openPage } = useNavigator();
-  const calling = describeCalling(airport);
   return (
     <View role="listitem">
       <Touchable
@@ -67,14 +91,7 @@ export const NearestRow = memo(function NearestRow({
             {`  ${airport.name}`}
           </Text>
           <View style={styles.calling}>
-            <Text
-              variant="detail"
-              weight={calling ? 'semibold' : 'regular'}
-              color={calling ? 'accent' : 'secondary'}
-              numeric
-            >
-              {calling ?? 'No frequency listed'}
-            </Text>
+            <Calling ident={airport.ident} />
             <RestrictionBadge restriction={restrictionOf(airport)} />
             <AirportCategory airport={airport} />
           </View>
@@ -102,6 +119,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     minHeight: 22,
   },
+  call: { flexShrink: 1 },
   course: { alignItems: 'flex-end', gap: 2, minWidth: 72 },
   bearing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

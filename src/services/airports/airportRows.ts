@@ -8,6 +8,8 @@ import type {
 } from '@/models/airports';
 import type { SqlValue } from '@/models/ports';
 import type { Query } from '../database/databaseService';
+import { withCheckedPattern } from './patternAltitude';
+import { withRemarkedFrequency } from './radioRemarks';
 
 type Flags = 'isPublic' | 'isOpen' | 'isMilitary';
 type ListingRow = Omit<AirportListing, Flags | 'fuel'> &
@@ -24,8 +26,10 @@ export async function selectAirports(
   clauses: string,
   values: SqlValue[] = [],
 ): Promise<AirportListing[]> {
+  // The FAA's tables miss some stations, so any field with an ICAO id is asked for under it.
   const rows = await query<ListingRow>(
-    `SELECT ident, faaId, icaoId, weatherStationId, name, type, city, state, country, lat, lon,
+    `SELECT ident, faaId, icaoId, coalesce(icaoId, weatherStationId) AS weatherStationId,
+       name, type, city, state, country, lat, lon,
        isPublic, isOpen, isMilitary, elevationFt, patternAltitudeFtMsl, fuel,
        longestRunwayFt, longestRunwaySurface, towerMhz, ctafMhz, unicomMhz
      FROM airports WHERE ${clauses}`,
@@ -102,12 +106,6 @@ export async function selectDetails(query: Query, code: string): Promise<Airport
       [ident, id],
     ),
   ]);
-  const tuned = (type: Frequency['type'], mhz: number | null): Frequency | undefined =>
-    frequencies.find((frequency) => frequency.type === type && frequency.mhz === mhz);
-  const contact =
-    tuned('Tower', airport.towerMhz) ??
-    tuned('CTAF', airport.ctafMhz) ??
-    tuned('UNICOM', airport.unicomMhz) ??
-    null;
-  return { ...airport, directoryText, notes: JSON.parse(notes), runways, frequencies, contact };
+  const details = { ...airport, directoryText, notes: JSON.parse(notes), runways, frequencies };
+  return withRemarkedFrequency(withCheckedPattern(details));
 }

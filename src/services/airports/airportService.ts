@@ -26,6 +26,8 @@ export interface AirportService {
   nearest(place: LatLon, count: number, only?: AirportFilter): Promise<AirportListing[]>;
   /** Open public landplane fields, longest runway first. */
   largestWithin(bounds: Bounds, count: number): Promise<AirportListing[]>;
+  /** Fields of every type that may report weather, nearest first. */
+  stationsNear(place: LatLon, radiusNm: number): Promise<AirportListing[]>;
   /** Airports of every type, navaids and fixes, nearest first. */
   waypointsNear(place: LatLon, radiusNm: number): Promise<Waypoint[]>;
 }
@@ -56,6 +58,12 @@ function waypointOf({ ident, name, type, lat, lon, isPublic, isOpen }: AirportLi
   };
 }
 
+const within = <Place extends LatLon>(from: LatLon, radiusNm: number, places: Place[]): Place[] =>
+  nearestFirst(
+    from,
+    places.filter((place) => distanceNm(from, place) <= radiusNm),
+  );
+
 export function createAirportService({ database }: { database: DatabaseService }): AirportService {
   return {
     details: (id) => database.read((query) => selectDetails(query, id.trim().toUpperCase())),
@@ -73,14 +81,23 @@ export function createAirportService({ database }: { database: DatabaseService }
       );
     },
 
+    async stationsNear(place, radiusNm) {
+      const { sql, values } = withinBands(boundsAround(place, radiusNm));
+      const hasStation = 'coalesce(icaoId, weatherStationId) IS NOT NULL';
+      return within(
+        place,
+        radiusNm,
+        await selectAirports(database.all, `${sql} AND ${hasStation}`, values),
+      );
+    },
+
     async waypointsNear(place, radiusNm) {
       const { sql, values } = withinBands(boundsAround(place, radiusNm));
       const [airports, others] = await Promise.all([
         selectAirports(database.all, sql, values),
         selectWaypoints(database.all, sql, values),
       ]);
-      const isNear = (point: LatLon): boolean => distanceNm(place, point) <= radiusNm;
-      return nearestFirst(place, [...airports.map(waypointOf), ...others].filter(isNear));
+      return within(place, radiusNm, [...airports.map(waypointOf), ...others]);
     },
   };
 }

@@ -3,6 +3,7 @@ import type { ActivePoint } from '@/models/activePoint';
 import type { Airport, AirportListing } from '@/models/airports';
 import type { SearchResult } from '@/models/search';
 import { formatFeet, formatMhz } from '@/utils/format';
+import type { Call } from './calling';
 
 export const dotted = (...parts: (string | null | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
@@ -34,10 +35,11 @@ export function describeFuel({ fuel }: Airport): string {
   return fuel === null ? 'Fuel unknown' : fuel.join(', ') || 'No fuel listed';
 }
 
-/** Whom to call: the tower and, where it differs for the hours when that is shut, the CTAF. */
-export function describeCalling({ towerMhz, ctafMhz, unicomMhz }: AirportListing): string | null {
-  const named = (name: string, mhz: number | null): string | null =>
-    mhz === null ? null : `${name} ${formatMhz(mhz)}`;
-  if (towerMhz === ctafMhz) return named('Tower/CTAF', towerMhz) ?? named('UNICOM', unicomMhz);
-  return dotted(named('Tower', towerMhz), named('CTAF', ctafMhz));
+/** "Tower 120.6 (RWY 14R/32L)" and, where it differs for the hours when that is shut, the CTAF. */
+export function describeCalling({ type, mhz, qualifier }: Call, ctafMhz: number | null): string {
+  const name = type === 'Tower' && mhz === ctafMhz ? 'Tower/CTAF' : type;
+  return dotted(
+    `${name} ${formatMhz(mhz)}${qualifier && ` (${qualifier})`}`,
+    ctafMhz !== null && ctafMhz !== mhz && `CTAF ${formatMhz(ctafMhz)}`,
+  );
 }

@@ -6,30 +6,16 @@ import { compassWord } from '@/utils/compassPoint';
 import { formatCount, formatWhole } from '@/utils/format';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
 import { measureLeg } from '@/utils/legs';
+import { spellOut } from '../airports/radioName';
 
 const OVERHEAD_NM = 0.5;
 const OVER_STATION_NM = 0.05;
 
-const SPOKEN: Record<string, string> = {
-  exec: 'Executive',
-  fld: 'Field',
-  intcntl: 'Intercontinental',
-  intl: 'International',
-  meml: 'Memorial',
-  muni: 'Municipal',
-  ntl: 'National',
-  rgnl: 'Regional',
-  trml: 'Terminal',
-};
-const CONTRACTION = new RegExp(`\\b(${Object.keys(SPOKEN).join('|')})\\b`, 'gi');
-
+/** An airport's own is `radioName`, which needs its details. */
 export function spokenName({ name, ident, kind, type }: Waypoint): string {
-  const inFull = (name ?? ident).replace(CONTRACTION, (word) => SPOKEN[word.toLowerCase()]);
+  const inFull = spellOut(name ?? ident);
   // A navaid is often miles from the town whose name it has.
-  if (kind === 'navaid' && type) return `${inFull} ${/VOR|NDB/.exec(type)?.[0] ?? type}`;
-  // "Boeing Field/King County" is two names for one field, but half of "Chicago/Rockford" is
-  // somewhere else.
-  return inFull.replace(/^([^/]+ Field)\/.*/, '$1');
+  return kind === 'navaid' && type ? `${inFull} ${/VOR|NDB/.exec(type)?.[0] ?? type}` : inFull;
 }
 
 /** "8 miles northeast of Spirit of St Louis, 3,500". On the radio, miles are always nautical. */

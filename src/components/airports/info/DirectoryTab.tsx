@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/units';
 import { useNow } from '@/hooks/useNow';
+import { useFieldCall } from '@/hooks/useFieldCall';
 import type { AirportDetails } from '@/models/airports';
 import { describeFuel } from '@/services/airports/airportWords';
 import { daylightAt } from '@/services/airports/daylight';
@@ -10,6 +11,7 @@ import { DASH, formatFeet, formatMhz, formatZulu } from '@/utils/format';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { SupplementPages } from '../../plates/SupplementPages';
+import { SectorLines } from '../../common/SectorLines';
 import { NotesCard } from './NotesCard';
 
 function Figures({ figures }: { figures: Record<string, string> }): ReactNode {
@@ -51,7 +53,8 @@ function SunCard({ airport }: { airport: AirportDetails }): ReactNode {
 }
 
 export function DirectoryTab({ airport }: { airport: AirportDetails }): ReactNode {
-  const { notes, contact, runways } = airport;
+  const { notes, runways } = airport;
+  const call = useFieldCall(airport);
   const rightHand = runways.flatMap(({ ends }) =>
     ends.filter((end) => end.rightTraffic).map(({ id }) => id),
   );
@@ -64,9 +67,10 @@ export function DirectoryTab({ airport }: { airport: AirportDetails }): ReactNod
           figures={{
             Elevation: formatFeet(airport.elevationFt),
             'Pattern MSL': formatFeet(airport.patternAltitudeFtMsl),
-            [contact?.type ?? 'CTAF']: contact ? formatMhz(contact.mhz) : DASH,
+            [call?.type ?? 'CTAF']: call ? formatMhz(call.mhz) : DASH,
           }}
         />
+        <SectorLines call={call} approach={null} />
         {airport.directoryText !== '' && <Text variant="detail">{airport.directoryText}</Text>}
       </Card>
       <NotesCard

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import type { AirportDetails, Frequency } from '@/models/airports';
 import { groupFrequencies, type FrequencyGroup } from '@/services/airports/frequencyGroups';
+import { radioRemarks } from '@/services/airports/radioRemarks';
 import { formatMhz } from '@/utils/format';
 import { Icon } from '../../common/Icon';
 import { ListGroup } from '../../common/ListGroup';
@@ -56,7 +57,8 @@ function Group({ heading, frequencies, folded }: FrequencyGroup): ReactNode {
 }
 
 export function FrequenciesTab({ airport }: { airport: AirportDetails }): ReactNode {
-  if (airport.frequencies.length === 0) {
+  const remarks = radioRemarks(airport.notes);
+  if (airport.frequencies.length + remarks.length === 0) {
     return (
       <StateView
         icon="radio"
@@ -71,7 +73,7 @@ export function FrequenciesTab({ airport }: { airport: AirportDetails }): ReactN
       {groupFrequencies(airport.frequencies).map((group) => (
         <Group key={group.heading} {...group} />
       ))}
-      <NotesCard title="Remarks" icon="chatbox-ellipses" notes={airport.notes.frequencies} />
+      <NotesCard title="Remarks" icon="chatbox-ellipses" notes={remarks} />
     </>
   );
 }

@@ -1,11 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAirport } from '@/hooks/useAirport';
+import { useFieldCall } from '@/hooks/useFieldCall';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import type { AirportDetails, Frequency } from '@/models/airports';
+import type { AirportDetails } from '@/models/airports';
 import type { Position } from '@/models/position';
+import { approachCall, type Call } from '@/services/airports/calling';
+import { radioName } from '@/services/airports/radioName';
 import { arrivalFacts, type Fact } from '@/services/press/arrivalFacts';
 import { placeOf, type PressedPoint, type PressSession } from '@/services/press/pressSession';
 import { positionCall, radialDeg, spokenName } from '@/services/press/radioCall';
@@ -22,6 +25,7 @@ import { reciprocal } from '@/utils/magnetic';
 import { Badge } from '../../common/Badge';
 import { Button } from '../../common/Button';
 import { CardFrame } from '../../common/CardFrame';
+import { SectorLines } from '../../common/SectorLines';
 import { Text } from '../../common/Text';
 import { MapPart } from '../../common/MapPart';
 import { GroundElevation } from '../../terrain/GroundElevation';
@@ -51,17 +55,19 @@ function AirportBadge({ airport }: { airport: AirportDetails }): ReactNode {
 interface ReadingsProps {
   point: PressedPoint;
   position: Position;
-  contact: Frequency | null;
+  airport: AirportDetails | null;
+  call: Call | null;
 }
 
-function Readings({ point, position, contact }: ReadingsProps): ReactNode {
+function Readings({ point, position, airport, call }: ReadingsProps): ReactNode {
   const now = useServices().clock.now();
   const unit = useSetting('distanceUnit');
   const { waypoint } = point;
   const { nm, course } = measureLeg(position, placeOf(point), now);
   const from = course === null ? null : reciprocal(course);
   const radial = waypoint && radialDeg(waypoint, position);
-  const frequency = contact && { label: contact.type, value: formatMhz(contact.mhz) };
+  const frequency = call && { label: call.type, value: formatMhz(call.mhz) };
+  const name = airport ? radioName(airport) : waypoint && spokenName(waypoint);
   const isNarrow = useWindowDimensions().width < NARROW_PT;
   const altitudeTag = position.altitudeFtMsl === null ? null : 'GPS';
   return (
@@ -71,15 +77,11 @@ function Readings({ point, position, contact }: ReadingsProps): ReactNode {
         timeEnRoute={isNarrow ? null : formatTimeEnRoute(nm, position.groundSpeedKt)}
       />
       <RadioCall
-        words={positionCall(
-          position,
-          placeOf(point),
-          waypoint ? spokenName(waypoint) : 'this point',
-          now,
-        )}
+        words={positionCall(position, placeOf(point), name ?? 'this point', now)}
         tag={position.source === 'manual' ? 'PLACED' : altitudeTag}
         dial={radial === null ? frequency : { label: 'Radial', value: formatBearing(radial) }}
       />
+      {airport && <SectorLines call={call} approach={approachCall(airport, position, now)} />}
     </>
   );
 }
@@ -122,6 +124,7 @@ export function PointCard({
   const place = placeOf(point);
   const loaded = useAirport(waypoint?.kind === 'airport' ? waypoint.ident : null);
   const airport = loaded.status === 'ready' ? loaded.value : null;
+  const call = useFieldCall(airport);
   const failure = loaded.status === 'failed' ? loaded.message : point.failure;
   const route = useMemo(() => position && [position, place], [position, place]);
 
@@ -142,7 +145,7 @@ export function PointCard({
       <Facts
         facts={[
           ...radialFacts(point, position),
-          ...(airport ? arrivalFacts(airport) : []),
+          ...(airport ? arrivalFacts(airport, call) : []),
           { label: 'Position', value: formatLatLon(place) },
         ]}
       />
@@ -167,7 +170,7 @@ export function PointCard({
       onClose={session.clear}
     >
       {position ? (
-        <Readings point={point} position={position} contact={airport?.contact ?? null} />
+        <Readings point={point} position={position} airport={airport} call={call} />
       ) : (
         <NoPosition />
       )}

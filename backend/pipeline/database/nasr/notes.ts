@@ -1,7 +1,7 @@
 import type { NoteTopic } from '@/models/airports';
 import type { CsvRow } from '../../csv';
 import { addNote, type AirportRecord } from '../records';
-import { joinPresent, titleCase } from '../wording';
+import { capitalise, joinPresent, titleCase } from '../wording';
 import type { Sites } from './facilities';
 import { SITE, siteOf, type NasrTables } from './tables';
 
@@ -55,7 +55,7 @@ function addRemark(airport: AirportRecord, row: CsvRow<(typeof REMARK)[number]>)
 
 function attendanceInWords({ MONTH, DAY, HOUR }: CsvRow<'MONTH' | 'DAY' | 'HOUR'>): string {
   const days = DAY === 'ALL' ? 'DAILY' : DAY;
-  return titleCase(joinPresent([MONTH !== 'ALL' && MONTH, days, HOUR], ', '))
+  return titleCase(joinPresent([MONTH !== 'ALL' && MONTH, days, HOUR], ', '), capitalise)
     .replace(/\bUna[tn]\w*/g, 'Unattended')
     .replace(/\bIrr?eg\b/g, 'Irregular')
     .replace(/\bAll$/, '24 hours')

@@ -105,8 +105,8 @@ test('the colouring has exact edges, hatches what is unknown, and is off on the 
 }) => {
   // From 5,100 ft, 1,524 m is exactly 100 ft below. From 6,000 ft it is exactly 1,000.
   const steps = [1523, 1524, 1279, 1280, 300, VOID_M];
-  const cell = hgtBytes(301, (north, east) =>
-    north < 0.4 ? 300 : steps[Math.round((north + east) * 300) % 6],
+  const cell = hgtBytes(1201, (north, east) =>
+    north < 0.4 ? 300 : steps[(Math.round(north * 300) + Math.round(east * 300)) % 6],
   );
   const expectArithmetic = await launchOver(app, cell, 5100);
   const counts = await expectArithmetic(5100);

@@ -4,17 +4,22 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { writeArrayBuffer } from 'geotiff';
 import { readManifest } from '../../../backend/formats/manifestFile';
+import { coarseCell } from '../../support/coarseCells';
 import { runPackages, scratchFolder } from '../../support/commands';
 import { cutTerrain, hgtBytes, VOID_M, writeInputs } from '../../support/elevation';
 import { geoTiff, LAT_LON_KEYS } from '../../support/geoTiffs';
+import { describeOnRealData, realData } from '../../support/realData';
 
 let folder;
 beforeEach(() => void (folder = scratchFolder()));
 afterEach(() => folder.remove());
 
 const cut = (files, more?) => cutTerrain(folder.path, writeInputs(folder.path, files), more);
-const level = (metres) => hgtBytes(41, () => metres);
-const SLOPE = hgtBytes(41, (north, east) => 100 + 2000 * north + 400 * east);
+const level = (corner, metres) => coarseCell(corner, 41, () => metres);
+const SLOPE = hgtBytes(
+  1201,
+  (north, east) => 100 + 100 * Math.round(20 * north) + 20 * Math.round(20 * east),
+);
 
 /** 100 by 100 floats, filling the degree whose north-west corner is given. */
 function elevationTiff([north, west], metresAt, tags = {}) {
@@ -50,8 +55,10 @@ test('a spike of one post survives at every zoom, wherever it stands', async () 
   await fc.assert(
     fc.asyncProperty(corner, post, post, async ([south, west], row, column) => {
       const name = `${south < 0 ? 'S' : 'N'}${figure(south, 2)}${west < 0 ? 'W' : 'E'}${figure(west, 3)}`;
-      const spike = hgtBytes(41, (n, e) => (n === row / 40 && e === column / 40 ? 8849 : 255));
-      const { zooms, metresAt } = await cut({ [`${name}.hgt`]: spike }, { region: name });
+      const spike = coarseCell([south, west], 41, (n, e) =>
+        n === row / 40 && e === column / 40 ? 8849 : 255,
+      );
+      const { zooms, metresAt } = await cut(spike, { region: name });
       for (const zoom of zooms) {
         expect(await metresAt(south + row / 40, west + column / 40, zoom)).toBe(8849);
       }
@@ -70,16 +77,16 @@ test('a survey finer than the deepest zoom keeps its spike too', async () => {
 });
 
 test('cells on both sides of 180° make one narrow package', async () => {
-  const { listing, metresAt } = await cut({ 'S17E179.hgt': level(700), 'S17W180.hgt': level(90) });
+  const { listing, metresAt } = await cut({ ...level([-17, 179], 700), ...level([-17, -180], 90) });
   expect([listing.bounds.west, listing.bounds.east].map(Math.round)).toEqual([179, -179]);
   expect([await metresAt(-16.5, 179.9), await metresAt(-16.5, -179.9)]).toEqual([700, 90]);
 });
 
 test('land below sea level keeps its depth, but the sea’s floor becomes its surface', async () => {
-  const deadSea = await cut({ 'N31E035.hgt': level(-430) }, { region: 'Dead Sea' });
+  const deadSea = await cut(level([31, 35], -430), { region: 'Dead Sea' });
   expect(await deadSea.metresAt(31.5, 35.5)).toBe(-430);
   expect(await deadSea.metresAt(31.5, 35.5, 2)).toBe(-430);
-  const polder = await cut({ 'N52E004.hgt': level(-4) }, { region: 'Holland' });
+  const polder = await cut(level([52, 4], -4), { region: 'Holland' });
   expect(await polder.metresAt(52.31, 4.76)).toBe(-4);
   const ocean = elevationTiff([21, -150], (x) => (x < 90 ? -5200 : 30));
   const pacific = await cut({ 'etopo.tif': ocean }, { region: 'Pacific' });
@@ -89,8 +96,10 @@ test('land below sea level keeps its depth, but the sea’s floor becomes its su
 });
 
 test('a void stays unknown, and is flagged at every zoom however small it is', async () => {
-  const holed = hgtBytes(41, (north, east) => (north === 0.5 && east === 0.5 ? VOID_M : 500));
-  const { zooms, groundAt } = await cut({ 'N46E007.hgt': holed });
+  const holed = coarseCell([46, 7], 41, (north, east) =>
+    north === 0.5 && east === 0.5 ? VOID_M : 500,
+  );
+  const { zooms, groundAt } = await cut(holed);
   expect(await groundAt(46.5, 7.5)).toEqual({ metres: null, hasVoid: true });
   expect(await groundAt(46.2, 7.2)).toEqual({ metres: 500, hasVoid: false });
   for (const zoom of zooms) expect((await groundAt(46.5, 7.5, zoom)).hasVoid).toBe(true);
@@ -98,7 +107,7 @@ test('a void stays unknown, and is flagged at every zoom however small it is', a
 
 test('a missing cell is unknown, unless it is named as sea', async () => {
   const seaCells = [{ west: 8, south: 47, east: 9, north: 48 }];
-  const files = { 'N46E007.hgt': level(500), 'N46E009.hgt': level(600) };
+  const files = { ...level([46, 7], 500), ...level([46, 9], 600) };
   const { metresAt } = await cut(files, { seaCells });
   expect([await metresAt(46.5, 8.5), await metresAt(47.5, 8.5)]).toEqual([null, 0]);
 });
@@ -124,6 +133,21 @@ test('a GeoTIFF in UTM lands where its grid says', async () => {
   expect([await metresAt(47.005, -123.007), await metresAt(46.995, -122.993)]).toEqual([1100, 200]);
 });
 
+describeOnRealData('a real Copernicus cell', () => {
+  test("has GDAL's heights, and keeps its summit at every zoom", async () => {
+    const cell = realData('procedures/terrain/Copernicus_DSM_COG_30_N18_00_E073_00_DEM.tif');
+    const { zooms, metresAt } = await cutTerrain(folder.path, [cell]);
+    const waters = [
+      [18.99, 73.01, 0],
+      [18.99, 73.735, 648],
+      [18.94, 73.25, 82],
+      [18.1, 73.68, 666],
+    ];
+    for (const [lat, lon, metres] of waters) expect(await metresAt(lat, lon)).toBe(metres);
+    for (const zoom of zooms) expect(await metresAt(18.048333, 73.710833, zoom)).toBe(1418);
+  });
+});
+
 const PICTURE = geoTiff({
   size: [8, 8],
   geoTransform: [7, 0.1, 0, 47, 0, -0.1],
@@ -136,10 +160,11 @@ test.each([
   ['alps.hgt', SLOPE, /alps\.hgt.*south-west corner/],
   ['N95W122.hgt', SLOPE, /south-west corner/],
   ['N46W122.hgt', SLOPE.subarray(0, 1000), /1000 bytes are not a square/],
+  ['N46W122.hgt', SLOPE.subarray(0, 2 * 1024 ** 2), /not a square of 1201 or 3601/],
   ['N46W122.hgt', '', /0 bytes are not a square/],
   ['N46W122.hgt.gz', gzipSync(SLOPE).subarray(0, 99), /unexpected end of file/],
   ['N46W122.zip', zipSync({ 'n46w122.num': SLOPE }), /holds no \.hgt file/],
-  ['N46W122.hgt', level(VOID_M), /no heights/],
+  ['N46W122.hgt', hgtBytes(1201, () => VOID_M), /no heights/],
   ['chart.tif', PICTURE, /a picture, not one band of heights/],
   ['feet.tif', IN_FEET, /not in metres/],
   ['page.tif', '<html>Sign in</html>', /page\.tif cannot be read as terrain/],

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { clearanceBands } from '@/services/terrain/clearance';
+import { coarseCell } from '../../support/coarseCells';
 import { scratchFolder } from '../../support/commands';
-import { cutTerrain, hgtBytes, openTerrain, VOID_M, writeInputs } from '../../support/elevation';
+import { cutTerrain, openTerrain, VOID_M, writeInputs } from '../../support/elevation';
 import { fixAt, settle } from '../../support/fakePorts';
 import { travel } from '../../support/sphere';
 
@@ -14,16 +15,21 @@ let built, phone;
 beforeAll(async () => {
   built = scratchFolder();
   const cut = (region, files) => cutTerrain(built.path, writeInputs(built.path, files), { region });
-  const outback = hgtBytes(201, (north, east) =>
+  const outback = coarseCell([-25, 133], 201, (north, east) =>
     north > 0.9 ? VOID_M : north === 0.5 && east === 0.5 ? 3048 : 381,
   );
-  await cut('Outback', { 'S25E133.hgt': outback });
-  const eastOnly = hgtBytes(41, (north, east) => (east < 0.8 ? VOID_M : north < 0.3 ? 762 : 100));
-  await cut('Overlap', { 'S25E133.hgt': eastOnly });
-  await cut('Dead Sea', { 'N31E035.hgt': hgtBytes(41, () => -381) });
+  await cut('Outback', outback);
+  const eastOnly = coarseCell([-25, 133], 41, (north, east) =>
+    east < 0.8 ? VOID_M : north < 0.3 ? 762 : 100,
+  );
+  await cut('Overlap', eastOnly);
+  await cut(
+    'Dead Sea',
+    coarseCell([31, 35], 41, () => -381),
+  );
   await cut('Fiji', {
-    'S17E179.hgt': hgtBytes(41, () => 381),
-    'S17W180.hgt': hgtBytes(41, () => 762),
+    ...coarseCell([-17, 179], 41, () => 381),
+    ...coarseCell([-17, -180], 41, () => 762),
   });
 });
 afterAll(() => built.remove());

@@ -2,6 +2,8 @@ import { findInput, readInput, withInputs } from '../inputs';
 import { degreeGrid, type Survey } from './survey';
 
 const CELL_NAME = /([NS])(\d\d)[ _-]?([EW])(\d\d\d)/i;
+// Posts 3 or 1 seconds of arc apart. The file has no header, so any other square is a cell cut short.
+const SIDES = [1201, 3601];
 
 function readCell(path: string): Promise<{ name: string; bytes: Buffer }> {
   return withInputs(path, async (files) => {
@@ -24,8 +26,8 @@ export async function openHgt(path: string): Promise<Survey> {
     throw new Error('its name must give its south-west corner, as N47W122.hgt does');
   }
   const side = Math.sqrt(length / 2);
-  if (!Number.isInteger(side) || side < 2) {
-    throw new Error(`its ${length} bytes are not a square of 16-bit heights`);
+  if (!SIDES.includes(side)) {
+    throw new Error(`its ${length} bytes are not a square of ${SIDES.join(' or ')} heights a side`);
   }
   const rim = 0.5 / (side - 1);
   const bounds = {

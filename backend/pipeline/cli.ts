@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { runCommand } from '../runCommand';
+import { lockOutput } from './outputLock';
 import { removeScratchInUse } from './scratch';
 import type { Verb } from './verb';
 
@@ -22,5 +23,11 @@ runCommand(async () => {
   const program = new Command('packages').description('Builds the packages that Isogon downloads');
   const named = VERBS.get(process.argv[2]);
   for (const load of named ? [named] : VERBS.values()) (await load())(program, { now: Date.now });
-  await program.parseAsync();
+
+  let unlock: (() => Promise<void>) | undefined;
+  program.hook('preAction', async (_, verb) => {
+    const { out } = verb.opts<{ out?: string }>();
+    if (out !== undefined) unlock = await lockOutput(out);
+  });
+  await program.parseAsync().finally(() => unlock?.());
 });

@@ -54,7 +54,10 @@ const plateAt = async (airport, name, from = library) =>
   (await from.platesOf(airport)).plates.find((plate) => plate.name === name);
 
 beforeAll(async () => {
-  const table = (columns, rows) => [`SITE_NO,SITE_TYPE_CODE,${columns}`, ...rows].join('\n');
+  const table = (columns, rows) =>
+    [`EFF_DATE,SITE_NO,SITE_TYPE_CODE,${columns}`, ...rows.map((row) => `2026/10/29,${row}`)].join(
+      '\n',
+    );
   writeFolder(sources.nasr, {
     'APT_BASE.csv': table(
       'ARPT_ID,ICAO_ID,ARPT_NAME,STATE_CODE,LAT_DECIMAL,LONG_DECIMAL',

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, rename } from 'node:fs/promises';
-import { join } from 'node:path';
+import { copyFile, rename } from 'node:fs/promises';
 import Sqlite, { type Database, type Statement } from 'better-sqlite3';
+import { checkNotCutShort } from '../database/rowCounts';
 import { withProgress } from '../progress';
-import { removingAfter } from '../scratch';
+import { withDraft } from '../scratch';
 import { ADDRESS_SCHEMA, addressIndexPath, checkFormat } from '../../formats/addressIndex';
 import { readGazetteer, type Gazetteer } from './gazetteer';
 import { readTiger } from './tiger';
@@ -13,6 +12,8 @@ export interface AddressSources {
   /** One zip for each county. */
   tiger: string[];
   places: string;
+  /** A gazetteer with far fewer is refused. */
+  usualTowns?: number;
   out: string;
 }
 
@@ -50,12 +51,16 @@ async function fill(
  * Adds counties to the folder's address index, or replaces them, and gives how many ranges they have.
  * It works on a copy, so the backend never reads half a change.
  */
-export async function buildAddresses({ tiger, places, out }: AddressSources): Promise<number> {
+export async function buildAddresses({
+  tiger,
+  places,
+  usualTowns = 0,
+  out,
+}: AddressSources): Promise<number> {
   const gazetteer = await readGazetteer(places);
+  checkNotCutShort('The gazetteer', { towns: gazetteer.towns.length }, { towns: usualTowns });
   const path = addressIndexPath(out);
-  const draft = join(out, `.draft-${randomUUID()}`);
-  await mkdir(out, { recursive: true });
-  return removingAfter(draft, async () => {
+  return withDraft(out, async (draft) => {
     const isNew = !existsSync(path);
     if (!isNew) await copyFile(path, draft);
     const index = new Sqlite(draft);

@@ -1,6 +1,6 @@
 import { METRES_PER_NM } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
-import { numberIn, placeIn, readCsv } from '../csv';
+import { idIn, numberIn, placeIn, readCsv } from '../csv';
 import { findInput, withInputs } from '../inputs';
 import type { Town } from '../../formats/addressIndex';
 import { wordsOf } from '../../formats/addressWords';
@@ -35,7 +35,7 @@ export function readGazetteer(path: string): Promise<Gazetteer> {
     if (!file) throw new Error(`${path} holds no gazetteer of places`);
     const { towns, states }: Gazetteer = { towns: [], states: new Map() };
     await readCsv(file, { columns: COLUMNS, encoding: 'utf8' }, (row) => {
-      const id = row.GEOID.padStart(7, '0');
+      const id = String(idIn(row, 'GEOID')).padStart(7, '0');
       const place = TRUE_CENTRES[id] ?? placeIn(row, 'INTPTLAT', 'INTPTLONG');
       if (!place) throw new Error('it has no position');
       const area = (numberIn(row, 'ALAND') ?? 0) + (numberIn(row, 'AWATER') ?? 0);

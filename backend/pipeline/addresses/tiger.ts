@@ -18,6 +18,7 @@ type Side = Omit<AddressRange, 'county' | 'state'>;
 function sidesOf({ properties, geometry }: Feature, readWord: typeof streetWord): Side[] {
   if (!properties?.FULLNAME || geometry?.type !== 'LineString') return [];
   const label: string = properties.FULLNAME;
+  if (label.includes('\uFFFD')) throw new Error(`the street "${label}" is not in UTF-8`);
   const street = streetOf(wordsOf(label).map(readWord));
   const points = geometry.coordinates.map((point) =>
     point.map((value) => Math.round(value * 1e6) / 1e6),
@@ -40,6 +41,20 @@ function sidesOf({ properties, geometry }: Feature, readWord: typeof streetWord)
   });
 }
 
+/** The library reads a file that is cut short as a shorter one, though each header gives its length. */
+function checkWhole(shp: Buffer, dbf: Buffer): void {
+  if (shp.length < 100 || shp.length < 2 * shp.readUInt32BE(24)) {
+    throw new Error('its .shp is cut short');
+  }
+  // The header's own size, then the number of records and the size of one.
+  if (
+    dbf.length < 32 ||
+    dbf.length < dbf.readUInt16LE(8) + dbf.readUInt32LE(4) * dbf.readUInt16LE(10)
+  ) {
+    throw new Error('its .dbf is cut short');
+  }
+}
+
 /** One county's TIGER/Line address ranges, with its FIPS code. */
 export function readTiger(path: string): Promise<{ county: string; sides: Side[] }> {
   return withInputs(path, async (files) => {
@@ -55,9 +70,9 @@ export function readTiger(path: string): Promise<{ county: string; sides: Side[]
     }
     const sides: Side[] = [];
     try {
-      const source = await open(await readInput(shapes), await readInput(table), {
-        encoding: 'utf-8',
-      });
+      const [shp, dbf] = [await readInput(shapes), await readInput(table)];
+      checkWhole(shp, dbf);
+      const source = await open(shp, dbf, { encoding: 'utf-8' });
       for (let next = await source.read(); !next.done; next = await source.read()) {
         sides.push(...sidesOf(next.value, readWord));
       }

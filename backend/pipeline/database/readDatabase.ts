@@ -38,7 +38,7 @@ export function readDatabase(
     if (edition && edition.cycle !== cycle) {
       throw new Error(`${basename(nasrPath)} holds cycle ${cycle}, not ${edition.cycle}`);
     }
-    checkNotCutShort(NASR, rowCounts, yardsticks);
+    for (const usual of yardsticks) checkNotCutShort(basename(nasrPath), rowCounts, usual[NASR]);
     const counts: PartCounts = { [NASR]: { ...rowCounts } };
     const contents = { ...essentials, credit: 'FAA', tables: {}, counts };
 
@@ -46,7 +46,7 @@ export function readDatabase(
       await supply(part, async (path) => {
         const read = await part.read(path, { ...essentials, nasr });
         const own = countRows(read);
-        checkNotCutShort(part.name, own, yardsticks);
+        for (const usual of yardsticks) checkNotCutShort(basename(path), own, usual[part.name]);
         counts[part.name] = own;
         Object.assign(contents.tables, read.tables);
         if (read.airports) contents.airports = addForeignAirports(contents.airports, read.airports);

@@ -32,14 +32,12 @@ export const shortTables = (counts: RowCounts, usual: RowCounts = {}): string[] 
   Object.keys(usual).filter((table) => (counts[table] ?? 0) < usual[table] * LEAST_SHARE);
 
 /** A table that was not there to be read is not judged. */
-export function checkNotCutShort(part: string, counts: RowCounts, yardsticks: PartCounts[]): void {
-  for (const { [part]: usual = {} } of yardsticks) {
-    const faults = shortTables(counts, usual)
-      .filter((table) => table in counts)
-      .map(
-        (table) =>
-          `${table} has ${formatCount(counts[table], 'row')}, under 90% of the usual ${formatWhole(usual[table])}`,
-      );
-    if (faults.length > 0) throw new Error(`${part} is cut short: ${faults.join('; ')}`);
-  }
+export function checkNotCutShort(source: string, counts: RowCounts, usual: RowCounts = {}): void {
+  const faults = shortTables(counts, usual)
+    .filter((table) => table in counts)
+    .map(
+      (table) =>
+        `${table} has ${formatCount(counts[table], 'row')}, under 90% of the usual ${formatWhole(usual[table])}`,
+    );
+  if (faults.length > 0) throw new Error(`${source} is cut short: ${faults.join('; ')}`);
 }

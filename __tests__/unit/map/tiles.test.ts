@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { resolveTiles } from '@/services/charts/resolveTiles';
+import { toSheets } from '@/services/charts/sheets';
 import { createTileLoader } from '@/services/charts/tileLoader';
 import { visibleTiles, wrappedColumn } from '@/services/charts/visibleTiles';
-import { toSheets, wantedTiles } from '@/services/charts/wantedTiles';
+import { wantedTiles } from '@/services/charts/wantedTiles';
 import { screenToPlane, withCamera } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
 import { settle } from '../../support/fakePorts';
@@ -20,7 +21,7 @@ const viewOf = (lat, lon, zoom) =>
 const DEMAND = { density: 1, marginPt: 0, maxTiles: 60 };
 const nameOf = ({ z, x, y }) => `${z}/${x}/${y}`;
 const [sheet] = toSheets([chart('st-louis', -91, -84)]);
-const tile = (z, x, y) => ({ z, x, y, sheet });
+const tile = (z, x, y) => ({ z, x, y, source: sheet });
 
 describe('choosing tiles', () => {
   test('every pixel of a turned screen has its tile', () => {
@@ -63,7 +64,7 @@ describe('choosing tiles', () => {
       chart('c-far', -125, -117),
     ]);
     const order = wantedTiles(sheets, viewOf(38, -91, 9), DEMAND).map(
-      (each) => each.sheet.source.id,
+      (each) => each.source.edition.id,
     );
     expect([...new Set(order)]).toEqual(['b-whole', 'a-cut']);
   });
@@ -136,12 +137,26 @@ describe('loading tiles', () => {
     expect(seen.reads).toHaveLength(8);
   });
 
+  test('any source is loaded, and only one that is replaced is read again', async () => {
+    const { loader, seen } = start();
+    const radar = { box: { x: 0, y: 0, width: 1, height: 1 }, minZoom: 0, maxZoom: 3 };
+    const readsFor = async (sources) => {
+      loader.want(wantedTiles(sources, viewOf(38.7, -88, 9), DEMAND));
+      await settle();
+      return seen.reads.splice(0);
+    };
+    expect(await readsFor([sheet, radar])).toContain('3/2/3');
+    const sheets = toSheets([sheet.edition, chart('far', -125, -117)]);
+    expect(await readsFor([...sheets, radar])).toEqual([]);
+    expect(await readsFor([...sheets, { ...radar }])).toEqual(['3/2/3']);
+  });
+
   test('an unreadable tile names its package, and one off the sheet does not', async () => {
     const offSheet = start(async () => null);
     const damaged = start(() => Promise.reject(new Error('bad bytes')));
     for (const { loader } of [offSheet, damaged]) loader.want(screenful(0));
     await settle();
     expect(offSheet.seen.scene).toEqual({ cells: [], unreadable: [] });
-    expect(damaged.seen.scene).toEqual({ cells: [], unreadable: [sheet.source] });
+    expect(damaged.seen.scene).toEqual({ cells: [], unreadable: [sheet] });
   });
 });

@@ -1,4 +1,4 @@
-import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import { type SkImage } from '@shopify/react-native-skia';
 import { useCallback, useEffect } from 'react';
 import { PixelRatio } from 'react-native';
 import { NIGHT_DIMMED, NIGHT_INVERTED } from '@/constants/nightFilters';
@@ -8,8 +8,8 @@ import type { ChartLayer, InstalledPackage } from '@/models/packages';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import type { Own } from '../surface/painter';
 import { imagePaint } from '../surface/paints';
-import { recordForView } from '../surface/recording';
-import { useTiles } from '../surface/tiles/useTiles';
+import { tilePainter } from '../surface/tiles/tilePainter';
+import { usePackageTiles } from '../surface/tiles/usePackageTiles';
 
 // With the terrain's 22, decoded tiles stay under 96 MB.
 const CHART_TILE_CAPACITY = 68;
@@ -30,33 +30,12 @@ export function ChartTiles({ kind, onUnreadable }: ChartTilesProps): null {
   const paint = useTheme().isNight ? nightPaint : DAY;
 
   const makePainter = useCallback(
-    (own: Own, view: Viewport, cells: TileCell<SkImage>[]) =>
-      recordForView(own, view, (canvas) => {
-        canvas.translate(view.width / 2, view.height / 2);
-        canvas.rotate(-view.bearingDeg, 0, 0);
-        for (const { image, part, box } of cells) {
-          const side = image.width();
-          const from = {
-            x: part.x * side,
-            y: part.y * side,
-            width: part.width * side,
-            height: part.height * side,
-          };
-          const to = {
-            x: (box.x - view.x) * view.scale,
-            y: (box.y - view.y) * view.scale,
-            width: box.width * view.scale,
-            height: box.height * view.scale,
-          };
-          canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, MipmapMode.None, paint);
-        }
-      }),
+    (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => tilePainter(own, view, cells, paint),
     [paint],
   );
 
-  const unreadable = useTiles({
+  const unreadable = usePackageTiles(kind, {
     level: 'chart',
-    kind,
     density: Math.min(PixelRatio.get(), MAX_DENSITY),
     capacity: CHART_TILE_CAPACITY,
     makePainter,

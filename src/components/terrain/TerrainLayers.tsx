@@ -8,9 +8,9 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import { MapPart } from '../common/MapPart';
-import { useTiles } from '../surface/tiles/useTiles';
 import type { Own } from '../surface/painter';
 import { useSurface } from '../surface/surfaceHooks';
+import { usePackageTiles } from '../surface/tiles/usePackageTiles';
 import { AirfieldLayer } from './AirfieldLayer';
 import { clearancePainter, oneOverAnother, reliefPainter } from './terrainPainter';
 
@@ -49,9 +49,8 @@ function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean })
     [terrain, surface],
   );
 
-  const [damaged] = useTiles({
+  const [damaged] = usePackageTiles('terrain', {
     level: 'terrain',
-    kind: 'terrain',
     ...(relief ? AS_MAP : OVER_CHART),
     makePainter,
     repaintOn: colored ? repaintOn : undefined,

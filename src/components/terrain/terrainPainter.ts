@@ -20,6 +20,7 @@ import { mercator } from '@/utils/mercator';
 import type { Own, Painter } from '../surface/painter';
 import { imagePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
+import { fromMiddle } from '../surface/tiles/tilePainter';
 import { clearanceSource, HATCH_PITCH_PT, RELIEF } from './shaders';
 
 const NIGHT_BRIGHTNESS = 0.7;
@@ -44,14 +45,6 @@ function effectOf(source: string): SkRuntimeEffect {
   effects.set(source, effect);
   return effect;
 }
-
-/** In points east and south of the view's middle. */
-const fromMiddle = ({ x, y, scale }: Viewport, box: Box): Box => ({
-  x: (box.x - x) * scale,
-  y: (box.y - y) * scale,
-  width: box.width * scale,
-  height: box.height * scale,
-});
 
 const texelPt = ({ scale }: Viewport, { box, part }: TileCell<SkImage>): number =>
   (box.width * scale) / part.width / TILE_PIXELS;

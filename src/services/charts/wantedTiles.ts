@@ -1,41 +1,15 @@
 import { TILE_PIXELS } from '@/constants/packageKinds';
 import type { Box, Viewport } from '@/models/camera';
-import type { InstalledPackage } from '@/models/packages';
 import { visibleBox } from '@/utils/camera';
-import { mercatorBox } from '@/utils/groundView';
+import type { Sheet } from './sheets';
+import type { Tile, TileSource } from './tileSource';
 import { visibleTiles, type TileAddress } from './visibleTiles';
-
-/** A tile package laid on the Mercator square. */
-export interface Sheet {
-  source: InstalledPackage;
-  box: Box;
-  minZoom: number;
-  maxZoom: number;
-}
-
-export interface SheetTile extends TileAddress {
-  sheet: Sheet;
-}
 
 export interface TileDemand {
   /** Tile pixels wanted for each screen point. */
   density: number;
   marginPt: number;
   maxTiles: number;
-}
-
-/** In drawing order: a sheet that still has its collar lies beneath the others. */
-export function toSheets(packages: InstalledPackage[]): Sheet[] {
-  return packages
-    .flatMap((source) => {
-      const { bounds, zooms } = source;
-      if (!bounds || !zooms) return [];
-      return { source, box: mercatorBox(bounds), minZoom: zooms.min, maxZoom: zooms.max };
-    })
-    .sort(
-      ({ source: a }, { source: b }) =>
-        Number(b.beneath ?? false) - Number(a.beneath ?? false) || (a.id < b.id ? -1 : 1),
-    );
 }
 
 export function overlap(a: Box, b: Box): boolean {
@@ -52,25 +26,33 @@ export function tileBox({ z, x, y }: TileAddress): Box {
   return { x: x * size, y: y * size, width: size, height: size };
 }
 
-export function sheetsInView(sheets: Sheet[], view: Viewport, marginPt: number): Sheet[] {
+export function sourcesInView<Source extends TileSource>(
+  sources: Source[],
+  view: Viewport,
+  marginPt: number,
+): Source[] {
   const box = visibleBox(view, marginPt);
-  return sheets.filter((sheet) => overlap(sheet.box, box));
+  return sources.filter((source) => overlap(source.box, box));
 }
 
-/** Each sheet's tiles under the view, at the sharpest zoom that the screen and the budget allow. */
-export function wantedTiles(sheets: Sheet[], view: Viewport, demand: TileDemand): SheetTile[] {
-  const inView = sheetsInView(sheets, view, demand.marginPt);
+/** Each source's tiles under the view, at the sharpest zoom that the screen and the budget allow. */
+export function wantedTiles<Source extends TileSource>(
+  sources: Source[],
+  view: Viewport,
+  demand: TileDemand,
+): Tile<Source>[] {
+  const inView = sourcesInView(sources, view, demand.marginPt);
   const sharpZoom = Math.max(0, Math.round(Math.log2((view.scale * demand.density) / TILE_PIXELS)));
   const addressesByZoom: TileAddress[][] = [];
 
-  const tilesAt = (zoom: number): SheetTile[] =>
-    inView.flatMap((sheet) => {
-      if (sheet.minZoom > sharpZoom + 2) return [];
-      const z = Math.max(sheet.minZoom, Math.min(zoom, sheet.maxZoom));
+  const tilesAt = (zoom: number): Tile<Source>[] =>
+    inView.flatMap((source) => {
+      if (source.minZoom > sharpZoom + 2) return [];
+      const z = Math.max(source.minZoom, Math.min(zoom, source.maxZoom));
       addressesByZoom[z] ??= visibleTiles(view, z, demand.marginPt);
       return addressesByZoom[z]
-        .filter((address) => overlap(tileBox(address), sheet.box))
-        .map((address) => ({ ...address, sheet }));
+        .filter((address) => overlap(tileBox(address), source.box))
+        .map((address) => ({ ...address, source }));
     });
 
   for (let zoom = sharpZoom; ; zoom--) {
@@ -78,3 +60,7 @@ export function wantedTiles(sheets: Sheet[], view: Viewport, demand: TileDemand)
     if (tiles.length <= demand.maxTiles || zoom === 0) return tiles.slice(0, demand.maxTiles);
   }
 }
+
+export { toSheets } from './sheets';
+export const sheetsInView = (sheets: Sheet[], view: Viewport, marginPt: number) =>
+  sourcesInView(sheets, view, marginPt).map(({ edition }) => ({ source: edition }));

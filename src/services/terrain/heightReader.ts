@@ -4,8 +4,8 @@ import type { ImageReader } from '@/models/ports';
 import { clamp } from '@/utils/clamp';
 import { overlaid, UNCOVERED } from '@/utils/heightPixel';
 import type { ChartService } from '../charts/chartService';
+import type { Sheet } from '../charts/sheets';
 import type { TileAddress } from '../charts/visibleTiles';
-import type { Sheet } from '../charts/wantedTiles';
 
 // At 1 MB each: the tile under the aircraft, the five that a profile can cross, and two more for
 // a second package. With fewer, an open profile would decode them all again at each fix.
@@ -17,21 +17,21 @@ export type HeightReader = (sheets: Sheet[], points: Point[], zoom: number) => P
 export function createHeightReader(
   charts: ChartService,
   images: ImageReader,
-  onDamage: (source: Sheet['source']) => void,
+  onDamage: (edition: Sheet['edition']) => void,
 ): HeightReader {
   /** Least recently used first. */
   const tiles = new Map<string, Promise<Uint8Array | null>>();
 
-  function pixelsOf({ source }: Sheet, address: TileAddress): Promise<Uint8Array | null> {
-    const key = `${source.checksum}/${address.z}/${address.x}/${address.y}`;
+  function pixelsOf({ edition }: Sheet, address: TileAddress): Promise<Uint8Array | null> {
+    const key = `${edition.checksum}/${address.z}/${address.x}/${address.y}`;
     const pixels =
       tiles.get(key) ??
       charts
-        .readTile(source, address)
+        .readTile(edition, address)
         .then((bytes) => bytes && images.pixels(bytes))
         .catch((error: unknown) => {
           tiles.delete(key);
-          onDamage(source);
+          onDamage(edition);
           throw error;
         });
     tiles.delete(key);

@@ -6,7 +6,7 @@ import type { Readable } from '@/stores/readable';
 import { isWhollyKnown } from '@/utils/heightPixel';
 import { mercator } from '@/utils/mercator';
 import type { ChartService } from '../charts/chartService';
-import { toSheets, type Sheet } from '../charts/wantedTiles';
+import { toSheets, type Sheet } from '../charts/sheets';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { PackageService } from '../packages/packageService';
 import { clearanceFor, type Clearance } from './clearance';

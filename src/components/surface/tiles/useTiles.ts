@@ -1,15 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { useCallback, useMemo, useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { usePackagesInUse } from '@/hooks/usePackagesInUse';
-import { useServices } from '@/hooks/useServices';
+import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { createStore } from 'zustand/vanilla';
 import type { Viewport } from '@/models/camera';
-import type { ChartLayer, InstalledPackage } from '@/models/packages';
 import type { Cancel } from '@/models/ports';
 import type { TileCell } from '@/services/charts/resolveTiles';
-import { createTileLoader } from '@/services/charts/tileLoader';
-import { toSheets, wantedTiles } from '@/services/charts/wantedTiles';
-import { decodeImage } from '../decodeImage';
+import { createTileLoader, type TileLoader, type TileScene } from '@/services/charts/tileLoader';
+import type { Tile, TileSource } from '@/services/charts/tileSource';
+import { wantedTiles } from '@/services/charts/wantedTiles';
 import type { Own, Painter, PaintLevel } from '../painter';
 import { usePainterFeed, useSurface, watchView } from '../surfaceHooks';
 import { VIEW_STEP_PT } from '../useFrameLoop';
@@ -17,79 +16,74 @@ import { VIEW_STEP_PT } from '../useFrameLoop';
 // The rest of the cache holds stand-ins and what has just scrolled out of sight.
 const WANTED_SHARE = 0.85;
 
-interface TileLayerOptions {
+export interface TileDrawing {
   level: PaintLevel;
-  kind: ChartLayer;
-  /** Tile pixels wanted for each screen point. */
+  /** Tile pixels wanted for each screen point, for tiles of 512 px. */
   density: number;
-  /** The most decoded tiles to hold, at 1 MB each. */
+  /** The most decoded tiles to hold. */
   capacity: number;
-  /** Memoised. Called whenever the set of tiles to draw changes. */
+  /** Memoised. Called whenever the set of tiles to draw changes. A new one loads nothing again. */
   makePainter: (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => Painter | null;
-  /** Memoised. Asks for a new painter of the same tiles, which are not loaded again. */
+  /** Memoised. Asks for a new painter of the same tiles. */
   repaintOn?: (repaint: () => void) => Cancel;
 }
 
-function decode(bytes: Uint8Array): SkImage {
-  const image = decodeImage(bytes);
-  if (!image) throw new Error('A tile is not an image');
-  return image;
+export interface TileSupply<Source extends TileSource> {
+  /** Memoised, and bottom first. */
+  sources: Source[];
+  /** Memoised. Null where the source has no such tile; a rejection marks it unreadable. */
+  load: (tile: Tile<Source>) => Promise<SkImage | null>;
 }
 
-/** Keeps one kind's tiles loaded under the view. Returns the packages there that cannot be read. */
-export function useTiles({
-  level,
-  kind,
-  density,
-  capacity,
-  makePainter,
-  repaintOn,
-}: TileLayerOptions): InstalledPackage[] {
-  const { charts } = useServices();
+/** Draws the tiles of any sources under the view. Returns the sources there that cannot be read. */
+export function useTiles<Source extends TileSource>(
+  { sources, load }: TileSupply<Source>,
+  { level, density, capacity, makePainter, repaintOn }: TileDrawing,
+): Source[] {
   const { surface } = useSurface();
-  const packages = usePackagesInUse(kind);
-  const sheets = useMemo(() => toSheets(packages), [packages]);
-  const [unreadable, setUnreadable] = useState<InstalledPackage[]>([]);
+  const [scene] = useState(() =>
+    createStore<TileScene<SkImage, Source>>(() => ({ cells: [], unreadable: [] })),
+  );
+  const [loader, setLoader] = useState<TileLoader<Source> | null>(null);
+
+  useEffect(() => {
+    const opened = createTileLoader<SkImage, Source>({
+      capacity,
+      load,
+      release: (image) => image.dispose(),
+      onChange: scene.setState,
+    });
+    setLoader(opened);
+    return () => {
+      scene.setState(scene.getInitialState());
+      opened.close();
+    };
+  }, [scene, load, capacity]);
+
+  useEffect(() => {
+    const maxTiles = Math.floor(capacity * WANTED_SHARE);
+    const demand = { density, marginPt: VIEW_STEP_PT, maxTiles };
+    return watchView(surface, (view) => loader?.want(wantedTiles(sources, view, demand)));
+  }, [surface, loader, sources, density, capacity]);
 
   usePainterFeed(
     level,
     useCallback(
       (show) => {
-        let reported: InstalledPackage[] | null = null;
-        let cells: TileCell<SkImage>[] = [];
         const repaint = (): void =>
-          show((own) => makePainter(own, surface.viewStore.getState().view, cells));
-        const loader = createTileLoader<SkImage>({
-          capacity,
-          async load(tile) {
-            const bytes = await charts.readTile(tile.sheet.source, tile);
-            return bytes && decode(bytes);
-          },
-          release: (image) => image.dispose(),
-          onChange(scene) {
-            cells = scene.cells;
-            repaint();
-            if (!shallow(reported, scene.unreadable)) setUnreadable((reported = scene.unreadable));
-          },
-        });
-        const demand = {
-          density,
-          marginPt: VIEW_STEP_PT,
-          maxTiles: Math.floor(capacity * WANTED_SHARE),
-        };
-        const stopWatching = watchView(surface, (view) =>
-          loader.want(wantedTiles(sheets, view, demand)),
-        );
-        const stopRepainting = repaintOn?.(repaint);
-        return () => {
-          stopRepainting?.();
-          stopWatching();
-          loader.close();
-        };
+          show((own) =>
+            makePainter(own, surface.viewStore.getState().view, scene.getState().cells),
+          );
+        if (surface.viewStore.getState().view.width > 0) repaint();
+        const stops = [scene.subscribe(repaint), repaintOn?.(repaint)];
+        return () => stops.forEach((stop) => stop?.());
       },
-      [charts, surface, sheets, density, capacity, makePainter, repaintOn],
+      [surface, scene, makePainter, repaintOn],
     ),
   );
 
-  return unreadable;
+  return useStore(
+    scene,
+    useShallow(({ unreadable }) => unreadable),
+  );
 }

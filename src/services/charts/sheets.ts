@@ -1,0 +1,30 @@
+import type { InstalledPackage } from '@/models/packages';
+import { mercatorBox } from '@/utils/groundView';
+import type { TileSource } from './tileSource';
+
+/** A tile package, as a source of tiles. */
+export interface Sheet extends TileSource {
+  edition: InstalledPackage;
+}
+
+// A package keeps its sheet, so that its tiles stay loaded while other packages come and go.
+const sheets = new WeakMap<InstalledPackage, Sheet>();
+
+function sheetOf(edition: InstalledPackage): Sheet | null {
+  const { bounds, zooms } = edition;
+  if (bounds && zooms && !sheets.has(edition)) {
+    const box = mercatorBox(bounds);
+    sheets.set(edition, { edition, box, minZoom: zooms.min, maxZoom: zooms.max });
+  }
+  return sheets.get(edition) ?? null;
+}
+
+/** In drawing order: a sheet that still has its collar lies beneath the others. */
+export function toSheets(packages: InstalledPackage[]): Sheet[] {
+  return packages
+    .flatMap((edition) => sheetOf(edition) ?? [])
+    .sort(
+      ({ edition: a }, { edition: b }) =>
+        Number(b.beneath ?? false) - Number(a.beneath ?? false) || (a.id < b.id ? -1 : 1),
+    );
+}

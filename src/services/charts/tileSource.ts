@@ -1,0 +1,14 @@
+import type { Box } from '@/models/camera';
+import type { TileAddress } from './visibleTiles';
+
+/** Anything cut into Mercator tiles. Its tiles are cached for as long as it is the same object. */
+export interface TileSource {
+  /** What it covers, on the Mercator square. */
+  box: Box;
+  minZoom: number;
+  maxZoom: number;
+}
+
+export interface Tile<Source extends TileSource = TileSource> extends TileAddress {
+  source: Source;
+}

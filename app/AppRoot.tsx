@@ -14,7 +14,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ToastAnnouncer } from '@/components/common/ToastView';
-import { LABEL_FONT_SIZE, LabelFontContext } from '@/components/surface/labels';
+import { LABEL_FONT_SIZE, LabelFontContext } from '@/components/surface/labels/font';
 import { DAY_THEME, NIGHT_THEME } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
 import { ThemeContext } from '@/hooks/useTheme';

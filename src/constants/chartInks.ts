@@ -2,6 +2,7 @@
 export const ink = {
   light: '#FFFFFF',
   dark: '#14181F',
+  nightPrint: '#D5DAE1',
   casing: 'rgba(20,24,31,0.8)',
   halo: 'rgba(255,255,255,0.85)',
   shadow: 'rgba(0,0,0,0.16)',
@@ -15,6 +16,21 @@ export const ink = {
   danger: '#FF3B30',
   dangerWash: 'rgba(255,59,48,0.15)',
   caution: '#FF9F0A',
+} as const;
+
+export const ownshipGlowInk = {
+  day: { clearing: 'rgba(255,255,255,0.78)', rim: '#FFFFFF', glow: '#0A4FE0' },
+  night: { clearing: 'rgba(4,10,22,0.72)', rim: '#5AA9FF', glow: '#1560D8' },
+} as const;
+
+export const ringInk = {
+  day: { halo: ink.halo, line: ink.casing, letters: ink.casing },
+  night: { halo: ink.casing, line: '#737D8C', letters: '#A9B2BF' },
+} as const;
+
+export const obstacleInk = {
+  day: { halo: ink.light, fill: ink.obstacle },
+  night: { halo: ink.dark, fill: '#FF5A52' },
 } as const;
 
 export const backdropInk = {

@@ -10,5 +10,10 @@ export const trafficInk = {
   airborne: '#22D3EE',
   onGround: '#C9A97A',
   dangerTag: '#C5221F',
-  lateTag: '#6C6C70',
+} as const;
+
+/** A target that is no threat has a tag no louder than the chart, so the airplane stands out. */
+export const trafficTagInk = {
+  day: { letters: '#08505C', late: '#6C6C70', behind: '#E6FAFD' },
+  night: { letters: '#7FDCEA', late: '#9097A1', behind: '#0C2830' },
 } as const;

@@ -1,4 +1,4 @@
-import { TRACK_UP_MIN_KT } from '@/constants/thresholds';
+import { FIX_LIFETIME_MS, TRACK_UP_MIN_KT } from '@/constants/thresholds';
 import { HOUR_MS, METRES_PER_NM, MINUTE_MS } from '@/constants/units';
 import type { GroundProjection, Point } from '@/models/geo';
 import type { Position } from '@/models/position';
@@ -15,10 +15,12 @@ export interface Pose extends Point {
   /** In plane units: the accuracy circle's radius, and a minute of flight. 0 draws neither. */
   accuracy: number;
   minuteReach: number;
+  /** The next fix is overdue. The drawing side tells for itself, since JavaScript may be stuck. */
+  isOverdue: boolean;
 }
 
 /** A fix on the plane, with its velocity in plane units per millisecond. */
-export interface PlaneFix extends Pose {
+export interface PlaneFix extends Omit<Pose, 'isOverdue'> {
   velocity: Point;
 }
 
@@ -53,12 +55,14 @@ export function glidePose({ fix, ageMs, jump }: Glide): Pose {
     angleDeg: fix.angleDeg === null ? null : fix.angleDeg + jump.angleDeg * share,
     accuracy: fix.accuracy,
     minuteReach: fix.minuteReach,
+    isOverdue: ageMs >= FIX_LIFETIME_MS,
   };
 }
 
+/** False once the pose will change no more. */
 export function isGliding({ ageMs }: Glide): boolean {
   'worklet';
-  return ageMs < MAX_COAST_MS;
+  return ageMs < FIX_LIFETIME_MS;
 }
 
 export function glideTo(previous: Glide | null, fix: PlaneFix): Glide {

@@ -58,10 +58,9 @@ export function segmentsOnScreen(view: Viewport, line: Point[]): Segment[] {
   return segments;
 }
 
-/** Null where there is no line. */
-export function halfwayAlong(segments: Segment[]): Point | null {
-  'worklet';
-  let left = segments.reduce((sum, ends) => sum + pointGap(ends[0], ends[1]), 0) / 2;
+/** The point at a share of the line's length. Null where there is no line. */
+export function partWayAlong(segments: Segment[], share: number): Point | null {
+  let left = segments.reduce((sum, ends) => sum + pointGap(ends[0], ends[1]), 0) * share;
   for (const ends of segments) {
     const length = pointGap(ends[0], ends[1]);
     if (length >= left) return pointAlong(ends[0], ends[1], length && left / length);

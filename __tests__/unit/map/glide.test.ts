@@ -68,3 +68,16 @@ describe('between fixes', () => {
     expect(gapPt(glidePose(glideTo(glideTo(null, fixAfter(0)), elsewhere)), elsewhere)).toBe(0);
   });
 });
+
+test('with no word from JavaScript, the frame loop runs on until the airplane is overdue at 5 s', () => {
+  const fix = toPlaneFix(mercator, flown({ lat: 47.6, lon: -122.4 }, 90, 0));
+  const view = withCamera(PHONE, { ...fix, scale: READING_SCALE, bearingDeg: 0 });
+  let motion = { ...motionAt(view), glide: glideTo(null, fix) };
+  const overdue = [];
+  while (motion.moving) {
+    motion = advance(motion, 100);
+    overdue.push(glidePose(motion.glide).isOverdue);
+  }
+  expect(overdue).toEqual([...Array(49).fill(false), true]);
+  expect(glidePose(glideTo(motion.glide, fix)).isOverdue).toBe(false);
+});

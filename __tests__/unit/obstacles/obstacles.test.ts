@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { createStore } from 'zustand/vanilla';
-import { placeLabels } from '@/components/obstacles/obstacleLabels';
 import { createObstacleService } from '@/services/obstacles/obstacleService';
 import { createOwnshipService } from '@/services/ownship/ownshipService';
 import { createSettingsService } from '@/services/settings/settingsService';
@@ -151,24 +150,4 @@ test('a database with no obstacles, or one that cannot be read, is not an empty 
     await settle();
     expect(state().status).toBe(status);
   }
-});
-
-test('a wind farm’s labels are thinned until none overlap, and a lone tower keeps its own', () => {
-  const farm = Array.from({ length: 200 }, (_, at) => ({
-    x: 9 * (at % 20),
-    y: 14 * Math.floor(at / 20),
-  }));
-  const feet = [...farm, { x: 90, y: 400 }];
-  const placed = placeLabels(feet, 48);
-  expect(placed.at(-1)).not.toBeNull();
-  const labels = placed.flatMap((box, at) =>
-    box ? { x: box.x + feet[at].x, y: box.y + feet[at].y } : [],
-  );
-  expect(labels.length).toBeGreaterThan(2);
-  expect(labels.length).toBeLessThan(20);
-  const coversSymbol = ({ x, y }) =>
-    feet.some((foot) => foot.x > x && foot.x < x + 48 && foot.y - 10 > y && foot.y - 10 < y + 32);
-  expect(labels.filter(coversSymbol)).toEqual([]);
-  const overlap = (a, b) => a !== b && Math.abs(a.x - b.x) < 40 && Math.abs(a.y - b.y) < 24;
-  expect(labels.filter((a) => labels.some((b) => overlap(a, b)))).toEqual([]);
 });

@@ -14,7 +14,7 @@ import {
 import { describeLeg, measureLeg } from '@/utils/legs';
 import { isMagneticModelOld, reciprocal, variationDeg } from '@/utils/magnetic';
 import { mercator } from '@/utils/mercator';
-import { greatCircleOnPlane, halfwayAlong, segmentsOnScreen } from '@/utils/planeLine';
+import { greatCircleOnPlane, partWayAlong, segmentsOnScreen } from '@/utils/planeLine';
 import { rangeRings } from '@/utils/rangeRings';
 import { describeOnRealData, realData } from '../../support/realData';
 import { angleBetween, between, travel } from '../../support/sphere';
@@ -214,7 +214,7 @@ describe('on the screen', () => {
 
   test('a leg with both ends out of sight is labelled where it crosses the screen', () => {
     const line = greatCircleOnPlane(mercator, { lat: 30, lon: -93 }, { lat: 41, lon: -93 });
-    const label = halfwayAlong(segmentsOnScreen(viewOf({ lat: 40, lon: -93 }, 22), line));
+    const label = partWayAlong(segmentsOnScreen(viewOf({ lat: 40, lon: -93 }, 22), line), 0.5);
     expect(pointGap(label, { x: 195, y: 422 })).toBeLessThan(0.01);
   });
 });

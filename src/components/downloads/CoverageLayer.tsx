@@ -1,24 +1,27 @@
 import { Skia, type SkCanvas, type SkFont } from '@shopify/react-native-skia';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { ink } from '@/constants/chartInks';
 import { coverageInk } from '@/constants/downloadInks';
 import type { Viewport } from '@/models/camera';
 import type { LatLon, Point } from '@/models/geo';
-import type { PackageEntry } from '@/services/packages/overview';
+import { isUnfit, type PackageEntry } from '@/services/packages/overview';
+import { growBox } from '@/utils/boxes';
 import { boxCentre, planeToScreen } from '@/utils/camera';
 import { mercatorBox } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
-import { drawPill, makePill, PILL_HEIGHT, useLabelFont, type Pill } from '../surface/labels';
+import { BOLD_INKS, pillArt, type Label } from '../surface/labels/art';
+import { useLabelFont } from '../surface/labels/font';
+import { useLabels } from '../surface/labels/useLabels';
 import type { Own } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
 import { useSurfaceTouch, useViewPainter } from '../surface/surfaceHooks';
 
 const PIN_RADIUS = 6;
+const NAME_GAP_PT = 5;
 
 interface Shape {
   entry: PackageEntry;
-  centre: Point;
   corners: Point[];
 }
 
@@ -46,7 +49,7 @@ function toShape(entry: PackageEntry, view: Viewport): Shape | null {
   const corners = ring.map(([lon, lat]) =>
     planeToScreen(fromMiddle, mercator.toPlane({ lat, lon })),
   );
-  return { entry, centre, corners };
+  return { entry, corners };
 }
 
 function drawSheet(
@@ -61,21 +64,13 @@ function drawSheet(
   canvas.drawPath(path, own(strokePaint(edge, look === 'picked' ? 3 : 1)));
 }
 
-/** Names each sheet in turn, but for one whose name would cover another's. */
-function drawNames(canvas: SkCanvas, font: SkFont, shapes: Shape[]): void {
-  const drawn: (Point & Pill)[] = [];
-  for (const { entry, centre } of shapes) {
-    const mark = entry.expired ? '! ' : entry.installed.length > 0 ? '✓ ' : '';
-    const pill = makePill(font, mark + entry.edition.region);
-    const isClear = drawn.every(
-      ({ x, y, width }) =>
-        Math.abs(y - centre.y) > 1.5 * PILL_HEIGHT ||
-        Math.abs(x - centre.x) > (width + pill.width + PILL_HEIGHT) / 2,
-    );
-    if (!isClear) continue;
-    drawn.push({ ...pill, ...centre });
-    drawPill(canvas, pill, centre);
-  }
+function nameLabel(entry: PackageEntry, font: SkFont): Label | [] {
+  const { id, region, bounds } = entry.edition;
+  if (!bounds) return [];
+  const mark = isUnfit(entry) ? '! ' : entry.installed.length > 0 ? '✓ ' : '';
+  const pill = pillArt(font, [mark + region], BOLD_INKS);
+  const text = { ...pill, box: growBox(pill.box, NAME_GAP_PT) };
+  return { id, priority: 'place', at: boxCentre(mercatorBox(bounds)), text };
 }
 
 export function CoverageLayer({ sheets, picked, tapped, onTap }: CoverageLayerProps): null {
@@ -96,7 +91,7 @@ export function CoverageLayer({ sheets, picked, tapped, onTap }: CoverageLayerPr
           const shapes = sheets.flatMap((entry) => toShape(entry, view) ?? []);
           const chosen = shapes.filter(({ entry }) => entry === picked);
           for (const shape of shapes) {
-            drawSheet(canvas, own, shape, shape.entry.expired ? 'outdated' : shape.entry.status);
+            drawSheet(canvas, own, shape, isUnfit(shape.entry) ? 'outdated' : shape.entry.status);
           }
           for (const shape of chosen) drawSheet(canvas, own, shape, 'picked');
           if (tapped) {
@@ -104,10 +99,15 @@ export function CoverageLayer({ sheets, picked, tapped, onTap }: CoverageLayerPr
             canvas.drawCircle(x, y, PIN_RADIUS + 2, own(fillPaint(ink.light)));
             canvas.drawCircle(x, y, PIN_RADIUS, own(fillPaint(coverageInk.picked.edge)));
           }
-          if (font) drawNames(canvas, font, [...chosen, ...shapes]);
         }),
-      [sheets, picked, tapped, font],
+      [sheets, picked, tapped],
     ),
+  );
+  useLabels(
+    useMemo(() => {
+      const pickedFirst = [...sheets].sort((a, b) => Number(b === picked) - Number(a === picked));
+      return font ? pickedFirst.flatMap((entry) => nameLabel(entry, font)) : [];
+    }, [sheets, picked, font]),
   );
 
   return null;

@@ -1,29 +1,79 @@
-import type { Box } from '@/models/camera';
-import type { Point } from '@/models/geo';
-import { createLabelSpace } from '@/utils/labelSpace';
+import { Skia, type SkFont } from '@shopify/react-native-skia';
+import { obstacleInk } from '@/constants/chartInks';
+import { TOWER_OUTLINE } from '@/constants/symbols';
+import type { Obstacle } from '@/models/obstacles';
+import { growBox } from '@/utils/boxes';
+import { mercator } from '@/utils/mercator';
+import { letteringArt, plainInks, spotsBeside, type Art, type Label } from '../surface/labels/art';
+import { fillPaint, strokePaint } from '../surface/paints';
 
-const SYMBOL: Box = { x: -9, y: -20, width: 18, height: 22 };
-const LABEL_HEIGHT = 32;
-const BESIDE_TOP = -24;
+// Zooming out, towers shrink, stand further apart, and at last go without their heights.
+const ZOOM_STEPS = [
+  { fromPtPerNm: 12, size: 1, gapPt: -2, hasHeights: true },
+  { fromPtPerNm: 3, size: 0.8, gapPt: 3, hasHeights: true },
+  { fromPtPerNm: 0, size: 0.6, gapPt: 9, hasHeights: false },
+];
 
-const shifted = (box: Box, x: number, y: number): Box => ({ ...box, x: box.x + x, y: box.y + y });
+const TOWER = Skia.Path.MakeFromSVGString(TOWER_OUTLINE)!;
+const ALONE = [0];
+/** As on a chart, two together stand for a group. */
+const IN_A_GROUP = [4, -4];
 
-/**
- * Where each symbol's label goes, relative to its foot: right, left, above, below, or nowhere.
- * No label covers a symbol or an earlier label, so a wind farm is labelled round its rim.
- */
-export function placeLabels(feet: Point[], width: number): (Box | null)[] {
-  const sides = [
-    { x: SYMBOL.x + SYMBOL.width, y: BESIDE_TOP },
-    { x: SYMBOL.x - width, y: BESIDE_TOP },
-    { x: -width / 2, y: SYMBOL.y - LABEL_HEIGHT },
-    { x: -width / 2, y: SYMBOL.y + SYMBOL.height },
-  ].map((corner) => ({ ...corner, width, height: LABEL_HEIGHT }));
-  const space = createLabelSpace();
-  for (const { x, y } of feet) space.take(shifted(SYMBOL, x, y));
+const paintsOf = ({ halo, fill }: Record<'halo' | 'fill', string>) => [
+  strokePaint(halo, 3.5),
+  fillPaint(fill),
+];
+const BY_DAY = paintsOf(obstacleInk.day);
+const BY_NIGHT = paintsOf(obstacleInk.night);
 
-  return feet.map(({ x, y }) => {
-    const box = space.takeFirstFree(sides.map((side) => shifted(side, x, y)));
-    return box ? shifted(box, -x, -y) : null;
+const towerArt = (feet: number[], size: number, isNight: boolean): Art => ({
+  key: `towers ${feet.length} ${size} ${isNight}`,
+  box: { x: -12 * size, y: -20 * size, width: 24 * size, height: 22 * size },
+  draw(canvas) {
+    canvas.scale(size, size);
+    for (const x of feet) {
+      canvas.translate(x, 0);
+      for (const paint of isNight ? BY_NIGHT : BY_DAY) canvas.drawPath(TOWER, paint);
+      canvas.translate(-x, 0);
+    }
+  },
+});
+
+interface TowerSetting {
+  font: SkFont | null;
+  isNight: boolean;
+  ptPerNm: number;
+  /** The one that the caution names, which is always drawn. */
+  ahead: Obstacle | undefined;
+}
+
+/** Given the highest first, so that a group is marked where its highest stands. */
+export function obstacleLabels(
+  obstacles: Obstacle[],
+  { font, isNight, ptPerNm, ahead }: TowerSetting,
+): Label[] {
+  const { size, gapPt, hasHeights } = ZOOM_STEPS.find((step) => ptPerNm >= step.fromPtPerNm)!;
+  const symbol = towerArt(ALONE, size, isNight);
+  const groupSymbol = towerArt(IN_A_GROUP, size, isNight);
+  const room = growBox(symbol.box, gapPt);
+
+  return obstacles.map((obstacle) => {
+    const { lat, lon, mslFt, aglFt } = obstacle;
+    const isVital = obstacle === ahead;
+    const text =
+      font && (hasHeights || isVital)
+        ? letteringArt(font, [`${mslFt}`, `(${aglFt})`], plainInks(isNight))
+        : undefined;
+    return {
+      id: `obstacle ${lat} ${lon}`,
+      priority: 'obstacle',
+      at: mercator.toPlane(obstacle),
+      isVital,
+      symbol,
+      groupSymbol,
+      room,
+      text,
+      spots: text && spotsBeside(symbol.box, text),
+    };
   });
 }

@@ -6,6 +6,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import type { GroundProjection } from '@/models/geo';
 import type { SurfaceHandle } from './createSurface';
 import { createGestures, zoomStep } from './gestures';
+import { createLabelBoard } from './labels/labelBoard';
 import { SurfaceContext } from './surfaceHooks';
 import { useFrameLoop } from './useFrameLoop';
 
@@ -25,7 +26,8 @@ interface SurfaceProps {
 export function Surface({ surface, label, ground, visible, children }: SurfaceProps): ReactNode {
   const picture = useFrameLoop(surface, visible);
   const gestures = useMemo(() => createGestures(surface, ground), [surface, ground]);
-  const context = useMemo(() => ({ surface, ground }), [surface, ground]);
+  const labelBoard = useMemo(() => createLabelBoard(surface), [surface]);
+  const context = useMemo(() => ({ surface, ground, labelBoard }), [surface, ground, labelBoard]);
   const canvas = useMemo(
     () => (
       <Canvas colorSpace="srgb" style={styles.canvas}>

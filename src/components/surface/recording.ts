@@ -1,7 +1,16 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
-import type { Viewport } from '@/models/camera';
+import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import type { Box, Viewport } from '@/models/camera';
 import { planeToScreen } from '@/utils/camera';
 import type { Own, Painter } from './painter';
+
+export function recordPicture(bounds: Box, draw: (canvas: SkCanvas) => void): SkPicture {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording(bounds));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
 
 /**
  * Draws once, in the screen points of one view, and gives a painter that keeps that drawing on the
@@ -9,11 +18,9 @@ import type { Own, Painter } from './painter';
  * 32-bit numbers stay small.
  */
 export function recordForView(own: Own, view: Viewport, draw: (canvas: SkCanvas) => void): Painter {
-  const recorder = Skia.PictureRecorder();
   const reach = 4 * Math.hypot(view.width, view.height);
-  draw(recorder.beginRecording({ x: -reach, y: -reach, width: 2 * reach, height: 2 * reach }));
-  const picture = own(recorder.finishRecordingAsPicture());
-  recorder.dispose();
+  const bounds = { x: -reach, y: -reach, width: 2 * reach, height: 2 * reach };
+  const picture = own(recordPicture(bounds, draw));
 
   return (canvas, frame) => {
     'worklet';

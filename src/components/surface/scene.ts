@@ -1,8 +1,9 @@
-import { Skia, type SkPicture } from '@shopify/react-native-skia';
+import type { SkPicture } from '@shopify/react-native-skia';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/models/geo';
 import { planeToScreen, pointGap, viewShift } from '@/utils/camera';
 import type { Frame, Painter, SkiaResource } from './painter';
+import { recordPicture } from './recording';
 
 // The airplane's nose is 20 pt from its centre, so a degree of turn moves it this far.
 const NOSE_PT_PER_DEG = 0.35;
@@ -27,7 +28,8 @@ export function frameShift(from: Frame, to: Frame): number {
   const resized = from.width !== to.width || from.height !== to.height;
   // No symbol, a dot with no track, or an airplane.
   const reshaped = typeof from.ownship?.angleDeg !== typeof to.ownship?.angleDeg;
-  if (resized || reshaped) return Infinity;
+  const recoloured = from.ownship?.isOverdue !== to.ownship?.isOverdue;
+  if (resized || reshaped || recoloured) return Infinity;
   if (!from.ownship || !to.ownship) return viewShift(from, to);
   return Math.max(
     viewShift(from, to),
@@ -41,18 +43,15 @@ export function frameShift(from: Frame, to: Frame): number {
 /** A layer that throws is reported, and the others are still drawn. */
 export function recordFrame(layers: SceneLayer[], frame: Frame): SkPicture {
   'worklet';
-  const recorder = Skia.PictureRecorder();
-  const canvas = recorder.beginRecording({ x: 0, y: 0, width: frame.width, height: frame.height });
-  for (const { paint, onFailure } of layers) {
-    const depth = canvas.save();
-    try {
-      paint(canvas, frame);
-    } catch (error) {
-      scheduleOnRN(onFailure, String(error));
+  return recordPicture({ x: 0, y: 0, width: frame.width, height: frame.height }, (canvas) => {
+    for (const { paint, onFailure } of layers) {
+      const depth = canvas.save();
+      try {
+        paint(canvas, frame);
+      } catch (error) {
+        scheduleOnRN(onFailure, String(error));
+      }
+      canvas.restoreToCount(depth);
     }
-    canvas.restoreToCount(depth);
-  }
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
+  });
 }

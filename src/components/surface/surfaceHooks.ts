@@ -3,18 +3,17 @@ import { useStore } from 'zustand';
 import type { Viewport } from '@/models/camera';
 import type { GroundProjection } from '@/models/geo';
 import type { Cancel } from '@/models/ports';
-import { errorMessage } from '@/utils/errorMessage';
 import type { SurfaceHandle } from './createSurface';
-import { PAINT_ORDER, type Own, type Painter, type PaintLevel, type SkiaResource } from './painter';
+import type { LabelBoard } from './labels/labelBoard';
+import { PAINT_ORDER, type Own, type Painter, type PaintLevel } from './painter';
+import { createPainterSlot, type PainterMaker } from './painterSlot';
 import type { TouchHandlers } from './touch';
 
 interface SurfaceScope {
   surface: SurfaceHandle;
   ground: GroundProjection | null;
+  labelBoard: LabelBoard;
 }
-
-/** Prepares a painter on the JavaScript thread. Null draws nothing. */
-export type PainterMaker = (own: Own) => Painter | null;
 
 export const SurfaceContext = createContext<SurfaceScope | null>(null);
 
@@ -52,22 +51,11 @@ export function usePainterFeed(
   if (failure !== null) throw new Error(failure);
 
   useEffect(() => {
-    let remove: Cancel | null = null;
-    const stop = start((make) => {
-      remove?.();
-      remove = null;
-      const owned: SkiaResource[] = [];
-      try {
-        const paint = make((resource) => (owned.push(resource), resource));
-        const order = PAINT_ORDER.indexOf(level);
-        remove = paint && surface.addLayer({ order, paint, owned, onFailure: setFailure });
-      } catch (error) {
-        setFailure(errorMessage(error));
-      }
-    });
+    const show = createPainterSlot(surface, level, setFailure);
+    const stop = start(show);
     return () => {
       stop?.();
-      remove?.();
+      show(() => null);
     };
   }, [surface, level, start]);
 }

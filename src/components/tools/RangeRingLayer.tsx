@@ -1,74 +1,104 @@
+import type { SkFont } from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { ink } from '@/constants/chartInks';
+import { ringInk } from '@/constants/chartInks';
+import { RADIANS_PER_DEGREE } from '@/constants/units';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
+import type { Viewport } from '@/models/camera';
 import { planeToScreen } from '@/utils/camera';
 import { rangeRings, type RangeRing } from '@/utils/rangeRings';
-import { drawPill, makePill, useLabelFont, type Pill } from '../surface/labels';
+import { makeInks, pillArt, type Label } from '../surface/labels/art';
+import { useLabelFont } from '../surface/labels/font';
+import { useLabelFeed } from '../surface/labels/useLabels';
 import type { Painter } from '../surface/painter';
-import { fillPaint, strokePaint } from '../surface/paints';
-import { usePainterFeed, useSurface, watchView, type PainterMaker } from '../surface/surfaceHooks';
+import { strokePaint } from '../surface/paints';
+import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
 
 // Over this much latitude the map's scale changes by less than a pixel in a ring's radius.
 const LATITUDE_STEP_DEG = 0.05;
-// At ten o'clock a label is clear of the buttons, and of the track line in Track Up.
-const LABEL_DIRECTION = { x: -0.6, y: -0.8 };
+// Clockwise from the top of the screen. Never 0, where the track line is in Track Up.
+const LABEL_ANGLES_DEG = [37, 22, 52, 10, 67, 82, 98, 113, 128, 143, 158, 170].flatMap((angle) => [
+  -angle,
+  angle,
+]);
 
-const look = (halo: string, line: string) => ({
+const lookOf = ({ halo, line, letters }: Record<keyof typeof ringInk.day, string>) => ({
   strokes: [strokePaint(halo, 3.5), strokePaint(line, 1.5)],
-  pill: fillPaint(halo),
-  text: fillPaint(line),
+  inks: makeInks(letters, halo),
 });
-const DAY = look(ink.halo, ink.casing);
-const NIGHT = look(ink.casing, ink.halo);
+const DAY = lookOf(ringInk.day);
+const NIGHT = lookOf(ringInk.night);
 
-function ringPainter(rings: (RangeRing & { pill: Pill })[], { strokes }: typeof DAY): Painter {
+function ringPainter(rings: RangeRing[], { strokes }: typeof DAY): Painter {
   return (canvas, frame) => {
     'worklet';
     const { ownship } = frame;
     if (!ownship) return;
-    for (const { radius, centreDrop, pill } of rings) {
+    for (const { radius, centreDrop } of rings) {
       const { x, y } = planeToScreen(frame, { x: ownship.x, y: ownship.y + centreDrop });
-      const reach = radius * frame.scale;
       // Away from the origin, rounding makes Skia take a circle for an ellipse and shade all inside it.
       canvas.translate(x, y);
-      for (const paint of strokes) canvas.drawCircle(0, 0, reach, paint);
-      drawPill(canvas, pill, { x: reach * LABEL_DIRECTION.x, y: reach * LABEL_DIRECTION.y });
+      for (const paint of strokes) canvas.drawCircle(0, 0, radius * frame.scale, paint);
       canvas.translate(-x, -y);
     }
   };
+}
+
+function ringLabel(ring: RangeRing, view: Viewport, font: SkFont, { inks }: typeof DAY): Label {
+  const { label, radius, centreDrop } = ring;
+  const at = { x: centreDrop * view.sin, y: centreDrop * view.cos };
+  const spots = LABEL_ANGLES_DEG.map((angleDeg) => {
+    const turn = angleDeg * RADIANS_PER_DEGREE;
+    return {
+      x: 0,
+      y: 0,
+      at: { x: at.x + radius * Math.sin(turn), y: at.y - radius * Math.cos(turn) },
+    };
+  });
+  const text = pillArt(font, [label], inks);
+  return { id: `ring ${label}`, priority: 'ring', at, ridesAlong: true, text, spots };
 }
 
 export function RangeRingLayer(): null {
   const { surface } = useSurface();
   const font = useLabelFont();
   const unit = useSetting('distanceUnit');
-  const paints = useTheme().isNight ? NIGHT : DAY;
+  const look = useTheme().isNight ? NIGHT : DAY;
   const lat = useStore(
     useServices().ownship.store,
     ({ position }) => position && Math.round(position.lat / LATITUDE_STEP_DEG) * LATITUDE_STEP_DEG,
   );
-
-  const feed = useCallback(
-    (show: (make: PainterMaker) => void) => {
-      if (lat === null || !font) return undefined;
-      let shownLabel: string | undefined;
-      return watchView(surface, (view) => {
-        const rings = rangeRings({ lat, lon: 0 }, view, unit);
-        if (rings[0]?.label === shownLabel) return;
-        shownLabel = rings[0]?.label;
-        const labelled = rings.map((ring) => ({
-          ...ring,
-          pill: makePill(font, ring.label, paints.pill, paints.text),
-        }));
-        show(() => ringPainter(labelled, paints));
-      });
-    },
-    [surface, font, unit, paints, lat],
+  const ringsIn = useCallback(
+    (view: Viewport) => (lat === null ? [] : rangeRings({ lat, lon: 0 }, view, unit)),
+    [lat, unit],
   );
-  usePainterFeed('rings', feed);
+
+  usePainterFeed(
+    'rings',
+    useCallback(
+      (show) => {
+        let shownLabel: string | undefined;
+        return watchView(surface, (view) => {
+          const rings = ringsIn(view);
+          if (rings[0]?.label === shownLabel) return;
+          shownLabel = rings[0]?.label;
+          show(() => ringPainter(rings, look));
+        });
+      },
+      [surface, ringsIn, look],
+    ),
+  );
+  useLabelFeed(
+    useCallback(
+      (show) =>
+        watchView(surface, (view) =>
+          show(font ? ringsIn(view).map((ring) => ringLabel(ring, view, font, look)) : []),
+        ),
+      [surface, ringsIn, font, look],
+    ),
+  );
 
   return null;
 }

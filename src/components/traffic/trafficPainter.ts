@@ -1,8 +1,8 @@
-import type { SkFont, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { ink } from '@/constants/chartInks';
 import { TRAFFIC_FADE_AFTER_MS, TRAFFIC_LIFETIME_MS } from '@/constants/traffic';
 import type { Viewport } from '@/models/camera';
-import type { LatLon, Point } from '@/models/geo';
+import type { Point } from '@/models/geo';
 import type { Target } from '@/models/traffic';
 import { planeToScreen } from '@/utils/camera';
 import { pointsPerNm } from '@/utils/groundView';
@@ -10,7 +10,6 @@ import { mercator } from '@/utils/mercator';
 import type { Own, Painter } from '../surface/painter';
 import { strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
-import { recordLabel, withRoomForLabel } from './trafficLabels';
 import {
   drawSymbols,
   drawTrendLines,
@@ -23,20 +22,18 @@ const TREND_MINUTES = 1;
 const CHOSEN_RADIUS = 18;
 const CHOSEN_RING = [strokePaint(ink.casing, 5), strokePaint(ink.light, 2.5)];
 
-interface TargetMark extends Mark {
+export interface TargetMark extends Mark {
   target: Target;
   plane: Point;
 }
 
-interface TrafficArt {
-  sheet: SkImage;
-  font: SkFont | null;
-  chosenId: string | null;
-  isNight: boolean;
-  ownPlace: LatLon | null;
+export interface MarksInView {
+  view: Viewport;
+  /** The most urgent first. */
+  marks: TargetMark[];
 }
 
-function isInSight({ x, y }: Point, view: Viewport, marginPt: number): boolean {
+export function isInSight({ x, y }: Point, view: Viewport, marginPt: number): boolean {
   return x > -marginPt && y > -marginPt && x < view.width + marginPt && y < view.height + marginPt;
 }
 
@@ -68,42 +65,22 @@ export function marksInView(targets: Target[], view: Viewport, marginPt: number)
   return marks;
 }
 
-/** Symbols turn with the chart, so they are recorded once. Only labels are placed in each frame. */
-export function makeTrafficPainter(
+/** Each target's line ahead, and a ring round the chosen one. */
+export function trendPainter(
   own: Own,
-  view: Viewport,
-  marks: TargetMark[],
-  { sheet, font, chosenId, isNight, ownPlace }: TrafficArt,
+  { view, marks }: MarksInView,
+  atlas: SkImage,
+  chosenId: string | null,
 ): Painter {
-  const urgentLast = [...marks].reverse();
   const chosen = marks.find(({ target }) => target.id === chosenId);
-  const paintLines = recordForView(own, view, (canvas) => {
-    drawTrendLines(canvas, sheet, urgentLast);
+  return recordForView(own, view, (canvas) => {
+    drawTrendLines(canvas, atlas, [...marks].reverse());
     if (!chosen) return;
     for (const paint of CHOSEN_RING) canvas.drawCircle(chosen.x, chosen.y, CHOSEN_RADIUS, paint);
   });
-  const paintSymbols = recordForView(own, view, (canvas) => drawSymbols(canvas, sheet, urgentLast));
-  const ownship = ownPlace && planeToScreen(view, mercator.toPlane(ownPlace));
-  const labels = font
-    ? withRoomForLabel(marks.filter((mark) => isInSight(mark, view, 0)))
-        .reverse()
-        .map((mark) => ({
-          plane: mark.plane,
-          picture: own(recordLabel(mark, { font, isNight, ownship })),
-        }))
-    : [];
+}
 
-  return (canvas, frame) => {
-    'worklet';
-    canvas.save();
-    paintLines(canvas, frame);
-    canvas.restore();
-    for (const { plane, picture } of labels) {
-      const { x, y } = planeToScreen(frame, plane);
-      canvas.translate(x, y);
-      canvas.drawPicture(picture);
-      canvas.translate(-x, -y);
-    }
-    paintSymbols(canvas, frame);
-  };
+/** Symbols turn with the chart, so they are recorded once. */
+export function symbolPainter(own: Own, { view, marks }: MarksInView, atlas: SkImage): Painter {
+  return recordForView(own, view, (canvas) => drawSymbols(canvas, atlas, [...marks].reverse()));
 }

@@ -28,7 +28,7 @@ const LOOK_NAMES = Object.keys(LOOKS) as Look[];
 /** From fresh to nearly gone. */
 export const FADE_OPACITIES = [1, 0.62, 0.38];
 
-// The sheet has a column for each look and fade: an arrowhead, a diamond, then a long line.
+// The atlas has a column for each look and fade: an arrowhead, a diamond, then a long line.
 const CELL = 36;
 // The part of a cell that has ink. Blending the clear rest would double the cost of a symbol.
 const INKED = { width: 24, height: 28 };
@@ -63,7 +63,7 @@ function drawColumn(canvas: SkCanvas, look: Look): void {
 }
 
 /** Every symbol on one image, so that any number of targets is one draw. */
-export function makeSpriteSheet(): SkImage {
+export function makeAtlas(): SkImage {
   const width = LOOK_NAMES.length * FADE_OPACITIES.length * CELL;
   const height = 3 * CELL + LONGEST_LINE_PT;
   const veil = Skia.Paint();
@@ -79,7 +79,7 @@ export function makeSpriteSheet(): SkImage {
         canvas.translate(CELL, 0);
       }
     }
-  });
+  }).image;
 }
 
 /** A piece of a mark's column, and how far down it the mark's own position lies. */
@@ -92,7 +92,7 @@ interface Cut {
 
 function drawCuts(
   canvas: SkCanvas,
-  sheet: SkImage,
+  atlas: SkImage,
   marks: Mark[],
   cutOf: (mark: Mark) => Cut,
 ): void {
@@ -117,11 +117,11 @@ function drawCuts(
     });
   }
   // Skia reads these four numbers from any object, which spares a native object for each symbol.
-  if (marks.length > 0) canvas.drawAtlas(sheet, sources, placings as SkRSXform[], PLAIN);
+  if (marks.length > 0) canvas.drawAtlas(atlas, sources, placings as SkRSXform[], PLAIN);
 }
 
-export function drawSymbols(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): void {
-  drawCuts(canvas, sheet, marks, ({ angleDeg, look }) => {
+export function drawSymbols(canvas: SkCanvas, atlas: SkImage, marks: Mark[]): void {
+  drawCuts(canvas, atlas, marks, ({ angleDeg, look }) => {
     const { size } = LOOKS[look];
     const pivot = (INKED.height * size) / 2;
     const top = (angleDeg === null ? 1.5 : 0.5) * CELL - pivot;
@@ -129,9 +129,9 @@ export function drawSymbols(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): vo
   });
 }
 
-export function drawTrendLines(canvas: SkCanvas, sheet: SkImage, marks: Mark[]): void {
+export function drawTrendLines(canvas: SkCanvas, atlas: SkImage, marks: Mark[]): void {
   const moving = marks.filter(({ linePt }) => linePt > CELL / 3);
-  drawCuts(canvas, sheet, moving, ({ linePt }) => ({
+  drawCuts(canvas, atlas, moving, ({ linePt }) => ({
     top: 3 * CELL,
     width: LINE_WIDTH,
     height: linePt,

@@ -9,7 +9,8 @@ import { viewShift } from '@/utils/camera';
 import type { SurfaceHandle } from '../../surface/createSurface';
 import { imagePaint } from '../../surface/paints';
 import { recordForView } from '../../surface/recording';
-import { watchView, type PainterMaker } from '../../surface/surfaceHooks';
+import type { PainterMaker } from '../../surface/painterSlot';
+import { watchView } from '../../surface/surfaceHooks';
 import { VIEW_STEP_PT } from '../../surface/useFrameLoop';
 import { drawStrokes, type PenSet } from './strokes';
 

@@ -3,18 +3,20 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { LatLon, Point } from '@/models/geo';
+import type { Position } from '@/models/position';
 import { placeOf, type PressSession } from '@/services/press/pressSession';
 import { trueDeg } from '@/utils/angles';
 import { planeDirection } from '@/utils/planeDirection';
-import { useLabelFont } from '../../surface/labels';
-import type { Painter } from '../../surface/painter';
+import { useLabelFont } from '../../surface/labels/font';
+import { useLabelFeed } from '../../surface/labels/useLabels';
 import {
   usePainterFeed,
+  useRestingView,
   useSurface,
   useSurfaceTouch,
-  type PainterMaker,
 } from '../../surface/surfaceHooks';
 import type { SurfaceTouch } from '../../surface/touch';
+import { legLabels, pinLabel } from './pressLabels';
 import { pinPainter, routePainter } from './pressPainters';
 
 const FINGERTIP_PT = 32;
@@ -32,6 +34,7 @@ export function PressLayer({ session, isToScale }: PressLayerProps): null {
   const { ownship, clock, toasts } = useServices();
   const { surface, ground } = useSurface();
   const font = useLabelFont();
+  const restingView = useRestingView(surface);
   const unit = useSetting('distanceUnit');
   const points = useStore(session.store, (state) => state.points);
 
@@ -62,33 +65,54 @@ export function PressLayer({ session, isToScale }: PressLayerProps): null {
   });
 
   const isOpen = points.length > 0;
-  const feed = useCallback(
-    (show: (make: PainterMaker) => void) => {
-      if (!isOpen || !ground || !font) return undefined;
-      const sheet = { ground, font };
-
-      function makePainter(): Painter | null {
+  const watchPlaces = useCallback(
+    (onPlaces: (places: LatLon[], position: Position | null) => void) => {
+      if (!isOpen) return undefined;
+      function report(): void {
         const { points: pressed, dragged } = session.store.getState();
         const places = pressed.map((point, index) =>
           index === dragged?.index ? dragged.place : placeOf(point),
         );
-        const { position } = ownship.store.getState();
-        if (places.length !== 1) {
-          const terms = { now: clock.now(), unit, speedKt: position?.groundSpeedKt ?? null };
-          return routePainter(sheet, places, terms);
-        }
-        const name = dragged ? undefined : pressed[0].waypoint?.ident;
-        return pinPainter(sheet, places[0], name, position);
+        onPlaces(places, ownship.store.getState().position);
       }
-
-      const repaint = (): void => show(makePainter);
-      const stops = [session.store.subscribe(repaint), ownship.store.subscribe(repaint)];
-      repaint();
+      const stops = [session.store.subscribe(report), ownship.store.subscribe(report)];
+      report();
       return () => stops.forEach((stop) => stop());
     },
-    [isOpen, session, ownship, clock, ground, font, unit],
+    [isOpen, session, ownship],
   );
-  usePainterFeed('measure', feed);
+
+  usePainterFeed(
+    'measure',
+    useCallback(
+      (show) => {
+        if (!ground || !font) return undefined;
+        return watchPlaces((places, position) =>
+          show(() =>
+            places.length === 1
+              ? pinPainter(ground, places[0], position)
+              : routePainter(ground, places, font),
+          ),
+        );
+      },
+      [watchPlaces, ground, font],
+    ),
+  );
+  useLabelFeed(
+    useCallback(
+      (show) => {
+        if (!ground || !font) return undefined;
+        return watchPlaces((places, position) => {
+          const { points: pressed, dragged } = session.store.getState();
+          const name = dragged ? undefined : pressed[0]?.waypoint?.ident;
+          const terms = { now: clock.now(), unit, speedKt: position?.groundSpeedKt ?? null };
+          if (places.length === 1) show([pinLabel({ ground, font }, places[0], name, position)]);
+          else show(legLabels({ ground, font }, places, terms, restingView));
+        });
+      },
+      [watchPlaces, session, clock, ground, font, unit, restingView],
+    ),
+  );
 
   return null;
 }

@@ -1,0 +1,65 @@
+import { BlurStyle, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { ink, ownshipGlowInk } from '@/constants/chartInks';
+import { AIRPLANE_OUTLINE } from '@/constants/symbols';
+import { squareBox } from './labels/art';
+import type { Own } from './painter';
+import { fillPaint, strokePaint } from './paints';
+import { makeSprite, type Sprite } from './sprite';
+
+export const WINGSPAN_PT = 40;
+export const DISC_RADIUS_PT = 28;
+const GLOW_BLUR_PT = 4;
+const DOT_RADIUS_PT = 9;
+
+const AIRPLANE = Skia.Path.MakeFromSVGString(AIRPLANE_OUTLINE)!;
+const EDGES = [strokePaint(ink.shadow, 7), strokePaint(ink.light, 4)];
+const LIVE = fillPaint(ink.ownship);
+const STALE = fillPaint(ink.ownshipStale);
+const CROSSHAIR = [strokePaint(ink.casing, 6), strokePaint(ink.placed, 3)];
+
+export interface OwnshipSprites {
+  airplane: Sprite;
+  /** With no track, an airplane would point somewhere that nobody measured. */
+  dot: Sprite;
+}
+
+function ownedSprite(own: Own, reach: number, draw: (canvas: SkCanvas) => void): Sprite {
+  const sprite = makeSprite(squareBox(reach), draw);
+  own(sprite.image);
+  return sprite;
+}
+
+export function makeOwnshipSprites(own: Own, isLive: boolean): OwnshipSprites {
+  const paints = [...EDGES, isLive ? LIVE : STALE];
+  return {
+    airplane: ownedSprite(own, WINGSPAN_PT / 2 + 5, (canvas) =>
+      paints.forEach((paint) => canvas.drawPath(AIRPLANE, paint)),
+    ),
+    dot: ownedSprite(own, DOT_RADIUS_PT + 5, (canvas) =>
+      paints.forEach((paint) => canvas.drawCircle(0, 0, DOT_RADIUS_PT, paint)),
+    ),
+  };
+}
+
+/** A clearing in the print with a glowing rim. No chart has the like, so the eye goes to it. */
+export function makeDisc(own: Own, isNight: boolean): Sprite {
+  const { clearing, rim, glow } = ownshipGlowInk[isNight ? 'night' : 'day'];
+  const blurred = own(fillPaint(glow));
+  blurred.setMaskFilter(own(Skia.MaskFilter.MakeBlur(BlurStyle.Outer, GLOW_BLUR_PT, true)));
+  const paints = [blurred, blurred, own(fillPaint(clearing)), own(strokePaint(rim, 3))];
+  return ownedSprite(own, DISC_RADIUS_PT + 3 * GLOW_BLUR_PT, (canvas) =>
+    paints.forEach((paint) => canvas.drawCircle(0, 0, DISC_RADIUS_PT, paint)),
+  );
+}
+
+export function drawCrosshair(canvas: SkCanvas): void {
+  'worklet';
+  const reach = WINGSPAN_PT / 2;
+  for (const paint of CROSSHAIR) {
+    canvas.drawCircle(0, 0, 13, paint);
+    for (const side of [-1, 1]) {
+      canvas.drawLine(6 * side, 0, reach * side, 0, paint);
+      canvas.drawLine(0, 6 * side, 0, reach * side, paint);
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import type { Box } from './camera';
+import type { Point } from './geo';
+
+/** The most important first. */
+export const LABEL_PRIORITIES = [
+  'airplane',
+  'threat',
+  'measure',
+  'traffic',
+  'station',
+  'obstacle',
+  'ring',
+  'callsign',
+  'place',
+] as const;
+
+/** Screen points from the label's own point, or from another point of the plane, as along a line. */
+export interface LabelSpot extends Point {
+  at?: Point;
+}
+
+/** Something on a surface that stays upright and one size: a symbol, a text, or both. */
+export interface LabelOf<Art> {
+  /** Unique on its surface, and the same from one placing to the next. */
+  id: string;
+  priority: (typeof LABEL_PRIORITIES)[number];
+  /** On the plane. */
+  at: Point;
+  /** Its points are measured from the airplane, right and down the screen, in plane units. */
+  ridesAlong?: boolean;
+  /** Drawn however crowded it is there, in the least bad spot. */
+  isVital?: boolean;
+  symbol?: Art;
+  /** Takes the symbol's place when it has crowded out others. */
+  groupSymbol?: Art;
+  /** What the symbol keeps clear, if not its own box. Without one, what its layer draws there. */
+  room?: Box;
+  text?: Art;
+  /** Where the text may go, the best first. Without any, it is on the point. */
+  spots?: LabelSpot[];
+  onTap?: () => void;
+}
+
+/** A label's symbol or text, and where it went. */
+export interface PlacedArt<Art> extends Required<LabelSpot> {
+  label: LabelOf<Art>;
+  art: Art;
+}

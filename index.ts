@@ -1,29 +1,31 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createDataApi } from '@/native/api/dataApi';
+import { createPhoneClock } from '@/native/clock';
 import { createFileStore } from '@/native/files';
 import { phoneHandset } from '@/native/handset';
 import { skiaImageReader } from '@/native/images';
 import { createKeyValueStore } from '@/native/keyValues';
 import { createDeviceLinks } from '@/native/links/deviceLinks';
-import { phoneLocation } from '@/native/location';
+import { tiedToClock } from '@/native/links/tiedToClock';
+import { createPhoneLocation } from '@/native/location';
 import { createNetworkStatus } from '@/native/network';
 import { createSqlReader } from '@/native/sql';
 import { createServices } from '@/services/createServices';
-import { systemClock } from '@/utils/systemClock';
 import { AppRoot } from './app/AppRoot';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
+const clock = createPhoneClock(phoneHandset);
 
 const services = createServices({
   api: createDataApi(apiUrl),
-  clock: systemClock,
-  files: createFileStore(),
+  clock,
+  files: createFileStore(clock),
   handset: phoneHandset,
   images: skiaImageReader,
   keyValues: createKeyValueStore(),
-  links: createDeviceLinks(),
-  location: phoneLocation,
+  links: createDeviceLinks().map((link) => tiedToClock(link, clock)),
+  location: createPhoneLocation(clock),
   network: createNetworkStatus(apiUrl),
   sql: createSqlReader(),
 });

@@ -1,9 +1,23 @@
 import { SECOND_MS } from '@/constants/units';
-import type { Connection, Handset, LocationSource, NetworkStatus } from '@/models/ports';
+import type { Cancel, Connection, Handset, LocationSource, NetworkStatus } from '@/models/ports';
+import type { Fix } from '@/models/position';
 import { phoneHandset } from '@/native/handset';
 import type { DevWorld } from '../world';
 
 export function createFakeLocation({ controls, clock, aircraft }: DevWorld): LocationSource {
+  let watchers: { onFix(fix: Fix): void }[] = [];
+  // As on a phone, each fix goes to one watcher.
+  const report = (): void => void (controls.getState().gpsSignal && watchers[0]?.onFix(aircraft()));
+  clock.every(SECOND_MS, report);
+  controls.subscribe(report);
+
+  async function watch(onFix: (fix: Fix) => void): Promise<Cancel> {
+    const watcher = { onFix };
+    watchers = [...watchers, watcher];
+    if (watchers.length === 1) report();
+    return () => void (watchers = watchers.filter((other) => other !== watcher));
+  }
+
   return {
     getPermission: async () => controls.getState().locationPermission,
     async requestPermission() {
@@ -12,16 +26,9 @@ export function createFakeLocation({ controls, clock, aircraft }: DevWorld): Loc
         controls.setState({ locationPermission: locationAnswer });
       return controls.getState().locationPermission;
     },
-    async watch(onFix) {
-      const report = (): void => void (controls.getState().gpsSignal && onFix(aircraft()));
-      const stopTimer = clock.every(SECOND_MS, report);
-      const stopListening = controls.subscribe(report);
-      report();
-      return () => {
-        stopTimer();
-        stopListening();
-      };
-    },
+    watch,
+    // A browser tab runs on out of sight, so one watch is as good as the other.
+    watchInFlight: watch,
   };
 }
 

@@ -65,6 +65,7 @@ export function nodePorts({
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
       watch: async () => () => {},
+      watchInFlight: async () => () => {},
     },
     network: fakeNetwork(),
     sql: nodeSqlReader(folder),

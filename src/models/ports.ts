@@ -8,10 +8,11 @@ import type { WeatherApi } from './weather';
 
 export type Cancel = () => void;
 
+/** Its timers go on with the screen off during a flight, which `setTimeout` does not. */
 export interface Clock {
   /** Wall time in epoch milliseconds, for cycles and report ages. */
   now(): number;
-  /** Milliseconds that ignore changes to the wall clock, for timeouts. */
+  /** Milliseconds for timeouts. They count the phone's sleep, and never run backwards. */
   monotonic(): number;
   after(delayMs: number, task: () => void): Cancel;
   every(periodMs: number, task: () => void): Cancel;
@@ -32,6 +33,11 @@ export interface LocationSource {
   requestPermission(): Promise<PermissionState>;
   /** Rejects, or later calls `onEnd`, when the phone cannot give fixes, as with location off. */
   watch(onFix: (fix: Fix) => void, onEnd: () => void): Promise<Cancel>;
+  /**
+   * One at a time, beside `watch`, and a fix comes by either. It never pauses, and keeps the app
+   * running out of sight. It may reject unless the app is in sight and location is on.
+   */
+  watchInFlight(onFix: (fix: Fix) => void): Promise<Cancel>;
 }
 
 export interface Connection {

@@ -17,6 +17,7 @@ export const settingsSchema = z.object({
   showCategoryDots: z.boolean().catch(false),
   showTraffic: z.boolean().catch(true),
   showRangeRings: z.boolean().catch(true),
+  fliesWithScreenOff: z.boolean().catch(true),
   noticeAcceptedAt: instantSchema.nullable().catch(null),
 });
 

@@ -1,6 +1,9 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
+import type { Clock } from '@/models/ports';
 import type { FileStore } from '@/models/storage';
+import { keepOutOfBackups } from './backup';
 
 /** Not in the cache folder, which the system may empty on the night before a flight. */
 export const packageFolder = (): Directory => new Directory(Paths.document, 'packages');
@@ -11,12 +14,17 @@ const QUICK_READ_BYTES = 4096;
 /**
  * Reads and digests are synchronous, so a run of them would hold up fixes and touches, and hand a
  * whole screen of tiles to one frame to decode. A phone's shortest timer waits for the next frame.
+ * Out of sight there are no frames to wait for.
  */
-const nextFrame = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+async function nextFrame(clock: Clock): Promise<void> {
+  if (AppState.currentState !== 'background')
+    await new Promise<void>((resolve) => clock.after(0, resolve));
+}
 
-export function createFileStore(): FileStore {
+export function createFileStore(clock: Clock): FileStore {
   const folder = packageFolder();
   const fileOf = (name: string): File => new File(folder, name);
+  keepOutOfBackups(folder).catch(console.warn);
 
   return {
     freeBytes: async () => Paths.availableDiskSpace,
@@ -32,7 +40,7 @@ export function createFileStore(): FileStore {
         async read(offset, length) {
           handle.offset = offset;
           const bytes = handle.readBytes(length);
-          if (length > QUICK_READ_BYTES) await nextFrame();
+          if (length > QUICK_READ_BYTES) await nextFrame(clock);
           return bytes;
         },
         close: async () => handle.close(),
@@ -58,7 +66,7 @@ export function createFileStore(): FileStore {
     },
 
     async sha256(bytes) {
-      await nextFrame();
+      await nextFrame(clock);
       const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
       return new Uint8Array(hash);
     },

@@ -22,11 +22,15 @@ const HAPTICS: Record<HapticKind, () => Promise<void>> = {
 // A device may refuse any of these comforts, as a tablet in split view does the rotation lock.
 const attempt = (request: Promise<unknown>): void => void request.catch(console.warn);
 
+let wakeLocks = 0;
+
 export const phoneHandset: Handset = {
   appVersion: Constants.expoConfig?.version ?? '0.0.0',
   keepAwake() {
-    attempt(activateKeepAwakeAsync());
-    return () => attempt(deactivateKeepAwake());
+    // A tag each, so that one holder cannot let the screen sleep on another.
+    const tag = `isogon-${++wakeLocks}`;
+    attempt(activateKeepAwakeAsync(tag));
+    return () => attempt(deactivateKeepAwake(tag));
   },
   lockOrientation: (lock) => attempt(ScreenOrientation.lockAsync(LOCKS[lock])),
   haptic: (kind) => attempt(HAPTICS[kind]()),

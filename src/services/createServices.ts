@@ -11,6 +11,7 @@ import { createDrawingService } from './drawings/drawingService';
 import { createMapService } from './map/mapService';
 import { createMotionService } from './motion/motionService';
 import { createObstacleService } from './obstacles/obstacleService';
+import { createFlightWatch } from './ownship/flightWatch';
 import { createInternalGps } from './ownship/internalGps';
 import { createOwnshipService } from './ownship/ownshipService';
 import { createPackageService } from './packages/packageService';
@@ -61,6 +62,7 @@ export function createServices(ports: Ports) {
     .add('drawings', createDrawingService)
     .add('terrain', createTerrainService)
     .add('motion', createMotionService)
+    .add('flightWatch', createFlightWatch)
     .add('obstacles', createObstacleService)
     .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)

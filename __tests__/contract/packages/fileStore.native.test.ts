@@ -1,4 +1,6 @@
-import { createFileStore } from '@/native/files';
+import { system } from '../../support/phone';
+import { createFileStore, packageFolder } from '@/native/files';
+import { systemClock } from '@/utils/systemClock';
 import { scratchFolder } from '../../support/commands';
 import { nodeFileStore } from '../../support/nodeStorage';
 
@@ -7,7 +9,7 @@ afterAll(folder.remove);
 
 // The phone's adapter runs on the in-memory native module that expo-file-system ships for tests.
 describe.each([
-  ['the phone’s file store', createFileStore],
+  ['the phone’s file store', () => createFileStore(systemClock)],
   ['the tests’ file store', () => nodeFileStore(folder.path)],
 ])('%s', (_, create) => {
   const files = create();
@@ -36,4 +38,8 @@ describe.each([
     expect(await files.sizeOf('plates')).toBeNull();
     await expect(files.openToRead('plates')).rejects.toBeDefined();
   });
+});
+
+test('on iOS the packages’ folder is kept out of iCloud from launch', () => {
+  expect(system.notBackedUp).toEqual([packageFolder().uri]);
 });

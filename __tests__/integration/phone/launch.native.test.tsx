@@ -1,35 +1,9 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
-/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot import */
+/* eslint-disable @typescript-eslint/no-require-imports -- the entry point runs as it loads */
 import 'react-native-gesture-handler/jestSetup';
+import { gps } from '../../support/phone';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, Dimensions } from 'react-native';
-
-// The native halves that jest-expo leaves out, with a library's own stand-in where it ships one.
-jest.mock('@shopify/react-native-skia', () =>
-  require('@shopify/react-native-skia/lib/commonjs/mock').Mock(globalThis.CanvasKit),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-// MMKV keeps its values in memory under Jest, but still imports this.
-jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock('expo-sqlite', () => ({}));
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
-  requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
-  hasServicesEnabledAsync: async () => true,
-  async watchPositionAsync(_options, onReading) {
-    const coords = { latitude: 47.5, longitude: -122.3, accuracy: 5, speed: 50, heading: 90 };
-    const aloft = { ...coords, altitude: 914.4, altitudeAccuracy: 5 };
-    const timer = setInterval(() => onReading({ coords: aloft, timestamp: Date.now() }), 1000);
-    return { remove: () => clearInterval(timer) };
-  },
-}));
 
 // With an empty cache, Babel has the whole app and its libraries to compile.
 jest.setTimeout(400_000);
@@ -69,6 +43,7 @@ test('on iOS the release entry point goes through setup to the map, and opens ev
   fireEvent(screen.getByLabelText('Moving map'), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
   });
+  act(() => gps.report({ altitude: 914.4, speed: 50 }));
   await wait(1000);
   expect(screen.getByText(/3,000/)).toBeOnTheScreen();
 

@@ -41,14 +41,11 @@ describe('the position', () => {
     expect(after(3000, 'internal')).toBe('internal');
   });
 
-  test('is not kept alive by a clock change, or by a phone that slept', () => {
-    const { ownship, clock, handset, state } = start();
+  test('is not kept alive by a clock change', () => {
+    const { ownship, clock, state } = start();
     ownship.report('internal', fixAt(40, -93));
     clock.setWall('2020-01-01T00:00:00Z');
     clock.advance(5000);
-    expect(state().position).toBeNull();
-    ownship.report('internal', fixAt(40, -93));
-    handset.setForeground(true);
     expect(state().position).toBeNull();
   });
 
@@ -83,7 +80,7 @@ describe("the phone's GPS", () => {
       async watch(onFix, onEnd) {
         phone.endWatch = onEnd;
         if (phone.switchedOff) throw new Error('Location is switched off');
-        phone.watchers++;
+        phone.mostWatchers = ++phone.watchers;
         onFix(fixAt(40, -93));
         return () => phone.watchers--;
       },
@@ -115,6 +112,17 @@ describe("the phone's GPS", () => {
     clock.advance(5000);
     await settle();
     expect([gps.store.getState().unavailable, phone.watchers]).toEqual([false, 1]);
+  });
+
+  test('is watched anew when the system pauses it without a word, and is never off meanwhile', async () => {
+    const phone = { permission: 'granted', watchers: 0, mostWatchers: 0 };
+    const { clock, state } = startGps(phone);
+    await settle();
+    clock.advance(9000);
+    expect(state().position).toBeNull();
+    clock.advance(1000);
+    await settle();
+    expect([state().position.lat, phone.watchers, phone.mostWatchers]).toEqual([40, 1, 2]);
   });
 
   test('starts by itself once location is switched on', async () => {

@@ -6,6 +6,7 @@ import { METRES_PER_FOOT, SECOND_MS } from '@/constants/units';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { FixOrigin } from '@/models/position';
+import type { FlightWatchState } from '@/services/ownship/flightWatch';
 import { DASH, formatDuration, formatFeet, formatLatLon, formatWhole } from '@/utils/format';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -21,6 +22,13 @@ const SOURCES: Record<FixOrigin, { name: string; giver: string }> = {
   gps: { name: 'External', giver: 'the external GPS' },
   adsb: { name: 'External', giver: 'the ADS-B receiver' },
   sim: { name: 'Simulator', giver: 'the flight simulator' },
+};
+
+const SCREEN_OFF: Record<FlightWatchState['screenOff'], { value: string; detail: string }> = {
+  goesOn: { value: 'Goes on', detail: 'Until you have parked' },
+  parked: { value: 'Stops', detail: 'Keep Isogon on the screen until you taxi' },
+  noLocation: { value: 'Stops', detail: 'It needs the phone’s own location' },
+  switchedOff: { value: 'Stops', detail: 'Switched off in Settings' },
 };
 
 function formatAccuracy(metres: number | null): string {
@@ -91,12 +99,22 @@ function FixRows(): ReactNode {
   );
 }
 
+function ScreenOffRow(): ReactNode {
+  const screenOff = useStore(useServices().flightWatch.store, (state) => state.screenOff);
+  return (
+    <ListGroup>
+      <ListRow title="With the screen off" {...SCREEN_OFF[screenOff]} />
+    </ListGroup>
+  );
+}
+
 export function GpsStatusPage(): ReactNode {
   const origin = useStore(useServices().ownship.store, (state) => state.origin);
   return (
     <Page title="GPS Status">
       <Summary origin={origin} />
       <FixRows />
+      <ScreenOffRow />
       <SatelliteCards origin={origin} />
     </Page>
   );

@@ -46,6 +46,12 @@ const SWITCHES: Record<
     icon: 'disc',
     iconTone: 'neutral',
   },
+  fliesWithScreenOff: {
+    title: 'Fly with the screen off',
+    detail: 'Position, devices and autopilot output go on',
+    icon: 'lock-closed',
+    iconTone: 'accent',
+  },
   obstacleCaution: {
     title: 'Obstacle caution',
     detail: 'Warns of a tall obstacle ahead that tops out above you',

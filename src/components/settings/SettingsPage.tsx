@@ -118,6 +118,12 @@ export function SettingsPage(): ReactNode {
       <ListGroup title="Cautions" footer="Obstacles of 500 ft AGL or less are never marked.">
         <SettingSwitch name="obstacleCaution" explained />
       </ListGroup>
+      <ListGroup
+        title="In flight"
+        footer="It starts once you taxi with Isogon on the screen, and stops by itself after you park."
+      >
+        <SettingSwitch name="fliesWithScreenOff" explained />
+      </ListGroup>
     </Page>
   );
 }

@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { Cancel, PermissionState, Ports } from '@/models/ports';
+import type { Fix } from '@/models/position';
 import type { Readable } from '@/stores/readable';
 import type { OwnshipService } from './ownshipService';
 
 const RETRY_MS = 5000;
+const SILENT_AFTER_MS = 10_000;
 
 export interface InternalGpsState {
   /** Null until the system has answered. */
@@ -25,6 +27,15 @@ export function createInternalGps({ location, handset, clock, ownship }: Needs):
   let stopWatching: Cancel | undefined;
   let cancelRetry: Cancel | undefined;
   let lastCheck = Promise.resolve();
+  let inForeground = true;
+  let heardAt = 0;
+
+  const isSilent = (): boolean => clock.monotonic() - heardAt >= SILENT_AFTER_MS;
+
+  function onFix(fix: Fix): void {
+    heardAt = clock.monotonic();
+    ownship.report('internal', fix);
+  }
 
   function stop(): void {
     stopWatching?.();
@@ -38,13 +49,21 @@ export function createInternalGps({ location, handset, clock, ownship }: Needs):
     cancelRetry = clock.after(RETRY_MS, recheck);
   }
 
+  /** The old watch ends last, so that a receiver that is still finding satellites stays on. */
+  async function watchAnew(): Promise<void> {
+    heardAt = clock.monotonic();
+    const stopNext = await location.watch(onFix, retryLater);
+    stop();
+    stopWatching = stopNext;
+  }
+
   async function follow(answer: () => Promise<PermissionState>): Promise<void> {
     cancelRetry?.();
     try {
       const permission = await answer();
       store.setState({ permission });
       if (permission === 'granted') {
-        stopWatching ??= await location.watch((fix) => ownship.report('internal', fix), retryLater);
+        if (!stopWatching || isSilent()) await watchAnew();
       } else {
         stop();
         ownship.forget('internal');
@@ -61,7 +80,12 @@ export function createInternalGps({ location, handset, clock, ownship }: Needs):
   const recheck = (): void => void check(() => location.getPermission());
 
   recheck();
-  handset.onForegroundChange((inForeground) => inForeground && recheck());
+  handset.onForegroundChange((isInForeground) => {
+    inForeground = isInForeground;
+    if (inForeground) recheck();
+  });
+  // iOS pauses a watch that has stood still for long. It neither says so nor resumes it.
+  clock.every(RETRY_MS, () => void (inForeground && stopWatching && isSilent() && recheck()));
 
   return { store, requestPermission: () => check(() => location.requestPermission()) };
 }

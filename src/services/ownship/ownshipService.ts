@@ -42,17 +42,14 @@ function toPosition(fix: Fix, source: PositionSource): Position {
   return { ...reading, altitudeFtMsl: altitudeFtMsl(fix), source };
 }
 
-export function createOwnshipService({
-  clock,
-  handset,
-}: Pick<Ports, 'clock' | 'handset'>): OwnshipService {
+export function createOwnshipService({ clock }: Pick<Ports, 'clock'>): OwnshipService {
   const store = createStore<OwnshipState>(() => ({
     position: null,
     fix: null,
     origin: null,
     lastKnown: null,
   }));
-  let slots: FixSlots = {};
+  const slots: FixSlots = {};
   let placed: Position | null = null;
 
   function publish(): void {
@@ -69,12 +66,6 @@ export function createOwnshipService({
   }
 
   clock.every(RECHECK_MS, publish);
-
-  // A sleeping phone stops its monotonic clock, which would pass an old fix off as fresh.
-  handset.onForegroundChange(() => {
-    slots = {};
-    publish();
-  });
 
   return {
     store,

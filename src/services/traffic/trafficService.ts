@@ -130,12 +130,6 @@ export function createTrafficService({ aircraft, clock, handset, ownship }: Need
     });
   });
 
-  // A sleeping phone stops its monotonic clock, which would pass old targets off as fresh.
-  handset.onForegroundChange(() => {
-    tracks.clear();
-    ownReport &&= { ...ownReport, pressureAltitudeFt: null };
-  });
-
   return {
     store,
     report(report) {

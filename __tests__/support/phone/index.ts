@@ -1,0 +1,28 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot import */
+
+// Import this first in a native test. Each library's own JavaScript then runs over a stand-in for
+// the native half that jest-expo leaves out, or over the stand-in that the library ships.
+
+export { FIELD, gps } from './nativeLocation';
+export { system } from './nativeSystem';
+
+jest.mock('expo-location/build/ExpoLocation', () => require('./nativeLocation').ExpoLocation);
+jest.mock(
+  'expo-task-manager/build/ExpoTaskManager',
+  () => require('./nativeLocation').ExpoTaskManager,
+);
+jest.mock(
+  '../../../node_modules/expo-keep-awake/src/ExpoKeepAwake',
+  () => require('./nativeSystem').ExpoKeepAwake,
+);
+jest.mock('expo-sqlite', () => ({}));
+// It needs the Jest environment that Skia ships.
+jest.mock('@shopify/react-native-skia', () =>
+  require('@shopify/react-native-skia/lib/commonjs/mock').Mock(globalThis.CanvasKit),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// MMKV keeps its values in memory under Jest, but still imports this.
+jest.mock('react-native-nitro-modules', () => ({}));

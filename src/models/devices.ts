@@ -19,6 +19,8 @@ const FAILURE_MESSAGES = {
   denied: 'Isogon may not use Bluetooth. Allow it in the phone’s settings.',
   radioOff: 'Bluetooth is switched off. Switch it on in the phone’s settings.',
   portBusy: 'The port could not be opened. Close any other flight app that uses it.',
+  noWifi: 'The phone is not on Wi-Fi. Join the device’s network.',
+  notSent: 'The phone did not send it. On an iPhone or iPad, allow Local Network for Isogon.',
   unreachable: 'It does not answer. Check that it is switched on and in range.',
   notSerial: 'This Bluetooth device has no serial data service. Choose another.',
   dropped: 'The connection dropped. Isogon keeps trying.',
@@ -80,4 +82,6 @@ export interface DeviceLink {
   open(address: string, listener: LinkListener): Promise<LinkConnection>;
   /** Bluetooth only. It asks for the permission if need be, and may name a device twice. */
   scan?(onFound: (device: Endpoint) => void): Promise<StopScan>;
+  /** UDP only. Sends one datagram to every host on the Wi-Fi. */
+  broadcast?(port: number, bytes: Uint8Array): Promise<void>;
 }

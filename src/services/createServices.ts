@@ -7,6 +7,7 @@ import { createAutopilotService } from './autopilot/autopilotService';
 import { createChartService } from './charts/chartService';
 import { createDatabaseService } from './database/databaseService';
 import { createDeviceService } from './devices/deviceService';
+import { createReceiverCalls } from './devices/receiverCalls';
 import { createDrawingService } from './drawings/drawingService';
 import { createMapService } from './map/mapService';
 import { createMotionService } from './motion/motionService';
@@ -69,6 +70,7 @@ export function createServices(ports: Ports) {
     .add('weather', createWeatherService)
     .add('traffic', createTrafficService)
     .add('devices', createDeviceService)
+    .add('receiverCalls', createReceiverCalls)
     .add('autopilot', createAutopilotService).parts;
 }
 

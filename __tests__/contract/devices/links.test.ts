@@ -7,14 +7,13 @@ import { LinkError } from '@/models/devices';
 import { createBleLink } from '@/native/links/bleLink';
 import { createBluetoothSerialLink } from '@/native/links/bluetoothSerialLink';
 import { createTcpLink } from '@/native/links/tcpLink';
-import { createUdpLink } from '@/native/links/udpLink';
 import { createReplayLinks } from '../../../dev/fakes/links';
 import { recordings } from '../../../dev/fakes/links/recordings';
 import { SAMPLE_UNITS } from '../../../dev/fakes/links/sampleUnits';
 import { manualClock } from '../../support/fakePorts';
+import { boundUdp, LOOPBACK, loopbackUdpLink } from '../../support/loopbackUdp';
 import { bleManager, classicRadio, radioUnit } from './radios';
 
-const LOOPBACK = '127.0.0.1';
 const GRANTED = { check: async () => {}, request: async () => {} };
 // As long as the longest datagram that a real Stratux was seen to send.
 const EVERY_BYTE = Buffer.from(Array.from({ length: 43_124 }, (_, at) => at % 256));
@@ -24,12 +23,6 @@ afterEach(() => cleanups.splice(0).forEach((cleanup) => cleanup()));
 
 async function until(isDone: () => unknown) {
   while (!isDone()) await sleep(2);
-}
-
-async function boundUdp() {
-  const socket = createSocket('udp4').bind(0, LOOPBACK);
-  await once(socket, 'listening');
-  return socket;
 }
 
 // Each far end gives its link, the address to open, and ways to talk, listen, vanish and refuse.
@@ -43,7 +36,7 @@ async function udpEnd() {
   cleanups.push(() => peer.close());
   let ours;
   return {
-    link: createUdpLink(() => (ours = createSocket('udp4')), LOOPBACK),
+    link: loopbackUdpLink(() => (ours = createSocket('udp4'))),
     address: String(port),
     writeAddress: `${LOOPBACK}:${peer.address().port}`,
     writes,

@@ -1,9 +1,15 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { system } from '../../support/phone';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { createDeviceLinks } from '@/native/links/deviceLinks';
 
 // The socket libraries' own JavaScript, over stand-ins for their native halves.
 
-const base64 = (text: string) => Buffer.from(text).toString('base64');
+beforeEach(() => {
+  jest.spyOn(console, 'log').mockImplementation(() => {});
+  system.sockets.clear();
+  system.sent.length = 0;
+});
+afterEach(() => jest.restoreAllMocks());
 
 async function open(transport: string, address: string) {
   const received = [];
@@ -15,27 +21,34 @@ async function open(transport: string, address: string) {
 test.each(['udp', 'tcp', 'ble'])(
   'without its native half, the %s link is unavailable',
   async (transport) => {
+    jest.replaceProperty(NativeModules, 'UdpSockets', undefined);
     await expect(open(transport, '127.0.0.1:9')).rejects.toMatchObject({ failure: 'unavailable' });
   },
 );
 
-test('react-native-udp binds each port, receives and sends', async () => {
-  jest.spyOn(console, 'log').mockImplementation(() => {});
-  const native = (NativeModules.UdpSockets = {
-    createSocket() {},
-    bind: jest.fn((_id, port, address, _options, done) => done(null, { port, address })),
-    send: jest.fn((_id, _data, _port, _host, done) => done()),
-    close: jest.fn((_id, done) => done()),
-  });
-  const listening = await open('udp', '4000, 43211');
-  DeviceEventEmitter.emit('udp-1-data', { data: base64('hello') });
-  listening.close();
-  await (await open('udp', '127.0.0.1:9')).write('$GPRMC');
+describe.each(['ios', 'android'])('react-native-udp on %s', (os) => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', os));
 
-  expect(native.bind.mock.calls.map(([, port]) => port)).toEqual([4000, 43211, 0]);
-  expect(listening.received).toEqual(['hello']);
-  expect(native.close).toHaveBeenCalledTimes(2);
-  expect(native.send.mock.calls[0].slice(1, 4)).toEqual([base64('$GPRMC'), 9, '127.0.0.1']);
+  test('binds each port, receives and lets go', async () => {
+    const listening = await open('udp', '4000, 43211');
+    system.receive(4000, Buffer.from('hello'));
+    system.receive(43211, Buffer.from('again'));
+    listening.close();
+    expect([listening.received, system.sockets.size]).toEqual([['hello', 'again'], 0]);
+  });
+
+  test.each(['127.0.0.1', '127.255.255.255'])('sends to %s', async (host) => {
+    await (await open('udp', `${host}:9`)).write('$GPRMC');
+    expect(system.sent).toEqual([{ bytes: Buffer.from('$GPRMC'), host, port: 9 }]);
+  });
+
+  test('sends nothing by mobile data, and names the cause', async () => {
+    const { write } = await open('udp', '127.0.0.1:9');
+    jest.replaceProperty(system, 'wifiAddress', null);
+    await expect(write('$GPRMC')).rejects.toMatchObject({ failure: 'noWifi' });
+    await expect(open('udp', '127.0.0.1:9')).rejects.toMatchObject({ failure: 'noWifi' });
+    expect(system.sent).toEqual([]);
+  });
 });
 
 test('react-native-tcp-socket tries without Wi-Fi after a failure, then carries bytes both ways', async () => {

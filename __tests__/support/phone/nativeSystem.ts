@@ -54,6 +54,7 @@ NativeModules.UdpSockets = {
     system.sockets.set(id, { port, mayBroadcast: Platform.OS === 'android' });
     done(null, { port, address });
   },
+  addMembership() {},
   setBroadcast(id, flag, done) {
     if (Platform.OS === 'android') throw new Error('Waits for ever on the lock of the reader');
     system.sockets.get(id).mayBroadcast = flag;

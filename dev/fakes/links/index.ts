@@ -51,7 +51,8 @@ export function createReplayLinks(world: World): DeviceLink[] {
     },
   });
   return [
-    createReplayLink(world, 'udp'),
+    // The sample receiver sends without being called.
+    { ...createReplayLink(world, 'udp'), broadcast: async () => undefined },
     createReplayLink(world, 'tcp'),
     withScan(createReplayLink(world, 'ble')),
     withScan(createReplayLink(world, 'bluetoothSerial')),

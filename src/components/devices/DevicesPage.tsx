@@ -38,6 +38,17 @@ function GroundStationRow(): ReactNode {
   );
 }
 
+function StratusRow(): ReactNode {
+  const { receiverCalls } = useServices();
+  return (
+    <ListRow
+      title="Stratus 3"
+      detail="Silent until it is in open mode"
+      accessory={<Button look="tinted" label="Open mode" onPress={receiverCalls.openStratus} />}
+    />
+  );
+}
+
 function SteeringRow(): ReactNode {
   const { autopilot, ownship } = useServices();
   const { steeringTo, proposed } = useStore(autopilot.store);
@@ -53,7 +64,11 @@ function SteeringRow(): ReactNode {
 }
 
 export function DevicesPage(): ReactNode {
-  const { aircraft, autopilot } = useServices();
+  const { aircraft, autopilot, devices } = useServices();
+  const isUnheard = useStore(
+    devices.store,
+    ({ adsb }) => adsb.state !== 'connected' && adsb.endpoint?.transport === 'udp',
+  );
   const identity = useStore(aircraft.store, (state) => state.identity);
   const { openPage } = useNavigator();
   const proposed = useStore(autopilot.store, (state) => state.proposed);
@@ -66,6 +81,7 @@ export function DevicesPage(): ReactNode {
         detail="Traffic, weather and GPS"
         footer="For a Stratux or another GDL90 receiver, join its Wi-Fi and switch this on. ADS-B does not show every aircraft."
       >
+        {isUnheard && <StratusRow />}
         <TrafficRow />
         <GroundStationRow />
         {identity && (

@@ -22,6 +22,7 @@ interface TcpOptions {
 export function createTcpLink(createConnection: (options: TcpOptions) => TcpSocket): DeviceLink {
   // Android passes over a Wi-Fi that has no internet unless it is named, and fails if it is named
   // while the phone is the hotspot. So each failure switches to the other way.
+  // Naming it affects only this socket, thanks to our patch of the library.
   let namesWifi = true;
 
   return {

@@ -1,4 +1,4 @@
-import type { DeviceLink } from '@/models/devices';
+import { LinkError, type DeviceLink } from '@/models/devices';
 import { parseSocketAddress } from '@/utils/socketAddress';
 import { connect, type Lifetime } from './lifetime';
 
@@ -8,7 +8,7 @@ export interface UdpSocket {
   on(event: 'listening' | 'error', listener: () => void): unknown;
   bind(port: number, address: string): unknown;
   send(
-    text: string,
+    message: string | Uint8Array,
     offset: number,
     length: number,
     port: number,
@@ -18,18 +18,50 @@ export interface UdpSocket {
   close(): unknown;
 }
 
+export type UdpJob = 'listen' | 'send';
+
+export interface UdpNetwork {
+  /** One that sends must be allowed to broadcast. */
+  createSocket(job: UdpJob): UdpSocket;
+  localAddress: string;
+  broadcastAddress: string;
+  isOnWifi(): Promise<boolean>;
+}
+
 const ANY_PORT = 0;
 
-export function createUdpLink(createSocket: () => UdpSocket, localAddress: string): DeviceLink {
-  function bind(port: number, { drop, onEnd }: Lifetime): Promise<UdpSocket> {
+export function createUdpLink(network: UdpNetwork): DeviceLink {
+  // Kept until it fails, since Android's table of sockets is not safe to change while data arrives.
+  let broadcaster: Promise<UdpSocket> | null = null;
+  let closeBroadcaster: (() => unknown) | null = null;
+
+  /** Nothing answers UDP, so what left by mobile data would pass for sent. */
+  async function requireWifi(): Promise<void> {
+    if (!(await network.isOnWifi())) throw new LinkError('noWifi');
+  }
+
+  function bind(port: number, { drop, onEnd }: Omit<Lifetime, 'deliver'>): Promise<UdpSocket> {
     return new Promise((resolve, reject) => {
-      const socket = createSocket();
+      const socket = network.createSocket(port === ANY_PORT ? 'send' : 'listen');
       onEnd(() => socket.close());
       socket.on('listening', () => resolve(socket));
       socket.on('error', reject);
       socket.on('error', drop);
-      socket.bind(port, localAddress);
+      socket.bind(port, network.localAddress);
     });
+  }
+
+  const send = (socket: UdpSocket, message: string | Uint8Array, port: number, host: string) =>
+    new Promise<void>((resolve, reject) => {
+      socket.send(message, 0, message.length, port, host, (error) =>
+        error ? reject(new LinkError('notSent')) : resolve(),
+      );
+    });
+
+  function dropBroadcaster(): void {
+    const close = closeBroadcaster;
+    broadcaster = closeBroadcaster = null;
+    close?.();
   }
 
   return {
@@ -37,17 +69,29 @@ export function createUdpLink(createSocket: () => UdpSocket, localAddress: strin
     open: (address, listener) =>
       connect(listener, 'portBusy', async (lifetime) => {
         const { host, ports } = parseSocketAddress(address);
+        if (host) await requireWifi();
         const sockets = await Promise.all(
           (host ? [ANY_PORT] : ports).map((port) => bind(port, lifetime)),
         );
         for (const socket of sockets) socket.on('message', lifetime.deliver);
-        return (text) =>
-          new Promise((resolve, reject) => {
-            if (!host) throw new Error('A port that is listened on has nobody to send to');
-            sockets[0].send(text, 0, text.length, ports[0], host, (error) =>
-              error ? reject(error) : resolve(),
-            );
-          });
+        return async (text) => {
+          if (!host) throw new Error('A port that is listened on has nobody to send to');
+          await requireWifi();
+          await send(sockets[0], text, ports[0], host);
+        };
       }),
+    async broadcast(port, bytes) {
+      try {
+        await requireWifi();
+        broadcaster ??= bind(ANY_PORT, {
+          drop: dropBroadcaster,
+          onEnd: (close) => void (closeBroadcaster = close),
+        });
+        await send(await broadcaster, bytes, port, network.broadcastAddress);
+      } catch (error) {
+        dropBroadcaster();
+        throw LinkError.from(error, 'notSent');
+      }
+    },
   };
 }

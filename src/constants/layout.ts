@@ -1,5 +1,6 @@
-/** The smallest target on a page, and over the chart. */
+/** The smallest control. */
 export const TARGET = 44;
+/** What a finger can hit in turbulence: a mark on the chart, or a chart button with its margin. */
 export const CHART_TARGET = 52;
 
 export const LARGE_DISPLAY = { minWidth: 768, minHeight: 600 } as const;

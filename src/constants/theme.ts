@@ -10,7 +10,7 @@ const bothThemes = {
   onCaution: '#1C1C1E',
 
   /** The data strip is dark by day and by night. */
-  strip: 'rgba(26,47,62,0.94)',
+  strip: '#1A2F3E',
   stripText: '#FFFFFF',
   stripLabel: 'rgba(255,255,255,0.72)',
   stripHairline: 'rgba(255,255,255,0.16)',
@@ -40,8 +40,8 @@ const day = {
   neutralWash: 'rgba(118,118,128,0.12)',
   hairline: 'rgba(60,60,67,0.15)',
   switchOff: 'rgba(120,120,128,0.36)',
-  glass: 'rgba(250,250,252,0.94)',
-  glassRim: 'rgba(255,255,255,0.42)',
+  glass: '#FAFAFC',
+  glassRim: 'rgba(60,60,67,0.12)',
   toast: '#1C1C1E',
   toastAction: '#7DBBFF',
 };
@@ -67,7 +67,7 @@ const night: Palette = {
   neutralWash: 'rgba(120,120,140,0.2)',
   hairline: 'rgba(120,120,140,0.24)',
   switchOff: 'rgba(120,120,140,0.5)',
-  glass: 'rgba(28,28,32,0.94)',
+  glass: '#232329',
   glassRim: 'rgba(255,255,255,0.14)',
   // An inverted toast would be a white flash in a dark cockpit.
   toast: '#3A3A52',
@@ -97,6 +97,7 @@ export const radius = {
 
 export const shadow = {
   low: '0 1px 3px rgba(0,0,0,0.06)',
+  chip: '0 1px 3px rgba(0,0,0,0.25)',
   floating: '0 2px 8px rgba(0,0,0,0.2)',
   high: '0 4px 16px rgba(0,0,0,0.22)',
 } as const;

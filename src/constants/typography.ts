@@ -18,6 +18,7 @@ const face = (fontSize: number, lineHeight: number, weight: FontWeight, letterSp
 export const typography = {
   largeTitle: face(34, 41, 'bold', -0.7),
   title: face(28, 34, 'bold', -0.5),
+  figure: face(26, 28, 'bold', -0.5),
   heading: face(22, 28, 'semibold', -0.3),
   subheading: face(18, 24, 'semibold', -0.2),
   row: face(17, 22, 'regular', -0.2),

@@ -4,6 +4,7 @@ import { TARGET } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
+import { useControlBox } from './ControlLayer';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
@@ -22,7 +23,11 @@ export function Banner({ tone, message, actions = [], onDismiss }: BannerProps):
   const [firstMessage] = useState(message);
   useAnnouncement(firstMessage);
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}>
+    <View
+      role="alert"
+      style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}
+      {...useControlBox()}
+    >
       <Icon name="warning" size={18} color={onFill} />
       <Text variant="detail" weight="semibold" color={onFill} style={styles.message}>
         {message}
@@ -59,7 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderCurve: 'continuous',
   },
-  message: { flex: 1, padding: space.sm },
+  message: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
   action: {
     alignSelf: 'stretch',
     alignItems: 'center',

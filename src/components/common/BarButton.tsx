@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { CHART_TARGET } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +10,7 @@ interface BarButtonProps {
   spokenLabel?: string;
   icon: IconName;
   onPress: () => void;
-  /** It leads to another screen, and is tinted. */
+  /** It leads to another screen, and is blue. */
   leads?: boolean;
   /** Makes it a switch, which fills while on. */
   on?: boolean;
@@ -37,12 +36,8 @@ export function BarButton({
       role={on === undefined ? 'button' : 'switch'}
       aria-label={spokenLabel}
       aria-checked={on}
-      style={[
-        styles.button,
-        grows ? styles.growing : styles.fixed,
-        leads && styles.leading,
-        on && styles.on,
-      ]}
+      hitSlop={3}
+      style={[styles.button, grows ? styles.growing : styles.fixed, on && styles.on]}
       {...press}
     >
       <Icon name={icon} color={color} />
@@ -55,13 +50,12 @@ export function BarButton({
 
 const useStyles = makeStyles(({ colors }) => ({
   button: {
-    minHeight: CHART_TARGET,
+    minHeight: 46,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  fixed: { minWidth: 70, paddingHorizontal: space.sm },
-  growing: { flexGrow: 1, minWidth: CHART_TARGET },
-  leading: { backgroundColor: colors.accentWash },
+  fixed: { minWidth: 58, paddingHorizontal: space.xs },
+  growing: { flexGrow: 1, minWidth: 54 },
   on: { backgroundColor: colors.accentFill },
 }));

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
@@ -29,7 +29,7 @@ interface CardFrameProps {
   children: ReactNode;
 }
 
-/** A title, two lines and a row of actions, with the rest a drag away. */
+/** A title, two lines and a row of actions that is never cut off, with the rest a drag away. */
 export function CardFrame({
   label,
   title,
@@ -81,7 +81,7 @@ export function CardFrame({
         </View>
       </GestureDetector>
       <GestureDetector gesture={reveal.bodyDrag}>
-        <View collapsable={false} style={styles.scroller}>
+        <View collapsable={false} style={styles.shrinks}>
           <ScrollView
             tabIndex={0}
             scrollEnabled={reveal.expanded}
@@ -95,13 +95,15 @@ export function CardFrame({
                 </Text>
               )}
             </View>
-            <ActionTiles actions={tappedOnly} slim={isShort} />
             <Animated.View aria-hidden={!reveal.expanded} style={[styles.window, reveal.style]}>
               <View style={styles.more} onLayout={reveal.measure}>
                 {reveal.wanted && more}
               </View>
             </Animated.View>
           </ScrollView>
+          <View style={styles.actions}>
+            <ActionTiles actions={tappedOnly} slim={isShort} />
+          </View>
         </View>
       </GestureDetector>
     </Glass>
@@ -125,14 +127,9 @@ const styles = StyleSheet.create({
     marginRight: space.xs,
   },
   subtitle: { flex: 1 },
-  scroller: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderBottomLeftRadius: radius.panel,
-    borderBottomRightRadius: radius.panel,
-  },
-  body: { paddingHorizontal: space.md, paddingBottom: space.md },
-  lines: { gap: 2, paddingHorizontal: space.xs, paddingBottom: space.sm },
+  body: { paddingHorizontal: space.md },
+  lines: { gap: 2, paddingHorizontal: space.xs },
+  actions: { padding: space.md, paddingTop: space.sm },
   window: { overflow: 'hidden' },
   more: {
     position: 'absolute',

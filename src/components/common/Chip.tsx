@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TARGET } from '@/constants/layout';
 import { radius, shadow, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Through } from './Through';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
@@ -23,12 +25,21 @@ export function Chip({ label, icon, tone, selected, overChart, onPress }: ChipPr
   const filled = selected ? TONES.accent : tone && TONES[tone];
   const color = filled?.onFill ?? 'text';
   const backgroundColor = colors[filled?.fill ?? (overChart ? 'glass' : 'neutralWash')];
+  // Over the chart, one that says all is well takes little of it.
+  const isQuiet = overChart && !tone && selected === undefined;
   const pill = (
-    <View style={[styles.pill, overChart && styles.overChart, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={15} color={color} />}
+    <View
+      style={[
+        styles.pill,
+        overChart && styles.overChart,
+        isQuiet && styles.quiet,
+        { backgroundColor },
+      ]}
+    >
+      {icon && <Icon name={icon} size={isQuiet ? 12 : 15} color={color} />}
       <Text
-        variant="detail"
-        weight={filled ? 'semibold' : 'medium'}
+        variant={isQuiet ? 'caption' : 'detail'}
+        weight={filled || isQuiet ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
         style={styles.label}
@@ -37,7 +48,7 @@ export function Chip({ label, icon, tone, selected, overChart, onPress }: ChipPr
       </Text>
     </View>
   );
-  if (!onPress) return pill;
+  if (!onPress) return overChart ? <Through style={styles.target}>{pill}</Through> : pill;
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -53,7 +64,7 @@ export function Chip({ label, icon, tone, selected, overChart, onPress }: ChipPr
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', minHeight: TARGET },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.round,
   },
-  overChart: { paddingHorizontal: space.md, paddingVertical: 6, boxShadow: shadow.floating },
+  overChart: { gap: space.xs, paddingHorizontal: 10, paddingVertical: 5, boxShadow: shadow.chip },
+  quiet: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   label: { flexShrink: 1 },
 });

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, shadow, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useControlBox } from './ControlLayer';
 
 const BLUR_INTENSITY = 70;
+const TINT_OVER_FROST = 0.94;
 
 interface GlassProps extends ViewProps {
   corner?: keyof typeof radius;
@@ -22,12 +24,12 @@ function Frost({ borderRadius, tint }: { borderRadius: number; tint: string }): 
       ) : (
         <BlurView tint={scheme} intensity={BLUR_INTENSITY} style={layer} />
       )}
-      <View style={[layer, { backgroundColor: tint }]} />
+      <View style={[layer, { backgroundColor: tint, opacity: TINT_OVER_FROST }]} />
     </>
   );
 }
 
-/** A part that floats over the chart. Its fill alone keeps text readable; iOS adds frost beneath. */
+/** A part that floats over the chart. It is opaque, but on iOS, whose frost blurs the print away. */
 export function Glass({
   corner = 'panel',
   fill = 'glass',
@@ -43,7 +45,7 @@ export function Glass({
     backgroundColor: frosted ? undefined : colors[fill],
   };
   return (
-    <View style={[styles.glass, look, style]} {...rest}>
+    <View style={[styles.glass, look, style]} {...useControlBox()} {...rest}>
       {frosted && <Frost borderRadius={radius[corner]} tint={colors[fill]} />}
       {children}
     </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CHART_TARGET } from '@/constants/layout';
+import { CHART_TARGET, TARGET } from '@/constants/layout';
 import { radius } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { Glass } from './Glass';
@@ -30,6 +30,7 @@ export function ChartButton({ label, icon, letters, on, ...press }: ChartButtonP
       role={on === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={on}
+      hitSlop={(CHART_TARGET - TARGET) / 2}
       {...press}
     >
       <Glass
@@ -37,7 +38,7 @@ export function ChartButton({ label, icon, letters, on, ...press }: ChartButtonP
         fill={on ? 'accentFill' : 'glass'}
         style={[styles.centered, styles.overChart]}
       >
-        {icon && <Icon name={icon} size={23} color={color} />}
+        {icon && <Icon name={icon} size={21} color={color} />}
         {letters && (
           <Text weight="bold" color={color} allowFontScaling={false}>
             {letters}
@@ -62,7 +63,7 @@ export function RoundButton({ label, icon = 'close', ...press }: RoundButtonProp
 
 const useStyles = makeStyles(({ colors }) => ({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  overChart: { width: CHART_TARGET, height: CHART_TARGET },
+  overChart: { width: TARGET, height: TARGET },
   onPage: {
     width: 36,
     height: 36,

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { CHART_TARGET } from '@/constants/layout';
+import { TARGET } from '@/constants/layout';
 import { radius, shadow, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
+import { useControlBox } from './ControlLayer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,6 +20,7 @@ export function ToastView(): ReactNode {
   const styles = useStyles();
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
+  const box = useControlBox();
   if (!toast) return null;
 
   function act(): void {
@@ -27,7 +29,7 @@ export function ToastView(): ReactNode {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={styles.toast} {...box}>
       <Text variant="detail" weight="medium" color="onFill" style={styles.message}>
         {toast.message}
       </Text>
@@ -47,7 +49,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
-    minHeight: CHART_TARGET,
+    minHeight: TARGET,
     borderRadius: radius.card,
     backgroundColor: colors.toast,
     boxShadow: shadow.high,

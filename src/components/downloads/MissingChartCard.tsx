@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CHART_TARGET } from '@/constants/layout';
+import { TARGET } from '@/constants/layout';
 import { KIND_NAMES } from '@/constants/packageKinds';
 import { space } from '@/constants/theme';
 import { usePackageEntries } from '@/hooks/usePackageEntries';
@@ -11,6 +11,7 @@ import { packageAt, packagesByDistance } from '@/services/packages/coverage';
 import { boundsCentre } from '@/utils/bounds';
 import { Button } from '../common/Button';
 import { Glass } from '../common/Glass';
+import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
 import { PackageOffer } from './PackageOffer';
 import { useCatalogStatus } from './useCatalogStatus';
@@ -30,25 +31,27 @@ interface NoticeProps {
 
 function Notice({ title, message, action, children }: NoticeProps): ReactNode {
   return (
-    <Glass style={styles.card}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.words}>
-          <Text weight="semibold" role="heading" centered>
-            {title}
-          </Text>
-          <Text variant="detail" color="secondary" centered>
-            {message}
-          </Text>
-        </View>
-        {action && <Button look="tinted" style={styles.action} {...action} />}
-        {children}
-      </ScrollView>
-    </Glass>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <View style={styles.words}>
+        <Text weight="semibold" role="heading">
+          {title}
+        </Text>
+        <Text variant="detail" color="secondary">
+          {message}
+        </Text>
+      </View>
+      {action && <Button large look="tinted" {...action} />}
+      {children}
+    </ScrollView>
   );
 }
 
-/** On a blank map: the package that would fill it, or why there is none. */
-export function MissingChartCard({ kind, place }: { kind: ChartLayer; place: LatLon }): ReactNode {
+interface Gap {
+  kind: ChartLayer;
+  place: LatLon;
+}
+
+function GapNotice({ kind, place }: Gap): ReactNode {
   const { map, settings } = useServices();
   const entries = usePackageEntries();
   const { known, checking, trouble, retry } = useCatalogStatus();
@@ -89,9 +92,21 @@ export function MissingChartCard({ kind, place }: { kind: ChartLayer; place: Lat
   return <Notice title={title} message={message} action={wayOn()} />;
 }
 
+/** On a blank map: the package that would fill it, or why there is none. */
+export function MissingChartCard({ onClose, ...gap }: Gap & { onClose: () => void }): ReactNode {
+  return (
+    <Glass role="region" aria-label="Missing chart" style={styles.card}>
+      <GapNotice {...gap} />
+      <View style={styles.close}>
+        <RoundButton label="Put this notice away" onPress={onClose} />
+      </View>
+    </Glass>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, width: '100%', maxWidth: 320 },
-  content: { gap: space.md, padding: space.lg },
-  words: { gap: 2 },
-  action: { minHeight: CHART_TARGET },
+  card: { flexShrink: 1, width: '100%', maxWidth: 300 },
+  content: { gap: space.sm, padding: space.md },
+  words: { gap: 2, paddingLeft: space.xs, paddingRight: TARGET - space.sm },
+  close: { position: 'absolute', top: space.xs, right: space.xs },
 });

@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { CHART_TARGET } from '@/constants/layout';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { Glass } from '../common/Glass';
 import { Touchable } from '../common/Touchable';
 import type { SurfaceHandle } from '../surface/createSurface';
 
-const SIZE = 40;
+const SIZE = 36;
 
 /** Points to true north while the chart is turned. A tap returns to North Up. */
 export function Compass({ surface }: { surface: SurfaceHandle }): ReactNode {
@@ -53,10 +52,5 @@ export function Compass({ surface }: { surface: SurfaceHandle }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: CHART_TARGET,
-    height: CHART_TARGET,
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-  },
+  target: { alignItems: 'flex-start', justifyContent: 'flex-end' },
 });

@@ -7,14 +7,18 @@ import { useFlightReadings, type Reading } from '@/hooks/useFlightReadings';
 import { useServices } from '@/hooks/useServices';
 import { DASH } from '@/utils/format';
 import { Glass } from '../common/Glass';
+import { MapPart } from '../common/MapPart';
 import { Text, TextScaleLimit } from '../common/Text';
 import { HeightAboveGround } from '../terrain/HeightAboveGround';
 import { ActivePointRow } from '../tools/ActivePointRow';
-import { MapPart } from '../common/MapPart';
+
+const READINGS_WIDTH = { small: 296, full: 350 };
+const ACTIVE_POINT_WIDTH = 350;
 
 interface CellProps extends Reading {
   small: boolean;
   share: number;
+  /** A lesser figure, beside the label. */
   children?: ReactNode;
 }
 
@@ -28,12 +32,17 @@ function Cell({ label, spokenLabel, value, unit, small, share, children }: CellP
   const styles = useStyles();
   return (
     <View role="group" aria-label={spokenLabel} style={{ flex: share }}>
-      <Text variant="label" weight="bold" color="stripLabel" numberOfLines={1}>
-        {label}
-      </Text>
+      <View style={styles.labels}>
+        <TextScaleLimit value={1}>
+          <Text variant="label" color="stripLabel">
+            {label}
+          </Text>
+          {children}
+        </TextScaleLimit>
+      </View>
       <View style={styles.reading}>
         <Text
-          variant={small ? 'heading' : 'title'}
+          variant={small ? 'heading' : 'figure'}
           weight="bold"
           color="stripText"
           numeric
@@ -42,12 +51,11 @@ function Cell({ label, spokenLabel, value, unit, small, share, children }: CellP
           {value}
         </Text>
         {value !== DASH && (
-          <Text variant="detail" weight="semibold" color="stripLabel" allowFontScaling={false}>
+          <Text variant="caption" weight="semibold" color="stripLabel" allowFontScaling={false}>
             {unit}
           </Text>
         )}
       </View>
-      {children}
     </View>
   );
 }
@@ -56,25 +64,14 @@ export function DataStrip({ inOneRow, small }: DataStripProps): ReactNode {
   const styles = useStyles();
   const { speed, track, altitude } = useFlightReadings();
   const hasActivePoint = useStore(useServices().activePoint.store, ({ point }) => point !== null);
+  const width = READINGS_WIDTH[small ? 'small' : 'full'];
   return (
     <TextScaleLimit value={1.2}>
-      <Glass
-        fill="strip"
-        corner={small ? 'panel' : 'drawer'}
-        role="region"
-        aria-label="Flight data"
-        style={inOneRow && styles.oneRow}
-      >
-        <View
-          style={[
-            styles.cells,
-            small && styles.smallCells,
-            inOneRow && { width: small ? 320 : 376 },
-          ]}
-        >
+      <Glass fill="strip" role="region" aria-label="Flight data" style={inOneRow && styles.oneRow}>
+        <View style={[styles.cells, inOneRow && { width }]}>
           <Cell {...speed} small={small} share={1} />
-          <Cell {...track} small={small} share={1.1} />
-          <Cell {...altitude} small={small} share={1.25}>
+          <Cell {...track} small={small} share={1.08} />
+          <Cell {...altitude} small={small} share={small ? 1.7 : 1.45}>
             <MapPart name="Height above ground">
               <HeightAboveGround />
             </MapPart>
@@ -96,14 +93,18 @@ const useStyles = makeStyles(({ colors }) => ({
   oneRow: { flexDirection: 'row', alignSelf: 'flex-start', maxWidth: '100%' },
   cells: {
     flexDirection: 'row',
-    gap: space.sm,
-    paddingLeft: 22,
-    paddingRight: space.sm,
-    paddingVertical: 14,
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingTop: 5,
+    paddingBottom: 3,
   },
-  smallCells: { paddingLeft: 18, paddingVertical: space.sm },
+  labels: { flexDirection: 'row', gap: 6 },
   reading: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
   active: { justifyContent: 'center', borderColor: colors.stripHairline },
   activeBelow: { borderTopWidth: StyleSheet.hairlineWidth },
-  activeBeside: { flexShrink: 1, width: 380, borderLeftWidth: StyleSheet.hairlineWidth },
+  activeBeside: {
+    flexShrink: 1,
+    width: ACTIVE_POINT_WIDTH,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+  },
 }));

@@ -1,45 +1,32 @@
 import type { ReactNode } from 'react';
-import { CHART_TARGET } from '@/constants/layout';
-import { radius, space } from '@/constants/theme';
-import { makeStyles } from '@/hooks/makeStyles';
+import { StyleSheet } from 'react-native';
 import { useFlightView } from '@/hooks/useFlightView';
 import { useNavigator } from '@/hooks/useNavigator';
 import { BarButton } from '../common/BarButton';
 import { Glass } from '../common/Glass';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 
-export function Dock(): ReactNode {
-  const styles = useStyles();
+/** While a card has its place, the dock is down to what an emergency needs. */
+export function Dock({ nearestOnly }: { nearestOnly?: boolean }): ReactNode {
   const { openPage, showPlates } = useNavigator();
   const { sideBySide } = useFlightView();
   return (
-    <Glass corner="round" role="navigation" aria-label="Dock" style={styles.dock}>
-      <Touchable aria-label="Search" style={styles.search} onPress={() => openPage('Search')}>
-        <Icon name="search" color="secondary" />
-        <Text variant="row" color="secondary" numberOfLines={1}>
-          Search
-        </Text>
-      </Touchable>
+    <Glass
+      corner={nearestOnly ? 'card' : 'round'}
+      role="navigation"
+      aria-label="Dock"
+      style={!nearestOnly && styles.whole}
+    >
+      {!nearestOnly && (
+        <BarButton leads label="Search" icon="search" onPress={() => openPage('Search')} />
+      )}
       <BarButton leads label="Nearest" icon="navigate" onPress={() => openPage('Nearest')} />
-      {!sideBySide && (
+      {!nearestOnly && !sideBySide && (
         <BarButton leads label="Plates" icon="document-text" onPress={() => showPlates()} />
       )}
     </Glass>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  dock: { flexDirection: 'row', gap: 6, padding: 6 },
-  search: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: CHART_TARGET,
-    paddingLeft: space.lg,
-    borderRadius: radius.round,
-    backgroundColor: colors.neutralWash,
-  },
-}));
+const styles = StyleSheet.create({
+  whole: { flexDirection: 'row', alignSelf: 'flex-start', gap: 6, paddingHorizontal: 10 },
+});

@@ -1,23 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { TARGET } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { ChartButton } from '../common/RoundButton';
 import { Through } from '../common/Through';
-import { DrawTools } from '../tools/DrawTools';
-import { LayerPicker } from './LayerPicker';
-import { MapPart } from '../common/MapPart';
-import { MenuDrawer } from './MenuDrawer';
 
-export function MapButtons({ inOneRow }: { inOneRow: boolean }): ReactNode {
+/** On the narrowest phones the five buttons close ranks, down to this length. */
+export const BUTTONS_MIN_LENGTH = 5 * TARGET + 4 * 3;
+const BUTTONS_LENGTH = 5 * TARGET + 4 * space.sm;
+
+interface MapButtonsProps {
+  inOneRow: boolean;
+  onOpen: (overlay: 'menu' | 'layers') => void;
+}
+
+export function MapButtons({ inOneRow, onOpen }: MapButtonsProps): ReactNode {
   const { map, settings, ownship, toasts, handset } = useServices();
-  const [opened, setOpened] = useState<'menu' | 'layers' | null>(null);
   const following = useStore(map.view, (view) => view.following);
   const drawing = useStore(map.store, (state) => state.drawing);
   const trackUp = useSetting('orientation') === 'trackUp';
-  const close = (): void => setOpened(null);
 
   function toggleOrientation(): void {
     handset.haptic('selection');
@@ -32,34 +36,33 @@ export function MapButtons({ inOneRow }: { inOneRow: boolean }): ReactNode {
   }
 
   return (
-    <Through style={inOneRow ? styles.toolsAbove : styles.toolsBeside}>
-      <MapPart name="Drawing tools">{drawing && <DrawTools inOneRow={inOneRow} />}</MapPart>
-      <Through style={[styles.buttons, inOneRow && styles.oneRow]}>
-        <ChartButton label="Menu" icon="menu" onPress={() => setOpened('menu')} />
-        <ChartButton label="Layers" icon="layers" onPress={() => setOpened('layers')} />
-        <ChartButton
-          label="Draw"
-          icon="pencil"
-          on={drawing}
-          onPress={() => map.setDrawing(!drawing)}
-        />
-        <ChartButton
-          label="Track Up"
-          letters={trackUp ? 'TU' : 'NU'}
-          on={trackUp}
-          onPress={toggleOrientation}
-        />
-        <ChartButton label="Center" icon="locate" on={following} onPress={center} />
-      </Through>
-      {opened === 'menu' && <MenuDrawer onClose={close} />}
-      {opened === 'layers' && <LayerPicker onClose={close} />}
+    <Through style={inOneRow ? styles.row : styles.column}>
+      <ChartButton label="Menu" icon="menu" onPress={() => onOpen('menu')} />
+      <ChartButton label="Layers" icon="layers" onPress={() => onOpen('layers')} />
+      <ChartButton
+        label="Draw"
+        icon="pencil"
+        on={drawing}
+        onPress={() => map.setDrawing(!drawing)}
+      />
+      <ChartButton
+        label="Track Up"
+        letters={trackUp ? 'TU' : 'NU'}
+        on={trackUp}
+        onPress={toggleOrientation}
+      />
+      <ChartButton label="Center" icon="locate" on={following} onPress={center} />
     </Through>
   );
 }
 
 const styles = StyleSheet.create({
-  toolsBeside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  toolsAbove: { alignItems: 'flex-end', gap: space.sm },
-  buttons: { gap: space.sm },
-  oneRow: { flexDirection: 'row' },
+  column: { gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    minWidth: BUTTONS_MIN_LENGTH,
+    maxWidth: BUTTONS_LENGTH,
+  },
 });

@@ -8,11 +8,12 @@ import { nmToUnit } from '@/utils/format';
 import { pointsPerNm } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import { roundFigureBelow } from '@/utils/roundFigure';
+import { useControlBox } from '../common/ControlLayer';
 import { Text } from '../common/Text';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 
-const LONGEST_BAR_PT = 110;
+const LONGEST_BAR_PT = 80;
 
 export function ScaleBar({ surface }: { surface: SurfaceHandle }): ReactNode {
   const styles = useStyles();
@@ -27,6 +28,7 @@ export function ScaleBar({ surface }: { surface: SurfaceHandle }): ReactNode {
       role="img"
       aria-label={`Scale: ${length} ${unit}`}
       style={[styles.plate, zooming && styles.untrue]}
+      {...useControlBox()}
     >
       <View style={[styles.bar, { width: length * ptPerUnit }]} />
       <Text variant="label" weight="bold" numeric>
@@ -42,7 +44,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 3,
     borderRadius: radius.badge,
     backgroundColor: colors.glass,
     boxShadow: shadow.low,

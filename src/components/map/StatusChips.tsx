@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNavigator } from '@/hooks/useNavigator';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
@@ -14,7 +13,7 @@ import { SimulatedChip } from '../common/SimulatedChip';
 import { StatusRow } from '../common/StatusRow';
 import { DownloadsChip } from '../downloads/DownloadsChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
-import { PlateChips } from '../plates/PlateChips';
+import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 import { PlacedChip } from '../tools/PlacedChip';
@@ -34,6 +33,7 @@ function StaleChartChip({ surface }: { surface: SurfaceHandle }): ReactNode {
   return <ExpiredChip subject="Chart" editions={shown} overChart />;
 }
 
+/** The gravest first, since the last may be folded away. */
 export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNode {
   const { map, time } = useServices();
   const { openPage } = useNavigator();
@@ -41,13 +41,15 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
   const modelIsOld = useStore(time, ({ now }) => isMagneticModelOld(now));
   const layer = useSetting('layer');
   return (
-    <StatusRow scrolls={useIsShortScreen()}>
-      <SimulatedChip overChart />
+    <StatusRow lead={<SimulatedChip overChart />}>
+      <StaleChartChip surface={surface} />
+      <ExpiredChip subject="Database" editions={usePackagesInUse('database')} overChart />
+      <MapPart name="Plate dates">
+        <ExpiredPlateChip />
+      </MapPart>
       <MapPart name="Placed position">
         <PlacedChip />
       </MapPart>
-      <StaleChartChip surface={surface} />
-      <ExpiredChip subject="Database" editions={usePackagesInUse('database')} overChart />
       {unreadable.map(({ id, region }) => (
         <Chip
           key={id}
@@ -71,11 +73,11 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <MapPart name="TFR status">
         <TfrChip surface={surface} />
       </MapPart>
+      <TrafficChip />
+      <ObstacleChip />
       <MapPart name="Plate shortcuts">
         <PlateChips />
       </MapPart>
-      <TrafficChip />
-      <ObstacleChip />
       <DownloadsChip />
       {layer === 'canadaTopo' && (
         <Chip overChart tone="caution" label="Not an aeronautical chart" />

@@ -19,7 +19,7 @@ export function HeightAboveGround(): ReactNode {
   );
   if (!hasTerrain) return null;
   return (
-    <Text variant="caption" weight="semibold" color="stripLabel" numeric numberOfLines={1}>
+    <Text variant="label" weight="bold" color="stripText" numeric numberOfLines={1}>
       {`${formatWhole(isPlaced ? null : feet)} AGL`}
     </Text>
   );

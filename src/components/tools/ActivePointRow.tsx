@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CHART_TARGET } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
@@ -67,13 +66,13 @@ export function ActivePointRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: CHART_TARGET },
+  row: { flexDirection: 'row' },
   guidance: {
     flex: 1,
     justifyContent: 'center',
-    gap: 3,
-    paddingLeft: 22,
-    paddingVertical: space.sm,
+    gap: 2,
+    paddingLeft: space.lg,
+    paddingBottom: 3,
   },
   figures: {
     flexDirection: 'row',
@@ -84,5 +83,5 @@ const styles = StyleSheet.create({
   },
   // Room for an identifier. With less, the time drops to a second line.
   name: { flexGrow: 1, flexBasis: 48, minWidth: 0 },
-  clear: { width: CHART_TARGET, alignItems: 'center', justifyContent: 'center' },
+  clear: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,8 +4,8 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { InkTools } from './ink/InkTools';
 
-export function DrawTools({ inOneRow }: { inOneRow: boolean }): ReactNode {
+export function DrawTools(): ReactNode {
   const { drawings, map } = useServices();
   useBackButton(useCallback(() => map.setDrawing(false), [map]));
-  return <InkTools drawing={drawings.onChart(useSetting('layer'))} inOneRow={inOneRow} />;
+  return <InkTools drawing={drawings.onChart(useSetting('layer'))} />;
 }

@@ -12,6 +12,8 @@ import { mercator } from '@/utils/mercator';
 export interface MapCardRef {
   kind: 'press' | 'tfr' | 'station' | 'traffic' | 'plate';
   id: string;
+  /** What was tapped, which the card must not cover. */
+  place?: LatLon;
 }
 
 export interface BrokenPart {
@@ -27,7 +29,8 @@ interface MapState {
   dismissedAlerts: string[];
 }
 
-export type MapFocus = { place: LatLon } | { bounds: Bounds };
+/** `withAirplane` follows the airplane, and zooms out until the place shows too. */
+export type MapFocus = { place: LatLon; withAirplane?: boolean } | { bounds: Bounds };
 
 export interface MapService {
   /** Where the map was left. It survives a restart. */
@@ -40,9 +43,10 @@ export interface MapService {
   closeCard(): void;
   setDismissedAlerts(ids: string[]): void;
   reportBroken(part: BrokenPart): Cancel;
-  /** Stops following and moves the map to a place or an area. */
+  /** Shows a place or an area clear of every control and card, until the pilot moves the map. */
   focusOn(focus: MapFocus): void;
-  onFocus(listener: (focus: MapFocus) => void): Cancel;
+  /** Null says that the pilot wants only the airplane again. */
+  onFocus(listener: (focus: MapFocus | null) => void): Cancel;
 }
 
 const VIEW_FORMAT = {
@@ -61,14 +65,17 @@ export function createMapService({ keyValues }: Pick<Ports, 'keyValues'>): MapSe
     broken: [],
     dismissedAlerts: [],
   }));
-  const events = new EventEmitter<{ focus: [MapFocus] }>();
+  const events = new EventEmitter<{ focus: [MapFocus | null] }>();
 
   return {
     view,
     store,
     saveCamera: ({ x, y, scale, bearingDeg }) =>
       view.setState({ camera: { x, y, scale, bearingDeg } }),
-    setFollowing: (following) => view.setState({ following }),
+    setFollowing(following) {
+      view.setState({ following });
+      if (following) events.emit('focus', null);
+    },
     setDrawing: (drawing) => store.setState({ drawing }),
     openCard: (card) => store.setState({ card }),
     closeCard: () => store.setState({ card: null }),
@@ -79,7 +86,7 @@ export function createMapService({ keyValues }: Pick<Ports, 'keyValues'>): MapSe
         store.setState(({ broken }) => ({ broken: broken.filter((other) => other !== part) }));
     },
     focusOn(focus) {
-      view.setState({ following: false });
+      view.setState({ following: 'place' in focus && focus.withAirplane === true });
       events.emit('focus', focus);
     },
     onFocus(listener) {

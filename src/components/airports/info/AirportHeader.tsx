@@ -14,13 +14,15 @@ import { AirportCategory } from '../../weather/AirportCategory';
 import { RestrictionBadge } from '../../common/RestrictionBadge';
 
 export function AirportHeader({ airport }: { airport: AirportDetails }): ReactNode {
-  const { activePoint } = useServices();
+  const { activePoint, map } = useServices();
   const { showMap, showPlates } = useNavigator();
   const course = useCourseTo(airport);
   const airportIdent = airport.ident;
 
   function goDirect(): void {
     activePoint.set(pointOfAirport(airport));
+    map.closeCard();
+    map.focusOn({ place: airport, withAirplane: true });
     showMap();
   }
 

@@ -77,11 +77,9 @@ function Notams({ ident }: AirportMark): ReactNode {
 export function PlateStatus({
   mark,
   shown,
-  inOneRow,
 }: {
   mark: PlateMark;
   shown: ShownPage | null;
-  inOneRow: boolean;
 }): ReactNode {
   const { plates } = useServices();
   const superseded = useStore(plates.opened, (held) => held.superseded);
@@ -89,12 +87,11 @@ export function PlateStatus({
     <Chip overChart tone="caution" icon="warning" label={label} />
   );
   return (
-    <StatusRow scrolls={inOneRow}>
-      <SimulatedChip overChart />
+    <StatusRow lead={<SimulatedChip overChart />}>
+      {shown && <ExpiredChip overChart subject="Plate" editions={[shown.plate.edition]} />}
       <PlacedChip />
       {shown && (
         <>
-          <ExpiredChip overChart subject="Plate" editions={[shown.plate.edition]} />
           {superseded && (
             <Chip
               overChart
@@ -107,11 +104,11 @@ export function PlateStatus({
           {shown.plate.missingFiles > 0 && warning('Part of this procedure is missing')}
           {shown.plate.openAt === null && warning(`No page here names ${mark.airport.ident}`)}
           <AmendedChip notes={shown.notes} />
-          <Notams {...mark.airport} />
-          <PositionChip placement={shown.page.placement} airport={mark.airport} />
         </>
       )}
       <TaxiChip shownPlateId={mark.plateId} />
+      {shown && <PositionChip placement={shown.page.placement} airport={mark.airport} />}
+      {shown && <Notams {...mark.airport} />}
     </StatusRow>
   );
 }

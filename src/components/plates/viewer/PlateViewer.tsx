@@ -71,7 +71,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           mark={mark}
           plate={plate}
           atSides={atSides}
-          status={<PlateStatus inOneRow={atSides && hasCard} mark={mark} shown={shown} />}
+          status={<PlateStatus mark={mark} shown={shown} />}
           pins={<PinRow inOneRow={!atSides} mark={mark} shown={shown} />}
           toolbar={
             <PlateToolbar
@@ -81,7 +81,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
               modes={modes}
             />
           }
-          inkTools={shown && modes.inking && <InkTools drawing={shown.notes.drawing} inOneRow />}
+          inkTools={shown && modes.inking && <InkTools drawing={shown.notes.drawing} />}
           card={hasCard && <SessionCard session={modes.session} />}
           onClearArea={setClear}
         >

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { CHART_TARGET } from '@/constants/layout';
 import { PEN_LOOKS } from '@/constants/pens';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
@@ -26,7 +25,7 @@ interface CommandProps {
 function Command({ label, spokenLabel = label, icon, ...press }: CommandProps): ReactNode {
   return (
     <Touchable aria-label={spokenLabel} style={useStyles().cell} {...press}>
-      <Icon name={icon} />
+      <Icon name={icon} size={17} />
       <Text variant="label" allowFontScaling={false}>
         {label}
       </Text>
@@ -54,26 +53,19 @@ function Swatch({ pen }: { pen: Pen }): ReactNode {
   );
 }
 
-/** Three inks, Undo and Clear: 52 pt thick and 270 long, as a row or a column. */
-export function InkTools({
-  drawing,
-  inOneRow,
-}: {
-  drawing: Drawing;
-  inOneRow: boolean;
-}): ReactNode {
+/** Three inks, Undo and Clear, in a row. */
+export function InkTools({ drawing }: { drawing: Drawing }): ReactNode {
   const styles = useStyles();
   const hasInk = useStore(drawing.store, ({ strokes }) => strokes.length > 0);
   const wasCleared = useStore(drawing.store, ({ cleared }) => cleared.length > 0);
-  const direction = inOneRow && styles.oneRow;
   return (
-    <Through role="toolbar" aria-label="Drawing tools" style={[styles.tools, direction]}>
-      <Glass corner="round" role="radiogroup" aria-label="Ink" style={direction}>
+    <Through role="toolbar" aria-label="Drawing tools" style={[styles.row, styles.tools]}>
+      <Glass corner="round" role="radiogroup" aria-label="Ink" style={styles.row}>
         {PENS.map((pen) => (
           <Swatch key={pen} pen={pen} />
         ))}
       </Glass>
-      <Glass corner="round" style={direction}>
+      <Glass corner="round" style={styles.row}>
         <Command
           label="Undo"
           spokenLabel="Undo drawing"
@@ -88,14 +80,9 @@ export function InkTools({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  tools: { gap: space.sm },
-  oneRow: { flexDirection: 'row' },
-  cell: {
-    width: CHART_TARGET,
-    height: CHART_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  tools: { gap: space.xs },
+  row: { flexDirection: 'row' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 3, borderWidth: 2.5, borderRadius: radius.round, borderColor: colors.clear },
   chosenRing: { borderColor: colors.text },
   blot: { width: 26, height: 26, borderRadius: radius.round },

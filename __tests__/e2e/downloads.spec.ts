@@ -108,7 +108,18 @@ test('Update all is three taps from the map, and the next cycle takes over offli
   await launch(app);
   await app.openFromMenu('Downloads');
   await expect(app.button(/^Update all/)).toBeInViewport({ ratio: 1 });
-  await app.button(/^Update all/).click();
+  await test.step('with no room it says so in sight, and Delete stays', async () => {
+    await app.set({ freeBytes: 100 });
+    await app.button(/^Update all/).click();
+    await expect(card(app, 'Download queue').getByText(/^Not enough storage/)).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(card(app, 'Seattle Sectional')).toContainText('Waiting for the database');
+    await expect(app.button('Delete Seattle Sectional')).toBeEnabled();
+    await app.set({ freeBytes: 1e9 });
+  });
+  // The second tap falls on Pause all.
+  await app.button('Retry all').dblclick({ delay: 20 });
   await expect(card(app, 'Seattle Sectional')).toContainText(
     'Cycle 2702 is downloaded, and takes over on 18 Feb 2027 at 0901Z',
   );

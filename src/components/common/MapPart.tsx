@@ -4,8 +4,10 @@ import type { BrokenPart } from '@/services/map/mapService';
 import { CrashGuard } from './CrashGuard';
 
 function Broken({ name, retry }: BrokenPart): null {
-  const { map } = useServices();
+  const { map, packages } = useServices();
   useEffect(() => map.reportBroken({ name, retry }), [map, name, retry]);
+  // The cause may have been a package that has now been repaired or replaced.
+  useEffect(() => packages.inUse.subscribe(retry), [packages, retry]);
   return null;
 }
 

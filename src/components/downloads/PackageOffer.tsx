@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import type { PackageEntry } from '@/services/packages/overview';
 import { Button } from '../common/Button';
 import { DownloadProgress } from './DownloadProgress';
-import { withSize } from './packageWords';
+import { verbOf, withSize } from './packageWords';
 import { useDownloadRequest } from './useDownloadRequest';
 
-/** The Download button of a package that a screen lacks, and then its progress. */
+/** The Download or Repair button of a package that a screen lacks, and then its progress. */
 export function PackageOffer({ entry }: { entry: PackageEntry }): ReactNode {
   const { request, prompt } = useDownloadRequest();
   const { name, wanted, downloads } = entry;
@@ -14,8 +14,8 @@ export function PackageOffer({ entry }: { entry: PackageEntry }): ReactNode {
     <>
       <Button
         large
-        label={withSize('Download', wanted)}
-        spokenLabel={withSize(`Download ${name}`, wanted)}
+        label={withSize(verbOf(entry), wanted)}
+        spokenLabel={withSize(`${verbOf(entry)} ${name}`, wanted)}
         onPress={() => request(wanted)}
       />
       {prompt}

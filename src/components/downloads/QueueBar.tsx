@@ -25,15 +25,17 @@ function QueueSummary({ downloads, onResume }: QueueSummaryProps): ReactNode {
   const listings = downloads.map(({ listing }) => listing);
   const isRunning = stage === 'active' || stage === 'queued';
   const isStopped = stage === 'failed' || RESUMABLE.includes(stage);
+  // Its own card may be far out of sight.
+  const failed = downloads.find(({ problem }) => problem);
+  const note = isRunning ? 'Keep Isogon open' : formatCount(downloads.length, 'package');
   return (
     <View style={[styles.row, styles.half]}>
-      <View style={styles.fill}>
-        <Text variant="detail" weight="semibold">
-          {STAGE_NAMES[isRunning ? 'active' : stage]}
+      <View role="group" aria-label="Download queue" style={styles.fill}>
+        <Text variant="detail" weight="semibold" color={failed ? 'danger' : 'text'}>
+          {failed?.problem ?? STAGE_NAMES[isRunning ? 'active' : stage]}
         </Text>
         <Text variant="caption" color="secondary" numeric>
-          {formatBytes(total - done)} to go ·{' '}
-          {isRunning ? 'Keep Isogon open' : formatCount(downloads.length, 'package')}
+          {failed ? packageName(failed.listing) : `${formatBytes(total - done)} to go · ${note}`}
         </Text>
       </View>
       {isStopped ? (
@@ -60,15 +62,9 @@ export function QueueBar({ entries }: { entries: PackageEntry[] }): ReactNode {
   const updates = allUpdates(entries);
   const asked = new Set(downloads.map(({ listing }) => listing.id));
   const offersUpdates = updates.some(({ id }) => !asked.has(id));
-  const failed = downloads.find(({ problem }) => problem);
   if (downloads.length === 0 && !offersUpdates) return null;
   return (
     <FooterBar>
-      {failed && (
-        <Text variant="detail" weight="medium" color="danger">
-          {packageName(failed.listing)}: {failed.problem}
-        </Text>
-      )}
       <View style={[styles.row, styles.wrapping]}>
         {downloads.length > 0 && <QueueSummary downloads={downloads} onResume={request} />}
         {offersUpdates && (

@@ -26,7 +26,7 @@ export const SETUP: HelpTopic = {
     },
     {
       title: 'Check before you leave',
-      text: 'Set your destination as the active point while you have internet, so that weather and TFRs are fetched along the way. “Ready to fly?” in Downloads then lists anything missing or out of date.',
+      text: 'Set your destination as the active point while you have internet, so that weather and TFRs are fetched along the way. “Ready to fly?” in Downloads then lists anything missing, damaged or out of date, and any TFR on the way.',
       keywords: 'preflight',
     },
   ],
@@ -50,6 +50,11 @@ export const UPDATES: HelpTopic = {
       title: 'Update everything',
       text: 'Tap the red badge, or Menu, Downloads, Update all. The old edition stays in use until the new one is whole, and a broken download goes on from where it stopped. Keep Isogon open meanwhile.',
       keywords: 'resume failed retry',
+    },
+    {
+      title: 'Repair a damaged package',
+      text: 'A package that cannot be read is marked Damaged in Downloads. Repair fetches it again, and what is sound stays in use meanwhile.',
+      keywords: 'corrupt unreadable',
     },
     {
       title: 'App first, then database',

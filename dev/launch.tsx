@@ -31,7 +31,7 @@ const services: Services = createServices({
     ? createDataApi(apiUrl, world.fetch)
     : {
         ...createFakePackageApi(world),
-        ...createFakeWeatherApi(world, (id) => services.airports.details(id)),
+        ...createFakeWeatherApi(world, () => services.airports),
         ...createFakeGeocodeApi(world),
       },
   clock: world.clock,

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { FEED_LABELS } from '@/constants/weather';
 import { createWeatherService } from '@/services/weather/weatherService';
 import { fakeHandset, fakeNetwork, manualClock, memoryKeyValues, settle } from './fakePorts';
 
@@ -17,6 +18,7 @@ export function weatherRig({
     fetchNotams: [],
     failure: null,
     confirmedAt: null,
+    failing: [],
   };
   const asked = { fetchWeather: [], fetchTfrs: [], fetchNotams: [] };
   const call = (name: string) => async (query: unknown) => {
@@ -25,7 +27,10 @@ export function weatherRig({
     const now = new Date(clock.now()).toISOString();
     return {
       items: server[name],
-      confirmedAt: server.confirmedAt ?? { metars: now, tfrs: now, notams: now },
+      confirmedAt:
+        server.confirmedAt ??
+        Object.fromEntries(Object.keys(FEED_LABELS).map((feed) => [feed, now])),
+      failing: server.failing,
     };
   };
   const needs = {

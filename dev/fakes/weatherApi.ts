@@ -1,6 +1,7 @@
-import type { AirportDetails } from '@/models/airports';
 import { ApiError } from '@/models/apiError';
-import type { WeatherApi } from '@/models/weather';
+import { type Answer, type FeedName, REPORT_FEEDS, type WeatherApi } from '@/models/weather';
+import type { AirportService } from '@/services/airports/airportService';
+import { boundsCentre, boundsContain } from '@/utils/bounds';
 import { toInstant } from '@/utils/weather/reportTime';
 import { mayTouch } from '@/utils/weather/tfrAreas';
 import type { DevWorld } from '../world';
@@ -10,43 +11,41 @@ import { sampleTfrs } from './weather/tfrs';
 
 const LATENCY_MS = 150;
 
-/** Samples dated from the dev clock. `findAirport` gives them real places and runways. */
+/** More than any cell has. */
+const MOST_STATIONS = 150;
+
+/** Samples dated from the dev clock. The airports give them real places and runways. */
 export function createFakeWeatherApi(
   { clock, controls }: Pick<DevWorld, 'clock' | 'controls'>,
-  findAirport: (id: string) => Promise<AirportDetails | null>,
+  airports: () => Pick<AirportService, 'details' | 'nearest'>,
 ): WeatherApi {
-  async function connect(
-    ids: string[] = [],
-  ): Promise<{ now: number; at: string; airports: AirportDetails[] }> {
+  async function answer<Item>(
+    feeds: readonly FeedName[],
+    itemsAt: (now: number) => Item[] | Promise<Item[]>,
+  ): Promise<Answer<Item>> {
     await new Promise<void>((resolve) => clock.after(LATENCY_MS, resolve));
     if (!controls.getState().online) throw new ApiError('unreachable');
-    const airports = (await Promise.all(ids.map(findAirport))).filter(
-      (airport) => airport !== null,
-    );
-    return { now: clock.now(), at: toInstant(clock.now()), airports };
+    const now = clock.now();
+    const confirmedAt = Object.fromEntries(feeds.map((feed) => [feed, toInstant(now)]));
+    return { items: await itemsAt(now), confirmedAt, failing: [] };
   }
 
   return {
-    async fetchWeather(stationIds) {
-      const { now, at, airports } = await connect(stationIds);
-      return {
-        items: airports.flatMap((airport) => sampleReports(airport, now)),
-        confirmedAt: { metars: at, tafs: at, pireps: at, winds: at },
-      };
-    },
-    async fetchTfrs(bounds) {
-      const { now, at } = await connect();
-      return {
-        items: sampleTfrs(now).filter((tfr) => mayTouch(tfr, bounds)),
-        confirmedAt: { tfrs: at, notams: at },
-      };
-    },
-    async fetchNotams(locations) {
-      const { now, at, airports } = await connect(locations);
-      return {
-        items: airports.flatMap((airport) => sampleNotams(airport, now)),
-        confirmedAt: { tfrs: at, notams: at },
-      };
-    },
+    fetchWeather: (bounds) =>
+      answer(REPORT_FEEDS, async (now) => {
+        const near = await airports().nearest(boundsCentre(bounds), MOST_STATIONS, {
+          withWeather: true,
+        });
+        return near
+          .filter((airport) => boundsContain(bounds, airport))
+          .flatMap((airport) => sampleReports(airport, now));
+      }),
+    fetchTfrs: (bounds) =>
+      answer(['tfrs', 'notams'], (now) => sampleTfrs(now).filter((tfr) => mayTouch(tfr, bounds))),
+    fetchNotams: (locations) =>
+      answer(['tfrs', 'notams'], async (now) => {
+        const found = await Promise.all(locations.map(airports().details));
+        return found.flatMap((airport) => (airport ? sampleNotams(airport, now) : []));
+      }),
   };
 }

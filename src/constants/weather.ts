@@ -1,4 +1,4 @@
-import type { FlightCategory } from '@/models/weather';
+import type { FeedName, FlightCategory } from '@/models/weather';
 import type { ColorName } from './theme';
 import { HOUR_MS } from './units';
 
@@ -9,6 +9,16 @@ export const PIREP_RADIUS_NM = 100;
 
 /** How far round the airplane "no TFRs here" reaches. */
 export const TFR_RADIUS_NM = 100;
+
+/** Each is plural, and may open a sentence. */
+export const FEED_LABELS: Record<FeedName, string> = {
+  metars: 'METARs',
+  tafs: 'TAFs',
+  pireps: 'PIREPs',
+  winds: 'Winds aloft',
+  tfrs: 'TFRs',
+  notams: 'NOTAMs',
+};
 
 export const CATEGORY_FILLS: Record<FlightCategory, ColorName> = {
   VFR: 'goodFill',

@@ -3,12 +3,17 @@ import { useStore } from 'zustand';
 import { SECOND_MS } from '@/constants/units';
 import type { Airport } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
-import type { WeatherReport } from '@/models/weather';
-import { type NotamList, UNKNOWN_LIST } from '@/services/weather/notamCache';
-import { notamLocation } from '@/services/weather/prefetch';
+import type { ReportFeed, WeatherReport } from '@/models/weather';
+import { areaKey, cellAt, WEATHER_GRID } from '@/services/weather/coarseAreas';
+import { checkAreas, type SourceCheck } from '@/services/weather/coverage';
+import type { HeldNotam } from '@/services/weather/heldNotam';
+import { UNKNOWN_LIST } from '@/services/weather/notamCache';
+import { notamCell, notamLocation } from '@/services/weather/notamFetcher';
 import { stationReport } from '@/services/weather/selectors';
 import type { WeatherService } from '@/services/weather/weatherService';
+import { boundsAround } from '@/utils/bounds';
 import { distanceNm } from '@/utils/geodesy';
+import { isStale } from '@/utils/weather/age';
 import { hasEnded } from '@/utils/weather/schedule';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
@@ -23,35 +28,54 @@ export function useWeatherNow(): number {
 /** Keeps these fetched for as long as the caller is mounted. */
 export function useWanted(name: FetcherName, keys: (string | null)[]): void {
   const fetcher = useServices().weather.fetchers[name];
-  const joined = keys.filter(Boolean).join('\n');
+  const joined = [...new Set(keys)].filter(Boolean).join('\n');
   useEffect(() => (joined ? fetcher.want(joined.split('\n')) : undefined), [fetcher, joined]);
 }
 
-export function useIsFetching(name: FetcherName, key: string | null): boolean {
-  const { status } = useServices().weather.fetchers[name];
-  return useStore(status, ({ pending }) => key !== null && pending.has(key));
+/** Keeps the reports of every station at these places fetched. */
+export function useWeatherAt(places: LatLon[]): void {
+  useWanted(
+    'stations',
+    places.map((place) => areaKey(cellAt(WEATHER_GRID, place))),
+  );
 }
 
+export function useIsFetching(name: FetcherName): boolean {
+  return useStore(useServices().weather.fetchers[name].status, ({ pending }) => pending.size > 0);
+}
+
+export function useSourceCheck(feed: ReportFeed, places: LatLon[]): SourceCheck {
+  const areas = useStore(useServices().weather.sourceStore, (byFeed) => byFeed[feed]);
+  const spots = places.map((place) => boundsAround(place, 0));
+  return checkAreas(areas ?? [], spots, useWeatherNow());
+}
+
+/** What is held. `useWeatherAt` has it fetched. */
 export function useStationReport(
   stationId: string | null,
   kind: 'metar' | 'taf',
 ): WeatherReport | undefined {
-  useWanted('stations', [stationId]);
   return useStore(useServices().weather.reportStore, (reports) =>
     stationReport(reports, stationId, kind),
   );
 }
 
 /** Those that have not ended. */
-export function useAirportNotams(airport: Airport): NotamList {
-  const location = notamLocation(airport);
+export function useAirportNotams(airport: Airport): { notams: HeldNotam[]; check: SourceCheck } {
+  const { fetchers, notamStore } = useServices().weather;
   const now = useWeatherNow();
-  useWanted('notams', [location]);
-  const list = useStore(
-    useServices().weather.notamStore,
-    (lists) => lists.get(location ?? '') ?? UNKNOWN_LIST,
-  );
-  return { ...list, notams: list.notams.filter((notam) => !hasEnded(notam, now)) };
+  useEffect(() => fetchers.notams.keepFor([airport]), [fetchers, airport]);
+  useWanted('notams', [notamCell(airport)]);
+  const {
+    notams,
+    checkedAt,
+    failing = false,
+  } = useStore(notamStore, (lists) => lists.get(notamLocation(airport) ?? '') ?? UNKNOWN_LIST);
+  const stale = checkedAt !== null && isStale(checkedAt, now);
+  return {
+    notams: notams.filter((notam) => !hasEnded(notam, now)),
+    check: { confirmedAt: checkedAt, stale, failing },
+  };
 }
 
 /** The position, or the last one known. It changes only after a move of `stepNm`. */

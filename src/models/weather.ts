@@ -69,6 +69,8 @@ export const notamSchema = z.object({
   id: z.string(),
   /** The FAA id of the airport or centre. Empty when the source gives none. */
   location: z.string(),
+  /** The postal code of a TFR's state, where the source lists one. */
+  state: z.string().optional(),
   /** A TFR's kind and place, where the source lists them. */
   title: z.string().nullable(),
   text: z.string(),
@@ -92,23 +94,35 @@ export interface Receipt {
   receivedAt: number;
 }
 
-export type FeedName = 'metars' | 'tafs' | 'pireps' | 'winds' | 'tfrs' | 'notams';
+/** The feeds behind `/wx`. */
+export const REPORT_FEEDS = ['metars', 'tafs', 'pireps', 'winds'] as const;
+export type ReportFeed = (typeof REPORT_FEEDS)[number];
+export type FeedName = ReportFeed | 'tfrs' | 'notams';
 
 /** Lists `<feed>=<instant>`, or `<feed>=never`, for each feed behind an answer. */
 export const CONFIRMED_HEADER = 'sources-confirmed';
 
+/** Lists the feeds that may be missing something for this answer. Absent when there is none. */
+export const FAILING_HEADER = 'sources-failing';
+
 /** The most stations or locations that one request may name. */
 export const MAX_IDS_PER_REQUEST = 100;
 
-export interface Answer<Item> {
-  items: Item[];
+/** What an answer says of the feeds behind it. */
+export interface FeedStates {
   /** When the backend last heard from each feed. One that is absent is unknown, not empty. */
   confirmedAt: Partial<Record<FeedName, Instant>>;
+  /** Those that have failed since. */
+  failing: string[];
+}
+
+export interface Answer<Item> extends FeedStates {
+  items: Item[];
 }
 
 export interface WeatherApi {
-  /** Each station's METAR, TAF and winds aloft, and the PIREPs near any of them. */
-  fetchWeather(stationIds: string[]): Promise<Answer<WeatherReport>>;
+  /** The METARs, TAFs, winds aloft and PIREPs of the box. */
+  fetchWeather(bounds: Bounds): Promise<Answer<WeatherReport>>;
   /** The TFRs that touch the box, and every TFR that has no shape. */
   fetchTfrs(bounds: Bounds): Promise<Answer<Notam>>;
   /** The NOTAMs of these airports, by FAA or ICAO id. */

@@ -3,7 +3,9 @@ import { notamSchema, weatherReportSchema } from '@/models/weather';
 import { createDataApi } from '@/native/api/dataApi';
 import { createAirportService } from '@/services/airports/airportService';
 import { createDatabaseService } from '@/services/database/databaseService';
+import { keyBounds } from '@/services/weather/coarseAreas';
 import { pirepsAlong, stationReport, windsNear } from '@/services/weather/selectors';
+import { boundsContain } from '@/utils/bounds';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
 import { systemClock } from '@/utils/systemClock';
 import { readReport } from '@/utils/weather/readReport';
@@ -22,9 +24,17 @@ const apis = {};
 let backend, phone, database, airports;
 
 beforeAll(async () => {
-  const metars = ['KSEA', 'PHLI', 'PANC', 'K42J'].map((id) =>
-    metarRecord(`METAR ${id} 071753Z 10SM CLR`),
-  );
+  const stations = {
+    KSEA: [47.44, -122.31],
+    PHLI: [21.98, -159.34],
+    PANC: [61.17, -150.03],
+    K42J: [29.84, -82.05],
+  };
+  const metars = Object.entries(stations).map(([id, [latitude, longitude]]) => ({
+    ...metarRecord(`METAR ${id} 071753Z 10SM CLR`),
+    latitude,
+    longitude,
+  }));
   backend = await feedBackend({ ...madeFeeds(), [PATHS.metars]: bulkFile('METAR', metars) });
   const wanted = readSquawkAirports().filter(
     ({ state, faaId }) => state === 'WA' || ['LIH', 'ANC', '42J'].includes(faaId),
@@ -41,7 +51,7 @@ beforeAll(async () => {
   apis.real = createDataApi(await backend.listen(), send);
   apis.fake = createFakeWeatherApi(
     { clock: { ...systemClock, now: () => Date.parse(NOW) }, controls },
-    airports.details,
+    () => airports,
   );
 });
 afterEach(() => controls.setState({ online: true }));
@@ -51,12 +61,17 @@ afterAll(async () => {
 });
 
 describe.each(['real', 'fake'])('the %s WeatherApi', (name) => {
-  test('gives all four kinds of report, and nothing for an unknown station', async () => {
-    const { items, confirmedAt } = await apis[name].fetchWeather(['KSEA', 'ZZZZ']);
+  test('gives all four kinds of report for a box, and none from outside it', async () => {
+    const { items, confirmedAt, failing } = await apis[name].fetchWeather(
+      keyBounds('-123,45,-119,49'),
+    );
     expect(new Set(items.map((item) => weatherReportSchema.parse(item).kind))).toEqual(
       new Set(['metar', 'taf', 'pirep', 'winds']),
     );
-    expect(items.filter(({ stationId }) => !stationId.endsWith('SEA'))).toEqual([]);
+    expect(
+      items.filter(({ place }) => place?.lat < 44 || place?.lon < -124 || place?.lon > -118),
+    ).toEqual([]);
+    expect(failing).toEqual([]);
     expect(confirmedAt).toEqual({ metars: NOW, tafs: NOW, pireps: NOW, winds: NOW });
   });
 
@@ -110,8 +125,25 @@ test('stations and NOTAMs are fetched for both ends of a flight and the way betw
   rig.ownship.store.setState({ position: await airports.details('BFI') });
   rig.activePoint.store.setState({ point: await airports.details('GEG') });
   await rig.wait(1);
-  expect(rig.asked.fetchWeather).toEqual([expect.arrayContaining(['KBFI', 'KEAT', 'KGEG'])]);
-  expect(rig.asked.fetchNotams).toEqual([expect.arrayContaining(['BFI', 'EAT', 'GEG'])]);
+  for (const ident of ['BFI', 'EAT', 'GEG']) {
+    const airport = await airports.details(ident);
+    expect(rig.asked.fetchWeather.some((box) => boundsContain(box, airport))).toBe(true);
+    expect(rig.weather.notamStore.getState().get(ident).checkedAt).toEqual(expect.any(Number));
+  }
+});
+
+test('flights whose ends lie 100 nm apart in the same squares send the very same requests', async () => {
+  async function requestsOf(from: string, to: string) {
+    const rig = weatherRig({ database, airports });
+    rig.ownship.store.setState({ position: await airports.details(from) });
+    await rig.wait(1);
+    rig.activePoint.store.setState({ point: await airports.details(to) });
+    await rig.wait(1);
+    return rig.asked;
+  }
+  const requests = await requestsOf('PLU', 'GEG');
+  expect(requests.fetchNotams.flat()).toEqual(expect.arrayContaining(['PLU', 'BLI', 'GEG']));
+  expect(await requestsOf('BLI', '63S')).toEqual(requests);
 });
 
 test('ADS-B PIREPs and winds are placed from the VOR that they name', async () => {

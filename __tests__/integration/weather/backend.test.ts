@@ -46,6 +46,14 @@ describe('/wx', () => {
     },
   );
 
+  test('gives a box its stations and those just outside it, its PIREPs, and winds once a degree', async () => {
+    const kindsIn = async (bbox: string) =>
+      (await backend.get(`/wx?bbox=${bbox}`)).json().map(({ kind }) => kind);
+    expect(await kindsIn('-123,45,-119,49')).toEqual(['metar', 'taf', 'metar', 'winds', 'pirep']);
+    expect(await kindsIn('-122.1,45,-119,49')).toEqual(['metar', 'taf', 'metar']);
+    expect(await kindsIn('-119,45,-115,49')).toEqual([]);
+  });
+
   test('keeps the last report of a station that falls silent, at its own age', async () => {
     await backend.settled();
     backend.mirror.served[PATHS.metars] = bulkFile('METAR', [
@@ -219,7 +227,8 @@ describe('serving', () => {
   });
 
   test.each([
-    ['/wx', 'station takes identifiers'],
+    ['/wx', 'either station or bbox'],
+    ['/wx?bbox=1,2,3', 'west,south,east,north'],
     ['/wx?station=', 'station takes identifiers'],
     ['/wx?station=K/SEA', 'station takes identifiers'],
     [`/wx?station=${Array.from({ length: 101 }, (_, index) => `K${index}`)}`, 'at most 100'],

@@ -4,7 +4,7 @@ import { gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { SECOND_MS } from '@/constants/units';
 import type { Clock } from '@/models/ports';
-import { CONFIRMED_HEADER, type FeedName } from '@/models/weather';
+import { CONFIRMED_HEADER, FAILING_HEADER, type FeedName } from '@/models/weather';
 import { toInstant } from '@/utils/weather/reportTime';
 import type { Feed } from './feed';
 
@@ -26,6 +26,24 @@ const MAX_CACHED_BYTES = 32e6;
 /** What an entry costs beside its body, so that many empty answers are bounded too. */
 const ENTRY_BYTES = 1000;
 const MIN_GZIP_BYTES = 1400;
+
+/** When each feed was last confirmed for an answer, and which may be missing something for it. */
+function stateHeaders(
+  feeds: Feed<unknown>[],
+  own: FeedAnswer['confirmedAt'] = {},
+): Record<string, string> {
+  const confirmed: string[] = [];
+  const failing: string[] = [];
+  for (const { name, snapshot, status } of feeds) {
+    const { [name]: at = snapshot().confirmedAt } = own;
+    confirmed.push(`${name}=${at === null ? 'never' : toInstant(at)}`);
+    if (at === null || at !== snapshot().confirmedAt || status().isDown) failing.push(name);
+  }
+  return {
+    [CONFIRMED_HEADER]: confirmed.join(', '),
+    ...(failing.length > 0 && { [FAILING_HEADER]: failing.join(', ') }),
+  };
+}
 
 /** Answers from feeds alone. Each answer is built once, until one of them changes. */
 export function feedRoute(
@@ -49,32 +67,31 @@ export function feedRoute(
   }
 
   function build(query: unknown): ReadyAnswer {
-    const { items, confirmedAt: own = {} } = answer(query);
+    const { items, confirmedAt } = answer(query);
     const json = Buffer.from(JSON.stringify(items));
-    const confirmed = feeds
-      .map(({ name, snapshot }) => {
-        const { [name]: confirmedAt = snapshot().confirmedAt } = own;
-        return `${name}=${confirmedAt === null ? 'never' : toInstant(confirmedAt)}`;
-      })
-      .join(', ');
-    // The tag covers the confirmations, since not every cache renews headers on a 304.
-    const digest = createHash('sha1').update(confirmed).update(json).digest('base64url');
+    const states = stateHeaders(feeds, confirmedAt);
+    // The tag covers these too, since not every cache renews headers on a 304.
+    const digest = createHash('sha1')
+      .update(JSON.stringify(states))
+      .update(json)
+      .digest('base64url');
     const headers = {
       'content-type': 'application/json; charset=utf-8',
       'cache-control': 'public, max-age=0, s-maxage=30',
       vary: 'accept-encoding',
       etag: `W/"${digest}"`,
-      [CONFIRMED_HEADER]: confirmed,
+      ...states,
     };
     return { json, headers };
   }
 
   function readyAnswer({ url, query }: FastifyRequest): ReadyAnswer {
-    const changed = feeds.some((feed, index) => feed.snapshot() !== builtFrom[index]);
+    const sources = feeds.flatMap((feed) => [feed.snapshot(), feed.status().isDown]);
+    const changed = sources.some((source, index) => source !== builtFrom[index]);
     if (changed || cachedBytes > MAX_CACHED_BYTES) {
       answers.clear();
       cachedBytes = 0;
-      builtFrom = feeds.map((feed) => feed.snapshot());
+      builtFrom = sources;
     }
     let ready = answers.get(url);
     if (!ready) {

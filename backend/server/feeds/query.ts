@@ -1,4 +1,5 @@
 import { z, type ZodType } from 'zod';
+import type { Bounds } from '@/models/geo';
 import { MAX_IDS_PER_REQUEST } from '@/models/weather';
 
 /** Fastify answers with its status and message. */
@@ -11,6 +12,17 @@ export function parseQuery<Query>(schema: ZodType<Query>, query: unknown): Query
   if (result.success) return result.data;
   throw new BadQuery(result.error.issues[0].message);
 }
+
+const BBOX_HINT = 'bbox takes west,south,east,north in degrees, such as -123,47,-121,48';
+const lon = z.number(BBOX_HINT).min(-180, BBOX_HINT).max(180, BBOX_HINT);
+const lat = z.number(BBOX_HINT).min(-90, BBOX_HINT).max(90, BBOX_HINT);
+
+export const bboxSchema: ZodType<Bounds> = z
+  .string(BBOX_HINT)
+  .transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN)))
+  .pipe(z.tuple([lon, lat, lon, lat], BBOX_HINT))
+  .transform(([west, south, east, north]) => ({ west, south, east, north }))
+  .refine(({ south, north }) => south <= north, BBOX_HINT);
 
 /** Identifiers in any letter case, parted by commas or spaces, or as a repeated parameter. */
 export function idList(parameter: string): ZodType<string[]> {

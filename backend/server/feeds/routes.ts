@@ -25,11 +25,7 @@ export const feedRoutes: FastifyPluginAsync<ServerContext> = async (server, cont
   server.addHook('preClose', async () => shutdown.abort());
   server.addHook('onClose', () => Promise.all(all.map((feed) => feed.stopped())));
 
-  const weather = answerWeather(feeds);
-  server.get(
-    '/wx',
-    feedRoute([metars, tafs, pireps, winds], context.clock, (query) => ({ items: weather(query) })),
-  );
+  server.get('/wx', feedRoute([metars, tafs, pireps, winds], context.clock, answerWeather(feeds)));
   server.get('/notams', feedRoute([tfrs, notams], context.clock, answerNotams(feeds)));
 
   // It stays 200 through an upstream outage, since the app reads it as "the internet is there".

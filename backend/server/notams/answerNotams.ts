@@ -8,26 +8,16 @@ import { mayTouch } from '@/utils/weather/tfrAreas';
 import type { Feeds } from '../feeds/createFeeds';
 import { derived } from '../feeds/feed';
 import type { FeedAnswer } from '../feeds/feedRoute';
-import { BadQuery, idList, parseQuery } from '../feeds/query';
+import { BadQuery, bboxSchema, idList, parseQuery } from '../feeds/query';
 import type { NmsNotice } from './aixm';
 import { centreBounds } from './centres';
 import { tfrsWithin } from './tfrsWithin';
 
 const MAX_NOTAMS = 20_000;
-const BBOX_HINT = 'bbox takes west,south,east,north in degrees, such as -123,47,-121,48';
-
-const lon = z.number(BBOX_HINT).min(-180, BBOX_HINT).max(180, BBOX_HINT);
-const lat = z.number(BBOX_HINT).min(-90, BBOX_HINT).max(90, BBOX_HINT);
 
 const querySchema = z
   .object({
-    bbox: z
-      .string(BBOX_HINT)
-      .transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN)))
-      .pipe(z.tuple([lon, lat, lon, lat], BBOX_HINT))
-      .transform(([west, south, east, north]): Bounds => ({ west, south, east, north }))
-      .refine(({ south, north }) => south <= north, BBOX_HINT)
-      .optional(),
+    bbox: bboxSchema.optional(),
     only: z.literal('tfrs', 'only takes "tfrs"').optional(),
     location: idList('location').optional(),
   })

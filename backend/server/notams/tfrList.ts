@@ -22,11 +22,15 @@ export const tfrListSchema = z.array(rowSchema.catch(rowSchema.parse({}))).trans
 );
 
 /** What a row says of its TFR. */
-export function unreadNotam({ notam_id, type, facility, description }: TfrRow, now: number): Notam {
+export function unreadNotam(
+  { notam_id, type, facility, state, description }: TfrRow,
+  now: number,
+): Notam {
   const place = description.replace(/,\s*(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day, .*/s, '').trim();
   return {
     id: notam_id,
     location: facility,
+    state,
     title: place ? `${type}: ${place}` : type,
     text: `${description || type}. The FAA lists this TFR, but its details could not be read. (INCMPL)`,
     issuedAt: toInstant(now),

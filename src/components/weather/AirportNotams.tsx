@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useAirportNotams, useIsFetching, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
-import { notamLocation } from '@/services/weather/prefetch';
+import type { SourceCheck } from '@/services/weather/coverage';
+import { notamLocation } from '@/services/weather/notamFetcher';
 import { formatAge } from '@/utils/age';
-import { isStale } from '@/utils/weather/age';
 import { groupNotams } from '@/utils/weather/notamGroups';
 import { formatWhen } from '@/utils/weather/wording';
 import { Banner } from '../common/Banner';
@@ -14,18 +14,12 @@ import { LoadingView, StateView } from '../common/StateView';
 import { FetchNotice } from './FetchNotice';
 import { NotamRow } from './notices/NotamRow';
 
-function NoNotams({
-  airport,
-  checkedAt,
-}: {
-  airport: Airport;
-  checkedAt: number | null;
-}): ReactNode {
+function NoNotams({ airport, check }: { airport: Airport; check: SourceCheck }): ReactNode {
   const now = useWeatherNow();
   const location = notamLocation(airport);
-  const fetching = useIsFetching('notams', location);
-  if (checkedAt !== null) {
-    const stale = isStale(checkedAt, now);
+  const fetching = useIsFetching('notams');
+  const { confirmedAt: checkedAt, stale, failing } = check;
+  if (checkedAt !== null && !failing) {
     return (
       <StateView
         icon={stale ? 'time' : 'checkmark-circle'}
@@ -35,10 +29,12 @@ function NoNotams({
       />
     );
   }
-  if (fetching) return <LoadingView label="Getting NOTAMs" />;
-  const cause = location
-    ? `No list has been received for ${airport.ident}.`
-    : 'Isogon has NOTAMs for US airports only.';
+  if (location && fetching && !failing) return <LoadingView label="Getting NOTAMs" />;
+  const lack =
+    checkedAt === null
+      ? `No list has been received for ${airport.ident}.`
+      : `${airport.ident} had none ${formatAge(checkedAt, now)}, but may have some now.`;
+  const cause = location ? lack : 'Isogon has NOTAMs for US airports only.';
   return (
     <StateView
       icon="help-circle"
@@ -50,15 +46,15 @@ function NoNotams({
 }
 
 export function AirportNotams({ airport }: { airport: Airport }): ReactNode {
-  const { notams, checkedAt } = useAirportNotams(airport);
+  const { notams, check } = useAirportNotams(airport);
   return (
     <View style={styles.groups}>
-      <FetchNotice of="notams" />
-      {notams.length === 0 && <NoNotams airport={airport} checkedAt={checkedAt} />}
-      {notams.length > 0 && checkedAt === null && (
+      <FetchNotice of="notams" checks={{ notams: check }} />
+      {notams.length === 0 && <NoNotams airport={airport} check={check} />}
+      {notams.length > 0 && check.confirmedAt === null && (
         <Banner
           tone="caution"
-          message="This list may not be whole. ADS-B leaves out NOTAMs over 30 days old."
+          message={`This list may not be whole.${notams.some(({ source }) => source === 'adsb') ? ' ADS-B leaves out NOTAMs over 30 days old.' : ''}`}
         />
       )}
       {groupNotams(notams).map(([title, group]) => (

@@ -8,12 +8,12 @@ import type { Airport } from '@/models/airports';
 import { windsNear } from '@/services/weather/selectors';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { AirportCategory } from './AirportCategory';
-import { FetchNotice } from './FetchNotice';
+import { StationCategory } from './AirportCategory';
 import { MetarEssentials, MetarText, NoReport } from './reports/MetarView';
 import { RunwayWinds } from './reports/RunwayWinds';
 import { TafView } from './reports/TafView';
 import { WindsTable } from './reports/WindsTable';
+import { ReportsNotice } from './ReportsNotice';
 import { useFieldStation } from './useFieldStation';
 
 export function AirportWeather({ airport }: { airport: Airport }): ReactNode {
@@ -24,11 +24,11 @@ export function AirportWeather({ airport }: { airport: Airport }): ReactNode {
   if (isLoading) return null;
   return (
     <View style={styles.cards}>
-      <FetchNotice of="stations" />
+      <ReportsNotice places={[airport]} />
       <Card
         title={stationId ? `METAR at ${stationId}` : 'METAR'}
         icon="partly-sunny-outline"
-        accessory={<AirportCategory airport={{ weatherStationId: stationId }} />}
+        accessory={<StationCategory stationId={stationId} />}
       >
         {borrowedFrom && (
           <Text variant="detail" weight="medium" color="caution">

@@ -4,30 +4,42 @@ import { useStore } from 'zustand';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useServices } from '@/hooks/useServices';
-import type { FetcherName } from '@/hooks/useWeather';
+import { type FetcherName, useWeatherNow } from '@/hooks/useWeather';
+import { type SourceChecks, sourceNotice } from '@/services/weather/sourceNotice';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
+const ICONS = { failed: 'alert-circle', adsb: 'radio', offline: 'cloud-offline' } as const;
+
+interface FetchNoticeProps {
+  of: FetcherName;
+  /** The state of each kind of report that follows. */
+  checks: SourceChecks;
+}
+
 /** Says why what follows is not being refreshed. Offline is normal in flight, so it is quiet. */
-export function FetchNotice({ of }: { of: FetcherName }): ReactNode {
+export function FetchNotice({ of, checks }: FetchNoticeProps): ReactNode {
   const styles = useStyles();
-  const fetcher = useServices().weather.fetchers[of];
-  const { online, problem, pending } = useStore(fetcher.status);
-  if (online && !problem) return null;
-  const color = online ? 'caution' : 'secondary';
+  const { fetchers, adsbStore } = useServices().weather;
+  const fetcher = fetchers[of];
+  const status = useStore(fetcher.status);
+  const notice = sourceNotice(status, checks, useStore(adsbStore).heardAt, useWeatherNow());
+  if (!notice) return null;
+  const hasFailed = notice.kind === 'failed';
+  const color = hasFailed ? 'caution' : 'secondary';
   return (
-    <View role="status" style={[styles.notice, online && styles.failed]}>
-      <Icon name={online ? 'alert-circle' : 'cloud-offline'} size={18} color={color} />
+    <View role="status" style={[styles.notice, hasFailed && styles.failed]}>
+      <Icon name={ICONS[notice.kind]} size={18} color={color} />
       <Text variant="detail" weight="medium" color={color} style={styles.words}>
-        {online ? `${problem}.` : 'Offline. Showing what was last received.'}
+        {notice.message}
       </Text>
-      {online && (
+      {hasFailed && (
         <Button
           look="plain"
           tone="caution"
           label="Retry"
-          disabled={pending.size > 0}
+          disabled={status.pending.size > 0}
           onPress={() => void fetcher.refresh()}
         />
       )}

@@ -9,7 +9,7 @@ import { Banner } from '../common/Banner';
 import { Hairline } from '../common/ListGroup';
 import { Text } from '../common/Text';
 import { CardFrame } from '../common/CardFrame';
-import { AirportCategory } from './AirportCategory';
+import { StationCategory } from './AirportCategory';
 import { MetarEssentials, MetarText, NoReport } from './reports/MetarView';
 import { TafView } from './reports/TafView';
 import { useFieldStation } from './useFieldStation';
@@ -28,7 +28,7 @@ function FieldCard({ airport }: { airport: Airport }): ReactNode {
       label="Airport weather"
       title={airport.ident}
       subtitle={airport.name}
-      badge={<AirportCategory airport={{ weatherStationId: stationId }} />}
+      badge={<StationCategory stationId={stationId} />}
       actions={[
         { label: 'All weather', icon: 'partly-sunny', onPress: open('weather') },
         { label: 'NOTAMs', icon: 'document-text', onPress: open('notams') },

@@ -1,21 +1,36 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '@/constants/units';
+import { TFR_RADIUS_NM } from '@/constants/weather';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useWanted, useWeatherNow } from '@/hooks/useWeather';
-import { checkedAt } from '@/services/weather/tfrCoverage';
-import { areaKey } from '@/services/weather/weatherService';
+import type { Viewport } from '@/models/camera';
+import { boxAlong } from '@/services/weather/coarseAreas';
+import { checkAreas, isCurrent, type SourceCheck } from '@/services/weather/coverage';
 import { formatAge } from '@/utils/age';
-import { visibleBounds } from '@/utils/groundView';
-import { isStale } from '@/utils/weather/age';
+import { pointsPerNm, visibleBounds } from '@/utils/groundView';
+import { mercator } from '@/utils/mercator';
 import { Chip } from '../common/Chip';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 
 /** The flight's own area is kept fresher than this, so a view within it costs no request. */
 const ASK_AFTER_MS = 10 * MINUTE_MS;
+
+/** The reach goes in doublings, so that neither the view's size nor its turning shows in a request. */
+function boxAroundView(view: Viewport): string {
+  const radiusNm = Math.hypot(view.width, view.height) / pointsPerNm(view, mercator);
+  const doublings = Math.max(0, Math.ceil(Math.log2(radiusNm / TFR_RADIUS_NM)));
+  return boxAlong([mercator.toGround(view)], TFR_RADIUS_NM * 2 ** doublings);
+}
+
+function describe({ confirmedAt, stale, failing }: SourceCheck, now: number): string {
+  if (confirmedAt === null) return 'unknown';
+  if (stale) return `stale, ${formatAge(confirmedAt, now)}`;
+  return failing ? 'may be missing' : formatAge(confirmedAt, now);
+}
 
 /** The age of what is known about TFRs in all of the view. */
 export function TfrChip({ surface }: { surface: SurfaceHandle }): ReactNode {
@@ -24,19 +39,16 @@ export function TfrChip({ surface }: { surface: SurfaceHandle }): ReactNode {
   const now = useWeatherNow();
   const drawn = useSetting('showTfrs');
   const areas = useStore(useServices().weather.tfrStore, (state) => state.areas);
-  const confirmedAt = checkedAt(areas, visibleBounds(view, 0));
-  const isDue = view.width > 0 && (confirmedAt === null || now - confirmedAt > ASK_AFTER_MS);
-  useWanted('tfrs', [isDue ? areaKey(visibleBounds(view, view.width)) : null]);
+  const check = checkAreas(areas, [visibleBounds(view, 0)], now);
+  const isDue = !isCurrent(check) || now - (check.confirmedAt ?? 0) > ASK_AFTER_MS;
+  useWanted('tfrs', [isDue && view.width > 0 ? boxAroundView(view) : null]);
 
-  const stale = confirmedAt !== null && isStale(confirmedAt, now);
-  const age =
-    confirmedAt === null ? 'unknown' : `${stale ? 'stale, ' : ''}${formatAge(confirmedAt, now)}`;
   return (
     <Chip
       overChart
       icon="shield-half"
-      tone={confirmedAt === null || stale || !drawn ? 'caution' : undefined}
-      label={`TFRs ${drawn ? age : 'hidden'}`}
+      tone={isCurrent(check) && drawn ? undefined : 'caution'}
+      label={`TFRs ${drawn ? describe(check, now) : 'hidden'}`}
       onPress={() => openPage('Weather', { tab: 'tfrs' })}
     />
   );

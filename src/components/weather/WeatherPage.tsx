@@ -5,7 +5,6 @@ import { useParams } from '@/hooks/useParams';
 import type { WeatherTab } from '@/models/routes';
 import { Choice } from '../common/Choice';
 import { Page } from '../common/Page';
-import { FetchNotice } from './FetchNotice';
 import { AirportsTab } from './page/AirportsTab';
 import { PirepsTab } from './page/PirepsTab';
 import { RefreshButton } from './page/RefreshButton';
@@ -49,7 +48,6 @@ export function WeatherPage(): ReactNode {
   return (
     <Page title="Weather" pinned={tabs} scrolls={false}>
       <ScrollView key={tab} tabIndex={0} contentContainerStyle={styles.content}>
-        <FetchNotice of={tab === 'tfrs' ? 'tfrs' : 'stations'} />
         <Tab {...focus} />
       </ScrollView>
     </Page>

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { useWanted, useWeatherNow } from '@/hooks/useWeather';
+import { useWeatherAt, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import { bestLender } from '@/services/weather/selectors';
 import { formatAway } from '@/utils/weather/wording';
@@ -30,10 +30,7 @@ export function useFieldStation(airport: Airport): FieldStation {
     ),
   );
   const neighbours = lookup.status === 'ready' ? lookup.value : [];
-  useWanted(
-    'stations',
-    neighbours.map(({ weatherStationId }) => weatherStationId),
-  );
+  useWeatherAt([airport, ...neighbours]);
   const lender = useStore(weather.reportStore, (reports) => bestLender(reports, neighbours, now));
 
   if (!lender)

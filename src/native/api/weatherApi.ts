@@ -1,8 +1,10 @@
 import { z, type ZodType } from 'zod';
+import type { Bounds } from '@/models/geo';
 import { instantSchema } from '@/models/time';
 import {
   type Answer,
   CONFIRMED_HEADER,
+  FAILING_HEADER,
   notamSchema,
   type WeatherApi,
   weatherReportSchema,
@@ -11,6 +13,8 @@ import type { HttpClient } from './httpClient';
 
 const reportsSchema = z.array(weatherReportSchema);
 const notamsSchema = z.array(notamSchema);
+
+const bbox = ({ west, south, east, north }: Bounds): string => [west, south, east, north].join();
 
 export function createWeatherApi(http: HttpClient): WeatherApi {
   async function ask<Item>(
@@ -23,13 +27,13 @@ export function createWeatherApi(http: HttpClient): WeatherApi {
       .split(',')
       .map((entry) => entry.trim().split('='))
       .filter(([, at]) => instantSchema.safeParse(at).success);
-    return { items, confirmedAt: Object.fromEntries(confirmations) };
+    const failing = headers.get(FAILING_HEADER)?.match(/\w+/g) ?? [];
+    return { items, confirmedAt: Object.fromEntries(confirmations), failing };
   }
 
   return {
-    fetchWeather: (stationIds) => ask('wx', { station: stationIds.join() }, reportsSchema),
-    fetchTfrs: ({ west, south, east, north }) =>
-      ask('notams', { bbox: [west, south, east, north].join(), only: 'tfrs' }, notamsSchema),
+    fetchWeather: (bounds) => ask('wx', { bbox: bbox(bounds) }, reportsSchema),
+    fetchTfrs: (bounds) => ask('notams', { bbox: bbox(bounds), only: 'tfrs' }, notamsSchema),
     fetchNotams: (locations) => ask('notams', { location: locations.join() }, notamsSchema),
   };
 }

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@/constants/units';
 import type { Cancel, Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { errorMessage } from '@/utils/errorMessage';
+import { inBatches } from '@/utils/inBatches';
 
 export interface FetchStatus {
   /** The keys that are being asked for. */
@@ -12,27 +13,35 @@ export interface FetchStatus {
   online: boolean;
 }
 
-/** Keeps fresh whatever is wanted, in as few requests as it can. */
+/** Keeps fresh whatever is wanted, with one request for each key however many want it. */
 export interface Fetcher {
   status: Readable<FetchStatus>;
   want(keys: string[]): Cancel;
   /** Asks at once for these keys, or for all that is wanted. It never rejects. */
   refresh(keys?: string[]): Promise<void>;
+  /** Has these asked for again as soon as they are wanted. */
+  expire(keys: string[]): void;
 }
 
-interface Job {
+export type FetcherNeeds = Pick<Ports, 'clock' | 'network' | 'handset'>;
+
+interface Job<Result> {
   refreshMs: number;
-  keysPerRequest: number;
-  request(keys: string[]): Promise<void>;
+  fetch(key: string): Promise<Result>;
+  /** Takes the answers that came together, so that they are saved once. */
+  keep(answers: [key: string, result: Result][]): void;
+  /** An answer that is not whole is asked for again sooner, as a failed request is. */
+  isWhole(result: Result): boolean;
 }
 
 /** Long enough for the rows of a list to share one request. */
 const GATHER_MS = 30;
 const RETRY_MS = 30 * SECOND_MS;
+const REQUESTS_AT_ONCE = 4;
 
-export function createFetcher(
-  { clock, network, handset }: Pick<Ports, 'clock' | 'network' | 'handset'>,
-  { refreshMs, keysPerRequest, request }: Job,
+export function createFetcher<Result>(
+  { clock, network, handset }: FetcherNeeds,
+  { refreshMs, fetch, keep, isWhole }: Job<Result>,
 ): Fetcher {
   const status = createStore<FetchStatus>(() => ({
     pending: new Set(),
@@ -41,32 +50,52 @@ export function createFetcher(
   }));
   const wishes = new Set<{ keys: string[] }>();
   // Wall time, since the monotonic clock stops while the phone sleeps.
-  const answeredAt = new Map<string, number>();
+  const attempts = new Map<string, { at: number; failures: number }>();
   const inFlight = new Map<string, Promise<string | null>>();
   let isGathering = false;
   let inForeground = true;
 
   const wanted = (): string[] => [...wishes].flatMap(({ keys }) => keys);
 
+  function noteAttempt(key: string, succeeded: boolean): void {
+    const failures = succeeded ? 0 : (attempts.get(key)?.failures ?? 0) + 1;
+    attempts.set(key, { at: clock.now(), failures });
+  }
+
+  /** The wait doubles with each failure, up to the usual period. */
+  function isDue(key: string): boolean {
+    const { at = -Infinity, failures = 0 } = attempts.get(key) ?? {};
+    const waitMs = failures > 0 ? (2 ** (failures - 1) - 0.5) * RETRY_MS : refreshMs;
+    return Math.abs(clock.now() - at) >= Math.min(waitMs, refreshMs);
+  }
+
+  /** Resolves with why a request failed, if any did. */
   async function ask(keys: string[]): Promise<string | null> {
-    try {
-      await request(keys);
-      for (const key of keys) answeredAt.set(key, clock.now());
-      return null;
-    } catch (error) {
-      return errorMessage(error);
+    const whole = new Set<string>();
+    let problem: string | null = null;
+    for (const batch of inBatches(keys, REQUESTS_AT_ONCE)) {
+      const answers: [string, Result][] = [];
+      (await Promise.allSettled(batch.map((key) => fetch(key)))).forEach((outcome, index) => {
+        if (outcome.status === 'fulfilled') answers.push([batch[index], outcome.value]);
+        else problem ??= errorMessage(outcome.reason);
+      });
+      // A server that answers none of these is not waited for again for each of the rest.
+      if (answers.length === 0) break;
+      keep(answers);
+      for (const [key, result] of answers) if (isWhole(result)) whole.add(key);
     }
+    for (const key of keys) noteAttempt(key, whole.has(key));
+    return problem;
   }
 
   async function refresh(keys = wanted()): Promise<void> {
-    // Sorted, so that pilots near each other ask alike and the order gives no position away.
-    const fresh = [...new Set(keys)].filter((key) => !inFlight.has(key)).sort();
-    for (let start = 0; start < fresh.length; start += keysPerRequest) {
-      const batch = fresh.slice(start, start + keysPerRequest);
-      const asking = ask(batch).finally(() => batch.forEach((key) => inFlight.delete(key)));
-      for (const key of batch) inFlight.set(key, asking);
-    }
     if (keys.length === 0) return;
+    // Sorted, so that the order gives no position away.
+    const fresh = [...new Set(keys)].filter((key) => !inFlight.has(key)).sort();
+    const asking = ask(fresh)
+      .catch(errorMessage)
+      .finally(() => fresh.forEach((key) => inFlight.delete(key)));
+    for (const key of fresh) inFlight.set(key, asking);
     status.setState({ pending: new Set(inFlight.keys()) });
     const problems = await Promise.all(keys.map((key) => inFlight.get(key)));
     status.setState({ pending: new Set(inFlight.keys()), problem: problems.find(Boolean) ?? null });
@@ -74,15 +103,15 @@ export function createFetcher(
 
   function fetchDue(): void {
     isGathering = false;
-    for (const [key, at] of answeredAt)
-      if (Math.abs(clock.now() - at) >= refreshMs) answeredAt.delete(key);
-    if (inForeground && network.current().online)
-      void refresh(wanted().filter((key) => !answeredAt.has(key)));
+    const keys = new Set(wanted());
+    for (const key of attempts.keys()) if (!keys.has(key) && isDue(key)) attempts.delete(key);
+    if (inForeground && network.current().online) void refresh([...keys].filter(isDue));
   }
 
   clock.every(RETRY_MS, fetchDue);
   network.onChange(({ online }) => {
     status.setState({ online });
+    for (const [key, { failures }] of attempts) if (failures > 0) attempts.delete(key);
     fetchDue();
   });
   handset.onForegroundChange((isInForeground) => {
@@ -93,6 +122,7 @@ export function createFetcher(
   return {
     status,
     refresh,
+    expire: (keys) => keys.forEach((key) => attempts.delete(key)),
     want(keys) {
       const wish = { keys };
       wishes.add(wish);

@@ -2,12 +2,16 @@ import { z } from 'zod';
 import type { Answer, Notam } from '@/models/weather';
 import type { Readable } from '@/stores/readable';
 import { groupBy } from '@/utils/groupBy';
+import { laterOf } from '@/utils/weather/age';
+import { feedState } from './coverage';
 import { type HeldNotam, heldNotamSchema, hold, isWithdrawn, withNotams } from './heldNotam';
 import { type CacheNeeds, createSavedCache } from './savedCache';
 
 const listSchema = z.object({
   /** When the whole list was last known. Null when it never was, whatever ADS-B has added. */
   checkedAt: z.number().nullable(),
+  /** The feed was failing at the last answer. */
+  failing: z.boolean().optional(),
   notams: z.array(heldNotamSchema),
 });
 export type NotamList = z.infer<typeof listSchema>;
@@ -16,9 +20,15 @@ export type NotamList = z.infer<typeof listSchema>;
 export type NotamLists = ReadonlyMap<string, NotamList>;
 type Entry = [location: string, list: NotamList];
 
+/** An answer, and the airports whose whole lists it holds. */
+export interface AnsweredLists {
+  locations: string[];
+  answer: Answer<Notam>;
+}
+
 export interface NotamCache {
   store: Readable<NotamLists>;
-  addAnswer(locations: string[], answer: Answer<Notam>): void;
+  addAnswers(answers: AnsweredLists[]): void;
   hear(notam: HeldNotam): void;
   cancel(id: string): void;
 }
@@ -34,6 +44,7 @@ const MAX_NOTAMS = 2500;
 
 /** An airport's list is kept or dropped whole. */
 function withLists(held: NotamLists, entries: Entry[]): NotamLists {
+  if (entries.length === 0) return held;
   const lists = new Map(held);
   for (const [location, list] of entries) {
     lists.delete(location);
@@ -46,7 +57,24 @@ function withLists(held: NotamLists, entries: Entry[]): NotamLists {
   return lists;
 }
 
+/** The lists that an answer changes. */
+function answered(lists: NotamLists, { locations, answer }: AnsweredLists, now: number): Entry[] {
+  const feed = feedState(answer, 'notams');
+  const { confirmedAt, failing } = feed;
+  const byLocation = groupBy(answer.items, ({ location }) => location);
+  return locations.flatMap((location): Entry[] => {
+    const held = lists.get(location) ?? UNKNOWN_LIST;
+    // The same answer again would bring back what ADS-B has cancelled since.
+    if (!failing && !held.failing && held.checkedAt === confirmedAt) return [];
+    const listed = (byLocation.get(location) ?? []).map((notam) => hold(notam, confirmedAt));
+    const standing = held.notams.filter((notam) => !isWithdrawn(notam, listed, feed, now));
+    const checkedAt = laterOf(held.checkedAt ?? 0, confirmedAt ?? 0, now) || null;
+    return [[location, { checkedAt, failing, notams: withNotams(standing, listed, now) }]];
+  });
+}
+
 export function createNotamCache(needs: CacheNeeds): NotamCache {
+  const { clock } = needs;
   const { store, update, hear } = createSavedCache<NotamLists, Entry[], HeldNotam>(needs, {
     format: FORMAT,
     restore: (saved) => new Map(saved),
@@ -54,8 +82,8 @@ export function createNotamCache(needs: CacheNeeds): NotamCache {
     addHeard(lists, heard) {
       const entries = [...groupBy(heard, ({ location }) => location)].map(
         ([location, copies]): Entry => {
-          const { checkedAt, notams } = lists.get(location) ?? UNKNOWN_LIST;
-          return [location, { checkedAt, notams: withNotams(notams, copies) }];
+          const list = lists.get(location) ?? UNKNOWN_LIST;
+          return [location, { ...list, notams: withNotams(list.notams, copies, clock.now()) }];
         },
       );
       return withLists(lists, entries);
@@ -65,22 +93,13 @@ export function createNotamCache(needs: CacheNeeds): NotamCache {
   return {
     store,
     hear,
-    addAnswer(locations, { items, confirmedAt: feeds }) {
-      const confirmedAt = feeds.notams ? Date.parse(feeds.notams) : null;
-      const byLocation = groupBy(items, ({ location }) => location);
-      const answered = (location: string, { checkedAt, notams } = UNKNOWN_LIST): Entry => {
-        const listed = (byLocation.get(location) ?? []).map((notam) => hold(notam, confirmedAt));
-        const standing = notams.filter((notam) => !isWithdrawn(notam, listed, confirmedAt));
-        const latest = Math.max(checkedAt ?? 0, confirmedAt ?? 0) || null;
-        return [location, { checkedAt: latest, notams: withNotams(standing, listed) }];
-      };
+    addAnswers: (answers) =>
       update((lists) =>
         withLists(
           lists,
-          locations.map((location) => answered(location, lists.get(location))),
+          answers.flatMap((answer) => answered(lists, answer, clock.now())),
         ),
-      );
-    },
+      ),
     cancel: (id) =>
       update((lists) => {
         const entries = [...lists]
@@ -89,7 +108,7 @@ export function createNotamCache(needs: CacheNeeds): NotamCache {
             location,
             { ...list, notams: list.notams.filter((notam) => notam.id !== id) },
           ]);
-        return entries.length === 0 ? lists : withLists(lists, entries);
+        return withLists(lists, entries);
       }),
   };
 }

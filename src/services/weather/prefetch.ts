@@ -1,13 +1,12 @@
-import { TFR_RADIUS_NM } from '@/constants/weather';
 import type { Airport } from '@/models/airports';
-import type { Bounds, LatLon } from '@/models/geo';
+import type { LatLon } from '@/models/geo';
 import type { Cancel } from '@/models/ports';
 import { distanceNm } from '@/utils/geodesy';
+import { pointsAlong } from '@/utils/pointsAlong';
 import type { ActivePointService } from '../activePoint/activePointService';
-import type { AirportFilter, AirportService } from '../airports/airportService';
+import type { AirportService } from '../airports/airportService';
 import type { DatabaseService } from '../database/databaseService';
 import type { OwnshipService } from '../ownship/ownshipService';
-import { boundsAroundAll, pointsAlong } from './tfrCoverage';
 
 export interface PrefetchNeeds {
   activePoint: Pick<ActivePointService, 'store'>;
@@ -16,58 +15,37 @@ export interface PrefetchNeeds {
   ownship: Pick<OwnshipService, 'store'>;
 }
 
-/** What a flight will need once it has no internet. */
-export interface Briefing {
-  stations: string[];
-  locations: string[];
-  area: Bounds;
-}
-
 const REPLAN_NM = 10;
 const STEP_NM = 40;
 /** A long flight is sampled more coarsely. */
 const MAX_STEPS = 20;
 
 /** How many airports are taken at the start, at the end and at each step between. */
-const STATIONS = { start: 30, end: 12, between: 4 };
-const LOCATIONS = { start: 12, end: 6, between: 2 };
+const COUNTS = { start: 12, end: 6, between: 2 };
 
-/** The FAA's id for a field's NOTAMs. Null abroad, where the backend's list is not known to be whole. */
-export function notamLocation({ faaId, country }: Airport): string | null {
-  return country === 'US' ? faaId : null;
-}
-
-export async function planBriefing(
+/** The public airports whose NOTAMs a flight may need once it has no internet. */
+export async function airportsAlong(
   airports: PrefetchNeeds['airports'],
   route: LatLon[],
-): Promise<Briefing> {
+): Promise<Airport[]> {
   const points = pointsAlong(route, STEP_NM);
   const stride = Math.ceil(points.length / MAX_STEPS);
-
-  async function near(counts: typeof STATIONS, only: AirportFilter): Promise<Airport[]> {
-    const lookups = points.flatMap((point, index) => {
-      if (index === 0) return airports.nearest(point, counts.start, only);
-      if (index === points.length - 1) return airports.nearest(point, counts.end, only);
-      return index % stride === 0 ? airports.nearest(point, counts.between, only) : [];
-    });
-    // TFRs need no database, and the screens that do say when it is missing.
-    const results = await Promise.allSettled(lookups);
-    return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
-  }
-
-  const reporting = await near(STATIONS, { withWeather: true });
-  const usable = await near(LOCATIONS, { publicUse: true });
-  return {
-    stations: reporting.flatMap((airport) => airport.weatherStationId ?? []),
-    locations: usable.flatMap((airport) => notamLocation(airport) ?? []),
-    area: boundsAroundAll(points, TFR_RADIUS_NM + 2 * REPLAN_NM),
-  };
+  const near = (point: LatLon, count: number): Promise<Airport[]> =>
+    airports.nearest(point, count, { publicUse: true });
+  const lookups = points.flatMap((point, index) => {
+    if (index === 0) return near(point, COUNTS.start);
+    if (index === points.length - 1) return near(point, COUNTS.end);
+    return index % stride === 0 ? near(point, COUNTS.between) : [];
+  });
+  // Weather and TFRs need no database, and the screens that do say when it is missing.
+  const results = await Promise.allSettled(lookups);
+  return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
 }
 
-/** Keeps wanting a briefing for where the airplane is and the way to the active point. */
+/** Keeps wanting reports for where the airplane is and the way to the active point. */
 export function followFlight(
   { activePoint, airports, database, ownship }: PrefetchNeeds,
-  want: (briefing: Briefing) => Cancel,
+  want: (route: LatLon[], airports: Airport[]) => Cancel,
 ): void {
   let planned: LatLon[] = [];
   let letGo: Cancel | undefined;
@@ -82,10 +60,10 @@ export function followFlight(
     if (route.length === 0 || (isSame && !always)) return;
 
     planned = route;
-    const briefing = await planBriefing(airports, route);
+    const found = await airportsAlong(airports, route);
     if (planned !== route) return;
     letGo?.();
-    letGo = want(briefing);
+    letGo = want(route, found);
   }
 
   ownship.store.subscribe(() => void replan(false));

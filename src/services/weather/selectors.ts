@@ -5,26 +5,24 @@ import { ringContains } from '@/utils/bounds';
 import { pointGap } from '@/utils/camera';
 import { distanceNm } from '@/utils/geodesy';
 import { mercator } from '@/utils/mercator';
+import { pointsAlong } from '@/utils/pointsAlong';
 import { nearestOnOutline } from '@/utils/polygon';
-import { hasExpired, isReportStale, isStale } from '@/utils/weather/age';
+import { hasExpired, isReportStale } from '@/utils/weather/age';
 import { stationKey } from '@/utils/weather/merge';
 import { nextSpan } from '@/utils/weather/schedule';
 import { mayTouch, ringsOf } from '@/utils/weather/tfrAreas';
+import { checkAreas, type SourceCheck } from './coverage';
 import type { Reports } from './reportCache';
 import type { TfrState } from './tfrCache';
-import { checkedAt, pointsAlong } from './tfrCoverage';
 
-export interface TfrCheck {
-  /** Epoch milliseconds. Null when some of the way has never been checked. */
-  confirmedAt: number | null;
-  stale: boolean;
+export interface TfrCheck extends SourceCheck {
   /** Drawn TFRs near the way that have not ended. */
   count: number;
 }
 
 const WINDS_REACH_NM = 150;
 
-/** The whole report if there is one, else a cut-off copy. */
+/** The newest METAR, or the whole TAF if there is one, else a cut-off copy. */
 export function stationReport(
   reports: Reports,
   stationId: string | null,
@@ -37,7 +35,7 @@ export function stationReport(
   );
 }
 
-/** A later report that came cut off, and so is shown beside the whole one. */
+/** A later TAF that came cut off, and so is shown beside the whole one. */
 export function laterCutOff(
   reports: Reports,
   { stationId, kind, observedAt }: WeatherReport,
@@ -85,17 +83,10 @@ export function pirepsAlong(
 }
 
 export function checkTfrs({ tfrs, areas }: TfrState, boxes: Bounds[], now: number): TfrCheck {
-  const times = boxes.map((box) => checkedAt(areas, box));
-  const confirmedAt =
-    times.length > 0 && times.every((at) => at !== null) ? Math.min(...times) : null;
   const near = tfrs.filter(
     (tfr) => tfr.shape && nextSpan(tfr, now) && boxes.some((box) => mayTouch(tfr, box)),
   );
-  return {
-    confirmedAt,
-    stale: confirmedAt !== null && isStale(confirmedAt, now),
-    count: near.length,
-  };
+  return { ...checkAreas(areas, boxes, now), count: near.length };
 }
 
 /** The point of a TFR's outline that is nearest to a place, or the place itself from inside. */

@@ -1,11 +1,18 @@
 import { z } from 'zod';
-import { type Bounds, boundsSchema } from '@/models/geo';
+import type { Bounds } from '@/models/geo';
 import type { Answer, Notam } from '@/models/weather';
 import type { Readable } from '@/stores/readable';
 import { mayTouch } from '@/utils/weather/tfrAreas';
-import { type HeldNotam, heldNotamSchema, hold, isWithdrawn, withNotams } from './heldNotam';
+import { type CheckedArea, checkedAreaSchema, feedState, withArea } from './coverage';
+import {
+  hasEndedByBoth,
+  type HeldNotam,
+  heldNotamSchema,
+  hold,
+  isWithdrawn,
+  withNotams,
+} from './heldNotam';
 import { type CacheNeeds, createSavedCache } from './savedCache';
-import { type CheckedArea, checkedAt } from './tfrCoverage';
 
 export interface TfrState {
   tfrs: HeldNotam[];
@@ -25,13 +32,12 @@ const FORMAT = {
   version: 1,
   schema: z.object({
     tfrs: z.array(heldNotamSchema),
-    areas: z.array(z.object({ bounds: boundsSchema, confirmedAt: z.number() })),
+    areas: z.array(checkedAreaSchema),
   }),
 };
 
 /** Several times the national list. */
 const MAX_TFRS = 500;
-const MAX_AREAS = 60;
 
 function bounded({ tfrs, areas }: TfrState): TfrState {
   if (tfrs.length <= MAX_TFRS) return { tfrs, areas };
@@ -42,36 +48,32 @@ function bounded({ tfrs, areas }: TfrState): TfrState {
   return { tfrs: newestFirst, areas: whole };
 }
 
-function withArea(areas: CheckedArea[], area: CheckedArea): CheckedArea[] {
-  const needed = areas.filter((old) => (checkedAt([area], old.bounds) ?? 0) < old.confirmedAt);
-  return [...needed, area].slice(-MAX_AREAS);
-}
-
 export function createTfrCache(needs: CacheNeeds): TfrCache {
+  const { clock } = needs;
   const { store, update, hear } = createSavedCache<TfrState, TfrState, HeldNotam>(needs, {
     format: FORMAT,
     restore: (saved) => saved ?? { tfrs: [], areas: [] },
     toSaved: (state) => state,
-    addHeard: ({ tfrs, areas }, heard) => bounded({ tfrs: withNotams(tfrs, heard), areas }),
+    addHeard: ({ tfrs, areas }, heard) =>
+      bounded({ tfrs: withNotams(tfrs, heard, clock.now()), areas }),
   });
 
   return {
     store,
     hear,
-    addAnswer(bounds, { items, confirmedAt: feeds }) {
-      const confirmedAt = feeds.tfrs ? Date.parse(feeds.tfrs) : null;
-      update(({ tfrs, areas }) => {
-        const standing = tfrs.filter(
-          (tfr) => !(mayTouch(tfr, bounds) && isWithdrawn(tfr, items, confirmedAt)),
-        );
-        return bounded({
-          tfrs: withNotams(
-            standing,
-            items.map((tfr) => hold(tfr, confirmedAt)),
-          ),
-          areas: confirmedAt === null ? areas : withArea(areas, { bounds, confirmedAt }),
-        });
-      });
+    addAnswer(bounds, answer) {
+      const feed = feedState(answer, 'tfrs');
+      const now = clock.now();
+      const listed = answer.items.map((tfr) => hold(tfr, feed.confirmedAt));
+      const stands = (tfr: HeldNotam): boolean =>
+        !hasEndedByBoth(tfr, feed.confirmedAt, now) &&
+        !(mayTouch(tfr, bounds) && isWithdrawn(tfr, listed, feed, now));
+      update(({ tfrs, areas }) =>
+        bounded({
+          tfrs: withNotams(tfrs.filter(stands), listed, now),
+          areas: withArea(areas, { bounds, ...feed }, now),
+        }),
+      );
     },
     cancel: (id) =>
       update((state) => {

@@ -1,25 +1,27 @@
-import { MINUTE_MS } from '@/constants/units';
-import type { Bounds, LatLon } from '@/models/geo';
+import { createStore } from 'zustand/vanilla';
+import { MINUTE_MS, SECOND_MS } from '@/constants/units';
+import { TFR_RADIUS_NM } from '@/constants/weather';
+import type { Airport } from '@/models/airports';
+import type { LatLon } from '@/models/geo';
 import type { Ports } from '@/models/ports';
-import {
-  MAX_IDS_PER_REQUEST,
-  type Notam,
-  type WeatherApi,
-  type WeatherReport,
-} from '@/models/weather';
+import { type Notam, REPORT_FEEDS, type WeatherApi, type WeatherReport } from '@/models/weather';
 import type { Readable } from '@/stores/readable';
 import { boundsAround } from '@/utils/bounds';
+import { pointsAlong } from '@/utils/pointsAlong';
 import { reportKey } from '@/utils/weather/merge';
 import type { DatabaseService } from '../database/databaseService';
+import { boxAlong, cellsAlong, keyBounds, NOTAM_GRID, WEATHER_GRID } from './coarseAreas';
+import { feedState } from './coverage';
 import { createFetcher, type Fetcher } from './fetcher';
 import { hold } from './heldNotam';
 import { createNotamCache, type NotamLists } from './notamCache';
+import { createNotamFetcher, type NotamFetcher } from './notamFetcher';
 import { placeOf } from './placeReports';
-import { followFlight, planBriefing, type PrefetchNeeds } from './prefetch';
+import { airportsAlong, followFlight, type PrefetchNeeds } from './prefetch';
 import { createReportCache, type Reports } from './reportCache';
 import { checkTfrs, type TfrCheck } from './selectors';
+import { type AreasByFeed, createSourceAreas } from './sourceAreas';
 import { createTfrCache, type TfrState } from './tfrCache';
-import { pointsAlong, wholeDegrees } from './tfrCoverage';
 
 export type { TfrCheck };
 
@@ -32,10 +34,14 @@ export interface WeatherIntake {
 
 export interface WeatherService extends WeatherIntake {
   reportStore: Readable<Reports>;
+  /** Where each of `REPORT_FEEDS` has been checked, for `checkAreas`. */
+  sourceStore: Readable<AreasByFeed>;
   notamStore: Readable<NotamLists>;
   tfrStore: Readable<TfrState>;
-  /** Their keys are station ids, NOTAM locations and `areaKey`s. */
-  fetchers: Record<'stations' | 'notams' | 'tfrs', Fetcher>;
+  /** When ADS-B last brought anything, since launch. */
+  adsbStore: Readable<{ heardAt: number | null }>;
+  /** Their keys are coarse areas. */
+  fetchers: { stations: Fetcher; notams: NotamFetcher; tfrs: Fetcher };
   tfrsAlong(route: LatLon[]): TfrCheck;
   /** Fetches TFRs, weather and NOTAMs for the way. It never rejects. */
   refreshAlong(route: LatLon[]): Promise<void>;
@@ -47,64 +53,64 @@ interface Needs extends PrefetchNeeds, Pick<Ports, 'clock' | 'handset' | 'keyVal
 }
 
 const CORRIDOR_NM = 25;
-
-export const areaKey = (bounds: Bounds): string => JSON.stringify(wholeDegrees(bounds));
+const HEARD_STEP_MS = 20 * SECOND_MS;
 
 export function createWeatherService(needs: Needs): WeatherService {
   const { api, airports, clock, database } = needs;
   const reports = createReportCache(needs);
+  const sources = createSourceAreas(needs);
   const notams = createNotamCache(needs);
   const tfrs = createTfrCache(needs);
+  const adsbStore = createStore<{ heardAt: number | null }>(() => ({ heardAt: null }));
 
   const fetchers = {
     stations: createFetcher(needs, {
       refreshMs: 5 * MINUTE_MS,
-      keysPerRequest: MAX_IDS_PER_REQUEST,
-      async request(ids) {
-        const { items, confirmedAt } = await api.fetchWeather(ids);
-        reports.add(items);
-        if (items.length === 0 && !confirmedAt.metars)
-          throw new Error('Weather is unavailable from the server');
+      fetch: (key) => api.fetchWeather(keyBounds(key)),
+      keep(answers) {
+        reports.add(answers.flatMap(([, { items }]) => items));
+        sources.add(REPORT_FEEDS, answers);
       },
+      isWhole: (answer) => !REPORT_FEEDS.some((feed) => feedState(answer, feed).failing),
     }),
-    notams: createFetcher(needs, {
-      refreshMs: 10 * MINUTE_MS,
-      keysPerRequest: MAX_IDS_PER_REQUEST,
-      async request(locations) {
-        const answer = await api.fetchNotams(locations);
-        if (answer.confirmedAt.notams || answer.items.length > 0)
-          notams.addAnswer(locations, answer);
-        if (!answer.confirmedAt.notams) throw new Error('NOTAMs are unavailable from the server');
-      },
-    }),
+    notams: createNotamFetcher(needs, notams),
     tfrs: createFetcher(needs, {
       refreshMs: 5 * MINUTE_MS,
-      keysPerRequest: 1,
-      async request([key]) {
-        const bounds: Bounds = JSON.parse(key);
-        const answer = await api.fetchTfrs(bounds);
-        tfrs.addAnswer(bounds, answer);
-        if (!answer.confirmedAt.tfrs) throw new Error('TFRs are unavailable from the server');
-      },
+      fetch: (key) => api.fetchTfrs(keyBounds(key)),
+      keep: (answers) => answers.forEach(([key, answer]) => tfrs.addAnswer(keyBounds(key), answer)),
+      isWhole: (answer) => !feedState(answer, 'tfrs').failing,
     }),
   };
 
-  followFlight(needs, ({ stations, locations, area }) => {
-    const wishes = [
-      fetchers.stations.want(stations),
-      fetchers.notams.want(locations),
-      fetchers.tfrs.want([areaKey(area)]),
-    ];
+  /** With no airports there is no database, and only TFRs can be shown. */
+  const keysAlong = (route: LatLon[], found: Airport[]): [Fetcher, string[]][] => [
+    [fetchers.stations, found.length > 0 ? cellsAlong(WEATHER_GRID, route) : []],
+    [fetchers.notams, found.length > 0 ? cellsAlong(NOTAM_GRID, route) : []],
+    [fetchers.tfrs, [boxAlong(route, TFR_RADIUS_NM)]],
+  ];
+
+  followFlight(needs, (route, found) => {
+    const wishes = keysAlong(route, found).map(([fetcher, keys]) => fetcher.want(keys));
+    wishes.push(fetchers.notams.keepFor(found));
     return () => wishes.forEach((letGo) => letGo());
   });
 
+  function noteHeard(): void {
+    const now = clock.now();
+    if (Math.abs(now - (adsbStore.getState().heardAt ?? 0)) >= HEARD_STEP_MS)
+      adsbStore.setState({ heardAt: now });
+  }
+
   return {
     reportStore: reports.store,
+    sourceStore: sources.store,
     notamStore: notams.store,
     tfrStore: tfrs.store,
+    adsbStore,
     fetchers,
 
     receiveReport(report) {
+      noteHeard();
       const needsPlace = (report.kind === 'pirep' || report.kind === 'winds') && !report.place;
       if (!needsPlace || reports.store.getState().get(reportKey(report))?.place)
         return reports.hear(report);
@@ -113,7 +119,10 @@ export function createWeatherService(needs: Needs): WeatherService {
         () => reports.hear(report),
       );
     },
-    receiveNotam: (notam) => (notam.isTfr ? tfrs : notams).hear(hold(notam, clock.now())),
+    receiveNotam(notam) {
+      noteHeard();
+      (notam.isTfr ? tfrs : notams).hear(hold(notam, clock.now()));
+    },
     cancelNotam(id) {
       tfrs.cancel(id);
       notams.cancel(id);
@@ -127,12 +136,10 @@ export function createWeatherService(needs: Needs): WeatherService {
     },
     async refreshAlong(route) {
       if (route.length === 0) return;
-      const { stations, locations, area } = await planBriefing(airports, route);
-      await Promise.all([
-        fetchers.stations.refresh(stations),
-        fetchers.notams.refresh(locations),
-        fetchers.tfrs.refresh([areaKey(area)]),
-      ]);
+      const found = await airportsAlong(airports, route);
+      const letGo = fetchers.notams.keepFor(found);
+      await Promise.all(keysAlong(route, found).map(([fetcher, keys]) => fetcher.refresh(keys)));
+      letGo();
     },
   };
 }

@@ -1,6 +1,10 @@
+import { MINUTE_MS } from '@/constants/units';
 import { STALE_AFTER_MS } from '@/constants/weather';
 import type { WeatherReport } from '@/models/weather';
 import { isAheadOfClock } from '../age';
+
+/** More than the time between two pulls of a feed that is working. */
+const CLOCKS_AGREE_MS = 10 * MINUTE_MS;
 
 /** An observation ages from when it was made, and a forecast from when it was last confirmed. */
 export function agesFrom({ kind, observedAt, fetchedAt }: WeatherReport): number {
@@ -9,6 +13,12 @@ export function agesFrom({ kind, observedAt, fetchedAt }: WeatherReport): number
 
 export const isStale = (at: number, now: number): boolean =>
   now - at > STALE_AFTER_MS || isAheadOfClock(at, now);
+
+/** The later of two confirmations, unless both clocks now show that the held one is yet to come. */
+export function laterOf(heldAt: number, newAt: number, now: number): number {
+  const wasMisdated = isAheadOfClock(heldAt, now) && Math.abs(newAt - now) < CLOCKS_AGREE_MS;
+  return wasMisdated ? newAt : Math.max(heldAt, newAt);
+}
 
 export const hasExpired = ({ valid }: WeatherReport, now: number): boolean =>
   valid !== null && Date.parse(valid.to) <= now;

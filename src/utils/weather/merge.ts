@@ -1,17 +1,22 @@
 import { HOUR_MS } from '@/constants/units';
 import type { Notam, WeatherReport } from '@/models/weather';
-import { isCutOff } from './readReport';
+import { isAheadOfClock } from '../age';
+import { isCutOff, isCutOffBeforeRemarks } from './readReport';
+import { resolveDayTime, toDayTime, toInstant } from './reportTime';
 import { ringsOf } from './tfrAreas';
 
 export const stationKey = (stationId: string, kind: string, cutOff: boolean): string =>
   `${stationId} ${kind}${cutOff ? ' cut off' : ''}`;
 
-/** Reports with one key replace each other. A cut-off text has its own, so it replaces no whole one. */
+/**
+ * Reports with one key replace each other. A cut-off TAF has its own, since the whole one before it
+ * still tells the later hours. A METAR is outdated by a newer one, however little of that came.
+ */
 export function reportKey({ kind, stationId, raw, observedAt, valid }: WeatherReport): string {
   // The sources head a PIREP differently, and agree from its location on.
   if (kind === 'pirep') return `${observedAt} ${raw.replace(/^.*?\/OV|\s/g, '')}`;
   if (kind === 'winds') return `${stationId} winds ${valid?.from}`;
-  return stationKey(stationId, kind, isCutOff(raw));
+  return stationKey(stationId, kind, kind === 'taf' && isCutOffBeforeRemarks(raw));
 }
 
 /** A garbled day would otherwise outrank every true report that follows it. */
@@ -24,17 +29,32 @@ function supersedes(report: WeatherReport, held: WeatherReport): boolean {
   if (isDatedAhead(report) !== isDatedAhead(held)) return isDatedAhead(held);
   if (report.observedAt !== held.observedAt) return report.observedAt > held.observedAt;
   if (isCorrection(report) !== isCorrection(held)) return isCorrection(report);
+  if (isCutOff(report.raw) !== isCutOff(held.raw)) return isCutOff(held.raw);
   return report.fetchedAt >= held.fetchedAt;
 }
 
+/** What was heard while the phone's clock ran ahead is compared by its own day and time alone. */
+function redated(held: WeatherReport, { observedAt, fetchedAt }: WeatherReport): WeatherReport {
+  const at = resolveDayTime(toDayTime(Date.parse(held.observedAt)), Date.parse(observedAt));
+  return { ...held, observedAt: at === null ? held.observedAt : toInstant(at), fetchedAt };
+}
+
 /** The newer of two reports with one key, whichever source each came from. */
-export function mergeReport(held: WeatherReport | undefined, report: WeatherReport): WeatherReport {
+export function mergeReport(
+  held: WeatherReport | undefined,
+  report: WeatherReport,
+  now = Infinity,
+): WeatherReport {
   if (!held) return report;
-  const [winner, loser] = supersedes(report, held) ? [report, held] : [held, report];
+  const isMisdated = held.source === 'adsb' && isAheadOfClock(Date.parse(held.fetchedAt), now);
+  const isNewer = supersedes(report, isMisdated ? redated(held, report) : held);
+  const [winner, loser] = isNewer ? [report, held] : [held, report];
   return winner.place || !loser.place ? winner : { ...winner, place: loser.place };
 }
 
-/** The newer of two copies of a notice, except that the whole text and the fuller shape are kept. */
+const wordsOf = ({ text }: Notam): string => text.replace(/\s/g, '');
+
+/** The newer of two copies of a notice. Only what it came without is taken from the older. */
 export function mergeNotam(held: Notam | undefined, copy: Notam): Notam {
   if (!held) return copy;
   // ADS-B gives issue times to the minute and rounds shapes, so a tie goes to the internet.
@@ -45,12 +65,16 @@ export function mergeNotam(held: Notam | undefined, copy: Notam): Notam {
       : copyMinute > heldMinute;
   const [newer, older] = copyIsNewer ? [copy, held] : [held, copy];
 
-  // The FAA reuses numbers, and one notice must not take another's shape.
-  const bothWhole = !isCutOff(newer.text) && !isCutOff(older.text);
-  if (bothWhole && newer.source === older.source && newer.endAt !== older.endAt) return newer;
+  const { title, state } = newer.title ? newer : older;
+  const named = (notam: Notam): Notam => ({ ...notam, title, ...(state && { state }) });
 
-  const kept = isCutOff(newer.text) && !isCutOff(older.text) ? older : newer;
-  const other = kept === newer ? older : newer;
-  const { shape } = ringsOf(other).length > ringsOf(kept).length ? other : kept;
-  return { ...kept, title: kept.title ?? other.title, shape };
+  if (isCutOff(newer.text)) {
+    if (isCutOff(older.text)) return named({ ...newer, shape: newer.shape ?? older.shape });
+    const { shape } = ringsOf(newer).length > ringsOf(older).length ? newer : older;
+    return named({ ...older, shape });
+  }
+  // ADS-B sends outlines apart, and the FAA's site can lose one. Reworded, a notice may have moved.
+  const isReworded =
+    newer.source === older.source && !isCutOff(older.text) && wordsOf(newer) !== wordsOf(older);
+  return isReworded ? newer : named({ ...newer, shape: newer.shape ?? older.shape });
 }

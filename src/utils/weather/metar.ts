@@ -1,4 +1,4 @@
-import { bodyWords, type Conditions, readConditions } from './conditions';
+import { bodyWords, ceilingFt, type Conditions, readConditions } from './conditions';
 
 export interface Metar extends Conditions {
   temperatureC: number | null;
@@ -34,7 +34,12 @@ export function decodeMetar(raw: string): Metar {
     else if (match[1] === 'A') altimeterInHg = Number(match[2]) / 100;
     else altimeterInHg ??= Number(match[2]) / HPA_PER_IN_HG;
   }
-  const { wind, visibility, weather, clouds } = readConditions(conditionWords);
+  const conditions = readConditions(conditionWords);
+  const { wind, visibility, weather } = conditions;
+  // Layers are listed upward, so a report that ADS-B cut off among them may have lost its ceiling.
+  const endsInSky =
+    !temperatures && !altimeterInHg && words[words.length - 1]?.includes('(INCMPL)');
+  const clouds = endsInSky && ceilingFt(conditions) === Infinity ? null : conditions.clouds;
   const temperatureC = celsius(temperatures?.[1]);
   const dewpointC = celsius(temperatures?.[2]);
   return { wind, visibility, weather, clouds, temperatureC, dewpointC, altimeterInHg };

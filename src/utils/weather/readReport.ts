@@ -22,6 +22,9 @@ const WINDS_USE_MS = 3 * HOUR_MS;
 /** ADS-B ends a text that was too long to send with this mark. */
 export const isCutOff = (text: string): boolean => text.includes('(INCMPL)');
 
+/** A report that lost only some of its remarks still tells all the weather. */
+export const isCutOffBeforeRemarks = (raw: string): boolean => isCutOff(raw) && !/\sRMK/.test(raw);
+
 export const windsValidity = (validAt: number): WeatherReport['valid'] => ({
   from: toInstant(validAt - WINDS_USE_MS),
   to: toInstant(validAt + WINDS_USE_MS),

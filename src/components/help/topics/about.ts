@@ -46,12 +46,12 @@ export const PRIVACY: HelpTopic = {
   entries: [
     {
       title: 'To Isogon’s server',
-      text: 'Requests for the packages that you download, for weather and NOTAMs by airport, and for TFRs by areas of whole degrees. An address goes too, when you search for one. The phone also checks that the server can be reached.',
+      text: 'Requests for the packages that you download, and for weather, NOTAMs and TFRs by large areas. An address goes too, when you search for one. The phone also checks that the server can be reached.',
       keywords: 'privacy data internet',
     },
     {
       title: 'What that reveals',
-      text: 'Your position is never sent, but the airports asked for show roughly where you are and where you are going. The server sees your internet address, as any does. It keeps no log of requests.',
+      text: 'Your position is never sent. The areas show only which square, about 120 by 90 nm, you are in, are going to or look at. The server sees your internet address, as any does. It keeps no log of requests.',
       keywords: 'privacy tracking location',
     },
     {

@@ -6,7 +6,7 @@ import { ink } from '@/constants/chartInks';
 import { DAY_THEME } from '@/constants/theme';
 import { CATEGORY_FILLS } from '@/constants/weather';
 import { useServices } from '@/hooks/useServices';
-import { useWanted, useWeatherNow } from '@/hooks/useWeather';
+import { useWeatherAt, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import { FLIGHT_CATEGORIES } from '@/models/weather';
 import { stationReport } from '@/services/weather/selectors';
@@ -56,10 +56,7 @@ export function CategoryDots({ airports, onTap }: CategoryDotsProps): null {
   const font = useLabelFont();
   const now = useWeatherNow();
   const isClose = pointsPerNm(useRestingView(useSurface().surface), mercator) >= CLOSE_PT_PER_NM;
-  useWanted(
-    'stations',
-    airports.map(({ weatherStationId }) => weatherStationId),
-  );
+  useWeatherAt(airports.filter(({ weatherStationId }) => weatherStationId));
   const marks = useStore(
     useServices().weather.reportStore,
     useShallow((reports) =>

@@ -14,9 +14,10 @@ import { LoadingView, StateView } from '../../common/StateView';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { MissingPackage } from '../../downloads/MissingPackage';
-import { AirportCategory } from '../AirportCategory';
+import { StationCategory } from '../AirportCategory';
 import { MetarEssentials, MetarText, NoReport } from '../reports/MetarView';
 import { TafView } from '../reports/TafView';
+import { ReportsNotice } from '../ReportsNotice';
 import { useFieldStation } from '../useFieldStation';
 import type { Focus } from './useFocus';
 
@@ -55,7 +56,7 @@ function AirportCard({ airport, away }: { airport: Airport; away: string }): Rea
             {airport.name}
           </Text>
         </View>
-        <AirportCategory airport={{ weatherStationId: stationId }} />
+        <StationCategory stationId={stationId} />
         <Icon name="chevron-forward" size={17} color="secondary" />
       </Touchable>
       {borrowedFrom && (
@@ -66,7 +67,7 @@ function AirportCard({ airport, away }: { airport: Airport; away: string }): Rea
   );
 }
 
-export function AirportsTab({ here, hereName, active, airports }: Focus): ReactNode {
+export function AirportsTab({ here, hereName, active, route, airports }: Focus): ReactNode {
   const unit = useSetting('distanceUnit');
   if (!useDatabaseEdition()) return <MissingPackage kind="database" />;
   if (airports.status === 'loading') return <LoadingView label="Finding stations" />;
@@ -86,6 +87,7 @@ export function AirportsTab({ here, hereName, active, airports }: Focus): ReactN
   );
   return (
     <>
+      <ReportsNotice places={route} />
       {atActive && (
         <View style={styles.section}>
           <SectionTitle>

@@ -5,8 +5,9 @@ import { space } from '@/constants/theme';
 import { PIREP_RADIUS_NM } from '@/constants/weather';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { useWeatherNow } from '@/hooks/useWeather';
+import { useSourceCheck, useWeatherNow } from '@/hooks/useWeather';
 import type { WeatherReport } from '@/models/weather';
+import { isCurrent } from '@/services/weather/coverage';
 import { pirepsAlong } from '@/services/weather/selectors';
 import { formatFeet } from '@/utils/format';
 import { agesFrom } from '@/utils/weather/age';
@@ -19,6 +20,7 @@ import { ListGroup } from '../../common/ListGroup';
 import { StateView } from '../../common/StateView';
 import { Text } from '../../common/Text';
 import { AgeLine } from '../AgeLine';
+import { FetchNotice } from '../FetchNotice';
 import type { Focus } from './useFocus';
 
 const PAGE = 25;
@@ -56,27 +58,28 @@ function PirepRow({ report, away }: { report: WeatherReport; away: string }): Re
   );
 }
 
-export function PirepsTab({ here, hereName, active }: Focus): ReactNode {
+export function PirepsTab({ here, hereName, route }: Focus): ReactNode {
   const [limit, setLimit] = useState(PAGE);
   const reports = useStore(useServices().weather.reportStore);
   const unit = useSetting('distanceUnit');
-  const pireps = pirepsAlong(
-    reports,
-    active ? [here, active] : [here],
-    PIREP_RADIUS_NM,
-    useWeatherNow(),
-  );
+  const pireps = pirepsAlong(reports, route, PIREP_RADIUS_NM, useWeatherNow());
+  const check = useSourceCheck('pireps', route);
+  const notice = <FetchNotice of="stations" checks={{ pireps: check }} />;
   if (pireps.length === 0)
     return (
-      <StateView
-        icon="chatbubble-ellipses"
-        tone="neutral"
-        title="No pilot reports received"
-        message={`None has come in for the area round ${hereName}. That does not mean that the air is smooth or free of ice.`}
-      />
+      <>
+        {notice}
+        <StateView
+          icon={isCurrent(check) ? 'chatbubble-ellipses' : 'help-circle'}
+          tone={isCurrent(check) ? 'neutral' : 'caution'}
+          title={isCurrent(check) ? 'No pilot reports' : 'Pilot reports unknown'}
+          message={`${isCurrent(check) ? 'None has come in' : 'No current list is held'} for the area round ${hereName}. That does not mean that the air is smooth or free of ice.`}
+        />
+      </>
     );
   return (
     <>
+      {notice}
       <ListGroup title={`Nearest to ${hereName} first`}>
         {pireps.slice(0, limit).map((report) => (
           <PirepRow

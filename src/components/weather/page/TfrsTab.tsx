@@ -5,8 +5,9 @@ import { TFR_RADIUS_NM } from '@/constants/weather';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useWanted, useWeatherNow } from '@/hooks/useWeather';
+import { boxAlong } from '@/services/weather/coarseAreas';
+import { isCurrent } from '@/services/weather/coverage';
 import { checkTfrs, nearestPartOf, type TfrCheck } from '@/services/weather/selectors';
-import { areaKey } from '@/services/weather/weatherService';
 import { boundsAround } from '@/utils/bounds';
 import { formatCount, nmToUnit } from '@/utils/format';
 import { distanceNm } from '@/utils/geodesy';
@@ -17,32 +18,46 @@ import { ListGroup } from '../../common/ListGroup';
 import { Emblem } from '../../common/StateView';
 import { Text } from '../../common/Text';
 import { AgeLine } from '../AgeLine';
+import { FetchNotice } from '../FetchNotice';
 import { TfrRow } from '../notices/TfrRow';
 import type { Focus } from './useFocus';
 
 const NOT_DRAWN_NOTE =
   'These have no outline, so they are not on the map and may be anywhere. Stadium TFRs come as one text, with no shapes or game times.';
 
-function Summary({ check, reach }: { check: TfrCheck; reach: string }): ReactNode {
-  const now = useWeatherNow();
-  const { confirmedAt, stale, count } = check;
+function summaryOf(check: TfrCheck, reach: string, now: number): [title: string, detail: string] {
+  const { confirmedAt, failing, count } = check;
+  if (confirmedAt === null)
+    return [
+      'TFRs unknown',
+      `No whole list covers the area ${reach}. ${failing ? 'Ask' : 'Go online, or ask'} Flight Service.`,
+    ];
+  if (failing)
+    return [
+      'TFRs may be missing',
+      `${formatCount(count, 'TFR')} drawn ${reach}, but the FAA’s list could not be read whole. Ask Flight Service.`,
+    ];
   const found = count === 0 ? 'None' : formatCount(count, 'TFR');
+  return [`${found} here as of ${formatWhen(confirmedAt, now)}`, `Counts those drawn ${reach}.`];
+}
+
+function Summary({ check, reach }: { check: TfrCheck; reach: string }): ReactNode {
+  const [title, detail] = summaryOf(check, reach, useWeatherNow());
+  const { confirmedAt, count } = check;
   const known = confirmedAt !== null;
   return (
     <Card style={styles.summary}>
       <Emblem
         size={44}
-        icon={known ? 'shield-half' : 'help'}
-        tone={!known || stale ? 'caution' : count > 0 ? 'danger' : 'good'}
+        icon={known && !check.failing ? 'shield-half' : 'help'}
+        tone={!isCurrent(check) ? 'caution' : count > 0 ? 'danger' : 'good'}
       />
       <View style={styles.words}>
         <Text variant="subheading" role="heading">
-          {known ? `${found} here as of ${formatWhen(confirmedAt, now)}` : 'TFRs unknown'}
+          {title}
         </Text>
         <Text variant="detail" color="secondary">
-          {known
-            ? `Counts those drawn ${reach}.`
-            : `No whole list covers the area ${reach}. Go online, or ask Flight Service.`}
+          {detail}
         </Text>
         {known && <AgeLine event="Confirmed" at={confirmedAt} source="internet" />}
       </View>
@@ -50,12 +65,12 @@ function Summary({ check, reach }: { check: TfrCheck; reach: string }): ReactNod
   );
 }
 
-export function TfrsTab({ here, hereName }: Focus): ReactNode {
+export function TfrsTab({ here, hereName, route }: Focus): ReactNode {
   const state = useStore(useServices().weather.tfrStore);
   const now = useWeatherNow();
   const unit = useSetting('distanceUnit');
   const area = boundsAround(here, TFR_RADIUS_NM);
-  useWanted('tfrs', [areaKey(area)]);
+  useWanted('tfrs', [boxAlong(route, TFR_RADIUS_NM)]);
 
   const placed = useMemo(
     () =>
@@ -70,10 +85,12 @@ export function TfrsTab({ here, hereName }: Focus): ReactNode {
     .filter((tfr) => !tfr.shape && nextSpan(tfr, now))
     .sort((a, b) => Date.parse(b.issuedAt) - Date.parse(a.issuedAt));
 
+  const check = checkTfrs(state, [area], now);
   return (
     <>
+      <FetchNotice of="tfrs" checks={{ tfrs: check }} />
       <Summary
-        check={checkTfrs(state, [area], now)}
+        check={check}
         reach={`within about ${Math.round(nmToUnit(TFR_RADIUS_NM, unit))} ${unit} of ${hereName}`}
       />
       {drawn.length > 0 && (

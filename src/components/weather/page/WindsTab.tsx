@@ -2,21 +2,22 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { useWeatherNow } from '@/hooks/useWeather';
+import { useSourceCheck, useWeatherNow } from '@/hooks/useWeather';
 import { windsNear } from '@/services/weather/selectors';
 import { formatAway } from '@/utils/weather/wording';
 import { Card } from '../../common/Card';
 import { StateView } from '../../common/StateView';
 import { Text } from '../../common/Text';
+import { FetchNotice } from '../FetchNotice';
 import { WindsTable } from '../reports/WindsTable';
 import type { Focus } from './useFocus';
 
 /** Over the airplane and over the active point. */
-export function WindsTab({ here, active }: Focus): ReactNode {
+function Forecasts({ here, route }: Focus): ReactNode {
   const reports = useStore(useServices().weather.reportStore);
   const now = useWeatherNow();
   const unit = useSetting('distanceUnit');
-  const stations = (active ? [here, active] : [here])
+  const stations = route
     .map((place) => windsNear(reports, place, now))
     .filter(([first], index, all) => first && first !== all[index - 1]?.[0]);
 
@@ -42,4 +43,13 @@ export function WindsTab({ here, active }: Focus): ReactNode {
       </Card>
     );
   });
+}
+
+export function WindsTab(focus: Focus): ReactNode {
+  return (
+    <>
+      <FetchNotice of="stations" checks={{ winds: useSourceCheck('winds', focus.route) }} />
+      <Forecasts {...focus} />
+    </>
+  );
 }

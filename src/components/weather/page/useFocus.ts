@@ -7,6 +7,7 @@ import { useCoarsePosition, useWanted } from '@/hooks/useWeather';
 import type { ActivePoint } from '@/models/activePoint';
 import type { Airport } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
+import { cellsAlong, WEATHER_GRID } from '@/services/weather/coarseAreas';
 import { mercator } from '@/utils/mercator';
 
 export interface NearbyAirports {
@@ -21,6 +22,8 @@ export interface Focus {
   here: LatLon;
   hereName: 'you' | 'your last position' | 'the map’s center';
   active: ActivePoint | null;
+  /** From here to the active point, if there is one. */
+  route: LatLon[];
   airports: Loaded<NearbyAirports>;
 }
 
@@ -51,15 +54,13 @@ export function useFocus(): Focus {
       return { atActive, nearest: nearest.filter(({ ident }) => ident !== atActive?.ident) };
     }, [directory, edition, anchor, active]),
   );
-  const listed =
-    airports.status === 'ready' ? [airports.value.atActive, ...airports.value.nearest] : [];
-  useWanted(
-    'stations',
-    listed.map((airport) => airport?.weatherStationId ?? null),
-  );
+  const here = position ?? mapCentre;
+  const route = active ? [here, active] : [here];
+  useWanted('stations', cellsAlong(WEATHER_GRID, route));
 
   return {
-    here: position ?? mapCentre,
+    here,
+    route,
     hereName: isLive ? 'you' : position ? 'your last position' : 'the map’s center',
     active,
     airports,

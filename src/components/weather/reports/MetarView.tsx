@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
-import { useServices } from '@/hooks/useServices';
 import { useIsFetching } from '@/hooks/useWeather';
 import type { WeatherReport } from '@/models/weather';
-import { laterCutOff } from '@/services/weather/selectors';
 import { DASH } from '@/utils/format';
 import { agesFrom } from '@/utils/weather/age';
 import { decodeMetar } from '@/utils/weather/metar';
@@ -48,34 +45,17 @@ export function MetarEssentials({ report }: ReportProps): ReactNode {
   );
 }
 
-/** A report that is newer than the one on show, but that ADS-B could not send whole. */
-export function LaterCutOff({ report }: ReportProps): ReactNode {
-  const later = useStore(useServices().weather.reportStore, (reports) =>
-    laterCutOff(reports, report),
-  );
-  if (!later) return null;
-  return (
-    <View>
-      <Text variant="detail" weight="semibold" color="caution">
-        A newer one came by ADS-B, cut off:
-      </Text>
-      <Text variant="report">{later.raw}</Text>
-    </View>
-  );
-}
-
 export function MetarText({ report }: ReportProps): ReactNode {
   return (
     <View style={styles.text}>
       <Text variant="report">{report.raw.replace(/\s+/g, ' ')}</Text>
       <AgeLine event="Observed" at={agesFrom(report)} source={report.source} />
-      <LaterCutOff report={report} />
     </View>
   );
 }
 
 export function NoReport({ stationId }: { stationId: string | null }): ReactNode {
-  const fetching = useIsFetching('stations', stationId);
+  const fetching = useIsFetching('stations') && stationId !== null;
   return (
     <View>
       <Text weight="semibold">{fetching ? 'Getting the report…' : 'No report'}</Text>

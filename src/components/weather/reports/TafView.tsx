@@ -11,7 +11,7 @@ import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { AgeLine } from '../AgeLine';
 import { CategoryBadge } from './CategoryBadge';
-import { LaterCutOff } from './MetarView';
+import { LaterCutOff } from './LaterCutOff';
 import { TafStrip } from './TafStrip';
 
 interface TafViewProps {

@@ -1,10 +1,10 @@
 import type { Notam, TfrArea } from '@/models/weather';
+import { keepRecent } from '@/utils/keepRecent';
 import { readNotam } from '@/utils/weather/readNotam';
 import { isCutOff } from '@/utils/weather/readReport';
 import type { DecoderListener } from '../decoding';
 import { overlayAreas } from './overlayAreas';
 import type { Overlay } from './overlays';
-import { keepRecent } from './recent';
 import type { ReportRef, TwgoRecord } from './twgo';
 
 const MAX_NOTICES = 2000;

@@ -1,4 +1,4 @@
-import { keepRecent } from './recent';
+import { keepRecent } from '@/utils/keepRecent';
 import { TWGO_HEADER_BYTES } from './twgo';
 
 // Many sets never complete. The longest one seen had 23 segments.

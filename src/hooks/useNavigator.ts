@@ -4,6 +4,7 @@ import type { FlightTabs, Pages } from '@/models/routes';
 import { useServices } from './useServices';
 
 export interface Navigator {
+  /** From a page it opens on top. From the map or a plate it takes the place of any open pages. */
   openPage<Name extends keyof Pages>(name: Name, params?: Pages[Name]): void;
   back(): void;
   /** Closes every page. */
@@ -19,7 +20,12 @@ export function useNavigator(): Navigator {
     const showTab = (screen: keyof FlightTabs): void =>
       navigation.dispatch(StackActions.popTo('Flight', { screen }));
     return {
-      openPage: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
+      openPage(name, params) {
+        // Only the map and the plates have a parent. On a tablet they stay in reach beside a page.
+        const stack = navigation.getParent();
+        if (stack?.getState().index) stack.dispatch(StackActions.popToTop());
+        navigation.dispatch(CommonActions.navigate(name, params));
+      },
       back: () => navigation.goBack(),
       showMap: () => showTab('Map'),
       showPlates(wanted) {

@@ -1,27 +1,33 @@
 import { useStore } from 'zustand';
+import { useLocationRemedy } from './useLocationRemedy';
 import { useServices } from './useServices';
 import type { MapAlert } from '@/models/mapAlert';
 
 export function usePermissionAlerts(): MapAlert[] {
-  const { internalGps, ownship, packages, handset, keyValues } = useServices();
-  const permission = useStore(internalGps.store, (state) => state.permission);
+  const { ownship, packages, handset, keyValues } = useServices();
+  const remedy = useLocationRemedy();
   const writable = useStore(packages.storage, (state) => state.writable);
   const savesFail = useStore(keyValues.saving, (state) => state.failing);
   const hasOtherFix = useStore(ownship.store, ({ fix }) => fix !== null);
   const settings = { label: 'Settings', onPress: handset.openSystemSettings };
   const alerts: MapAlert[] = [];
 
-  if (permission === 'denied' || permission === 'undetermined') {
-    // After "Allow once" the system asks again, and its settings have nothing to switch on.
-    const ask = { label: 'Allow', onPress: () => void internalGps.requestPermission() };
+  if (remedy && hasOtherFix) {
     alerts.push({
       kind: 'permission',
+      id: 'backupPermission',
+      tone: 'caution',
+      message: 'No backup GPS: allow precise location',
+      action: remedy,
+      dismissible: true,
+    });
+  } else if (remedy) {
+    alerts.push({
+      kind: 'noPosition',
       id: 'locationPermission',
       tone: 'caution',
-      message: hasOtherFix
-        ? 'No backup GPS: allow precise location'
-        : 'No ownship position: allow precise location',
-      action: permission === 'denied' ? settings : ask,
+      message: 'No ownship position: allow precise location',
+      action: remedy,
       dismissible: true,
     });
   }

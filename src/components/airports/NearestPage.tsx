@@ -2,6 +2,7 @@ import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from '
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useDatabaseEdition } from '@/hooks/useAirport';
+import { useLocationRemedy } from '@/hooks/useLocationRemedy';
 import { useServices } from '@/hooks/useServices';
 import type { AirportListing } from '@/models/airports';
 import type { AirportFilter } from '@/services/airports/airportService';
@@ -32,6 +33,20 @@ function Rows({ airports }: { airports: AirportListing[] }): ReactNode {
   );
 }
 
+function NoPosition(): ReactNode {
+  const remedy = useLocationRemedy();
+  const byHand = 'Without GPS, long-press the map and choose Track from here.';
+  return (
+    <StateView
+      icon="locate"
+      tone="caution"
+      title={remedy ? 'Location is not allowed' : 'Waiting for position'}
+      message={remedy ? `Allow precise location to list the nearest airports. ${byHand}` : byHand}
+      action={remedy ?? undefined}
+    />
+  );
+}
+
 function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
   const services = useServices();
   const watch = useMemo(() => createNearestWatch(services, filter), [services, filter]);
@@ -40,16 +55,7 @@ function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
   const release = (): void => watch.setTouched(false);
   useEffect(() => watch.start(), [watch]);
 
-  if (!hasPosition) {
-    return (
-      <StateView
-        icon="locate"
-        tone="caution"
-        title="Waiting for position"
-        message="Without GPS, long-press the map and choose Track from here."
-      />
-    );
-  }
+  if (!hasPosition) return <NoPosition />;
   if (failure) return <DatabaseFailure message={failure} />;
   if (!airports) return <LoadingView label="Finding the nearest airports" />;
   if (airports.length === 0)

@@ -19,8 +19,8 @@ export function usePositionAlerts(): MapAlert[] {
   const clockIsWrong = useStore(ownship.store, clockDisagrees);
   const alerts: MapAlert[] = [];
 
-  // Without the permission, its own alert says why there has been no position.
-  if (!hasPosition && (hadPosition || permission === 'granted')) {
+  // Without the permission, its own alert says why there is no position.
+  if (!hasPosition && permission === 'granted') {
     const silence = hadPosition ? 'GPS position lost' : 'Waiting for GPS';
     const message = unavailable ? 'No position: the phone’s location is switched off' : silence;
     alerts.push({ kind: 'noPosition', id: 'noPosition', tone: 'caution', message });

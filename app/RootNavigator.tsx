@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { Dimmer } from '@/components/common/Dimmer';
 import { SetupFlow } from '@/components/setup/SetupFlow';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useSetting } from '@/hooks/useSetting';
@@ -60,6 +61,7 @@ export function RootNavigator(): ReactNode {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <Dimmer />
     </NavigationContainer>
   );
 }

@@ -17,6 +17,7 @@ const bothThemes = {
   stripCourse: '#FF8CF0',
 
   scrim: 'rgba(0,0,0,0.4)',
+  dimmer: '#000000',
   clear: 'transparent',
 };
 

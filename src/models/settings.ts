@@ -8,6 +8,7 @@ export const settingsSchema = z.object({
   orientation: z.enum(['northUp', 'trackUp']).catch('northUp'),
   orientationLock: z.enum(['free', 'portrait', 'landscape']).catch('free'),
   appearance: z.enum(['system', 'day', 'night']).catch('system'),
+  nightBrightnessPercent: z.literal([35, 50, 70, 100]).catch(100),
   layer: z.enum(CHART_LAYERS).catch('sectional'),
   defaultLayer: z.enum(['lastUsed', ...CHART_LAYERS]).catch('lastUsed'),
   showObstacles: z.boolean().catch(true),

@@ -3,11 +3,12 @@ import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 're
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useTheme } from '@/hooks/useTheme';
+import { Dimmer } from './Dimmer';
 
 interface OverlayProps {
   label: string;
   onClose: () => void;
-  /** Leaves what is behind undimmed. */
+  /** Leaves what is behind as it is. The content then carries its own `Dimmer`. */
   clear?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -34,6 +35,7 @@ export function Overlay({ label, onClose, clear, style, children }: OverlayProps
           onPress={onTapOutside}
         />
         {children}
+        {!clear && <Dimmer />}
       </GestureHandlerRootView>
     </Modal>
   );

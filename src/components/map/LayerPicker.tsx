@@ -1,80 +1,44 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { CHART_TARGET } from '@/constants/layout';
-import { KIND_NAMES } from '@/constants/packageKinds';
-import { radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
-import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
-import { useServices } from '@/hooks/useServices';
-import { useSetting } from '@/hooks/useSetting';
-import { CHART_LAYERS, type ChartLayer } from '@/models/packages';
+import { Dimmer } from '../common/Dimmer';
 import { Glass } from '../common/Glass';
-import { Hairline, SectionTitle } from '../common/ListGroup';
 import { Overlay } from '../common/Overlay';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { MAP_OVERLAYS, SettingSwitch } from '../settings/SettingSwitch';
+import { Text, TextScaleLimit } from '../common/Text';
+import { AppearanceChoice, DimmerChoice } from '../settings/NightChoices';
+import { ChartChoices, OverlaySwitches } from './LayerTiles';
 
-function LayerOption({ layer, onChosen }: { layer: ChartLayer; onChosen: () => void }): ReactNode {
-  const styles = useStyles();
-  const { settings } = useServices();
-  const chosen = useSetting('layer') === layer;
-  const installed = usePackagesInUse(layer);
-  const holdings =
-    installed.length > 1 ? `${installed.length} areas` : (installed[0]?.region ?? 'Not downloaded');
-
-  function choose(): void {
-    settings.change({ layer });
-    onChosen();
-  }
-
-  return (
-    <Touchable
-      role="radio"
-      aria-label={KIND_NAMES[layer]}
-      aria-checked={chosen}
-      style={[styles.option, chosen && styles.chosen]}
-      onPress={choose}
-    >
-      <Text weight="semibold" color={chosen ? 'onFill' : 'text'}>
-        {KIND_NAMES[layer]}
-      </Text>
-      <Text variant="caption" color={chosen ? 'onFill' : 'secondary'} numberOfLines={1}>
-        {holdings}
-      </Text>
-    </Touchable>
-  );
-}
-
+/** Night comes first, so that it never needs a scroll. */
 export function LayerPicker({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
-  const { form } = usePanelLayout();
+  const { form, margin } = usePanelLayout();
   const sideways = form === 'sideways';
+  const sections = {
+    Appearance: <AppearanceChoice style={styles.choice} />,
+    'Night dimmer': <DimmerChoice style={styles.choice} />,
+    Chart: <ChartChoices onChosen={onClose} />,
+    'Show on the chart': <OverlaySwitches />,
+  };
   return (
     <Overlay label="Layers" clear onClose={onClose}>
-      <SafeAreaView style={[styles.anchor, form === 'large' && styles.besideButtons]}>
+      <SafeAreaView style={[styles.anchor, { padding: margin }]}>
         <Glass fill="card" style={[styles.card, sideways && styles.wideCard]}>
-          <ScrollView contentContainerStyle={sideways && styles.columns}>
-            <View style={[styles.section, sideways && styles.column]}>
-              <SectionTitle>Chart</SectionTitle>
-              <View role="radiogroup" aria-label="Chart" style={styles.options}>
-                {CHART_LAYERS.map((layer) => (
-                  <LayerOption key={layer} layer={layer} onChosen={onClose} />
-                ))}
-              </View>
-            </View>
-            <View style={[styles.section, sideways && styles.column]}>
-              <SectionTitle>Show on the chart</SectionTitle>
-              {MAP_OVERLAYS.map((name, index) => (
-                <View key={name}>
-                  {index > 0 && <Hairline />}
-                  <SettingSwitch name={name} />
+          <TextScaleLimit value={1.2}>
+            <ScrollView contentContainerStyle={[styles.sections, sideways && styles.columns]}>
+              {Object.entries(sections).map(([title, controls]) => (
+                <View key={title} style={[styles.section, sideways && styles.half]}>
+                  <Text variant="caption" weight="semibold" color="secondary" role="heading">
+                    {title}
+                  </Text>
+                  {controls}
                 </View>
               ))}
-            </View>
-          </ScrollView>
+            </ScrollView>
+          </TextScaleLimit>
+          <Dimmer corner="panel" />
         </Glass>
       </SafeAreaView>
     </Overlay>
@@ -86,34 +50,13 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    padding: space.md,
     pointerEvents: 'box-none',
   },
-  besideButtons: {
-    justifyContent: 'flex-start',
-    paddingTop: space.lg,
-    paddingRight: CHART_TARGET + space.xl,
-  },
-  card: { width: 320, maxWidth: '100%', flexShrink: 1 },
-  wideCard: { width: 620 },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-  section: { paddingTop: space.lg, paddingBottom: space.xs },
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-  option: {
-    flexBasis: '45%',
-    flexGrow: 1,
-    minHeight: CHART_TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    borderRadius: radius.row,
-    backgroundColor: colors.neutralWash,
-  },
-  chosen: { backgroundColor: colors.accentFill },
+  card: { width: 380, maxWidth: '100%', flexShrink: 1 },
+  wideCard: { width: 720 },
+  sections: { padding: space.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  section: { gap: space.xs, padding: 6 },
+  half: { width: '50%' },
+  choice: { padding: 2, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
 }));

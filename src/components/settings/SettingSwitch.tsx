@@ -6,7 +6,7 @@ import type { IconName } from '../common/Icon';
 import { SwitchRow } from '../common/ListRow';
 import type { Tone } from '../common/tones';
 
-const SWITCHES: Record<
+export const SWITCHES: Record<
   SwitchSetting,
   { title: string; detail: string; icon: IconName; iconTone: Tone }
 > = {

@@ -10,9 +10,10 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow, OptionRow } from '../common/ListRow';
 import { Page } from '../common/Page';
 import { Drawer } from '../common/Drawer';
+import { AppearanceChoice, DimmerChoice } from './NightChoices';
 import { MAP_OVERLAYS, SettingSwitch } from './SettingSwitch';
 
-type ChoiceSetting = 'distanceUnit' | 'orientation' | 'orientationLock' | 'appearance';
+type ChoiceSetting = 'distanceUnit' | 'orientation' | 'orientationLock';
 
 interface ChoiceGroupProps<Name extends ChoiceSetting> {
   name: Name;
@@ -85,12 +86,15 @@ export function SettingsPage(): ReactNode {
   const { isTablet } = usePanelLayout();
   return (
     <Page title="Settings">
-      <ChoiceGroup
-        name="appearance"
-        title="Appearance"
-        footer="Night dims the charts and inverts the plates."
-        options={{ system: 'System', day: 'Day', night: 'Night' }}
-      />
+      <ListGroup title="Appearance" footer="Night shows charts and plates as light print on dark.">
+        <AppearanceChoice />
+      </ListGroup>
+      <ListGroup
+        title="Night dimmer"
+        footer="Darker than the phone alone can go. Day is never dimmed."
+      >
+        <DimmerChoice />
+      </ListGroup>
       <ChoiceGroup
         name="distanceUnit"
         title="Units"

@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KIND_NAMES } from '@/constants/packageKinds';
+import { radius } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
+import { usePackagesInUse } from '@/hooks/usePackagesInUse';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { CHART_LAYERS, type ChartLayer } from '@/models/packages';
+import type { SwitchSetting } from '@/models/settings';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { MAP_OVERLAYS, SWITCHES } from '../settings/SettingSwitch';
+
+const HALF_GAP = 3;
+
+function ChartTile({ layer, onChosen }: { layer: ChartLayer; onChosen: () => void }): ReactNode {
+  const styles = useStyles();
+  const { settings } = useServices();
+  const chosen = useSetting('layer') === layer;
+  const installed = usePackagesInUse(layer);
+  const holdings =
+    installed.length > 1 ? `${installed.length} areas` : (installed[0]?.region ?? 'Not installed');
+
+  function choose(): void {
+    settings.change({ layer });
+    onChosen();
+  }
+
+  return (
+    <View style={styles.third}>
+      <Touchable
+        role="radio"
+        aria-label={KIND_NAMES[layer]}
+        aria-checked={chosen}
+        style={[styles.tile, chosen && styles.chosen]}
+        onPress={choose}
+      >
+        <Text variant="detail" weight="semibold" color={chosen ? 'onFill' : 'text'} centered>
+          {KIND_NAMES[layer]}
+        </Text>
+        <Text
+          variant="label"
+          weight="regular"
+          color={chosen ? 'onFill' : 'secondary'}
+          numberOfLines={1}
+        >
+          {holdings}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+function OverlayTile({ name }: { name: SwitchSetting }): ReactNode {
+  const styles = useStyles();
+  const { settings } = useServices();
+  const { title, icon } = SWITCHES[name];
+  const on = useSetting(name);
+  const color = on ? 'accent' : 'secondary';
+  return (
+    <View style={styles.third}>
+      <Touchable
+        role="switch"
+        aria-label={title}
+        aria-checked={on}
+        style={[styles.tile, on && styles.on]}
+        onPress={() => settings.change({ [name]: !on })}
+      >
+        <Icon name={icon} size={18} color={color} />
+        <Text variant="caption" weight="semibold" color={color} centered>
+          {title}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function ChartChoices({ onChosen }: { onChosen: () => void }): ReactNode {
+  return (
+    <View role="radiogroup" aria-label="Chart" style={useStyles().grid}>
+      {CHART_LAYERS.map((layer) => (
+        <ChartTile key={layer} layer={layer} onChosen={onChosen} />
+      ))}
+    </View>
+  );
+}
+
+export function OverlaySwitches(): ReactNode {
+  return (
+    <View style={useStyles().grid}>
+      {MAP_OVERLAYS.map((name) => (
+        <OverlayTile key={name} name={name} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+  third: { width: '33.33%', padding: HALF_GAP },
+  tile: {
+    flexGrow: 1,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 3,
+    borderRadius: radius.row,
+    borderWidth: 1.5,
+    borderColor: colors.clear,
+    backgroundColor: colors.neutralWash,
+  },
+  chosen: { backgroundColor: colors.accentFill },
+  on: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+}));

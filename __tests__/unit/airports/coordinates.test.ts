@@ -33,6 +33,21 @@ test.each([
   ['3845N/09022W', 38.75, -90.36667],
   ['373708N1222231W', 37.61889, -122.37528],
   ['1420S17043W', -14.33333, -170.71667],
+  ['4130125N/08722153W', 41.50347, -87.37092],
+  ['N41301250W087221530', 41.50347, -87.37092],
+  ['41d30m12.5sN 87d22m15.3sW', 41.50347, -87.37092],
+  ['41 deg 30\' 12.50" N, 87 deg 22\' 15.30" W', 41.50347, -87.37092],
+  ['41,503; -87,371', 41.503, -87.371],
+  ['37,62 -122,37', 37.62, -122.37],
+  ['N41 30,6 W87 22,5', 41.51, -87.375],
+  ['N47.6, -122.3', 47.6, -122.3],
+  ['47.6 122.3W', 47.6, -122.3],
+  ['47.6N -122.3W', 47.6, -122.3],
+  ['47.6 north, 122.3 west', 47.6, -122.3],
+  ['4130N 08718W 1200', 41.5, -87.3],
+  ['+41.5-087.3/', 41.5, -87.3],
+  ['geo:0,0?q=41.5,-87.3(Lake)', 41.5, -87.3],
+  ['https://maps.example/@41.5,-87.3,15z', 41.5, -87.3],
 ])('%s is %d, %d', (text, lat, lon) => {
   expect(parseCoordinates(text)).toEqual(near(lat, lon));
 });
@@ -47,16 +62,38 @@ test.each([
   'N37.5 30 W122 22',
   'N37 N122',
   'N-37 W122',
-  '37,62 -122,37',
+  'N47.6, 122.3',
+  '41,87,300',
+  '41 30.5 87',
+  '-87.3,41.5,0',
+  '4130125N/1222153W',
+  '4160125N/08722153W',
+  'Lat 41.5',
+  'Lat 41.5 Lat 87.3',
+  'Lat 91 Lon 10',
+  'geo:91,10',
+  'geo:0,0?q=Gary',
+  '41.5 near -87.3',
+  '41.5,-87.3,42.5,-88.3',
   '37.6.2,-122',
 ])('%s is not a valid coordinate', (text) => {
   expect(parseCoordinates(text)).toBe('invalid');
 });
 
-test.each(['1E2', '5N5W', 'S50', '42', '98109', 'SEA270010', '100 N 200 W, Provo', 'New', ''])(
-  '"%s" is no attempt at one',
-  (text) => expect(parseCoordinates(text)).toBeNull(),
-);
+test.each([
+  '1E2',
+  '5N5W',
+  'S50',
+  '42',
+  '98109',
+  'SEA270010',
+  '100 N 200 W, Provo',
+  '100 W 200',
+  'S-43',
+  'Long Beach 2',
+  'New',
+  '',
+])('"%s" is no attempt at one', (text) => expect(parseCoordinates(text)).toBeNull());
 
 test('any position reads back from each way of writing it', () => {
   const parts = (degrees) => {
@@ -76,6 +113,35 @@ test('any position reads back from each way of writing it', () => {
       ];
       for (const text of spellings) expect(parseCoordinates(text)).toEqual(near(lat, lon, 3));
     }),
+    SEEDED,
+  );
+});
+
+test('a position survives whatever another program puts between and around its halves', () => {
+  const separator = fc.constantFrom(',', ', ', ' ', '\t', '\n', ';', ' / ', '|', '_');
+  const altitude = fc.constantFrom('', ',180', ', 590.5 m', ' 1,200 ft MSL', ' alt 1200');
+  fc.assert(
+    fc.property(
+      between(-59, 89),
+      between(-179, 179),
+      separator,
+      altitude,
+      (north, east, gap, tail) => {
+        const [lat, lon] = [north.toFixed(5), east.toFixed(5)];
+        const spellings = [
+          `${lat}${gap}${lon}${tail}`,
+          `Lat ${lat}${gap}Lon ${lon}${tail}`.replace('_', ' '),
+          `longitude=${lon}&latitude=${lat}`,
+          `{"lat": ${lat}, "lng": ${lon}}`,
+          `Lat/Long: [${lat}${gap}${lon}]`,
+          `geo:${lat},${lon},180;u=35`,
+          `${lat}; ${lon}`.replaceAll('.', ','),
+          `${lat}, ${lon}`.replaceAll('.', ','),
+        ];
+        for (const text of spellings)
+          expect([text, parseCoordinates(text)]).toEqual([text, near(north, east)]);
+      },
+    ),
     SEEDED,
   );
 });

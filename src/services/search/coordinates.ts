@@ -1,4 +1,5 @@
 import { latLonSchema, type LatLon } from '@/models/geo';
+import { isMarkedAsPosition, tidyPosition } from './pastedPosition';
 
 type Axis = 'lat' | 'lon';
 
@@ -12,21 +13,28 @@ const LETTERS_FIRST = new RegExp(`^([NSEW]) ?(${FIGURES})[ ,]*([NSEW]) ?(${FIGUR
 const LETTERS_LAST = new RegExp(`^(${FIGURES}) ?([NSEW])[ ,]*(${FIGURES}) ?([NSEW])$`);
 const SIGNED = new RegExp(`^(${FIGURES})(?: ?, ?| (?=[-+]))(${FIGURES})$`);
 const NUMBER = /^[-+]?(\d+\.?\d*|\.\d+)$/;
+// One half has a letter and the other a sign. A longitude with neither may have lost its W.
+const LETTER_THEN_SIGN = new RegExp(
+  `^([NS]?) ?(${FIGURES}) ?([NS]?)[ ,]+(?=[-+])()(${FIGURES})()$`,
+);
+const SIGN_THEN_LETTER = new RegExp(
+  `^()(${FIGURES})()(?: ?, ?| (?=[EW]|\\d+\\.\\d+ ?[EW]))([EW]?) ?(${FIGURES}) ?([EW]?)$`,
+);
+// A last figure is an altitude only after two halves that are plainly complete.
+const BEFORE_ALTITUDE = /^(.*\.\d.*\.\d+|\d.*[NS].*[EW])[ ,]+[-+]?[\d.]+$/;
+const LOOKS_LIKE_ONE =
+  /^[-+\d., ]*\d[, ]+[-+.]*\d[-+\d., ]*$|\d\.\d.*\d\.\d|^[NS]?\d{4,}[NS]?[ ,]*[EW]?\d{4,}[EW]$/;
+const ANTARCTIC_LAT = -60;
 
-/** Leaves digits, signs, hemisphere letters, commas and single spaces. */
-function tidy(text: string): string {
-  const plain = text.toUpperCase().replace(/[\u2010-\u2015\u2212]/g, '-');
-  const hasLetters = /[NSEW]/.test(plain);
-  return (
-    plain
-      // "37-37-08N" joins its parts with hyphens; "37.62-122.37" has run two numbers together.
-      .replace(/(\d)-(?=\d)/g, hasLetters ? '$1 ' : '$1 -')
-      .replace(/[°º˚'"‘’“”′″´`:()]/g, ' ')
-      .replace(/[;/]/g, ',')
-      .replace(/\s+/g, ' ')
-      .replace(/([-+]) /g, '$1')
-      .trim()
-  );
+function mixedHalves(text: string): [Half, Half] | null {
+  const match = LETTER_THEN_SIGN.exec(text) ?? SIGN_THEN_LETTER.exec(text);
+  if (!match || text.match(/[NSEW]/g)?.length !== 1) return null;
+  // "100 W 200" begins an address, and "87 22.5W" is one half.
+  if (!/[-+,]/.test(text) && !match[2].includes('.')) return null;
+  return [1, 4].map((at) => ({
+    letter: match[at] || match[at + 2] || null,
+    figures: match[at + 1],
+  })) as [Half, Half];
 }
 
 function halvesOf(text: string): [Half, Half] | null {
@@ -43,52 +51,73 @@ function halvesOf(text: string): [Half, Half] | null {
   const sides =
     SIGNED.exec(text)?.slice(1) ??
     (isEvenRun && [words.slice(0, middle).join(' '), words.slice(middle).join(' ')]);
-  return sides ? (sides.map((figures) => ({ letter: null, figures })) as [Half, Half]) : null;
+  return sides
+    ? (sides.map((figures) => ({ letter: null, figures })) as [Half, Half])
+    : mixedHalves(text);
 }
 
-/** "3737" and "1222231.5" have their minutes, and then their seconds, in pairs of digits. */
+/**
+ * "3737" and "1222231.5" have their minutes, and then their seconds, in pairs of digits. Any digits
+ * beyond those are a fraction of a second, as in "4130125".
+ */
 function unpack(word: string, axis: Axis): string[] {
   const digits = word.split('.')[0].length;
-  const pairs = digits < 4 ? 0 : digits < 6 ? 1 : 2;
-  if (axis === 'lat' && pairs > 0 && digits % 2 === 1) return [word];
-  const end = digits - 2 * pairs;
-  if (pairs === 0) return [word];
-  return [
-    word.slice(0, end),
-    ...(pairs === 1 ? [word.slice(end)] : [word.slice(end, end + 2), word.slice(end + 2)]),
-  ];
+  const most = axis === 'lat' ? 6 : 7;
+  if (digits > most) {
+    const isFraction = digits <= most + 2 && !word.includes('.');
+    return isFraction ? unpack(`${word.slice(0, most)}.${word.slice(most)}`, axis) : [word];
+  }
+  if (digits < 4 || (axis === 'lat' && digits === 5)) return [word];
+  const end = digits - (digits < 6 ? 2 : 4);
+  const rest = digits < 6 ? [word.slice(end)] : [word.slice(end, end + 2), word.slice(end + 2)];
+  return [word.slice(0, end), ...rest];
+}
+
+/** Where one half has fractions of a second and the other is of another width, a digit is lost. */
+function hasLostDigit({ figures: lat }: Half, { figures: lon }: Half): boolean {
+  const hasFraction = /^\d{7,}$/.test(lat) || /^\d{8,}$/.test(lon);
+  return hasFraction && lon.length !== lat.length + 1;
 }
 
 /** NaN unless the figures are degrees, then minutes and seconds under 60, with a fraction last. */
 function toDegrees({ letter, figures }: Half, axis: Axis): number {
   const words = figures.trim().split(' ');
-  if (letter && /^[-+]/.test(figures)) return NaN;
-  const parts = letter && words.length === 1 ? unpack(words[0], axis) : words;
+  const isNegative = letter === 'S' || letter === 'W';
+  if (letter && figures.startsWith(isNegative ? '+' : '-')) return NaN;
+  const parts = letter && words.length === 1 ? unpack(words[0].replace(/^[-+]/, ''), axis) : words;
   const isWellFormed = (part: string, index: number): boolean =>
     NUMBER.test(part) &&
     (index === parts.length - 1 || !part.includes('.')) &&
     (index === 0 || (/^[\d.]/.test(part) && Number(part) < 60));
   if (parts.length > 3 || !parts.every(isWellFormed)) return NaN;
   const size = parts.reduce((sum, part, index) => sum + Math.abs(Number(part)) / 60 ** index, 0);
-  return letter === 'S' || letter === 'W' || figures.startsWith('-') ? -size : size;
+  return isNegative || figures.startsWith('-') ? -size : size;
 }
 
 const axisOf = ({ letter }: Half): Axis | null =>
   letter ? ('NS'.includes(letter) ? 'lat' : 'lon') : null;
 
+function placeOf(halves: [Half, Half] | null): LatLon | undefined {
+  if (!halves) return undefined;
+  const [north, east] = axisOf(halves[0]) === 'lon' ? [halves[1], halves[0]] : halves;
+  if (axisOf(north) === 'lon' || axisOf(east) === 'lat' || hasLostDigit(north, east))
+    return undefined;
+  return latLonSchema.safeParse({ lat: toDegrees(north, 'lat'), lon: toDegrees(east, 'lon') }).data;
+}
+
+function placeBeforeAltitude(text: string): LatLon | undefined {
+  const position = BEFORE_ALTITUDE.exec(text)?.[1];
+  const place = position ? placeOf(halvesOf(position)) : undefined;
+  // KML and GeoJSON put longitude first, which would move the eastern states to Antarctica.
+  return place && place.lat > ANTARCTIC_LAT ? place : undefined;
+}
+
 /** Null for text that is no attempt at a position, such as an identifier or an address. */
 export function parseCoordinates(typed: string): LatLon | 'invalid' | null {
-  const text = tidy(typed);
-  const halves = halvesOf(text);
-  if (!halves) return /^[-+\d., ]+$/.test(text) && /\d[, ]+[-+.]*\d/.test(text) ? 'invalid' : null;
   // The likes of "N1W2" and "5N5W" are identifiers.
-  if (/^\w{1,4}$/.test(text)) return null;
-
-  const [north, east] = axisOf(halves[0]) === 'lon' ? [halves[1], halves[0]] : halves;
-  if (axisOf(north) === 'lon' || axisOf(east) === 'lat') return 'invalid';
-  const place = latLonSchema.safeParse({
-    lat: toDegrees(north, 'lat'),
-    lon: toDegrees(east, 'lon'),
-  });
-  return place.data ?? 'invalid';
+  if (!/\d/.test(typed) || /^\w{1,4}$/.test(typed.trim())) return null;
+  const text = tidyPosition(typed);
+  const halves = halvesOf(text);
+  const isAttempt = halves || LOOKS_LIKE_ONE.test(text) || isMarkedAsPosition(typed);
+  return placeOf(halves) ?? placeBeforeAltitude(text) ?? (isAttempt ? 'invalid' : null);
 }

@@ -1,111 +1,139 @@
-import type { AirportListing, Waypoint } from '@/models/airports';
+import type { AirportListing, Waypoint, WaypointListing } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { SearchResult } from '@/models/search';
+import { distanceNm } from '@/utils/geodesy';
 import { searchWords } from '@/utils/searchWords';
-import { unitVector } from '@/utils/spatialIndex';
 import { selectAirports, selectWaypoints } from '../airports/airportRows';
-import { nearestFirst, selectNearest } from '../airports/nearestQuery';
+import { nearestFirst } from '../airports/nearestQuery';
 import type { Query } from '../database/databaseService';
+import { after, allOf, bestAirports, limitsOf } from './airportMatches';
+import { guessesOf, identsOf, readingsOf, type Reading } from './readings';
 import { airportResult, waypointResult } from './results';
 
 const MOST_AIRPORTS = 20;
 const MOST_WAYPOINTS = 5;
 const MOST_WORDS = 8;
-/** A prefix with this many fields is quicker to find by looking outward than through its index. */
-const COMMON = 1000;
+const MOST_READINGS = 32;
+const BESIDE_NM = 10;
 
-// The last character of ASCII, so that every word that begins with the prefix sorts below it.
-const after = (prefix: string): string => `${prefix}~`;
+const waypointTypeOf = ({ kind }: Reading): string | null =>
+  kind && 'waypoints' in kind ? kind.waypoints : null;
 
-const WORD_RANGE = 'airportWords WHERE isOpenToPublic = ? AND word >= ? AND word < ?';
-
-/** The nearest fields that have a word beginning with each of those typed. */
-async function airportsWith(
+async function airportsByIdent(
   query: Query,
-  words: string[],
-  isOpenToPublic: 0 | 1,
-  from: LatLon,
-  count: number,
+  reading: Reading,
+  idents: string[],
 ): Promise<AirportListing[]> {
-  const range = (word: string): (string | number)[] => [isOpenToPublic, word, after(word)];
-  const [rarest] = await query<{ word: string; uses: number }>(
-    `${words.map(() => `SELECT ? AS word, count(*) AS uses FROM (SELECT 1 FROM ${WORD_RANGE} LIMIT ${COMMON})`).join(' UNION ALL ')} ORDER BY uses LIMIT 1`,
-    words.flatMap((word) => [word, ...range(word)]),
-  );
-  if (rarest.uses === 0) return [];
-
-  const hasAll = words.map(() => 'instr(words, ?)').join(' AND ');
-  const prefixes = words.map((word) => ` ${word}`);
-  if (rarest.uses === COMMON) {
-    const sql = `(isOpen AND isPublic) = ? AND ${hasAll}`;
-    return selectNearest(query, from, count, { sql, values: [isOpenToPublic, ...prefixes] });
-  }
-  const nearest = await selectAirports(
-    query,
-    `id IN (SELECT id FROM airports WHERE id IN (SELECT airportId FROM ${WORD_RANGE}) AND ${hasAll}
-       ORDER BY x * ? + y * ? + z * ? DESC LIMIT ?)`,
-    [...range(rarest.word), ...prefixes, ...unitVector(from), count],
-  );
-  return nearestFirst(from, nearest);
+  if (idents.length === 0) return [];
+  const list = `(${idents.map(() => '?').join()})`;
+  const { sql, values } = allOf([
+    {
+      sql: `(ident IN ${list} OR icaoId IN ${list} OR weatherStationId IN ${list})`,
+      values: [...idents, ...idents, ...idents],
+    },
+    ...limitsOf(reading),
+  ]);
+  return selectAirports(query, `${sql} ORDER BY ident = ? DESC`, [...values, idents[0]]);
 }
 
-/** An exact identifier first, then public fields and then the rest, each nearest first. */
-async function findAirports(
+/** Public fields, and then the rest while there is room. */
+async function airportsByName(
   query: Query,
-  text: string,
+  readings: Reading[],
   from: LatLon,
-): Promise<{ exact: AirportListing[]; others: AirportListing[] }> {
-  const words = searchWords(text).slice(0, MOST_WORDS);
-  if (words.length === 0) return { exact: [], others: [] };
-  const code = words.join(' ');
-  const exact = await selectAirports(
-    query,
-    'ident IN (?, ?) OR icaoId = ? OR weatherStationId = ? ORDER BY ident = ? DESC',
-    [text.trim().toUpperCase(), code, code, code, code],
-  );
-  // Few names have the word itself, but "Renton airport" is how people ask.
-  const named = words.filter(
-    (word, index) => index === 0 || !'AIRPORT'.startsWith(word) || word.length < 5,
-  );
-  const found = await airportsWith(query, named, 1, from, MOST_AIRPORTS);
-  if (found.length < MOST_AIRPORTS)
-    found.push(...(await airportsWith(query, named, 0, from, MOST_AIRPORTS - found.length)));
-  return {
-    exact,
-    others: found.filter(({ ident }) => !exact.some((same) => same.ident === ident)),
-  };
+): Promise<AirportListing[][]> {
+  const best = (
+    tried: Reading[],
+    isOpenToPublic: 0 | 1,
+    count: number,
+  ): Promise<AirportListing[]> =>
+    bestAirports(query, count > 0 ? tried.slice(0, MOST_READINGS) : [], {
+      from,
+      isOpenToPublic,
+      count,
+    });
+  const open = await best(readings, 1, MOST_AIRPORTS);
+  const rest = await best(readings, 0, MOST_AIRPORTS - open.length);
+  if (open.some(({ faaId, icaoId }) => faaId ?? icaoId)) return [open, rest];
+  return [
+    [...(await best(readings.flatMap(guessesOf), 1, MOST_AIRPORTS - open.length)), ...open],
+    rest,
+  ];
 }
 
+/** Those whose identifier or name begins with the words, nearest first. */
+async function waypointsOf(
+  query: Query,
+  reading: Reading,
+  from: LatLon,
+): Promise<WaypointListing[]> {
+  const code = reading.words.join(' ');
+  const values = [code, after(code), waypointTypeOf(reading) ?? '%', MOST_WAYPOINTS];
+  const by = (column: string): Promise<WaypointListing[]> =>
+    selectWaypoints(
+      query,
+      `${column} >= ? AND ${column} < ? AND coalesce(type, '') LIKE ? ORDER BY ${column} LIMIT ?`,
+      values,
+    );
+  const found = await Promise.all([
+    reading.words.length === 1 ? by('ident') : [],
+    by('name COLLATE NOCASE'),
+  ]);
+  return nearestFirst(from, found.flat()).sort(
+    (a, b) => Number(b.ident === code) - Number(a.ident === code),
+  );
+}
+
+/** "Maui" is no airport's name or town, but it is the name of the VOR at Kahului. */
+async function airportsBeside(query: Query, waypoints: Waypoint[]): Promise<AirportListing[]> {
+  const navaids = waypoints.filter(({ kind }) => kind === 'navaid');
+  const namesakes = await airportsByIdent(
+    query,
+    { words: [] },
+    navaids.map(({ ident }) => ident),
+  );
+  return namesakes.filter((airport) =>
+    navaids.some((navaid) => distanceNm(airport, navaid) <= BESIDE_NM),
+  );
+}
+
+/** Exact identifiers and the kind asked for, then public fields, similar waypoints and the rest. */
 export async function findNamedPlaces(
   query: Query,
   text: string,
   from: LatLon,
 ): Promise<SearchResult[]> {
-  const code = searchWords(text).join(' ');
-  if (code === '') return [];
-  const range = [code, after(code), MOST_WAYPOINTS];
-  const [airports, byIdent, byName] = await Promise.all([
-    findAirports(query, text, from),
-    selectWaypoints(query, 'ident >= ? AND ident < ? ORDER BY ident LIMIT ?', range),
-    selectWaypoints(query, 'name COLLATE NOCASE >= ? AND name COLLATE NOCASE < ? LIMIT ?', range),
+  const words = searchWords(text).slice(0, MOST_WORDS);
+  if (words.length === 0) return [];
+  const [typed, ...others] = readingsOf(words);
+  const ofFields = others.filter((reading) => waypointTypeOf(reading) === null);
+  const ofWaypoints = others.filter((reading) => !ofFields.includes(reading));
+  const [exact, exactOfKind, [open, rest], waypoints, waypointsOfKind] = await Promise.all([
+    // Some foreign identifiers have a hyphen.
+    airportsByIdent(query, typed, [text.trim().toUpperCase(), ...identsOf(typed)]),
+    Promise.all(
+      ofFields.map((each) => airportsByIdent(query, each, each.kind ? identsOf(each) : [])),
+    ),
+    airportsByName(query, [typed, ...ofFields], from),
+    waypointsOf(query, typed, from),
+    Promise.all(ofWaypoints.map((reading) => waypointsOf(query, reading, from))),
   ]);
-  const exact = byIdent.filter(({ ident }) => ident === code);
-  const similar = [
-    ...byName.filter(({ ident }) => !byIdent.some((same) => same.ident === ident)),
-    ...byIdent.filter(({ ident }) => ident !== code),
-  ];
-  const isPublic = (airport: AirportListing): boolean => airport.isOpen && airport.isPublic;
-  // "Renton" means its airport, even from nearer to its seaplane base.
-  const others = airports.others.sort(
-    (a, b) => Number(b.type === 'airport') - Number(a.type === 'airport'),
+  const code = words.join(' ');
+  // MIAMI is also a fix, but few who type it mean that.
+  const isTown = open.length > 0 && searchWords(`${open[0].name} ${open[0].city}`).includes(code);
+  const named = waypoints.filter(
+    ({ ident, kind }) => ident === code && !(isTown && kind === 'fix'),
   );
-  return [
-    ...airports.exact.map(airportResult),
-    ...nearestFirst(from, exact).map(waypointResult),
-    ...others.filter(isPublic).map(airportResult),
-    ...nearestFirst(from, similar).map(waypointResult),
-    ...others.filter((airport) => !isPublic(airport)).map(airportResult),
+  const fields = open.length > 0 ? open : await airportsBeside(query, waypoints);
+  const results = [
+    ...exact.concat(...exactOfKind).map(airportResult),
+    ...waypointsOfKind.flat().concat(named).map(waypointResult),
+    ...fields.map(airportResult),
+    ...waypoints.map(waypointResult),
+    ...rest.map(airportResult),
   ];
+  // A map keeps a repeated key in its first place.
+  return [...new Map(results.map((result) => [result.title + result.detail, result])).values()];
 }
 
 /** One result, or none if it is no longer listed. Navaids share identifiers, hence `near`. */

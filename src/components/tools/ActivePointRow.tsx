@@ -5,8 +5,8 @@ import { space } from '@/constants/theme';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { courseStart } from '@/services/activePoint/course';
-import { formatBearing, formatDistance, formatTimeEnRoute } from '@/utils/format';
+import { courseStart, timeToGo } from '@/services/activePoint/course';
+import { formatBearing, formatDistance } from '@/utils/format';
 import { crossTrackNm } from '@/utils/geodesy';
 import { measureLeg } from '@/utils/legs';
 import { Icon } from '../common/Icon';
@@ -47,7 +47,7 @@ export function ActivePointRow(): ReactNode {
             {formatDistance(nm, unit)}
           </Text>
           <Text variant="detail" weight="semibold" color="stripLabel" numeric>
-            {formatTimeEnRoute(nm, position?.groundSpeedKt ?? null)}
+            {timeToGo(position, point)}
           </Text>
         </View>
         <CourseIndicator

@@ -1,3 +1,4 @@
+import { FLYING_KT } from '@/constants/terrain';
 import { activeCourseSchema, type ActiveCourse, type ActivePoint } from '@/models/activePoint';
 import type { Ports } from '@/models/ports';
 import type { Position } from '@/models/position';
@@ -6,9 +7,10 @@ import { createStoredStore } from '@/stores/storedStore';
 import { formatLatLon } from '@/utils/format';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { ToastService } from '../toasts/toastService';
+import { createCourseUse } from './courseUse';
 
 export interface ActivePointService {
-  /** It survives a restart. */
+  /** It survives a restart. A course not flown for an hour starts again from the airplane. */
   store: Readable<ActiveCourse>;
   /** Sets or clears the point, and offers Undo in a toast. The course starts at the present fix. */
   set(point: ActivePoint | null): void;
@@ -16,7 +18,7 @@ export interface ActivePointService {
   restartCourse(): void;
 }
 
-interface Needs extends Pick<Ports, 'keyValues'> {
+interface Needs extends Pick<Ports, 'keyValues' | 'clock'> {
   ownship: Pick<OwnshipService, 'store'>;
   toasts: Pick<ToastService, 'show'>;
 }
@@ -29,16 +31,23 @@ function originAt(fix: Position | null): ActiveCourse['origin'] {
 
 export function createActivePointService({
   keyValues,
+  clock,
   ownship,
   toasts,
 }: Needs): ActivePointService {
   const store = createStoredStore(keyValues, FORMAT, { point: null, origin: null });
 
-  // A course begun in a simulator means nothing to the real airplane, nor the other way round.
-  ownship.store.subscribe(({ fix }) => {
+  const usage = createCourseUse({ keyValues, clock });
+  store.subscribe(usage.note);
+
+  ownship.store.subscribe(({ fix }, before) => {
     const { point, origin } = store.getState();
     const here = originAt(fix);
-    if (point && here && here.simulated !== origin?.simulated) store.setState({ origin: here });
+    if (!point || !here) return;
+    // Noted first, so that a clock that jumps in flight cannot move the course.
+    if (before.fix && (fix?.groundSpeedKt ?? 0) >= FLYING_KT) usage.note();
+    // A course begun in a simulator means nothing to the real airplane, nor the other way round.
+    if (here.simulated !== origin?.simulated || usage.hasLapsed()) store.setState({ origin: here });
   });
 
   return {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import proj4 from 'proj4';
 import sharp from 'sharp';
 import { buildPackages, scratchFolder, startBackend } from '../support/commands';
+import { copyNationwideDatabase } from '../support/nationwide';
 import { hasRealData, realData } from '../support/realData';
 import { expect, fixAt, test } from './cockpit';
 import { expectAirplaneAt } from './sight';
@@ -40,6 +41,7 @@ test('acceptance 2: on the real sectional through the real backend, offline, the
 }) => {
   test.slow();
   const out = scratchFolder();
+  await copyNationwideDatabase(out.path);
   await buildPackages([
     'chart',
     `${SHEET}.tif`,
@@ -52,7 +54,6 @@ test('acceptance 2: on the real sectional through the real backend, offline, the
     '--out',
     out.path,
   ]);
-  await buildPackages(['database', '--nasr', realData('feeds/nasr/2026-02-19'), '--out', out.path]);
   const backend = await startBackend({ PACKAGES_DIR: out.path });
   try {
     await app.launch({

@@ -1,3 +1,4 @@
+import { cpSync } from 'node:fs';
 import { builtOnce } from './builtOnce';
 import { realData } from './realData';
 
@@ -9,3 +10,7 @@ export const nationwideDatabase = () =>
     ...['--dof', realData('feeds/dof/DOF_220807/DOF.agl-500-and-up.DAT.gz')],
     ...['--ourairports', realData('feeds/ourairports')],
   ]);
+
+/** Puts that database in an empty folder, to which more packages can then be added. */
+export const copyNationwideDatabase = async (folder: string) =>
+  cpSync(await nationwideDatabase(), folder, { recursive: true });

@@ -10,6 +10,7 @@ import type { InputFile } from './inputs';
 const MOST_TITLE_ROWS = 10;
 const MOST_ROW_BYTES = 100_000;
 const DELIMITERS = [',', '|', ';', '\t'];
+const NO_BREAK_SPACE = '\u00A0';
 const MOST_UNJOINED_SHARE = 0.01;
 
 /** What `take` returns for a row that belongs to nothing in the table that it refers to. */
@@ -78,7 +79,10 @@ async function readDelimited<Column extends string>(
     try {
       if (cells.length !== width) throw new Error(`it has ${cells.length} of ${width} columns`);
       const row = {} as CsvRow<Column>;
-      places.forEach((place, index) => (row[columns[index]] = cells[place].trim()));
+      places.forEach(
+        (place, index) =>
+          (row[columns[index]] = cells[place].replaceAll(NO_BREAK_SPACE, ' ').trim()),
+      );
       if (encoding === 'latin1') for (const place of places) checkLatin1(cells[place]);
       if (take(row) === UNJOINED) unjoined.push(rowNumber);
       rowCount += 1;
@@ -154,7 +158,7 @@ export function decimalIn<Column extends string>(
 ): number | null {
   const text = row[column];
   if (text === '') return null;
-  const value = Number(text.replace(',', '.'));
+  const value = Number(text.replace(/\s(?=\d{3})/g, '').replace(',', '.'));
   if (!Number.isFinite(value)) throw new Error(`${column} is "${text}", not a number`);
   return value;
 }

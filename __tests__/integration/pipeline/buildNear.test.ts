@@ -1,4 +1,5 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { faaMetadata } from '../../support/geoTiffs';
@@ -10,6 +11,7 @@ import { chartPixels } from '../../support/tileArchives';
 const KSUS = { near: 'ksus', radiusNm: 50 };
 const TODAY = '2026-11-01';
 const NASR = 'nfdc.faa.gov/webContent/28DaySub/extra';
+const SUPPLEMENT = 'aeronav.faa.gov/upload_313-d/supplements/DCS_20261029.zip';
 const PLATES = 'aeronav.faa.gov/d-tpp/2611';
 
 const real = (path) => readFileSync(realData(path));
@@ -42,7 +44,7 @@ const faaDirectories = () => ({
     .replace('04/21/22', '11/26/26'),
   [`${PLATES}/05400AD.PDF`]: real('raster/plates/2201/05400AD.PDF'),
   [`${PLATES}/05400IL26L.PDF`]: real('raster/plates/2201/05400IL26L.PDF'),
-  'aeronav.faa.gov/upload_313-d/supplements/DCS_20261029.zip': zip({
+  [SUPPLEMENT]: zip({
     'afd_29OCT2026.xml': Buffer.from(supplementIndex),
     'nc_1.pdf': real('raster/plates/2201/00582RRZ16C_C.PDF'),
   }),
@@ -94,6 +96,30 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
     expect(mirror.requests.filter((path) => mirror.files[path])).toEqual([
       `${PLATES}/05400IL8R.PDF`,
     ]);
+  });
+
+  test('damaged diagrams are rebuilt though the Supplement fails, and a rerun adds its pages', async () => {
+    async function rerun() {
+      const { ids, failures, said } = await mirror.build({ ...KSUS, radiusNm: 5 }, TODAY);
+      const pages = /(\d+) pages/.exec(said.join())?.[1];
+      return { ids, pages, cause: failures.find(({ name }) => name === 'Chart Supplement')?.cause };
+    }
+    for (const name of readdirSync(mirror.out).filter((file) => file.startsWith('diagrams'))) {
+      truncateSync(join(mirror.out, name), 1000);
+    }
+    rmSync(join(mirror.cache, 'until-2026-12-24', SUPPLEMENT));
+    const whole = mirror.files[SUPPLEMENT];
+    const ids = ['plates-missouri-2611', 'diagrams-missouri-2611'];
+
+    mirror.files[SUPPLEMENT] = 503;
+    expect(await rerun()).toEqual({ ids, pages: '3', cause: expect.stringContaining('503') });
+    mirror.files[SUPPLEMENT] = whole.subarray(0, 1000);
+    expect(await rerun()).toEqual({
+      ids: [],
+      cause: expect.stringContaining('not a readable zip'),
+    });
+    mirror.files[SUPPLEMENT] = whole;
+    expect(await rerun()).toEqual({ ids, pages: '4' });
   });
 
   test('--region adds the address index of a state', async () => {

@@ -100,6 +100,12 @@ describeOnRealData('importing NASR', () => {
     ]),
     ['airports', 'ids that end in .0', inColumn(/^id$/, (id) => `${id}.0`)],
     ['runways', 'ids and flags that end in .0', inColumn(/_ref|lighted|closed/, (id) => `${id}.0`)],
+    [
+      'runways',
+      'lengths like 11 000',
+      inColumn(/^length/, (feet) => feet.replace(/...$/, '\u00A0$&')),
+    ],
+    ['APT_BASE', 'no-break spaces', inColumn(/NAME$/, (name) => name.replaceAll(' ', '\u00A0'))],
     ['airport-frequencies', 'decimal commas', withDecimalCommas],
   ])('%s with %s gives the same database', async (table, _, change) => {
     const rows = { ...tables, ...foreign }[`${table}.csv`];
@@ -114,6 +120,16 @@ describeOnRealData('importing NASR', () => {
     expect(lengths('SEA')).toEqual([11_901, 9426, 8500]);
     expect(lengths('CYUL')).toEqual([11_000, 9600]);
     expect(database.checksum).toBe(clean.checksum);
+  });
+
+  test('a runway that a spreadsheet saved as 6.0 is 06', async () => {
+    const database = await buildWith(
+      'runways',
+      inColumn(/^le_ident$/, (id) => id.replace('06L', '6.0')),
+    );
+    expect(database.all('SELECT ids FROM runways WHERE lengthFt = 11000')).toContainEqual({
+      ids: '06/24R',
+    });
   });
 
   test('a zip whose members are named with backslashes is read', async () => {

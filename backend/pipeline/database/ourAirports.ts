@@ -107,7 +107,8 @@ function airportOf(row: CsvRow<(typeof AIRPORT)[number]>): AirportRecord | null 
 
 function runwayOf(row: CsvRow<(typeof RUNWAY)[number]>): RunwayRecord {
   const ends = ENDS.filter((end) => row[`${end}_ident`]).map((end): RunwayEnd => ({
-    id: row[`${end}_ident`],
+    // A spreadsheet saves runway 06 as 6 or 6.0.
+    id: row[`${end}_ident`].replace(/[.,]0+$/, '').replace(/^\d$/, '0$&'),
     surveyed: placeIn(row, `${end}_latitude_deg`, `${end}_longitude_deg`),
     rightTraffic: null,
     displacedThresholdFt: numberIn(row, `${end}_displaced_threshold_ft`) || null,

@@ -26,6 +26,7 @@ import { NoCatalog } from './CatalogStatus';
 import { CoverageLayer } from './CoverageLayer';
 import { PackageCard } from './PackageCard';
 import { QueueBar } from './QueueBar';
+import { useFieldRegion } from './useFieldRegion';
 import { useRoughPlace } from './useRoughPlace';
 
 const TITLE = 'Coverage';
@@ -49,7 +50,8 @@ export function CoveragePage(): ReactNode {
   const kinds = [...new Set(entries.map(({ kind }) => kind))].filter((kind) => kind !== 'database');
   const kind = kinds.find((offered) => offered === chosenKind) ?? kinds[0];
   const sheets = useMemo(() => entries.filter((entry) => entry.kind === kind), [entries, kind]);
-  const picked = place ? packageAt(sheets, kind, place) : undefined;
+  const fieldRegion = useFieldRegion(place);
+  const picked = place ? packageAt(sheets, kind, place, fieldRegion) : undefined;
   const [surface] = useState(() => {
     const { camera } = map.view.getState();
     const bounds = picked?.edition.bounds;
@@ -102,7 +104,7 @@ export function CoveragePage(): ReactNode {
             <Text color="secondary" centered style={styles.hint}>
               {place
                 ? `No ${KIND_NAMES[kind]} package covers that place. Tap inside an outline.`
-                : 'Tap where you fly. Green sheets are installed, and red ones are outdated.'}
+                : 'Tap where you fly. Green sheets are installed, and red ones outdated or damaged.'}
             </Text>
           )}
           {place && <AreaButton entries={entries} place={place} />}

@@ -29,17 +29,23 @@ export function packagesByDistance(
     .map(({ entry }) => entry);
 }
 
-/** Where several cover a place: that of its own state, or the sheet with it nearest the middle. */
+/**
+ * Where sheets overlap, the one that has the place nearest its middle. Of plates, those of the
+ * airport there, which may be filed across the border, or else those of the state.
+ */
 export function packageAt(
   entries: PackageEntry[],
   kind: PackageKind,
   place: LatLon,
+  fieldRegion: string | null = null,
 ): PackageEntry | undefined {
   const over = packagesByDistance(entries, kind, place).filter(({ edition }) =>
     covers(edition, place),
   );
-  const isByState = PLATE_PACKAGE_KINDS.some((stateKind) => stateKind === kind);
-  return over.find(({ edition }) => isByState && stateContains(edition.region, place)) ?? over[0];
+  if (!PLATE_PACKAGE_KINDS.some((byState) => byState === kind)) return over[0];
+  const isHome = ({ edition: { region } }: PackageEntry): boolean =>
+    fieldRegion ? region === fieldRegion : stateContains(region, place);
+  return over.find(isHome) ?? over[0];
 }
 
 function reachesNear({ edition }: PackageEntry, place: LatLon): boolean {

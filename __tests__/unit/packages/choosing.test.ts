@@ -2,7 +2,7 @@ import type { PackageKind } from '@/models/packages';
 import { packageAt, packagesAround } from '@/services/packages/coverage';
 import { fileNameOf } from '@/services/packages/editions';
 import { listPackages, searchPackages } from '@/services/packages/overview';
-import { checkReadiness, type Trip } from '@/services/packages/readiness';
+import { checkReadiness } from '@/services/readiness/readiness';
 import { makeEdition } from '../../support/packageRig';
 
 const NOW = Date.parse('2027-02-10T18:00:00Z');
@@ -95,6 +95,12 @@ describe('by place', () => {
     expect(packageAt(entriesOf(offered), 'plates', { lat, lon })?.edition.region).toBe(state);
   });
 
+  test('DLS lies in Washington, and has Oregon’s plates', () => {
+    const entries = entriesOf([...washington, strip('plates', 'Oregon', 42, 46.2)]);
+    const place = { lat: 45.6194, lon: -121.1683 };
+    expect(packageAt(entries, 'plates', place, 'Oregon')?.name).toBe('Oregon Plates');
+  });
+
   test('a sheet across 180° is found from both sides', () => {
     const bounds = { west: 170, east: -172, south: 51, north: 54 };
     const entries = entriesOf([
@@ -113,25 +119,23 @@ describe('by place', () => {
 });
 
 describe('Ready to fly?', () => {
-  const local: Trip = {
-    from: SEA,
-    to: null,
-    plateRegions: ['Washington'],
-    layer: 'tac',
-    now: NOW,
-    daysAhead: 0,
-  };
+  const local = { path: [SEA], regions: ['Washington'], layer: 'tac', now: NOW, daysAhead: 0 };
+  const check = (entries, { regions, ...trip }) =>
+    checkReadiness(entries, trip, {
+      ends: regions?.map((region) => ({ ident: 'CYVR', region, leftOut: [] })),
+      hasAllHeights: true,
+    });
   const states = (readiness: object) => Object.values(readiness).map(({ state }) => state);
 
   test('says yes for a local flight with everything for the area', () => {
-    const readiness = checkReadiness(entriesOf(OFFERED, HOME), local);
+    const readiness = check(entriesOf(OFFERED, HOME), local);
     expect(states(readiness)).toEqual(['ready', 'ready', 'ready', 'ready']);
     expect(readiness.charts.detail).toBe('Seattle, until 18 Feb 2027');
   });
 
   test('finds the sheet in the middle of the way, and the plates of the far end', () => {
-    const trip = { ...local, to: SFO, plateRegions: ['Washington', 'California'] };
-    expect(checkReadiness(entriesOf(OFFERED, [...HOME, sanFrancisco]), trip)).toMatchObject({
+    const trip = { ...local, path: [SEA, SFO], regions: ['Washington', 'California'] };
+    expect(check(entriesOf(OFFERED, [...HOME, sanFrancisco]), trip)).toMatchObject({
       charts: {
         state: 'lacking',
         detail: 'Klamath Falls Sectional is not installed',
@@ -142,15 +146,28 @@ describe('Ready to fly?', () => {
     });
   });
 
+  test('checks every leg of a route that returns to its start', () => {
+    const trip = { ...local, path: [SEA, { lat: 42.16, lon: -121.73 }, SEA] };
+    expect(check(entriesOf(OFFERED, HOME), trip).charts.fix).toEqual([klamath]);
+  });
+
+  test('gives no tick for the plates of a flight that ends abroad', () => {
+    const trip = { ...local, regions: ['Washington', null] };
+    expect(check(entriesOf(OFFERED, HOME), trip).plates).toMatchObject({
+      state: 'unknown',
+      detail: 'The FAA publishes none for CYVR',
+    });
+  });
+
   test('asks for one sheet where the way only starts in an overlap', () => {
-    const trip = { ...local, from: { lat: 44.4, lon: -122 }, to: SEA };
-    expect(checkReadiness(entriesOf(), trip).charts.fix).toEqual([seattle]);
+    const trip = { ...local, path: [{ lat: 44.4, lon: -122 }, SEA] };
+    expect(check(entriesOf(), trip).charts.fix).toEqual([seattle]);
   });
 
   test('for a day in the next cycle, asks for its edition or says that there is none yet', () => {
     const next = strip('sectional', 'Seattle', 44.3, 49, '2027-02-20');
     const trip = { ...local, daysAhead: 12 };
-    expect(checkReadiness(entriesOf([...OFFERED, next], HOME), trip)).toMatchObject({
+    expect(check(entriesOf([...OFFERED, next], HOME), trip)).toMatchObject({
       charts: { detail: 'Seattle Sectional expires 18 Feb 2027 0901Z', fix: [next] },
       database: {
         state: 'lacking',
@@ -159,19 +176,19 @@ describe('Ready to fly?', () => {
       },
       terrain: { state: 'ready' },
     });
-    const { charts } = checkReadiness(entriesOf([...OFFERED, next], [...HOME, next]), trip);
+    const { charts } = check(entriesOf([...OFFERED, next], [...HOME, next]), trip);
     expect(charts).toMatchObject({ state: 'ready', detail: 'Seattle, until 15 Apr 2027' });
   });
 
   test('never says yes to what it cannot know', () => {
     const entries = entriesOf(OFFERED, HOME);
-    expect(states(checkReadiness(entries, { ...local, from: null }))).toEqual([
+    expect(states(check(entries, { ...local, path: [] }))).toEqual([
       'ready',
       'unknown',
       'unknown',
       'unknown',
     ]);
-    expect(checkReadiness(entries, { ...local, layer: 'ifrLow' }).charts.state).toBe('unknown');
-    expect(states(checkReadiness([], { ...local, plateRegions: null }))).not.toContain('ready');
+    expect(check(entries, { ...local, layer: 'ifrLow' }).charts.state).toBe('unknown');
+    expect(states(check([], { ...local, regions: null }))).not.toContain('ready');
   });
 });

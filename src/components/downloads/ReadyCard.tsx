@@ -10,9 +10,9 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { LatLon } from '@/models/geo';
-import { totalBytes } from '@/services/packages/editions';
 import type { PackageEntry } from '@/services/packages/overview';
-import type { Verdict } from '@/services/packages/readiness';
+import type { Verdict } from '@/services/readiness/trip';
+import { isCurrent } from '@/services/weather/coverage';
 import { formatBytes } from '@/utils/format';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
@@ -31,12 +31,15 @@ const MOST_DAYS_AHEAD = 28;
 const MARKS: Record<Verdict['state'], { name: IconName; color: ColorName }> = {
   ready: { name: 'checkmark-circle', color: 'good' },
   lacking: { name: 'alert-circle', color: 'danger' },
+  warning: { name: 'warning', color: 'caution' },
   unknown: { name: 'help-circle', color: 'secondary' },
 };
 
 function Answer({ verdicts }: { verdicts: Verdict[] }): ReactNode {
   const lacking = verdicts.filter(({ state }) => state === 'lacking').length;
   if (lacking > 0) return <Badge tone="danger" label={`${lacking} to fix`} />;
+  if (verdicts.some(({ state }) => state === 'warning'))
+    return <Badge tone="caution" label="Caution" />;
   const isReady = verdicts.every(({ state }) => state === 'ready');
   return isReady ? <Badge tone="good" label="Ready" /> : <Badge label="Not sure" />;
 }
@@ -93,16 +96,15 @@ function DayStepper({
   );
 }
 
-function TfrFix({ route }: { route: LatLon[] }): ReactNode {
+function TfrFix({ path }: { path: LatLon[] }): ReactNode {
   const { weather, toasts } = useServices();
   const [checking, setChecking] = useState(false);
 
   async function check(): Promise<void> {
     setChecking(true);
-    await weather.refreshAlong(route);
+    await weather.refreshAlong(path);
     setChecking(false);
-    const { confirmedAt, stale } = weather.tfrsAlong(route);
-    if (confirmedAt === null || stale) toasts.show({ message: 'Could not check for TFRs' });
+    if (!isCurrent(weather.tfrsAlong(path))) toasts.show({ message: 'Could not check for TFRs' });
   }
 
   if (!useConnection().online) return <Badge label="Needs internet" />;
@@ -125,11 +127,9 @@ interface ReadyCardProps {
 export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
   const [isOpen, setIsOpen] = useState(startsOpen);
   const [daysAhead, setDaysAhead] = useState(0);
-  const { subject, route, packages, tfrs, tfrCount } = useReadiness(
-    entries,
-    isOpen ? daysAhead : 0,
-  );
+  const { subject, path, packages, tfrs, tfrCount } = useReadiness(entries, isOpen ? daysAhead : 0);
   const { openPage } = useNavigator();
+  const { bytesToFetch } = useServices().packages;
   const { request, prompt } = useDownloadRequest();
   const onTheWay = entries
     .flatMap(({ downloads }) => downloads)
@@ -139,7 +139,7 @@ export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
     if (fix.length === 0) return null;
     if (fix.every(({ id }) => onTheWay.includes(id)))
       return <Badge tone="accent" label="On its way" />;
-    const size = formatBytes(totalBytes(fix));
+    const size = formatBytes(bytesToFetch(fix));
     return (
       <Button
         look="tinted"
@@ -171,8 +171,8 @@ export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
             </VerdictRow>
           ))}
           <VerdictRow title="TFRs" {...tfrs}>
-            {tfrs.state === 'lacking' && <TfrFix route={route} />}
-            {tfrs.state === 'ready' && tfrCount > 0 && (
+            {tfrs.state === 'lacking' && <TfrFix path={path} />}
+            {tfrs.state !== 'lacking' && tfrCount > 0 && (
               <Button
                 look="tinted"
                 tone="caution"

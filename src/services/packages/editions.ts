@@ -41,6 +41,10 @@ export function editionAt<Edition extends AnyEdition>(editions: Edition[], at: n
   return editions.filter((edition) => hasStarted(edition, at)).pop() ?? editions[0];
 }
 
+/** The one edition of each package to fly with at a time. */
+export const editionsAt = (editions: InstalledPackage[], at: number): InstalledPackage[] =>
+  [...groupBySeries(editions).values()].map((series) => editionAt(series, at));
+
 /** What an installed package lacks: today's edition, a correction or repair, the next. */
 export function updatesFor(
   installed: InstalledPackage[],

@@ -12,7 +12,7 @@ import type { Readable } from '@/stores/readable';
 import { createStoredStore } from '@/stores/storedStore';
 import type { TimeStore } from '@/stores/timeStore';
 import type { GuardedKeyValues } from '../saving/guardedKeyValues';
-import { editionAt, fileNameOf, groupBySeries, seriesOf, startOf } from './editions';
+import { editionAt, editionsAt, fileNameOf, groupBySeries, seriesOf, startOf } from './editions';
 import { createOpenFiles } from './openFiles';
 
 export interface Holdings {
@@ -91,7 +91,7 @@ export function createLibrary({
       from: Math.max(...starts.filter((start) => start <= now)),
       until: Math.min(...starts.filter((start) => start > now)),
     };
-    const packages = [...groupBySeries(editions).values()].map((series) => editionAt(series, now));
+    const packages = editionsAt(editions, now);
     if (!shallow(packages, inUse.getState().packages)) inUse.setState({ packages });
   }
 

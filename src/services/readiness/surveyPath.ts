@@ -1,0 +1,64 @@
+import type { LatLon } from '@/models/geo';
+import type { InstalledPackage } from '@/models/packages';
+import { plateRegion } from '@/utils/plateRegion';
+import type { AirportService } from '../airports/airportService';
+import type { PlateLibrary } from '../plateLibrary/plateLibrary';
+import type { TerrainService } from '../terrain/terrainService';
+
+export interface EndAirport {
+  ident: string;
+  /** The name of its plate packages. Null where the FAA publishes none. */
+  region: string | null;
+  /** Plates that the FAA lists for it, and that its packages lack. */
+  leftOut: string[];
+}
+
+/** What only the inside of the packages can tell. */
+export interface Survey {
+  /** Those nearest the two ends of the path. Null when no database can say. */
+  ends: EndAirport[] | null;
+  hasAllHeights: boolean;
+}
+
+interface Needs {
+  airports: Pick<AirportService, 'nearest'>;
+  plateLibrary: Pick<PlateLibrary, 'platesOf'>;
+  terrain: Pick<TerrainService, 'profile'>;
+}
+
+async function findEnds(
+  { airports, plateLibrary }: Needs,
+  path: LatLon[],
+  editions: InstalledPackage[],
+): Promise<EndAirport[]> {
+  const nearest = await Promise.all(
+    [path[0], path[path.length - 1]].map((end) => airports.nearest(end, 1)),
+  );
+  const distinct = new Map(nearest.flat().map((airport) => [airport.ident, airport]));
+  return Promise.all(
+    [...distinct.values()].map(async (airport) => ({
+      ident: airport.ident,
+      region: plateRegion(airport),
+      leftOut: (await plateLibrary.platesOf(airport, editions)).leftOut,
+    })),
+  );
+}
+
+/**
+ * Reads the ground, and the plates of the day's editions, for a path of one point or more.
+ * It never rejects: a package that fails is marked as damaged by its reader.
+ */
+export async function surveyPath(
+  needs: Needs,
+  path: LatLon[],
+  editions: InstalledPackage[],
+): Promise<Survey> {
+  const [ends, ground] = await Promise.allSettled([
+    findEnds(needs, path, editions),
+    needs.terrain.profile(path),
+  ]);
+  return {
+    ends: ends.status === 'fulfilled' ? ends.value : null,
+    hasAllHeights: ground.status === 'fulfilled' && !ground.value.columnsFt.includes(null),
+  };
+}

@@ -6,6 +6,7 @@ import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useNavigator } from '@/hooks/useNavigator';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
+import { useWindowTop } from '@/hooks/useWindowTop';
 import { RoundButton } from './RoundButton';
 import { SimulatedChip } from './SimulatedChip';
 import { Text } from './Text';
@@ -36,6 +37,8 @@ export function Page({
   const insets = useSafeAreaInsets();
   const { back } = useNavigator();
   const isCompact = usePanelLayout().form === 'sideways' || subtitle !== undefined;
+  // The keyboard's place is given in the window, and a tablet's panel starts below the top of it.
+  const [top, measured] = useWindowTop();
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -43,8 +46,8 @@ export function Page({
     paddingBottom: scrolls ? 0 : insets.bottom,
   };
   return (
-    <View style={[styles.page, safeArea]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+    <View {...measured} style={[styles.page, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.column}>
         <View style={[styles.header, isCompact && styles.compactHeader]}>
           <View style={styles.fill}>
             <Text

@@ -19,7 +19,14 @@ export function createBrowserFileStore({ controls }: DevWorld): FileStore {
     for await (const piece of folder.values()) {
       pieces.push(await (piece as FileSystemFileHandle).getFile());
     }
-    return new Blob(pieces.sort((a, b) => Number(a.name) - Number(b.name)));
+    const startOf = (piece?: File): number => Number(piece?.name ?? Number.MAX_SAFE_INTEGER);
+    pieces.sort((a, b) => startOf(a) - startOf(b));
+    // A resumed download may start inside the piece before it.
+    return new Blob(
+      pieces.map((piece, at) =>
+        piece.slice(0, Math.min(piece.size, startOf(pieces[at + 1]) - startOf(piece))),
+      ),
+    );
   }
 
   return {

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 import { ApiError } from '@/models/apiError';
 import type { PackageApi } from '@/models/packageApi';
 import { PACKAGE_KINDS, type PackageKind } from '@/models/packages';
-import type { ImageReader, Ports } from '@/models/ports';
+import type { Ports } from '@/models/ports';
 import { createDataApi } from '@/native/api/dataApi';
 import { createServices, type Services } from '@/services/createServices';
 import { readManifest } from '../../backend/formats/manifestFile';
 import { installPackages } from '../installPackages';
+import { nodeImageReader } from './images';
 import { fakeHandset, fakeNetwork, manualClock, memoryKeyValues } from './standIns';
 import { nodeFileStore, nodeSqlReader } from './storage';
 
@@ -39,13 +40,6 @@ function folderPackageApi(folder: string): PackageApi {
   };
 }
 
-const images: ImageReader = {
-  async pixels(encoded) {
-    const { default: sharp } = await import('sharp');
-    return sharp(encoded).ensureAlpha().raw().toBuffer();
-  },
-};
-
 /** A phone's ports in Node: temporary storage, a clock that stands still, and no GPS or radios. */
 export function nodePorts({
   packagesDir,
@@ -58,7 +52,7 @@ export function nodePorts({
     clock: manualClock(),
     files: nodeFileStore(folder),
     handset: fakeHandset(),
-    images,
+    images: nodeImageReader,
     keyValues: memoryKeyValues(),
     links: [],
     location: {

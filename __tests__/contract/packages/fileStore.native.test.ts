@@ -1,15 +1,24 @@
 import { system } from '../../support/phone';
+import { createStore } from 'zustand/vanilla';
 import { createFileStore, packageFolder } from '@/native/files';
 import { systemClock } from '@/utils/systemClock';
+import { createBrowserFileStore } from '../../../dev/fakes/files';
 import { scratchFolder } from '../../support/commands';
 import { nodeFileStore } from '../../support/nodeStorage';
+import { browserStorage } from './browserStorage';
 
 const folder = scratchFolder();
 afterAll(folder.remove);
 
+function browserFileStore() {
+  globalThis.navigator = { storage: browserStorage() };
+  return createBrowserFileStore({ controls: createStore(() => ({ storageWritable: true })) });
+}
+
 // The phone's adapter runs on the in-memory native module that expo-file-system ships for tests.
 describe.each([
   ['the phone’s file store', () => createFileStore(systemClock)],
+  ['the dev build’s', browserFileStore],
   ['the tests’ file store', () => nodeFileStore(folder.path)],
 ])('%s', (_, create) => {
   const files = create();
@@ -29,6 +38,13 @@ describe.each([
     const parts = await Promise.all([file.read(2, 10), file.read(0, 2), file.read(5, 1)]);
     await file.close();
     expect(parts.map((part) => [...part])).toEqual([[3, 4, 5], [1, 2], []]);
+  });
+
+  test('hashes only the bytes of a view, to the SHA-256 that FIPS 180 gives for “abc”', async () => {
+    const hash = await files.sha256(new TextEncoder().encode('-abc-').subarray(1, 4));
+    expect(Buffer.from(hash).toString('hex')).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
   });
 
   test('has no size and no reader for a removed file, and can remove it twice', async () => {

@@ -15,7 +15,13 @@ jest.mock(
   '../../../node_modules/expo-keep-awake/src/ExpoKeepAwake',
   () => require('./nativeSystem').ExpoKeepAwake,
 );
-jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+}));
+// jest-expo poses as Expo Go, which has no background location.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 // It needs the Jest environment that Skia ships.
 jest.mock('@shopify/react-native-skia', () =>
   require('@shopify/react-native-skia/lib/commonjs/mock').Mock(globalThis.CanvasKit),

@@ -41,6 +41,19 @@ describeOnRealData('a press on the FAA’s tables', () => {
     ]);
   });
 
+  test('on IFR Low snaps to BLAKO, which the Seattle sheet prints, and on a sectional does not', async () => {
+    const [blako] = await phone.database.all(
+      "SELECT lat, lon FROM waypoints WHERE ident = 'BLAKO'",
+    );
+    async function snapOn(layer) {
+      const session = createPressSession(phone, () => layer);
+      await session.press(travel(blako, 200, 0.3), 3);
+      return session.store.getState().points[0].waypoint;
+    }
+    expect(await snapOn('ifrLow')).toMatchObject({ ident: 'BLAKO', type: 'ENROUTE LOW' });
+    expect((await snapOn('sectional')).kind).toBe('airport');
+  });
+
   test('gives Foristell’s radial by its declared 5° east, not today’s 2° west', async () => {
     const station = await pressNear(FORISTELL_VOR);
     expect(radialDeg(station, travel(FORISTELL_VOR, 90, 12))).toBeCloseTo(85, 1);

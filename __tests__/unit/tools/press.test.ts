@@ -2,6 +2,7 @@ import { createMapService } from '@/services/map/mapService';
 import { createPressService } from '@/services/press/pressService';
 import { placeOf } from '@/services/press/pressSession';
 import { positionCall, radialDeg, spokenName } from '@/services/press/radioCall';
+import { createSettingsService } from '@/services/settings/settingsService';
 import { createToastService } from '@/services/toasts/toastService';
 import { fakeHandset, manualClock, memoryKeyValues } from '../../support/fakePorts';
 import { between, travel } from '../../support/sphere';
@@ -32,10 +33,12 @@ function setUp(
 ) {
   const map = createMapService({ keyValues: memoryKeyValues() });
   const toasts = createToastService({ clock: manualClock() });
-  const press = createPressService({ airports, map, toasts, handset: fakeHandset() });
+  const handset = fakeHandset();
+  const settings = createSettingsService({ keyValues: memoryKeyValues(), handset });
+  const press = createPressService({ airports, map, toasts, handset, settings });
   const points = () => press.onMap.store.getState().points;
   const idents = () => points().map((point) => point.waypoint?.ident ?? null);
-  return { map, toasts, press, session: press.onMap, points, idents };
+  return { map, settings, toasts, press, session: press.onMap, points, idents };
 }
 
 describe('snapping', () => {
@@ -53,6 +56,26 @@ describe('snapping', () => {
     ['a public airport before a private strip under the finger', [strip(0), field(1.25)], 'FLD'],
   ])('takes %s', async (_, waypoints, ident) => {
     const { session, idents } = setUp(waypoints);
+    await session.press(HERE, 2);
+    expect(idents()).toEqual([ident]);
+  });
+
+  const fix = (ident, charts, nm) => waypoint(ident, 'fix', charts, nm);
+  const fixes = [
+    fix('APPCH', '', 0),
+    fix('LOWWW', 'ENROUTE LOW', 0.4),
+    fix('HIGHH', 'ENROUTE HIGH', 0.5),
+  ];
+  test.each([
+    ['ifrLow', 'LOWWW', [...fixes, field(0.3)]],
+    ['ifrHigh', 'HIGHH', [...fixes, field(0.3)]],
+    ['sectional', 'FLD', [...fixes, field(1.5)]],
+    ['ifrLow', 'FLD', [fix('LOWWW', 'ENROUTE LOW', 1.5), field(0.2)]],
+    ['ifrLow', 'VOR', [vor(0.4), field(0.2)]],
+    ['ifrLow', 'OLDER', [fix('OLDER', null, 0.2), field(0.5)]],
+  ])('on %s takes %s', async (layer, ident, waypoints) => {
+    const { session, settings, idents } = setUp(waypoints);
+    settings.change({ layer });
     await session.press(HERE, 2);
     expect(idents()).toEqual([ident]);
   });
@@ -215,4 +238,16 @@ describe('the words to say', () => {
     expect(radialDeg({ ...vor, type: 'NDB' }, travel(vor, 5, 12))).toBeNull();
     expect(radialDeg({ ...vor, stationVariationDeg: null }, travel(vor, 5, 12))).toBeNull();
   });
+});
+
+test('a measurement that another card closes can be brought back', async () => {
+  const { map, toasts, session, points } = setUp();
+  await session.press(HERE, 2);
+  await session.press(travel(HERE, 90, 10), 2);
+  const measured = points();
+  map.openCard({ kind: 'station', id: 'FLD' });
+  expect(points()).toEqual([]);
+  toasts.store.getState().toast.action.onPress();
+  expect(points()).toEqual(measured);
+  expect(map.store.getState().card.kind).toBe('press');
 });

@@ -5,7 +5,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { GroundProjection } from '@/models/geo';
 import type { SurfaceHandle } from './createSurface';
-import { createGestures, zoomStep } from './gestures';
+import { createGestures } from './gestures/createGestures';
+import { createDispatch } from './gestures/dispatch';
 import { createLabelBoard } from './labels/labelBoard';
 import { SurfaceContext } from './surfaceHooks';
 import { useFrameLoop } from './useFrameLoop';
@@ -25,7 +26,8 @@ interface SurfaceProps {
 
 export function Surface({ surface, label, ground, visible, children }: SurfaceProps): ReactNode {
   const picture = useFrameLoop(surface, visible);
-  const gestures = useMemo(() => createGestures(surface, ground), [surface, ground]);
+  const dispatch = useMemo(() => createDispatch(surface, ground), [surface, ground]);
+  const gestures = useMemo(() => createGestures(surface, dispatch), [surface, dispatch]);
   const labelBoard = useMemo(() => createLabelBoard(surface), [surface]);
   const context = useMemo(() => ({ surface, ground, labelBoard }), [surface, ground, labelBoard]);
   const canvas = useMemo(
@@ -49,7 +51,7 @@ export function Surface({ surface, label, ground, visible, children }: SurfacePr
   function onWheel({ nativeEvent }: { nativeEvent: WheelEvent }): void {
     const factor = 2 ** (-nativeEvent.deltaY / WHEEL_STEPS_PER_DOUBLING);
     const screen = { x: nativeEvent.offsetX, y: nativeEvent.offsetY };
-    scheduleOnUI(() => motion.set(zoomStep(motion.get(), factor, screen)));
+    dispatch.zoomBy(factor, screen);
   }
 
   return (

@@ -1,5 +1,7 @@
+import { FIX_CHARTS } from '@/constants/fixCharts';
 import type { Waypoint } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
+import type { ChartLayer } from '@/models/packages';
 import { distanceNm } from '@/utils/geodesy';
 
 const MOST_LANDMARKS = 6;
@@ -9,12 +11,21 @@ const MOST_OTHERS = 4;
 // private strip right under it, and an airport beats the VOR on its field.
 const NAVAID_HANDICAP = 0.35;
 const MINOR_FIELD_HANDICAP = 0.7;
+// An enroute chart is read for its fixes and navaids, so there an airport yields to them.
+const ENROUTE_FIELD_HANDICAP = 0.35;
 
-/** Null for what is only offered: helipads, and the fixes that no VFR chart shows. */
-function handicap({ kind, type, isPublic }: Waypoint): number | null {
-  if (kind === 'fix' || type === 'heliport') return null;
-  if (kind !== 'airport') return NAVAID_HANDICAP;
-  return type === 'airport' && isPublic ? 0 : MINOR_FIELD_HANDICAP;
+/** Null for what is only offered: helipads, and the fixes that the chart does not print. */
+function handicap({ kind, type, isPublic }: Waypoint, layer: ChartLayer | null): number | null {
+  const enroute = layer && FIX_CHARTS[layer];
+  if (kind === 'fix') {
+    if (!enroute) return null;
+    // An older database does not say which are printed.
+    return type === null ? ENROUTE_FIELD_HANDICAP : type.includes(enroute) ? 0 : null;
+  }
+  if (type === 'heliport' || (enroute && kind === 'visualWaypoint')) return null;
+  if (kind !== 'airport') return enroute ? 0 : NAVAID_HANDICAP;
+  if (type !== 'airport' || !isPublic) return MINOR_FIELD_HANDICAP;
+  return enroute ? ENROUTE_FIELD_HANDICAP : 0;
 }
 
 export interface Candidates {
@@ -24,11 +35,16 @@ export interface Candidates {
 }
 
 /** `nearby` is nearest first, and may go beyond the reach within which a press snaps. */
-export function rankCandidates(nearby: Waypoint[], place: LatLon, reachNm: number): Candidates {
+export function rankCandidates(
+  nearby: Waypoint[],
+  place: LatLon,
+  reachNm: number,
+  layer: ChartLayer | null,
+): Candidates {
   const landmarks: { waypoint: Waypoint; cost: number }[] = [];
   const others: Waypoint[] = [];
   for (const waypoint of nearby) {
-    const extra = handicap(waypoint);
+    const extra = handicap(waypoint, layer);
     const share = extra === null ? Infinity : distanceNm(place, waypoint) / reachNm;
     if (extra !== null && share <= 1) landmarks.push({ waypoint, cost: share + extra });
     else others.push(waypoint);

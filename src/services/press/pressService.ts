@@ -1,4 +1,5 @@
 import type { MapService } from '../map/mapService';
+import type { SettingsService } from '../settings/settingsService';
 import { createPressSession, type PressNeeds, type PressSession } from './pressSession';
 
 export interface PressService {
@@ -8,11 +9,14 @@ export interface PressService {
   createSession(): PressSession;
 }
 
-export function createPressService(
-  needs: PressNeeds & { map: Pick<MapService, 'store' | 'openCard' | 'closeCard'> },
-): PressService {
-  const { map } = needs;
-  const onMap = createPressSession(needs);
+interface Needs extends PressNeeds {
+  map: Pick<MapService, 'store' | 'openCard' | 'closeCard'>;
+  settings: Pick<SettingsService, 'store'>;
+}
+
+export function createPressService(needs: Needs): PressService {
+  const { map, settings } = needs;
+  const onMap = createPressSession(needs, () => settings.store.getState().layer);
   const hasCard = (): boolean => map.store.getState().card?.kind === 'press';
   const hasPoints = (): boolean => onMap.store.getState().points.length > 0;
 
@@ -20,8 +24,10 @@ export function createPressService(
     if (hasPoints() && !hasCard()) map.openCard({ kind: 'press', id: 'map' });
     else if (!hasPoints() && hasCard()) map.closeCard();
   });
-  map.store.subscribe(() => {
-    if (hasPoints() && !hasCard()) onMap.clear();
+  map.store.subscribe(({ card }) => {
+    if (!hasPoints() || hasCard()) return;
+    if (card) onMap.giveWay();
+    else onMap.clear();
   });
 
   return { onMap, createSession: () => createPressSession(needs) };

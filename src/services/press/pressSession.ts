@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ActivePoint } from '@/models/activePoint';
 import type { Waypoint } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
+import type { ChartLayer } from '@/models/packages';
 import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { errorMessage } from '@/utils/errorMessage';
@@ -46,6 +47,8 @@ export interface PressSession {
   removeLast(): void;
   keepOnlyLast(): void;
   clear(): void;
+  /** Clears it for another card, and offers to bring a measurement back. */
+  giveWay(): void;
 }
 
 export interface PressNeeds extends Pick<Ports, 'handset'> {
@@ -64,7 +67,11 @@ function unnamed({ lat, lon }: LatLon): PressedPoint {
   return { exact: { lat, lon }, label: null, waypoint: null, candidates: [], failure: null };
 }
 
-export function createPressSession({ airports, handset, toasts }: PressNeeds): PressSession {
+/** `layerOnShow` decides what a press snaps to. */
+export function createPressSession(
+  { airports, handset, toasts }: PressNeeds,
+  layerOnShow: () => ChartLayer | null = () => null,
+): PressSession {
   const store = createStore<PressState>(() => ({ points: [], dragged: null }));
   const points = (): PressedPoint[] => store.getState().points;
   const setPoints = (next: PressedPoint[]): void => store.setState({ points: next, dragged: null });
@@ -82,7 +89,7 @@ export function createPressSession({ airports, handset, toasts }: PressNeeds): P
     const reach = Math.min(reachNm, LONGEST_REACH_NM);
     try {
       const nearby = await airports.waypointsNear(point.exact, Math.max(reach, SHORTEST_OFFER_NM));
-      const { waypoint, candidates } = rankCandidates(nearby, point.exact, reach);
+      const { waypoint, candidates } = rankCandidates(nearby, point.exact, reach, layerOnShow());
       // A leg from a waypoint to itself would measure nothing.
       const index = points().indexOf(point);
       const isTaken = [index - 1, index + 1].some((at) => isSame(waypoint, points()[at]?.waypoint));
@@ -123,5 +130,11 @@ export function createPressSession({ airports, handset, toasts }: PressNeeds): P
     removeLast: () => setPoints(points().slice(0, -1)),
     keepOnlyLast: () => setPoints(points().slice(-1)),
     clear: () => setPoints([]),
+    giveWay() {
+      const cleared = points();
+      setPoints([]);
+      const action = { label: 'Undo', onPress: () => setPoints(cleared) };
+      if (cleared.length > 1) toasts.show({ message: 'Measurement closed', action });
+    },
   };
 }

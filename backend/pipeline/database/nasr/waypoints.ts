@@ -1,8 +1,10 @@
+import { FIX_CHARTS } from '@/constants/fixCharts';
 import { decimalIn, numberIn } from '../../csv';
 import type { WaypointRecord } from '../records';
 import { titleCase } from '../wording';
 import { PLACE, placeOf, type NasrTables } from './tables';
 
+const FIX = ['STATE_CODE', 'FIX_ID', 'FIX_USE_CODE', 'CHARTS'] as const;
 const NAVAID = [
   'NAV_ID',
   'NAV_TYPE',
@@ -35,12 +37,14 @@ export async function readWaypoints(tables: NasrTables): Promise<WaypointRecord[
     });
   }
   if (tables.has('FIX_BASE')) {
-    await tables.read('FIX_BASE', [...PLACE, 'STATE_CODE', 'FIX_ID', 'FIX_USE_CODE'], (row) =>
+    await tables.read('FIX_BASE', [...PLACE, ...FIX], (row) =>
       waypoints.push({
         kind: row.FIX_USE_CODE === 'VFR' ? 'visualWaypoint' : 'fix',
         ident: row.FIX_ID,
         name: null,
-        type: null,
+        type: Object.values(FIX_CHARTS)
+          .filter((chart) => row.CHARTS.toUpperCase().includes(chart))
+          .join(),
         state: row.STATE_CODE || null,
         frequency: null,
         stationVariationDeg: null,

@@ -39,13 +39,8 @@ export function InkLayer({ drawing, inking }: InkLayerProps): null {
     return () => surface.setInking(false);
   }, [surface, inking]);
 
-  // Above every other layer, so that a decimal point drawn over a TFR opens no card.
-  useSurfaceTouch('ownship', {
+  useSurfaceTouch('ink', {
     onStroke: (points, view) => drawing.add(pen, thinOut(points, POINT_GAP_PT / view.scale)),
-    onTap({ plane }) {
-      if (inking) drawing.add(pen, [plane]);
-      return inking;
-    },
   });
 
   usePainterFeed(

@@ -16,8 +16,16 @@ function relight(black: number, white: number, chroma: number): number[] {
   return [...rows, 0, 0, 0, 1, 0];
 }
 
-/** For charts printed in colour. */
-export const NIGHT_DIMMED = relight(0, 0.4, 0.46);
+/** What each ground and ink of a visual chart is printed in at night. */
+export const nightChartInk = {
+  lowland: '#181B1B',
+  highland: '#28201A',
+  water: '#0A1F3A',
+  town: '#3E3014',
+  black: '#CDCFD2',
+  blue: '#68AEE8',
+  magenta: '#FA86CC',
+} as const;
 
-/** For ink on white paper: enroute charts and plates. */
+/** For ink on white paper: enroute charts, topographic maps and plates. */
 export const NIGHT_INVERTED = relight(0.8, 0.07, 0.8);

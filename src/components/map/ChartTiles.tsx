@@ -1,7 +1,7 @@
 import { type SkImage } from '@shopify/react-native-skia';
 import { useCallback, useEffect } from 'react';
 import { PixelRatio } from 'react-native';
-import { NIGHT_DIMMED, NIGHT_INVERTED } from '@/constants/nightFilters';
+import { NIGHT_INVERTED } from '@/constants/nightFilters';
 import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/models/camera';
 import type { ChartLayer, InstalledPackage } from '@/models/packages';
@@ -10,14 +10,16 @@ import type { Own } from '../surface/painter';
 import { imagePaint } from '../surface/paints';
 import { tilePainter } from '../surface/tiles/tilePainter';
 import { usePackageTiles } from '../surface/tiles/usePackageTiles';
+import { nightChartPainter } from './nightChart';
 
 // With the terrain's 22, decoded tiles stay under 96 MB.
 const CHART_TILE_CAPACITY = 68;
 // Finer than this, print is too small to read, and the tiles would only cost memory.
 const MAX_DENSITY = 2;
 
+const VISUAL_CHARTS: ChartLayer[] = ['sectional', 'tac', 'wac'];
+
 const DAY = imagePaint();
-const DIMMED = imagePaint(NIGHT_DIMMED);
 const INVERTED = imagePaint(NIGHT_INVERTED);
 
 interface ChartTilesProps {
@@ -26,12 +28,13 @@ interface ChartTilesProps {
 }
 
 export function ChartTiles({ kind, onUnreadable }: ChartTilesProps): null {
-  const nightPaint = kind === 'ifrLow' || kind === 'ifrHigh' ? INVERTED : DIMMED;
-  const paint = useTheme().isNight ? nightPaint : DAY;
-
+  const { isNight } = useTheme();
   const makePainter = useCallback(
-    (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => tilePainter(own, view, cells, paint),
-    [paint],
+    (own: Own, view: Viewport, cells: TileCell<SkImage>[]) =>
+      isNight && VISUAL_CHARTS.includes(kind)
+        ? nightChartPainter(own, view, cells)
+        : tilePainter(own, view, cells, isNight ? INVERTED : DAY),
+    [isNight, kind],
   );
 
   const unreadable = usePackageTiles(kind, {

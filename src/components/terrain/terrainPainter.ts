@@ -5,22 +5,18 @@ import {
   TileMode,
   type SkImage,
   type SkMatrix,
-  type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
-import { TILE_PIXELS } from '@/constants/packageKinds';
 import { clearanceInk, hatchInk, reliefInk, TINT_STOPS_FT } from '@/constants/terrain';
 import { METRES_PER_FOOT, METRES_PER_NM } from '@/constants/units';
-import type { Box, Viewport } from '@/models/camera';
+import type { Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import type { ClearanceBands } from '@/services/terrain/clearance';
 import { patchesOf } from '@/services/terrain/patches';
 import { pointsPerNm } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import type { Own, Painter } from '../surface/painter';
-import { imagePaint } from '../surface/paints';
-import { recordForView } from '../surface/recording';
-import { fromMiddle } from '../surface/tiles/tilePainter';
+import { effectOf, shade, texelMatrix, texelPt } from '../surface/tiles/tileShading';
 import { clearanceSource, HATCH_PITCH_PT, RELIEF } from './shaders';
 
 const NIGHT_BRIGHTNESS = 0.7;
@@ -36,26 +32,6 @@ export interface TerrainScene {
   isNight: boolean;
 }
 
-const effects = new Map<string, SkRuntimeEffect>();
-
-/** Compiled on first use, so that a flight without terrain pays nothing at start. */
-function effectOf(source: string): SkRuntimeEffect {
-  const effect = effects.get(source) ?? Skia.RuntimeEffect.Make(source);
-  if (!effect) throw new Error('A terrain shader did not compile');
-  effects.set(source, effect);
-  return effect;
-}
-
-const texelPt = ({ scale }: Viewport, { box, part }: TileCell<SkImage>): number =>
-  (box.width * scale) / part.width / TILE_PIXELS;
-
-function placing(view: Viewport, cell: TileCell<SkImage>): SkMatrix {
-  const size = texelPt(view, cell);
-  const { x, y } = fromMiddle(view, cell.box);
-  const whole = size * TILE_PIXELS;
-  return Skia.Matrix([size, 0, x - cell.part.x * whole, 0, size, y - cell.part.y * whole, 0, 0, 1]);
-}
-
 const texelsOf = (image: SkImage, matrix: SkMatrix): SkShader =>
   image.makeShaderOptions(
     TileMode.Clamp,
@@ -64,23 +40,6 @@ const texelsOf = (image: SkImage, matrix: SkMatrix): SkShader =>
     MipmapMode.None,
     matrix,
   );
-
-function shade<Piece extends { box: Box }>(
-  own: Own,
-  view: Viewport,
-  pieces: Piece[],
-  shaderOf: (piece: Piece) => SkShader,
-): Painter {
-  const paint = own(imagePaint());
-  return recordForView(own, view, (canvas) => {
-    canvas.translate(view.width / 2, view.height / 2);
-    canvas.rotate(-view.bearingDeg, 0, 0);
-    for (const piece of pieces) {
-      paint.setShader(shaderOf(piece));
-      canvas.drawRect(fromMiddle(view, piece.box), paint);
-    }
-  });
-}
 
 export function reliefPainter(own: Own, { view, cells, isNight }: TerrainScene): Painter {
   const { tints, sea, unsurveyed } = reliefInk[isNight ? 'night' : 'day'];
@@ -93,7 +52,9 @@ export function reliefPainter(own: Own, { view, cells, isNight }: TerrainScene):
     const texelM = texelPt(view, cell) * metresPerPt;
     const uniforms = [(texelM / TRUE_SLOPE_TEXEL_M) ** STEEPENING / texelM, ...palette];
     const texels = own(texelsOf(cell.image, Skia.Matrix()));
-    return own(effectOf(RELIEF).makeShaderWithChildren(uniforms, [texels], placing(view, cell)));
+    return own(
+      effectOf(RELIEF).makeShaderWithChildren(uniforms, [texels], texelMatrix(view, cell)),
+    );
   });
 }
 
@@ -118,7 +79,7 @@ export function clearancePainter(
     ...premultiplied(hatchInk(isNight), 1),
   ];
   function coloring(layers: TileCell<SkImage>[]): SkShader {
-    const tiles = layers.map((cell) => own(texelsOf(cell.image, placing(view, cell))));
+    const tiles = layers.map((cell) => own(texelsOf(cell.image, texelMatrix(view, cell))));
     return own(effectOf(clearanceSource(tiles.length)).makeShaderWithChildren(uniforms, tiles));
   }
   const unknown = coloring([]);

@@ -18,9 +18,14 @@ export const ink = {
   caution: '#FF9F0A',
 } as const;
 
-export const ownshipGlowInk = {
-  day: { clearing: 'rgba(255,255,255,0.78)', rim: '#FFFFFF', glow: '#0A4FE0' },
-  night: { clearing: 'rgba(4,10,22,0.72)', rim: '#5AA9FF', glow: '#1560D8' },
+export const ownshipDiscInk = {
+  day: {
+    clearing: 'rgba(255,255,255,0.82)',
+    rim: '#0B3FE0',
+    edge: ink.light,
+    glow: 'rgba(0,16,80,0.75)',
+  },
+  night: { clearing: 'rgba(4,10,22,0.8)', rim: '#C4DEFF', edge: '#040A16', glow: '#000000' },
 } as const;
 
 export const ringInk = {

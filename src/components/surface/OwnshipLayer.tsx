@@ -7,7 +7,13 @@ import { BOLD_INKS, pillArt, spotsBeside, squareBox, type Label } from './labels
 import { useLabelFont } from './labels/font';
 import { useLabels } from './labels/useLabels';
 import { DISC_RADIUS_PT, WINGSPAN_PT } from './ownshipArt';
-import { airplanePainter, crosshairPainter, trackPainter } from './ownshipPainters';
+import {
+  airplanePainter,
+  clearingPainter,
+  crosshairPainter,
+  rimPainter,
+  trackPainter,
+} from './ownshipPainters';
 import { usePainter, useSurface } from './surfaceHooks';
 
 interface OwnshipLayerProps {
@@ -46,6 +52,16 @@ export function OwnshipLayer({
   const look = useMemo(
     () => ({ size, isLive, isNight, trackMinutes, within }),
     [size, isLive, isNight, trackMinutes, within],
+  );
+  // A plate is sparse, and every figure on it matters.
+  const hasDisc = isLive && !isPlaced && !within;
+  usePainter(
+    'clearing',
+    useCallback((own) => (hasDisc ? clearingPainter(own, isNight) : null), [hasDisc, isNight]),
+  );
+  usePainter(
+    'rings',
+    useCallback((own) => (hasDisc ? rimPainter(own, isNight) : null), [hasDisc, isNight]),
   );
   usePainter(
     'tracks',

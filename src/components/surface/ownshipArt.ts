@@ -1,5 +1,5 @@
 import { BlurStyle, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { ink, ownshipGlowInk } from '@/constants/chartInks';
+import { ink, ownshipDiscInk } from '@/constants/chartInks';
 import { AIRPLANE_OUTLINE } from '@/constants/symbols';
 import { squareBox } from './labels/art';
 import type { Own } from './painter';
@@ -41,12 +41,12 @@ export function makeOwnshipSprites(own: Own, isLive: boolean): OwnshipSprites {
   };
 }
 
-/** A clearing in the print with a glowing rim. No chart has the like, so the eye goes to it. */
-export function makeDisc(own: Own, isNight: boolean): Sprite {
-  const { clearing, rim, glow } = ownshipGlowInk[isNight ? 'night' : 'day'];
+/** The rim of the disc that the airplane stands on. No chart has the like, so the eye goes to it. */
+export function makeRim(own: Own, isNight: boolean): Sprite {
+  const { rim, edge, glow } = ownshipDiscInk[isNight ? 'night' : 'day'];
   const blurred = own(fillPaint(glow));
   blurred.setMaskFilter(own(Skia.MaskFilter.MakeBlur(BlurStyle.Outer, GLOW_BLUR_PT, true)));
-  const paints = [blurred, blurred, own(fillPaint(clearing)), own(strokePaint(rim, 3))];
+  const paints = [blurred, own(strokePaint(edge, 7)), own(strokePaint(rim, 4))];
   return ownedSprite(own, DISC_RADIUS_PT + 3 * GLOW_BLUR_PT, (canvas) =>
     paints.forEach((paint) => canvas.drawCircle(0, 0, DISC_RADIUS_PT, paint)),
   );

@@ -1,10 +1,16 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { ink } from '@/constants/chartInks';
+import { ink, ownshipDiscInk } from '@/constants/chartInks';
 import type { Viewport } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import { planeToScreen } from '@/utils/camera';
 import { clipToRegion, type Region } from './clipToRegion';
-import { drawCrosshair, makeDisc, makeOwnshipSprites, WINGSPAN_PT } from './ownshipArt';
+import {
+  DISC_RADIUS_PT,
+  drawCrosshair,
+  makeOwnshipSprites,
+  makeRim,
+  WINGSPAN_PT,
+} from './ownshipArt';
 import type { Own, Painter } from './painter';
 import { fillPaint, strokePaint } from './paints';
 import { drawSprite } from './sprite';
@@ -63,11 +69,30 @@ export function trackPainter({ size, isNight, trackMinutes, within }: OwnshipLoo
   };
 }
 
-export function airplanePainter(own: Own, { size, isLive, isNight, within }: OwnshipLook): Painter {
+/** Fades the print under the airplane. Draw it next above the chart, so that it hides no warning. */
+export function clearingPainter(own: Own, isNight: boolean): Painter {
+  const paint = own(fillPaint(ownshipDiscInk[isNight ? 'night' : 'day'].clearing));
+  return (canvas, frame) => {
+    'worklet';
+    if (!frame.ownship || frame.ownship.isOverdue) return;
+    moveTo(canvas, frame, frame.ownship, null);
+    canvas.drawCircle(0, 0, DISC_RADIUS_PT, paint);
+  };
+}
+
+export function rimPainter(own: Own, isNight: boolean): Painter {
+  const rim = makeRim(own, isNight);
+  return (canvas, frame) => {
+    'worklet';
+    if (!frame.ownship || frame.ownship.isOverdue) return;
+    moveTo(canvas, frame, frame.ownship, null);
+    drawSprite(canvas, rim);
+  };
+}
+
+export function airplanePainter(own: Own, { size, isLive, within }: OwnshipLook): Painter {
   const stale = makeOwnshipSprites(own, false);
   const live = isLive ? makeOwnshipSprites(own, true) : stale;
-  // A plate is sparse, and every figure on it matters.
-  const disc = isLive && !within && makeDisc(own, isNight);
   return (canvas, frame) => {
     'worklet';
     if (!frame.ownship) return;
@@ -75,7 +100,6 @@ export function airplanePainter(own: Own, { size, isLive, isNight, within }: Own
     const sprites = isOverdue ? stale : live;
     moveTo(canvas, frame, frame.ownship, within);
     if (size !== WINGSPAN_PT) canvas.scale(size / WINGSPAN_PT, size / WINGSPAN_PT);
-    if (disc && !isOverdue) drawSprite(canvas, disc);
     if (angleDeg === null) return drawSprite(canvas, sprites.dot);
     canvas.rotate(angleDeg - frame.bearingDeg, 0, 0);
     drawSprite(canvas, sprites.airplane);

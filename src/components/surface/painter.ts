@@ -7,6 +7,7 @@ import type { Pose } from '@/utils/glide';
 export const PAINT_ORDER = [
   'backdrop',
   'chart',
+  'clearing',
   'terrain',
   'plate',
   'tfrs',

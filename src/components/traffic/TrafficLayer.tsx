@@ -22,7 +22,10 @@ export function TrafficLayer(): null {
   const { watch, latest } = useTargetMarks();
   const sprites = useRef<SkImage | null>(null);
   const atlas = useCallback(() => (sprites.current ??= makeAtlas()), []);
-  const onTap = useCallback(({ id }: Target) => map.openCard({ kind: 'traffic', id }), [map]);
+  const onTap = useCallback(
+    ({ id, report }: Target) => map.openCard({ kind: 'traffic', id, place: report }),
+    [map],
+  );
 
   usePainterFeed(
     'tracks',

@@ -19,6 +19,8 @@ const MOST_TAGS = 16;
 const CALLSIGN_SIZE = 0.8;
 const ROOM = squareBox(12);
 const THREAT_ROOM = squareBox(16);
+/** Zoomed out, a threat is under the airplane, and its tag must stand clear of both. */
+const PAST_AIRPLANE = squareBox(36);
 
 const THREAT_INKS = {
   caution: makeInks(ink.dark, ink.caution),
@@ -60,7 +62,9 @@ function tagsFor({ target, plane: at, fade }: TargetMark, setting: TagSetting): 
     isVital,
     room,
     text,
-    spots: spotsBeside(room, text, [side, 'right', 'left', otherSide]),
+    spots: (isVital ? [room, PAST_AIRPLANE] : [room]).flatMap((box) =>
+      spotsBeside(box, text, [side, 'right', 'left', otherSide]),
+    ),
     onTap: () => setting.onTap(target),
   };
   if (!report.callsign) return [tag];

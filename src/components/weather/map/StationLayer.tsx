@@ -20,7 +20,7 @@ export function StationLayer(): ReactNode {
   const showsDots = useSetting('showCategoryDots');
   const airports = useAirportsInView(MAX_AIRPORTS, showsDots ? 0 : LEGIBLE_PT_PER_NM);
   const openCard = useCallback(
-    (airport: Airport) => map.openCard({ kind: 'station', id: airport.ident }),
+    (airport: Airport) => map.openCard({ kind: 'station', id: airport.ident, place: airport }),
     [map],
   );
 

@@ -65,11 +65,11 @@ export function TfrLayer(): null {
 
   useSurfaceTouch('tfrs', {
     // Each tap goes on to the next TFR under the finger, and then closes the card.
-    onTap({ screen, view }) {
+    onTap({ screen, view, ground }) {
       const ids = tfrsAt(outlines, view, screen, TOUCH_REACH_PT);
       const id = ids[ids.indexOf(chosenId ?? '') + 1];
       const kind = map.store.getState().card?.kind;
-      if (id) map.openCard({ kind: 'tfr', id });
+      if (id) map.openCard({ kind: 'tfr', id, place: ground ?? undefined });
       else if (kind === 'tfr' || kind === 'station') map.closeCard();
       return ids.length > 0;
     },

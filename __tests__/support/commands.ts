@@ -82,6 +82,7 @@ export async function startBackend(settings: Record<string, string>) {
   });
   return {
     url,
+    pid: backend.pid,
     log: () => log,
     async stop() {
       backend.kill();

@@ -46,6 +46,8 @@ const packageListingSchema = z.object({
   outline: z.array(z.tuple([z.number(), z.number()])).optional(),
   /** The zooms of a tile package, counted in 512 px tiles. */
   zooms: z.object({ min: z.int(), max: z.int() }).optional(),
+  /** The ground under one pixel of the printed sheet. A finer sheet is drawn over a coarser. */
+  metresPerPixel: z.number().positive().optional(),
   /** A sheet that still has its collar, and so is drawn under its neighbours. */
   beneath: z.boolean().optional(),
   credit: z.string().optional(),

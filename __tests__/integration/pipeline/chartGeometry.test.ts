@@ -28,12 +28,12 @@ const ALEUTIAN_LAMBERT = lambertKeys({ parallels: [54.6667, 49.3333], lat: 52, l
 const folder = scratchFolder();
 afterAll(folder.remove);
 
-async function cut(input, kind = 'sectional') {
+async function cut(input, kind = 'sectional', region = 'Test') {
   const out = folder.path;
   const [listing] = await buildChart({
     input,
     kind,
-    region: 'Test',
+    region,
     effective: '2026-10-29',
     out,
     now: 0,
@@ -89,6 +89,11 @@ test.each([
     { lat: -14.331, lon: -170.7105 },
     sheetAround([31155.4, -36552.7], lambertKeys({ parallels: [-10, -18], lat: -14, lon: -171 })),
   ],
+  [
+    'Lambert with the equator for a parallel',
+    { lat: 21.3178, lon: -157.9203 },
+    sheetAround([7619.1, -171557.2], lambertKeys({ parallels: [46, 0], lat: 23, lon: -158 })),
+  ],
   ['UTM', { lat: 46.77, lon: -84.04 }, sheetAround([725993.5, 5183860.7], epsgKeys(26916))],
   ['Canadian UTM', { lat: 46.77, lon: -84.04 }, sheetAround([725993.5, 5183860.7], epsgKeys(3160))],
   [
@@ -134,7 +139,11 @@ test('a sheet that the catalog lacks is whole, beneath the others, and clear off
   const chart = await cutDrawn('new.tif', sheetAround(DCA.metres, IFR_LAMBERT, { turnedDeg: 56 }));
   const { bounds } = chart.listing;
   // Zoom 11 has 30 m pixels there and zoom 10 has 60 m, against the sheet's 42 m.
-  expect(chart.listing).toMatchObject({ beneath: true, zooms: { min: 2, max: 11 } });
+  expect(chart.listing).toMatchObject({
+    beneath: true,
+    metresPerPixel: 42,
+    zooms: { min: 2, max: 11 },
+  });
   for (const zoom of steps(2, 11, 9)) expect(await chart.isDrawn(DCA.place, zoom)).toBe(true);
   const cornerOfBox = { lat: bounds.north - 0.005, lon: bounds.west + 0.005 };
   expect(await chart.isDrawn(cornerOfBox)).toBe(false);
@@ -179,6 +188,22 @@ test('case D (third): an inset is not drawn as the ground that it is printed ove
       'green',
     ]);
   }
+});
+
+test('the Pribilof inset is drawn at St. Paul and St. George, with nothing of the sheet around it', async () => {
+  // The Dutch Harbor sheet at a twentieth of its resolution.
+  const input = writeGeoTiff(join(folder.path, 'Dutch Harbor SEC.tif'), {
+    size: [830, 617],
+    geoTransform: [-365400.6, 846.717, 0, 232527.8, 0, -846.711],
+    keys: lambertKeys({ parallels: [54.66667, 49.33333], lat: 54.16667, lon: -168.5 }),
+    colourAt: (x, y) => (x > 256 && x < 368 && y > 21 && y < 198 ? RED : GREEN),
+  });
+  const chart = await cut(input, 'sectional', 'Pribilof Islands');
+  expect(await coloursOver(chart, [-170.2226, -169.6637], [57.1663, 56.5774])).toEqual(['red']);
+  expect(await coloursOver(chart, steps(-172, -168, 60), steps(54, 58, 60))).toEqual([
+    'clear',
+    'red',
+  ]);
 });
 
 test('a Canadian sheet is cut on its own meridians and parallels, and credited', async () => {

@@ -118,6 +118,18 @@ test.each([
   expect(existsSync(out)).toBe(false);
 });
 
+test.each([
+  [{ region: 'St. Louis' }, 'Seattle TAC.tif is TAC Seattle, not TAC St. Louis'],
+  [{ region: 'portland' }, 'not TAC portland'],
+  [{ region: 'Jacksonville' }, 'not TAC Jacksonville'],
+  [{ kind: 'sectional' }, 'not Sectional Seattle'],
+  [{ effective: '2027-01-05' }, 'No FAA chart starts on 2027-01-05'],
+])('a sheet is not published as what it is not: %j', async (claim, cause) => {
+  const input = save('Seattle TAC.tif', SEATTLE);
+  await expect(cut(input, { effective: '2026-10-29', ...claim })).rejects.toThrow(cause);
+  expect(existsSync(out)).toBe(false);
+});
+
 test('256 px tiles are joined in fours and given overviews', async () => {
   // Tile 6/16/24 runs from 90°W to 84.375°W, and from 36.6°N to 41°N.
   save('tiles/6/16/24.png', await plain(256, RED).png().toBuffer());

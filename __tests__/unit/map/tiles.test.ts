@@ -57,6 +57,15 @@ describe('choosing tiles', () => {
     expect(new Set(tiles.map(wrappedColumn))).toEqual(new Set([0, 255]));
   });
 
+  test('the finest sheet is drawn last, judged by its zooms where it gives no scale', () => {
+    const sheets = toSheets([
+      chart('a-fine', -91, -84, { metresPerPixel: 32 }),
+      chart('b-unstated', -91, -84, { zooms: { min: 2, max: 11 } }),
+      chart('c-coarse', -91, -84, { metresPerPixel: 65 }),
+    ]);
+    expect(sheets.map(({ edition }) => edition.id)).toEqual(['c-coarse', 'b-unstated', 'a-fine']);
+  });
+
   test('a sheet with its collar is drawn first, and one out of sight not at all', () => {
     const sheets = toSheets([
       chart('a-cut', -91, -84),

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { changeoverOn, editionInMetadata } from '../../../backend/pipeline/chart/chartDates';
+import {
+  changeoverOn,
+  editionFrom,
+  editionInMetadata,
+} from '../../../backend/pipeline/chart/chartDates';
 import { faaMetadata } from '../../support/geoTiffs';
 import { describeOnRealData, realData } from '../../support/realData';
 
@@ -43,6 +47,13 @@ test.each([
   ['<i>Beginning_Date:</i> 20261029 <i>Ending_Date:</i> 20261224', '2026-12-24T09:01:00.000Z'],
 ])('metadata can shorten an edition but not lengthen it: %#', (html, expiresAt) => {
   expect(editionInMetadata('ifrLow', html)).toMatchObject({ cycle: '2611', expiresAt });
+});
+
+test.each(['2027-01-05', '2027-01-21'])('no chart may start on %s, between changeovers', (day) => {
+  expect(() => editionFrom('sectional', day)).toThrow('2026-12-24 and 2027-02-18');
+  expect(editionFrom('canadaTopo', day).expiresAt).toBeNull();
+  const stated = faaMetadata(day.replaceAll('-', ''), '20270331');
+  expect(editionInMetadata('tac', stated).expiresAt).toBe('2027-02-18T09:01:00.000Z');
 });
 
 describeOnRealData("the FAA's own metadata", () => {

@@ -20,7 +20,7 @@ function publishFromZip(
   sheet: CatalogSheet,
   edition: Edition,
 ): Promise<PackageListing> {
-  const { kind, region, beneath, file } = sheet;
+  const { kind, region, file } = sheet;
   return withSheetSources(zip, (sources) => {
     const source = sources.find(({ name }) => nameKey(stemOf(name)) === nameKey(file));
     if (!source) throw new Error(`${basename(zip)} holds no ${file}.tif`);
@@ -29,7 +29,7 @@ function publishFromZip(
       const [found, wanted] = [stated, edition].map(({ effectiveAt }) => formatUtcDay(effectiveAt));
       throw new Error(`${source.name} is the edition of ${found}, not of ${wanted}`);
     }
-    return publishSheets(out, { kind, region, beneath, ...stated }, async (scratch) => [
+    return publishSheets(out, { kind, region, ...stated }, async (scratch) => [
       { name: source.name, path: await source.place(scratch), layout: sheet },
     ]);
   });

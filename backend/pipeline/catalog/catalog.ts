@@ -4,13 +4,19 @@ import { parse } from 'csv-parse/sync';
 import type { Bounds, LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
 import { greatCirclePoints } from '@/utils/geodesy';
-import { boundsOfPlaces } from '../boundsOfPlaces';
 import { nameKey } from '../../formats/nameKey';
+import { boundsOfPlaces } from '../boundsOfPlaces';
 
 export type FaaChartKind = 'sectional' | 'tac' | 'wac' | 'ifrLow' | 'ifrHigh';
 
 /** Corners joined by lines that are straight on the paper. */
 export type Shape = { places: LatLon[] } | { pixels: Point[] };
+
+/** A point of an inset: where its sheet's own georeferencing puts it, and the place that it is. */
+export interface InsetTie {
+  printedAt: LatLon;
+  shows: LatLon;
+}
 
 /** What is known of a printed sheet before its file is opened. */
 export interface SheetLayout {
@@ -22,6 +28,10 @@ export interface SheetLayout {
   face: Shape | null;
   /** The neatline in the whole sheet's pixels. IFR sheets barely overlap, so they need it exactly. */
   frame?: Point[];
+  /** The ground at each corner of the frame, where a real sheet's header has given it. */
+  exactCorners?: LatLon[];
+  /** Set where this is an inset that is printed on another sheet. */
+  insetOf?: { sheet: SheetLayout; ties: InsetTie[] };
   /** Printed over the face, but not a picture of the ground there. */
   insets: Shape[];
   /** Its neighbours do not overlap it, so any trim would leave a gap. */
@@ -34,8 +44,6 @@ export interface CatalogSheet extends SheetLayout {
   /** The names of the FAA's zip and of the GeoTIFF in it, without extensions. */
   zip: string;
   file: string;
-  /** Of a smaller scale than the sheets that it overlaps. */
-  beneath: boolean;
 }
 
 // A chord this long strays 7 m from its parallel.
@@ -73,40 +81,57 @@ export function alongParallels(corners: LatLon[], parallels: number[]): LatLon[]
 
 function faceOf(
   row: Record<string, string>,
-): Pick<SheetLayout, 'bounds' | 'outline' | 'face' | 'frame'> {
+): Pick<SheetLayout, 'bounds' | 'outline' | 'face' | 'frame' | 'exactCorners'> {
   const frame = row.frame ? pixelsIn(row.frame) : undefined;
-  if (!row.corners) {
-    return { bounds: boundsOfPlaces(placesIn(row.area)), face: frame ? { pixels: frame } : null };
-  }
+  const area = row.area ? { bounds: boundsOfPlaces(placesIn(row.area)) } : undefined;
+  if (area && !row.corners) return { ...area, face: frame ? { pixels: frame } : null, frame };
   const places = alongParallels(placesIn(row.corners), row.parallel ? [Number(row.parallel)] : []);
   // A straight line on a Lambert chart is close to a great circle.
   const edge = places.flatMap((from, index) =>
     greatCirclePoints(from, places[(index + 1) % places.length], OUTLINE_STEPS).slice(0, -1),
   );
   const outline: LonLatRing = edge.map(({ lon, lat }) => [lon, lat]);
-  return { bounds: boundsOfPlaces(edge), outline, face: { places }, frame };
+  return {
+    ...(area ?? { bounds: boundsOfPlaces(edge), outline }),
+    face: { places },
+    frame,
+    exactCorners: row.exact === 'yes' ? places : undefined,
+  };
 }
 
+const sheetRows = readTable('sheets.csv');
 const insetRows = readTable('insets.csv');
+const tieRows = readTable('insetTies.csv');
 
-export const CATALOG: CatalogSheet[] = readTable('sheets.csv').map((row) => ({
+/** The first row of a file is the sheet itself, and any other is an inset of it. */
+function layoutOf(row: Record<string, string>): SheetLayout {
+  const [first] = sheetRows.filter(({ file }) => file === row.file);
+  if (row !== first) {
+    const ties = tieRows
+      .filter(({ region }) => region === row.region)
+      .map((tie) => ({ printedAt: placesIn(tie['printed at'])[0], shows: placesIn(tie.shows)[0] }));
+    return { ...faceOf(row), insets: [], insetOf: { sheet: layoutOf(first), ties } };
+  }
+  const insets = insetRows
+    .filter(({ file }) => file === row.file)
+    .map(({ unit, corners }) =>
+      unit === 'pixels' ? { pixels: pixelsIn(corners) } : { places: placesIn(corners) },
+    );
+  return { ...faceOf(row), insets };
+}
+
+export const CATALOG: CatalogSheet[] = sheetRows.map((row) => ({
   kind: row.kind as FaaChartKind,
   region: row.region,
   zip: row.zip,
   file: row.file,
-  beneath: row.beneath === 'yes',
-  ...faceOf(row),
-  insets: insetRows
-    .filter(({ file }) => file === row.file)
-    .map(({ unit, corners }) =>
-      unit === 'pixels' ? { pixels: pixelsIn(corners) } : { places: placesIn(corners) },
-    ),
+  ...layoutOf(row),
 }));
 
 /** A file may carry more words after the FAA's name, as "St_Louis_SEC_northwest.tif" does. */
-export function sheetOfFile(kind: string, fileName: string): CatalogSheet | undefined {
+export function sheetOfFile(fileName: string): CatalogSheet | undefined {
   const key = `${nameKey(fileName)} `;
-  return CATALOG.filter((sheet) => sheet.kind === kind && key.startsWith(`${nameKey(sheet.file)} `))
+  return CATALOG.filter((sheet) => !sheet.insetOf && key.startsWith(`${nameKey(sheet.file)} `))
     .sort((a, b) => a.file.length - b.file.length)
     .pop();
 }

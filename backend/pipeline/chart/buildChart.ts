@@ -1,11 +1,12 @@
 import { statSync } from 'node:fs';
-import { KIND_LIFETIME_DAYS } from '@/constants/packageKinds';
+import { KIND_LIFETIME_DAYS, KIND_NAMES } from '@/constants/packageKinds';
 import type { PackageListing } from '@/models/packages';
-import { editionInEffect, editionStarting, type Edition } from '@/utils/cycles';
-import { sheetOfFile, sheetsNamed, type SheetLayout } from '../catalog/catalog';
+import { boundsOverlap } from '@/utils/bounds';
+import { editionInEffect, type Edition } from '@/utils/cycles';
+import { sheetOfFile, sheetsNamed, type CatalogSheet, type SheetLayout } from '../catalog/catalog';
 import { ntsLayoutOfFile } from '../catalog/nts';
 import { packageId } from '../publish';
-import { changeoverOn, editionInMetadata } from './chartDates';
+import { editionFrom, editionInMetadata } from './chartDates';
 import {
   publishSheets,
   publishTileFolder,
@@ -30,7 +31,7 @@ export interface ChartRequest {
 
 function editionOf({ kind, effective, now }: ChartRequest, name: string, metadata = ''): Edition {
   const stated = editionInMetadata(kind, metadata);
-  const given = effective === undefined ? null : editionStarting(kind, changeoverOn(effective));
+  const given = effective === undefined ? null : editionFrom(kind, effective);
   if (stated && given && stated.effectiveAt !== given.effectiveAt) {
     const day = stated.effectiveAt.slice(0, 10);
     throw new Error(`The FAA dates ${name} from ${day}, but --effective says ${effective}`);
@@ -41,6 +42,15 @@ function editionOf({ kind, effective, now }: ChartRequest, name: string, metadat
   throw new Error(`${name} has no .htm with its dates: give --effective YYYY-MM-DD`);
 }
 
+/** A sheet may take any name but another sheet's, or that of a charted place where it does not lie. */
+function mayBeNamed(sheet: CatalogSheet, region: string): boolean {
+  const namesakes = sheetsNamed(region);
+  if (namesakes.some(({ kind }) => kind === sheet.kind)) return namesakes.includes(sheet);
+  return (
+    namesakes.length === 0 || namesakes.some(({ bounds }) => boundsOverlap(bounds, sheet.bounds))
+  );
+}
+
 function planSheet(
   request: ChartRequest,
   { name, metadata }: SheetSource,
@@ -48,10 +58,17 @@ function planSheet(
 ): { chart: ChartEdition; layout?: SheetLayout } {
   const { kind } = request;
   const named = sheetsNamed(request.region).find((sheet) => isAlone && sheet.kind === kind);
-  const known = sheetOfFile(kind, name) ?? named;
+  const byFile = sheetOfFile(name);
+  // An inset shares its sheet's file, and is told from it by its name.
+  const known = !byFile || byFile.file === named?.file ? named : byFile;
   const region = isAlone ? request.region : (known?.region ?? `${request.region} ${stemOf(name)}`);
+  if (known && !(known.kind === kind && mayBeNamed(known, region))) {
+    throw new Error(
+      `${name} is ${KIND_NAMES[known.kind]} ${known.region}, not ${KIND_NAMES[kind]} ${region}`,
+    );
+  }
   return {
-    chart: { kind, region, beneath: known?.beneath, ...editionOf(request, name, metadata) },
+    chart: { kind, region, ...editionOf(request, name, metadata) },
     layout: kind === 'canadaTopo' ? ntsLayoutOfFile(name) : known,
   };
 }

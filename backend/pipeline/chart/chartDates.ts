@@ -1,7 +1,8 @@
 import { isValid, parse } from 'date-fns';
+import { KIND_LIFETIME_DAYS } from '@/constants/packageKinds';
 import { DAY_MS } from '@/constants/units';
 import type { PackageKind } from '@/models/packages';
-import { editionStarting, type Edition } from '@/utils/cycles';
+import { editionInEffect, editionStarting, type Edition } from '@/utils/cycles';
 
 const DAY_SPELLINGS = ['yyyy M d', 'yyyyMMdd', 'd MMMM yyyy', 'MMMM d yyyy', 'dMMMMyyyy'];
 
@@ -18,6 +19,16 @@ export function changeoverOn(day: string): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate(), 9, 1);
 }
 
+/** The edition that starts on a day. Any day but a changeover would outlast the FAA's chart. */
+export function editionFrom(kind: PackageKind, day: string): Edition {
+  const start = changeoverOn(day);
+  if (KIND_LIFETIME_DAYS[kind] === null) return editionStarting(kind, start);
+  const [current, next] = [0, 1].map((ahead) => editionInEffect(kind, start, ahead));
+  if (Date.parse(current.effectiveAt) === start) return current;
+  const [before, after] = [current, next].map(({ effectiveAt }) => effectiveAt.slice(0, 10));
+  throw new Error(`No FAA chart starts on ${day}: the nearest start on ${before} and ${after}`);
+}
+
 /** The edition that the FAA's `.htm` beside a sheet states, if it states one. */
 export function editionInMetadata(kind: PackageKind, html: string): Edition | null {
   const text = html.replace(/<[^<>]*>/g, ' ');
@@ -28,8 +39,9 @@ export function editionInMetadata(kind: PackageKind, html: string): Edition | nu
   if (!first) return null;
 
   const edition = editionStarting(kind, changeoverOn(first));
-  if (!last || !edition.expiresAt) return edition;
+  const { expiresAt } = editionInEffect(kind, changeoverOn(first));
+  if (!expiresAt) return edition;
   // The file gives the last full day. It can shorten an edition's life, never lengthen it.
-  const end = Math.min(changeoverOn(last) + DAY_MS, Date.parse(edition.expiresAt));
+  const end = Math.min(last ? changeoverOn(last) + DAY_MS : Infinity, Date.parse(expiresAt));
   return { ...edition, expiresAt: new Date(end).toISOString() };
 }

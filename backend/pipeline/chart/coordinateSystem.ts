@@ -21,6 +21,9 @@ const CANADIAN_UTM = [
   3154, 3155, 3156, 3157, 2955, 2956, 2957, 3158, 3159, 3160, 2958, 2959, 2960, 2961, 2962, 3761,
 ];
 
+// proj4 takes a standard parallel of 0, which the Pacific sheets have, for a missing one.
+const EQUATOR_DEG = 1e-9;
+
 function registered(code: number): string {
   if (code === 3857) return 'EPSG:3857';
   if (code === 3978 || code === 3979) return '+proj=lcc +lat_0=49 +lon_0=-95 +lat_1=49 +lat_2=77';
@@ -55,8 +58,10 @@ function userDefined(key: GeoKey): string {
       const trueScaleLat = key('ProjStdParallel1');
       return `+proj=merc ${origin()} ${trueScaleLat ? `+lat_ts=${trueScaleLat}` : ''}`;
     }
-    case 8:
-      return `+proj=lcc ${origin()} +lat_1=${need('ProjStdParallel1')} +lat_2=${need('ProjStdParallel2')}`;
+    case 8: {
+      const [first, second] = [1, 2].map((n) => need(`ProjStdParallel${n}`) || EQUATOR_DEG);
+      return `+proj=lcc ${origin()} +lat_1=${first} +lat_2=${second}`;
+    }
     case 9:
       return `+proj=lcc ${origin()} +lat_1=${need('ProjNatOriginLat')}`;
     default:

@@ -1,22 +1,24 @@
 import { clipPolygon } from 'lineclip';
 import simplify from 'simplify-js';
+import { METRES_PER_NM } from '@/constants/units';
 import type { Bounds, LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
-import { boundsCentre, boundsOverlap } from '@/utils/bounds';
-import { formatLatLon } from '@/utils/format';
+import { distanceNm } from '@/utils/geodesy';
 import { boundsOfPlaces } from '../boundsOfPlaces';
-import type { Shape, SheetLayout } from '../catalog/catalog';
+import type { SheetLayout } from '../catalog/catalog';
+import { apart, sum } from '../georef/leastSquares';
+import { checkPlace, frameOn, onPaper } from './checkPlace';
 import type { Georeference } from './georeference';
 import { pixelBox } from './pixelBox';
+import { placeInset } from './placeInset';
 
 // A printed neatline can lie 2 px off its coordinates, which would leave a sliver of white collar.
 const TRIM_PX = 3;
+// A frame is measured inside the printed line, and IFR sheets meet only at its outer edge.
+const FRAME_LINE_PX = 9;
 const EDGE_STEP_PX = 64;
 const OUTLINE_TOLERANCE_DEG = 0.002;
 const FURTHEST_LATITUDE = 85;
-
-/** How far a face may hang over the paper's edge, as a share of its own size. */
-const OVERHANG = 0.03;
 
 /** The part of an image that is a map of the ground there, in its pixels. */
 export interface Face {
@@ -24,10 +26,8 @@ export interface Face {
   insets: Point[][];
   bounds: Bounds;
   outline: LonLatRing;
+  metresPerPixel: number;
 }
-
-const onPaper = (shape: Shape, image: Georeference): Point[] =>
-  'pixels' in shape ? shape.pixels : shape.places.map(image.toPlane);
 
 const paperOf = ({ width, height }: Georeference): Point[] => [
   { x: 0, y: 0 },
@@ -49,20 +49,19 @@ function onGround(edge: Point[], image: Georeference): LatLon[] {
   });
 }
 
-/** A whole sheet must hold its face, and a cutting from one must lie on the face. */
-function liesAsCatalogued(image: Georeference, paper: Bounds, layout: SheetLayout): boolean {
-  if (!boundsOverlap(paper, layout.bounds)) return false;
-  if (!layout.face) return true;
-  const face = pixelBox(onPaper(layout.face, image));
-  const nests = (start: number, size: number, paperSize: number): boolean =>
-    start >= Math.min(0, paperSize - size) - OVERHANG * size &&
-    start <= Math.max(0, paperSize - size) + OVERHANG * size;
-  return nests(face.left, face.width, image.width) && nests(face.top, face.height, image.height);
-}
-
-export function misplaced(bounds: Bounds, layout: SheetLayout): string {
-  const [found, expected] = [bounds, layout.bounds].map(boundsCentre).map(formatLatLon);
-  return `it lies around ${found}, but the catalog has it around ${expected}`;
+/** Moves each side outwards, whichever way the corners run. */
+function widened(corners: Point[]): Point[] {
+  const sides = corners.map((from, index) => [from, corners[(index + 1) % corners.length]]);
+  const turn = Math.sign(sum(sides, ([from, to]) => from.x * to.y - to.x * from.y));
+  const normals = sides.map(([from, to]) => ({
+    x: (turn * (to.y - from.y)) / apart(from, to),
+    y: (turn * (from.x - to.x)) / apart(from, to),
+  }));
+  return corners.map(({ x, y }, index) => {
+    const [before, after] = [normals[(index || corners.length) - 1], normals[index]];
+    const reach = FRAME_LINE_PX / (1 + before.x * after.x + before.y * after.y);
+    return { x: x + reach * (before.x + after.x), y: y + reach * (before.y + after.y) };
+  });
 }
 
 function trimmed(corners: Point[]): Point[] {
@@ -75,9 +74,9 @@ function trimmed(corners: Point[]): Point[] {
 
 function cornersOf(image: Georeference, layout: SheetLayout | undefined): Point[] {
   if (!layout?.face) return paperOf(image);
-  const { face, frame, meetsEdgeToEdge } = layout;
-  // A frame does not apply to an image too small to be the sheet that it was measured on.
-  if (frame?.every(({ x, y }) => x <= image.width && y <= image.height)) return frame;
+  const { face, meetsEdgeToEdge } = layout;
+  const frame = frameOn(image, layout);
+  if (frame) return widened(frame);
   return meetsEdgeToEdge ? onPaper(face, image) : trimmed(onPaper(face, image));
 }
 
@@ -90,15 +89,21 @@ function outlineOf(places: LatLon[]): LonLatRing {
     .map(({ x, y }) => [rounded(wrap180(origin + x)), rounded(y)]);
 }
 
-/** Throws unless the image lies where its layout says. With no layout, all of it is face. */
-export function findFace(image: Georeference, layout: SheetLayout | undefined): Face {
+/** To two figures, so that the sheets of one series count as equal. */
+function scaleOf(edge: Point[], image: Georeference): number {
+  const { left, top, width, height } = pixelBox(edge);
+  const [here, next] = [0, 1].map((step) =>
+    image.toGround({ x: left + width / 2 + step, y: top + height / 2 }),
+  );
+  return Number((distanceNm(here, next) * METRES_PER_NM).toPrecision(2));
+}
+
+function findFace(image: Georeference, layout: SheetLayout | undefined): Face {
   const paper = boundsOfPlaces(onGround(paperOf(image), image));
   if (!(paper.north < FURTHEST_LATITUDE && paper.south > -FURTHEST_LATITUDE)) {
     throw new Error(`it reaches past ${FURTHEST_LATITUDE}° of latitude, where the map ends`);
   }
-  if (layout && !liesAsCatalogued(image, paper, layout)) {
-    throw new Error(misplaced(paper, layout));
-  }
+  if (layout) checkPlace(image, paper, layout);
 
   const edge = clipPolygon(
     cornersOf(image, layout).map(({ x, y }) => [x, y]),
@@ -112,5 +117,16 @@ export function findFace(image: Georeference, layout: SheetLayout | undefined): 
     insets: layout?.insets.map((inset) => onPaper(inset, image)) ?? [],
     bounds: boundsOfPlaces(places),
     outline: outlineOf(places),
+    metresPerPixel: scaleOf(edge, image),
   };
+}
+
+/** Throws unless the image lies where its layout says. With no layout, all of it is face. */
+export function layOut(
+  paper: Georeference,
+  layout: SheetLayout | undefined,
+): { image: Georeference; face: Face } {
+  const inset = layout?.insetOf;
+  const image = inset ? placeInset(layOut(paper, inset.sheet).image, inset.ties) : paper;
+  return { image, face: findFace(image, layout) };
 }

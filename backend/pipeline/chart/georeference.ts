@@ -13,7 +13,14 @@ export interface Georeference extends GroundProjection {
   height: number;
 }
 
-/** East is a·x + b·y + c and north is d·x + e·y + f. IFR sheets are rotated, so all six matter. */
+interface Header {
+  width: number;
+  height: number;
+  keys: Record<string, number>;
+  /** East is a·x + b·y + c and north is d·x + e·y + f. IFR sheets are rotated, so all six matter. */
+  affine: number[];
+}
+
 async function readAffine({ fileDirectory }: GeoTIFFImage): Promise<number[] | null> {
   const matrix = await fileDirectory.loadValue('ModelTransformation');
   if (matrix) return [0, 1, 3, 4, 5, 7].map((index) => matrix[index]);
@@ -24,19 +31,15 @@ async function readAffine({ fileDirectory }: GeoTIFFImage): Promise<number[] | n
   return [scale[0], 0, east - x * scale[0], 0, -scale[1], north + y * scale[1]];
 }
 
-async function georeferenceOf(image: GeoTIFFImage): Promise<Georeference | null> {
-  const keys: Record<string, number> | null = image.getGeoKeys();
-  const affine = await readAffine(image);
-  if (!keys || !affine) return null;
-
+export function georeferenceFrom({ width, height, keys, affine }: Header): Georeference {
   const system = coordinateSystem((name) => keys[`${name}GeoKey`]);
   const projection = proj4(system);
   const [a, b, c, d, e, f] = affine;
   const determinant = a * e - b * d;
   const shift = keys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
   return {
-    width: image.getWidth(),
-    height: image.getHeight(),
+    width,
+    height,
     toPlane({ lat, lon }) {
       const [east, north] =
         system === 'EPSG:4326' ? [c + wrap180(lon - c), lat] : projection.forward([lon, lat]);
@@ -62,7 +65,11 @@ export async function readGeoreference(path: string): Promise<Georeference | nul
   await sharp(path, { limitInputPixels: false, failOn: 'error' }).metadata().catch(refuse);
   const tiff = await fromFile(path).catch(refuse);
   try {
-    return await georeferenceOf(await tiff.getImage());
+    const image = await tiff.getImage();
+    const keys: Header['keys'] | null = image.getGeoKeys();
+    const affine = await readAffine(image);
+    if (!keys || !affine) return null;
+    return georeferenceFrom({ width: image.getWidth(), height: image.getHeight(), keys, affine });
   } finally {
     await tiff.close();
   }

@@ -6,8 +6,8 @@ import { boundsOfPlaces } from '../boundsOfPlaces';
 import { sheetsNamed } from '../catalog/catalog';
 import { withScratch } from '../scratch';
 import { publishTiles } from '../tileArchive';
+import { misplaced } from './checkPlace';
 import { cutSheets } from './cutSheets';
-import { misplaced } from './face';
 import { openSheet, type Sheet, type SheetFile } from './sheet';
 import { openTileFolder } from './tileFolder';
 
@@ -16,8 +16,6 @@ export type ChartKind = Exclude<ChartLayer, 'terrain'>;
 export interface ChartEdition extends Edition {
   kind: ChartKind;
   region: string;
-  /** To be drawn under its neighbours even though its collar is cut off. */
-  beneath?: boolean;
 }
 
 // The second sentence is the wording that the licence asks for.
@@ -32,7 +30,7 @@ const labelOf = ({ kind, region }: ChartEdition): string => `${KIND_NAMES[kind]}
 /** Publishes GeoTIFFs as one package. `gather` may put them in the scratch folder that it is given. */
 export function publishSheets(
   out: string,
-  { beneath, ...chart }: ChartEdition,
+  chart: ChartEdition,
   gather: (scratch: string) => Promise<SheetFile[]>,
 ): Promise<PackageListing> {
   return withScratch(async (scratch) => {
@@ -52,7 +50,8 @@ export function publishSheets(
       ...creditOf(chart),
       bounds,
       ...(sheets.length === 1 && { outline: sheets[0].face.outline }),
-      ...((beneath || hasCollar) && { beneath: true }),
+      metresPerPixel: Math.min(...sheets.map(({ face }) => face.metresPerPixel)),
+      ...(hasCollar && { beneath: true }),
     };
     return publishTiles(out, facts, (addTile) => cutSheets(labelOf(chart), sheets, addTile));
   });

@@ -5,7 +5,7 @@ import type { Point } from '@/models/geo';
 import { clamp } from '@/utils/clamp';
 import { errorMessage } from '@/utils/errorMessage';
 import type { SheetLayout } from '../catalog/catalog';
-import { findFace, type Face } from './face';
+import { layOut, type Face } from './face';
 import { readGeoreference, type Georeference } from './georeference';
 import { asPixels, type Patch, type PixelBox } from './pixelBox';
 
@@ -56,15 +56,15 @@ function clearOffFace(patch: Patch, { edge, insets }: Face): void {
 }
 
 async function unpack({ path, layout }: SheetFile, scratch: string): Promise<Sheet> {
-  const image = await readGeoreference(path);
-  if (!image) throw new Error('it has no georeferencing');
-  if (image.width * image.height > MOST_PIXELS) {
+  const paper = await readGeoreference(path);
+  if (!paper) throw new Error('it has no georeferencing');
+  if (paper.width * paper.height > MOST_PIXELS) {
     throw new Error(`it has more than ${MOST_PIXELS / 1e6} million pixels`);
   }
   // libtiff warns of the GeoTIFF tags, which it does not know.
   const picture = sharp(path, { limitInputPixels: false, failOn: 'error', ignoreIcc: true });
   if ((await picture.metadata()).depth !== 'uchar') throw new Error('it is not an 8-bit picture');
-  const face = findFace(image, layout);
+  const { image, face } = layOut(paper, layout);
 
   // Compressed strips can be read only from the top. A copy in libvips's own raw format can be read
   // anywhere, so the sheet is never held in memory.

@@ -1,5 +1,6 @@
 import type { InstalledPackage } from '@/models/packages';
 import { mercatorBox } from '@/utils/groundView';
+import { byDrawingOrder } from './drawingOrder';
 import type { TileSource } from './tileSource';
 
 /** A tile package, as a source of tiles. */
@@ -19,12 +20,9 @@ function sheetOf(edition: InstalledPackage): Sheet | null {
   return sheets.get(edition) ?? null;
 }
 
-/** In drawing order: a sheet that still has its collar lies beneath the others. */
+/** In drawing order. */
 export function toSheets(packages: InstalledPackage[]): Sheet[] {
   return packages
     .flatMap((edition) => sheetOf(edition) ?? [])
-    .sort(
-      ({ edition: a }, { edition: b }) =>
-        Number(b.beneath ?? false) - Number(a.beneath ?? false) || (a.id < b.id ? -1 : 1),
-    );
+    .sort((a, b) => byDrawingOrder(a.edition, b.edition));
 }

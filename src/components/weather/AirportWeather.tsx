@@ -32,7 +32,7 @@ export function AirportWeather({ airport }: { airport: Airport }): ReactNode {
       >
         {borrowedFrom && (
           <Text variant="detail" weight="medium" color="caution">
-            {`${airport.ident} has no station. This is from ${borrowedFrom}.`}
+            {`${airport.ident} has no current report of its own. This is from ${borrowedFrom}.`}
           </Text>
         )}
         {metar && <MetarEssentials report={metar} />}

@@ -5,7 +5,8 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useWeatherAt, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
-import { bestLender } from '@/services/weather/selectors';
+import { BORROW_WITHIN_NM, reportingField } from '@/services/weather/fieldStation';
+import { stationReport } from '@/services/weather/selectors';
 import { formatAway } from '@/utils/weather/wording';
 
 export interface FieldStation {
@@ -16,24 +17,21 @@ export interface FieldStation {
   borrowedFrom: string | null;
 }
 
-const NEIGHBOURS = 3;
-
 export function useFieldStation(airport: Airport): FieldStation {
   const { airports, weather } = useServices();
   const unit = useSetting('distanceUnit');
   const now = useWeatherNow();
   const { lat, lon, weatherStationId: own } = airport;
   const lookup = useLoaded(
-    useCallback(
-      async () => (own ? [] : airports.nearest({ lat, lon }, NEIGHBOURS, { withWeather: true })),
-      [airports, own, lat, lon],
-    ),
+    useCallback(() => airports.stationsNear({ lat, lon }, BORROW_WITHIN_NM), [airports, lat, lon]),
   );
   const neighbours = lookup.status === 'ready' ? lookup.value : [];
   useWeatherAt([airport, ...neighbours]);
-  const lender = useStore(weather.reportStore, (reports) => bestLender(reports, neighbours, now));
+  const lender = useStore(weather.reportStore, (reports) =>
+    reportingField(airport, neighbours, (id) => stationReport(reports, id, 'metar'), now),
+  );
 
-  if (!lender)
+  if (!lender || lender === airport)
     return { stationId: own, isLoading: !own && lookup.status === 'loading', borrowedFrom: null };
   const borrowedFrom = `${lender.weatherStationId} ${lender.name}, ${formatAway(airport, lender, unit)}`;
   return { stationId: lender.weatherStationId, isLoading: false, borrowedFrom };

@@ -1,4 +1,3 @@
-import type { Airport } from '@/models/airports';
 import type { Bounds, LatLon } from '@/models/geo';
 import type { Notam, WeatherReport } from '@/models/weather';
 import { ringContains } from '@/utils/bounds';
@@ -7,7 +6,7 @@ import { distanceNm } from '@/utils/geodesy';
 import { mercator } from '@/utils/mercator';
 import { pointsAlong } from '@/utils/pointsAlong';
 import { nearestOnOutline } from '@/utils/polygon';
-import { hasExpired, isReportStale } from '@/utils/weather/age';
+import { hasExpired } from '@/utils/weather/age';
 import { stationKey } from '@/utils/weather/merge';
 import { nextSpan } from '@/utils/weather/schedule';
 import { mayTouch, ringsOf } from '@/utils/weather/tfrAreas';
@@ -103,17 +102,4 @@ export function nearestPartOf(tfr: Notam, place: LatLon): LatLon {
     )
     .sort((a, b) => pointGap(a, target) - pointGap(b, target));
   return mercator.toGround(edge);
-}
-
-/** Of a field's neighbours, nearest first: the first with a current METAR, else with any. */
-export function bestLender(
-  reports: Reports,
-  neighbours: Airport[],
-  now: number,
-): Airport | undefined {
-  const metars = neighbours.map(({ weatherStationId }) =>
-    stationReport(reports, weatherStationId, 'metar'),
-  );
-  const current = metars.findIndex((metar) => metar && !isReportStale(metar, now));
-  return neighbours[current] ?? neighbours[metars.findIndex(Boolean)] ?? neighbours[0];
 }

@@ -6,7 +6,7 @@ import { distanceNm } from '@/utils/geodesy';
 import { mercator } from '@/utils/mercator';
 import { pointsAlong } from '@/utils/pointsAlong';
 import { nearestOnOutline } from '@/utils/polygon';
-import { hasExpired } from '@/utils/weather/age';
+import { hasExpired, isReportStale } from '@/utils/weather/age';
 import { stationKey } from '@/utils/weather/merge';
 import { nextSpan } from '@/utils/weather/schedule';
 import { mayTouch, ringsOf } from '@/utils/weather/tfrAreas';

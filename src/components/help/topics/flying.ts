@@ -47,18 +47,23 @@ export const AIRPORTS: HelpTopic = {
   entries: [
     {
       title: 'Search',
-      text: 'Type an identifier, name, city, navaid or fix. Tapping a result centers the map on it and makes it the active point, with Undo. A street address needs internet.',
+      text: 'Type an identifier, name, city, navaid or fix. A state or a kind narrows it: “Portland, Maine”, “SEA VOR”. Tapping a result centers the map on it and makes it the active point, with Undo. A street address needs internet.',
       keywords: 'find waypoint',
     },
     {
       title: 'Coordinates',
-      text: 'Search takes 37.62,-122.37 or N37 37.13 W122 22.52, latitude first. SEA270010 is 10 nm out on the 270 radial of SEA.',
+      text: 'Search takes 37.62,-122.37 or N37 37.13 W122 22.52, latitude first, and most positions pasted from other programs. SEA270010 is 10 nm out on the 270 radial of SEA.',
       keywords: 'lat lon longitude degrees minutes',
     },
     {
       title: 'Nearest',
       text: 'The 50 closest open airports, with bearing, longest runway, fuel and frequency. Private fields are tagged. Its chips narrow the list, or add heliports and seaplane bases.',
       keywords: 'divert diversion emergency',
+    },
+    {
+      title: 'Which frequency',
+      text: 'Where a tower has several, Isogon shows the one for your side of the field, else for first contact or the longest runway, and says whom it is for. Outside a Class B or C field the long-press card adds Approach for your sector. The ATIS may name another.',
+      keywords: 'ctaf unicom call',
     },
     {
       title: 'Airport Info',

@@ -8,6 +8,9 @@ import { removeAbandonedScratch } from './scratch';
 
 const RETRY_MS = 250;
 
+// The lock's library would end the process on this signal. Node ignores it, and fails the write.
+process.on('SIGXFSZ', () => {});
+
 type Unlock = () => Promise<void>;
 
 /** Null while another run holds it. A killed run's lock lapses after a minute. */

@@ -7,7 +7,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { buildAddresses } from '../../../backend/pipeline/addresses/buildAddresses';
 import { readGazetteer } from '../../../backend/pipeline/addresses/gazetteer';
 import { readTiger } from '../../../backend/pipeline/addresses/tiger';
-import { buildPackages, scratchFolder } from '../../support/commands';
+import { buildPackages, loopbackServer, scratchFolder } from '../../support/commands';
 import { writeInputs } from '../../support/elevation';
 import { describeOnRealData, realData } from '../../support/realData';
 
@@ -57,6 +57,23 @@ describeOnRealData('address ranges', () => {
       ending === damaged ? bytes.subarray(0, lengthOf(bytes)) : bytes,
     );
     await expect(readTiger(zip)).rejects.toThrow(`its .${damaged} is cut short`);
+  });
+
+  test('a write that the system refuses is named, with its folder', async () => {
+    const mirror = await loopbackServer();
+    const out = join(folder.path, 'limited');
+    const words = ['addresses', countyZip('30059'), '--places', saved('places.txt', CANON_CITY)];
+    const command = [process.execPath, '--import', 'tsx', 'backend/pipeline/cli.ts', ...words];
+    // Under the limit, tsx would leave files cut short in its cache.
+    const env = { ...process.env, TSX_DISABLE_CACHE: '1', UPSTREAM_MIRROR: mirror.url };
+    const run = spawnSync('sh', ['-c', 'ulimit -f 64; exec "$0" "$@"', ...command, '--out', out], {
+      env,
+    });
+    mirror.close();
+    expect([run.status, String(run.stderr)]).toEqual([
+      1,
+      `Cannot write in ${out}: the disk is full, over a limit or failing\n`,
+    ]);
   });
 
   test("two runs at once keep both counties, and clear a killed run's lock and scratch", async () => {

@@ -145,6 +145,15 @@ describeOnRealData("`build`'s database", () => {
     expect(holdings()).toEqual({ ...WHOLE, cancun: 0 });
   });
 
+  test('holds back no chart while it only waits to be completed', async () => {
+    mirror.files[DOF] = 404;
+    await build();
+    rmSync(mirror.cache, { recursive: true });
+    mirror.files[NASR] = 404;
+    await build();
+    expect(mirror.requests).toContainEqual(expect.stringMatching(/Wichita\.zip$/));
+  });
+
   test('is mended after its file was cut to 1,000 bytes', async () => {
     await build();
     truncateSync(publishedPath(), 1000);

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { KIND_NAMES } from '@/constants/packageKinds';
+import type { PackageListing } from '@/models/packages';
 import { readDatabase } from '../database/readDatabase';
 import { NASR, readRowCounts, shortTables, type PartCounts } from '../database/rowCounts';
 import { publishDatabase } from '../database/writeDatabase';
@@ -14,19 +15,15 @@ export function databaseStep({ out, edition, sources, nationalCounts, fail }: Ru
       (part) => shortTables(counts[part] ?? {}, nationalCounts[part]).length > 0,
     );
 
-  async function work(): ReturnType<Step['work']> {
-    const databases = (await wholePackages(out, ({ kind }) => kind === 'database')).map(
-      ({ cycle, url }) => ({ cycle, counts: readRowCounts(join(out, url)) }),
-    );
-    const standing = databases.find(({ cycle }) => cycle === edition.cycle);
-    const gapsBefore = standing && gapsIn(standing.counts);
-    if (gapsBefore?.length === 0) return [];
-
+  async function buildAnew(
+    earlier: PartCounts[],
+    gapsBefore?: string[],
+  ): Promise<PackageListing[]> {
     const nasr = await sources.fetch(nasrUrl(edition), edition);
     const { contents, absentTables } = await trying([nasr], () =>
       readDatabase(nasr, {
         edition,
-        yardsticks: [nationalCounts, ...databases.map(({ counts }) => counts)],
+        yardsticks: [nationalCounts, ...earlier],
         async supply({ name, source }, add) {
           try {
             const path = source ? await source.fetch(sources, edition) : nasr;
@@ -49,6 +46,21 @@ export function databaseStep({ out, edition, sources, nationalCounts, fail }: Ru
       if (!losesNothing || gaps.length === gapsBefore.length) return [];
     }
     return [await publishDatabase(out, contents)];
+  }
+
+  async function work(): Promise<PackageListing[]> {
+    const databases = await wholePackages(out, ({ kind }) => kind === 'database');
+    const counts = databases.map(({ url }) => readRowCounts(join(out, url)));
+    const standing = databases.findIndex(({ cycle }) => cycle === edition.cycle);
+    if (standing < 0) return buildAnew(counts);
+
+    const gaps = gapsIn(counts[standing]);
+    if (gaps.length === 0) return [];
+    // The cycle has a database, so a failure to complete it need not hold back the charts.
+    return buildAnew(counts, gaps).catch((error: unknown) => {
+      fail(KIND_NAMES.database, error);
+      return [];
+    });
   }
   return { name: KIND_NAMES.database, work };
 }

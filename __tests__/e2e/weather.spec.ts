@@ -154,7 +154,7 @@ test('TFRs are drawn by their state, tell their limits on a tap, and are unknown
     view: { lat: 47.78, lon: -122.45, zoom: 8.5 },
     settings: { showRangeRings: false },
   });
-  await expect(app.button(/^TFRs .* min ago$/)).toBeVisible();
+  await expect(app.button(/^TFRs (just now|\d+ min ago)$/)).toBeVisible();
   const [active, upcoming] = [
     await app.screenPointOf(ACTIVE_TFR_CENTRE),
     await app.screenPointOf(UPCOMING_TFR_CENTRE),

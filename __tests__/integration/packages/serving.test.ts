@@ -7,6 +7,7 @@ import { startTransfer } from '@/services/packages/transfer';
 import { editionInEffect } from '@/utils/cycles';
 import { systemClock } from '@/utils/systemClock';
 import { publishPackage } from '../../../backend/pipeline/publish';
+import { takeTurns } from '../../../backend/server/takeTurns';
 import { scratchFolder, startBackend } from '../../support/commands';
 import { nodeFileStore } from '../../support/nodeStorage';
 
@@ -83,6 +84,30 @@ test('nothing but packages is served', async () => {
     expect([path, response.status]).toEqual([path, 404]);
     expect(response.headers.get('cache-control') ?? '').not.toContain('immutable');
   }
+});
+
+test('a damaged manifest is logged once, and no client is shown its path', async () => {
+  const path = join(folder, 'manifest.json');
+  const whole = readFileSync(path);
+  writeFileSync(path, whole.subarray(0, 99));
+  for (const answer of [await get('manifest'), await get('manifest')]) {
+    expect([answer.status, answer.headers.get('cache-control')]).toEqual([500, 'no-store']);
+    expect(await answer.text()).not.toContain('manifest.json');
+  }
+  writeFileSync(path, whole);
+  expect((await get('manifest')).status).toBe(200);
+  expect(backend.log().split(`${path} is not an Isogon manifest`)).toHaveLength(2);
+});
+
+test('a burst of requests is started in order, one in each turn of the event loop', async () => {
+  const [admit, started] = [takeTurns(), []];
+  for (const request of [1, 2, 3]) admit({}, {}, () => started.push(request));
+  for (const expected of [[1], [1, 2], [1, 2, 3], [1, 2, 3]]) {
+    expect(started).toEqual(expected);
+    await new Promise(setImmediate);
+  }
+  admit({}, {}, () => started.push(4));
+  expect(started).toContain(4);
 });
 
 test('with no server set, the client says so', async () => {

@@ -10,10 +10,14 @@ import { createManifestCache } from './manifestCache';
  */
 const PACKAGE_FILE = /^[A-Za-z0-9][A-Za-z0-9-]*-[0-9a-f]{12}\.[a-z0-9]+$/;
 
+/** Four times Node's default, for fewer turns to a download. A slow client holds two reads. */
+const READ_BYTES = 256 * 1024;
+
 export const packageRoutes: FastifyPluginAsync<ServerContext> = async (server, { settings }) => {
   const root = resolve(settings.PACKAGES_DIR);
   const currentManifest = createManifestCache(root);
-  await server.register(fastifyStatic, { root, serve: false, immutable: true, maxAge: '1y' });
+  const sending = { immutable: true, maxAge: '1y', highWaterMark: READ_BYTES };
+  await server.register(fastifyStatic, { root, serve: false, ...sending });
 
   server.get('/manifest', ({ headers }, reply) => {
     const { etag, json, gzipped } = currentManifest();

@@ -23,14 +23,20 @@ const HAPTICS: Record<HapticKind, () => Promise<void>> = {
 const attempt = (request: Promise<unknown>): void => void request.catch(console.warn);
 
 let wakeLocks = 0;
+const unreleased: string[] = [];
+
+/** Android refuses once its window is gone, and keeps no new window awake while the tag is held. */
+const release = (tag: string): void =>
+  void deactivateKeepAwake(tag).catch(() => unreleased.push(tag));
 
 export const phoneHandset: Handset = {
   appVersion: Constants.expoConfig?.version ?? '0.0.0',
   keepAwake() {
+    unreleased.splice(0).forEach(release);
     // A tag each, so that one holder cannot let the screen sleep on another.
     const tag = `isogon-${++wakeLocks}`;
     attempt(activateKeepAwakeAsync(tag));
-    return () => attempt(deactivateKeepAwake(tag));
+    return () => release(tag);
   },
   lockOrientation: (lock) => attempt(ScreenOrientation.lockAsync(LOCKS[lock])),
   haptic: (kind) => attempt(HAPTICS[kind]()),

@@ -56,3 +56,13 @@ test('the screen stays awake until its last holder lets go', async () => {
   await settle();
   expect(system.wakeLocks.size).toBe(0);
 });
+
+test('a hold that outlived its window is let go when the next window asks', async () => {
+  system.hasWindow = false;
+  phoneHandset.keepAwake()();
+  await settle();
+  system.hasWindow = true;
+  phoneHandset.keepAwake()();
+  await settle();
+  expect(system.wakeLocks.size).toBe(0);
+});

@@ -4,6 +4,7 @@ import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-nat
 // their source. No socket is opened.
 
 export const system = {
+  hasWindow: true,
   wakeLocks: new Set<string>(),
   notBackedUp: [] as string[],
   wifiAddress: '192.168.10.23' as string | null,
@@ -71,5 +72,8 @@ NativeModules.UdpSockets = {
 
 export const ExpoKeepAwake = {
   activate: async (tag) => void system.wakeLocks.add(tag),
-  deactivate: async (tag) => void system.wakeLocks.delete(tag),
+  async deactivate(tag) {
+    if (!system.hasWindow) throw new Error('The current activity is no longer available');
+    system.wakeLocks.delete(tag);
+  },
 };

@@ -20,9 +20,9 @@ export const LIMITS: HelpTopic = {
       keywords: 'traffic audio',
     },
     {
-      title: 'Only while it is in front',
-      text: 'Isogon keeps the screen on. If you lock the phone or change apps, position, alerts and autopilot output stop. Phones overheat and run flat, so carry a backup.',
-      keywords: 'background battery',
+      title: 'With the screen off',
+      text: 'Isogon keeps the screen on. Once you taxi you can lock the phone or change apps: position, devices and autopilot output go on, but you will see no alerts. That ends 5 minutes after you park, or after a 15-minute hold before takeoff, until you open Isogon again. Settings can switch it off. Phones overheat and run flat, so carry a backup.',
+      keywords: 'background battery locked sleep',
     },
     {
       title: 'Coverage',

@@ -89,6 +89,11 @@ export const DEVICES: HelpTopic = {
       keywords: 'adsb wifi connect fisb',
     },
     {
+      title: 'Stratus',
+      text: 'A Stratus 3 is silent until it is in open mode. Join its Wi-Fi, switch the receiver on in Devices, and tap Open mode.',
+      keywords: 'appareo',
+    },
+    {
       title: 'Your own airplane as traffic',
       text: 'A receiver with no address set reports your own ADS-B Out. Tap that target, then This is me. Forget, on the receiver’s card in Devices, takes it back.',
       keywords: 'ghost shadow echo ownship transponder',
@@ -105,7 +110,7 @@ export const DEVICES: HelpTopic = {
     },
     {
       title: 'Autopilot output',
-      text: 'It is off at each launch. It asks before it steers to a new active point, and holds the old one until you tap Steer. It never uses a placed or simulated position, and stops when Isogon is not in front.',
+      text: 'It is off at each launch. It asks before it steers to a new active point, and holds the old one until you tap Steer. It never uses a placed or simulated position, and in flight it goes on with the screen off.',
       keywords: 'nmea',
     },
     {

@@ -33,7 +33,7 @@ export async function feedBackend(
 
   /** Starts every feed, and waits until none is pulling. */
   async function settled() {
-    await Promise.all([get('/wx?station=KSEA'), get('/notams?location=SEA')]);
+    await Promise.all([get('/wx?station=KSEA'), get('/notams?location=SEA'), get('/advisories')]);
     while (Object.values<{ pulling: boolean }>(await health()).some(({ pulling }) => pulling))
       await sleep(5);
   }

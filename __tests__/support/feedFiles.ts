@@ -13,6 +13,35 @@ export const bulkFile = (record: string, records: Record<string, unknown>[]) =>
     `<?xml version="1.0"?><response><data>${records.map((fields) => tags({ [record]: tags(fields) })).join('')}</data></response>`,
   );
 
+const ROUND_SEATTLE = [
+  [-123, 47],
+  [-123, 48],
+  [-122, 48],
+  [-122, 47],
+];
+
+export const advisoryList = (...advisories: object[]) =>
+  JSON.stringify({
+    type: 'FeatureCollection',
+    features: advisories.map((properties) => ({
+      type: 'Feature',
+      properties,
+      geometry: { type: 'Polygon', coordinates: [ROUND_SEATTLE] },
+    })),
+  });
+
+/** An icing area for each product, issued at the time given. */
+export function gairmetFile(issues: Record<string, string>) {
+  const area = ROUND_SEATTLE.map(([longitude, latitude]) =>
+    tags({ point: tags({ longitude, latitude }) }),
+  ).join('');
+  const records = Object.entries(issues).map(
+    ([product, issue_time]) =>
+      `<GAIRMET>${tags({ product, issue_time, valid_time: '2027-01-07T18:00:00.000Z', area })}<hazard type="ICE"/><altitude min_ft_msl="06000" max_ft_msl="16000"/></GAIRMET>`,
+  );
+  return gzipSync(`<response><data>${records.join('')}</data></response>`);
+}
+
 export const tfrList = (ids: string[]) =>
   JSON.stringify(
     ids.map((id) => ({

@@ -1,7 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { loopbackServer } from './commands';
-import { aixmBulk, aixmMessage, bulkFile, gfsFile, tfrDetail, tfrList } from './feedFiles';
+import {
+  advisoryList,
+  aixmBulk,
+  aixmMessage,
+  bulkFile,
+  gairmetFile,
+  gfsFile,
+  tfrDetail,
+  tfrList,
+} from './feedFiles';
 import { realData } from './realData';
 
 export type Served =
@@ -12,6 +21,9 @@ export const PATHS = {
   tafs: '/aviationweather.gov/data/cache/tafs.cache.xml.gz',
   pireps: '/aviationweather.gov/data/cache/aircraftreports.cache.xml.gz',
   winds: '/nomads.ncep.noaa.gov/cgi-bin/filter_gfs_0p25.pl',
+  sigmets: '/aviationweather.gov/api/data/airsigmet',
+  cwas: '/aviationweather.gov/api/data/cwa',
+  gairmets: '/aviationweather.gov/data/cache/gairmets.cache.xml.gz',
   tfrs: '/tfr.faa.gov/tfrapi/exportTfrList',
   token: '/api-nms.aim.faa.gov/v1/auth/token',
   bulkLink: '/api-nms.aim.faa.gov/nmsapi/v1/notams/il',
@@ -74,6 +86,14 @@ export const madeFeeds = (): Record<string, Served> => ({
   ]),
   [PATHS.winds]: (request, response) =>
     response.end(gfsFile(Number(/\.f(\d+)/.exec(request.url!)![1]))),
+  [PATHS.sigmets]: advisoryList({
+    rawAirSigmet:
+      'MKCW WST 071755\nCONVECTIVE SIGMET 1W\nVALID UNTIL 1955Z\nAREA TS. TOPS TO FL300.',
+  }),
+  [PATHS.cwas]: advisoryList({
+    cwaText: 'ZSE1 CWA 071755\nZSE CWA 101 VALID UNTIL 071955\nAREA MOD ICE 050-150.',
+  }),
+  [PATHS.gairmets]: gairmetFile({ ZULU: '2027-01-07T14:45:00.000Z' }),
   [PATHS.tfrs]: tfrList(['7/1000', '7/2000']),
   [detailPath('7/1000')]: tfrDetail('7/1000'),
   [detailPath('7/2000')]: tfrDetail('7/2000', { shaped: false }),
@@ -98,6 +118,9 @@ export function realFeeds(tfrDay = '2026-11-03'): Record<string, Served> {
     [PATHS.tafs]: file('weather/cache-2027-01-02/tafs.cache.xml.gz'),
     [PATHS.pireps]: file('weather/cache-2027-01-02/aircraftreports.cache.xml.gz'),
     [PATHS.winds]: file('weather/winds/gfs_20260510_18_f006.grib2'),
+    [PATHS.sigmets]: file('weather/advisories/airsigmet_2026-10-09.geojson'),
+    [PATHS.cwas]: file('weather/advisories/cwa_2026-10-08.geojson'),
+    [PATHS.gairmets]: file('weather/advisories/gairmets_2026-10-09.cache.xml.gz'),
     [PATHS.tfrs]: file('tfr', tfrDay, 'exportTfrList.json'),
     [PATHS.bulk]: file('notam/nms-staging-2026-07-24/initial-load-fdc.xml.gz'),
   };

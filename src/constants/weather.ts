@@ -16,6 +16,9 @@ export const FEED_LABELS: Record<FeedName, string> = {
   tafs: 'TAFs',
   pireps: 'PIREPs',
   winds: 'Winds aloft',
+  sigmets: 'SIGMETs',
+  cwas: 'Center advisories',
+  gairmets: 'G-AIRMETs',
   tfrs: 'TFRs',
   notams: 'NOTAMs',
 };

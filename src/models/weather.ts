@@ -6,7 +6,7 @@ import { type Instant, instantSchema } from './time';
 export const FLIGHT_CATEGORIES = ['VFR', 'MVFR', 'IFR', 'LIFR'] as const;
 export type FlightCategory = (typeof FLIGHT_CATEGORIES)[number];
 
-const sourceSchema = z.enum(['internet', 'adsb']);
+export const sourceSchema = z.enum(['internet', 'adsb']);
 export type ReportSource = z.infer<typeof sourceSchema>;
 
 export const weatherReportSchema = z.object({
@@ -26,7 +26,10 @@ export const weatherReportSchema = z.object({
 export type WeatherReport = z.infer<typeof weatherReportSchema>;
 
 /** The surface is 0 AGL. FL180 is 18,000 with the reference FL. */
-const altitudeLimitSchema = z.object({ feet: z.number(), reference: z.enum(['MSL', 'AGL', 'FL']) });
+export const altitudeLimitSchema = z.object({
+  feet: z.number(),
+  reference: z.enum(['MSL', 'AGL', 'FL']),
+});
 export type AltitudeLimit = z.infer<typeof altitudeLimitSchema>;
 
 const tfrPeriodSchema = z.object({
@@ -45,15 +48,15 @@ const tfrPeriodSchema = z.object({
 });
 export type TfrPeriod = z.infer<typeof tfrPeriodSchema>;
 
+export const polygonSchema = z.object({
+  type: z.literal('Polygon'),
+  coordinates: z.tuple([z.array(z.tuple([z.number(), z.number()])).min(4)]),
+});
+
 const tfrAreaSchema = z.object({
   type: z.literal('Feature'),
   /** Null for an area that only the text describes. */
-  geometry: z
-    .object({
-      type: z.literal('Polygon'),
-      coordinates: z.tuple([z.array(z.tuple([z.number(), z.number()])).min(4)]),
-    })
-    .nullable(),
+  geometry: polygonSchema.nullable(),
   properties: z.object({
     name: z.string().nullable(),
     floor: altitudeLimitSchema.nullable(),
@@ -97,7 +100,12 @@ export interface Receipt {
 /** The feeds behind `/wx`. */
 export const REPORT_FEEDS = ['metars', 'tafs', 'pireps', 'winds'] as const;
 export type ReportFeed = (typeof REPORT_FEEDS)[number];
-export type FeedName = ReportFeed | 'tfrs' | 'notams';
+
+/** The feeds behind `/advisories`. */
+export const ADVISORY_FEEDS = ['sigmets', 'cwas', 'gairmets'] as const;
+export type AdvisoryFeed = (typeof ADVISORY_FEEDS)[number];
+
+export type FeedName = ReportFeed | AdvisoryFeed | 'tfrs' | 'notams';
 
 /** Lists `<feed>=<instant>`, or `<feed>=never`, for each feed behind an answer. */
 export const CONFIRMED_HEADER = 'sources-confirmed';

@@ -147,7 +147,10 @@ describe('an upstream fault', () => {
     async (_, fault) => {
       const answers = () =>
         Promise.all(
-          [WX, SEATTLE].map(async (url) => [(await backend.get(url)).body, await confirmed(url)]),
+          [WX, SEATTLE, '/advisories'].map(async (url) => [
+            (await backend.get(url)).body,
+            await confirmed(url),
+          ]),
         );
       const good = await answers();
       const { served } = backend.mirror;

@@ -1,6 +1,8 @@
 import { setMaxListeners } from 'node:events';
+import { type Advisory, advisorySchema } from '@/models/advisories';
 import { type WeatherReport, weatherReportSchema } from '@/models/weather';
 import { createUpstream } from '../../upstream/upstream';
+import { advisoryListSource, gairmetSource } from '../advisories/advisorySources';
 import type { ServerContext } from '../context';
 import { type NmsNotice, nmsNoticeSchema } from '../notams/aixm';
 import { nmsSource } from '../notams/nmsSource';
@@ -14,6 +16,9 @@ export type Feeds = {
   tafs: Feed<WeatherReport>;
   pireps: Feed<WeatherReport>;
   winds: Feed<GfsFile>;
+  sigmets: Feed<Advisory>;
+  cwas: Feed<Advisory>;
+  gairmets: Feed<Advisory>;
   tfrs: Feed<ListedTfr>;
   notams: Feed<NmsNotice>;
 };
@@ -33,6 +38,14 @@ export function createFeeds(server: ServerContext, signal: AbortSignal): Feeds {
     tafs: createFeed('tafs', weatherReportSchema, bulkReportSource('taf', context), context),
     pireps: createFeed('pireps', weatherReportSchema, bulkReportSource('pirep', context), context),
     winds: createFeed('winds', gfsFileSchema, gfsSource(context), context),
+    sigmets: createFeed(
+      'sigmets',
+      advisorySchema,
+      advisoryListSource('airsigmet', context),
+      context,
+    ),
+    cwas: createFeed('cwas', advisorySchema, advisoryListSource('cwa', context), context),
+    gairmets: createFeed('gairmets', advisorySchema, gairmetSource(context), context),
     tfrs: createFeed('tfrs', listedTfrSchema, tfrSource(context), context),
     notams: createFeed('notams', nmsNoticeSchema, nmsSource(context), context),
   };

@@ -27,6 +27,13 @@ export const feedRoutes: FastifyPluginAsync<ServerContext> = async (server, cont
 
   server.get('/wx', feedRoute([metars, tafs, pireps, winds], context.clock, answerWeather(feeds)));
   server.get('/notams', feedRoute([tfrs, notams], context.clock, answerNotams(feeds)));
+  const advisories = [feeds.sigmets, feeds.cwas, feeds.gairmets];
+  server.get(
+    '/advisories',
+    feedRoute(advisories, context.clock, () => ({
+      items: advisories.flatMap((feed) => feed.snapshot().items),
+    })),
+  );
 
   // It stays 200 through an upstream outage, since the app reads it as "the internet is there".
   server.get('/health', { config: { rateLimit: false } }, (_, reply) => {

@@ -20,15 +20,15 @@ export function circleRing(centre: LatLon, radiusNm: number): LonLatRing {
 // Five decimals are about a metre.
 const rounded = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
 
-/** Closes the ring if it is open. One with under three corners gives an area with no outline. */
-export function tfrArea(ring: LonLatRing, properties: TfrArea['properties']): TfrArea {
+/** Closes the ring if it is open. Null for one with under three corners. */
+export function polygonOf(ring: LonLatRing): TfrArea['geometry'] {
   const closed: LonLatRing = ring.map(([lon, lat]) => [rounded(lon), rounded(lat)]);
   if (String(closed[0]) !== String(closed[closed.length - 1])) closed.push(closed[0]);
-  return {
-    type: 'Feature',
-    geometry: closed.length < 4 ? null : { type: 'Polygon', coordinates: [closed] },
-    properties,
-  };
+  return closed.length < 4 ? null : { type: 'Polygon', coordinates: [closed] };
+}
+
+export function tfrArea(ring: LonLatRing, properties: TfrArea['properties']): TfrArea {
+  return { type: 'Feature', geometry: polygonOf(ring), properties };
 }
 
 export function shapeOf(areas: TfrArea[]): Notam['shape'] {

@@ -7,12 +7,8 @@ import { fontFamily } from '@/constants/typography';
 import { usePosition } from '@/hooks/usePosition';
 import { useTheme } from '@/hooks/useTheme';
 import type { Runway } from '@/models/airports';
-import {
-  sketchRunways,
-  type RunwaySketch,
-  type SketchedRunway,
-} from '@/services/airports/runwaySketch';
-import { RADIANS_PER_DEGREE } from '@/constants/units';
+import { placeRunwayNumbers } from '@/services/airports/runwayNumbers';
+import { sketchRunways, type RunwaySketch } from '@/services/airports/runwaySketch';
 import { formatFeet } from '@/utils/format';
 import { roundFigureBelow } from '@/utils/roundFigure';
 import { Card } from '../../common/Card';
@@ -22,28 +18,30 @@ const HEIGHT = 280;
 const MARGIN_PT = 36;
 const SCALE_BAR_MAX_PT = 80;
 
-/** Each number runs out along the centreline, so that close parallels do not overprint. */
-function EndNumbers({ runway, ends }: SketchedRunway): ReactNode {
+function EndNumbers({ sketch, width }: { sketch: RunwaySketch; width: number }): ReactNode {
   const { colors } = useTheme();
-  return ends.map(({ x, y }, index) => {
-    const other = ends[1 - index];
-    const outwardDeg = Math.atan2(y - other.y, x - other.x) / RADIANS_PER_DEGREE;
-    const flipped = Math.abs(outwardDeg) > 90;
-    return (
-      <G key={index} transform={`translate(${x} ${y}) rotate(${outwardDeg + (flipped ? 180 : 0)})`}>
+  const numbers = useMemo(
+    () => placeRunwayNumbers(sketch.runways, { width, height: HEIGHT }),
+    [sketch, width],
+  );
+  // An edge in the card's colour goes down first, for a number that has to lie on a runway.
+  return [colors.card, undefined].flatMap((stroke) =>
+    numbers.map(({ id, middle: { x, y }, angleDeg }, index) => (
+      <G key={`${stroke} ${index}`} transform={`translate(${x} ${y}) rotate(${angleDeg})`}>
         <Lettering
-          x={flipped ? -5 : 5}
-          y={4}
-          textAnchor={flipped ? 'end' : 'start'}
+          y={4.3}
+          textAnchor="middle"
           fontFamily={fontFamily.bold}
           fontSize={12}
           fill={colors.accent}
+          stroke={stroke}
+          strokeWidth={3}
         >
-          {runway.ends[index].id}
+          {id}
         </Lettering>
       </G>
-    );
-  });
+    )),
+  );
 }
 
 function Airplane({ toSketch }: RunwaySketch): ReactNode {
@@ -107,9 +105,7 @@ export function RunwaySketchCard({ runways }: { runways: Runway[] }): ReactNode 
               strokeWidth={widthPt}
             />
           ))}
-          {sketch.runways.map((drawn) => (
-            <EndNumbers key={drawn.runway.ids} {...drawn} />
-          ))}
+          <EndNumbers sketch={sketch} width={width} />
           <Path d="M8 38V16M3 22L8 16L13 22" {...rule} />
           <Lettering x={4} y={11} {...small}>
             N

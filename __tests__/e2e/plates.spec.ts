@@ -49,7 +49,7 @@ test("case I: the destination's approach is 2 taps away, and the plate stays as 
 
   await switchTo(app, 'RNAV (GPS) RWY 14R');
   const fitted = await app.restingView(PLATE);
-  await page.mouse.move(120, 560);
+  await page.mouse.move(170, 560);
   await page.mouse.wheel(0, -360);
   await expect
     .poll(async () => (await app.restingView(PLATE)).scale)

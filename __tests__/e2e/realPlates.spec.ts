@@ -1,10 +1,10 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Geodesic } from 'geographiclib-geodesic';
-import { planeToScreen } from '@/utils/camera';
+import { planeToScreen, pointGap } from '@/utils/camera';
 import { buildPackages, scratchFolder, startBackend } from '../support/commands';
 import { hasRealData, realData } from '../support/realData';
-import { expect, fixAt, test } from './cockpit';
+import { expect, fixAt, SIZES, test } from './cockpit';
 import { expectAirplaneAt, expectNoAirplane } from './sight';
 
 const PAGE_HEIGHT_PT = 594;
@@ -65,6 +65,22 @@ test('real plates of SUS, offline', async ({ app, page }) => {
     await expectNoAirplane(app);
   });
 
+  await test.step('the print fills the width both ways up, and a double tap goes out and in', async () => {
+    // The printed frame runs from 18 to 369 pt across a page of 387.
+    const frameShare = async () => {
+      const { scale, width } = await app.restingView(/^Plate /);
+      return (351 * scale) / width;
+    };
+    await page.setViewportSize(SIZES.sideways);
+    await expect.poll(frameShare).toBeCloseTo(0.84, 1);
+    await page.mouse.dblclick(400, 250);
+    await expect.poll(frameShare).toBeLessThan(0.25);
+    await page.mouse.dblclick(400, 250);
+    await expect.poll(frameShare).toBeCloseTo(0.84, 1);
+    await page.setViewportSize(SIZES.upright);
+    await expect.poll(frameShare).toBeCloseTo(0.93, 1.5);
+  });
+
   await test.step('a flight down the ILS 8R stays on the printed course', async () => {
     const [, , threshold, farEnd] = runwayEndsIn('05400IL8R.truth.json');
     const runway = geodesic(threshold, farEnd);
@@ -94,14 +110,21 @@ test('real plates of SUS, offline', async ({ app, page }) => {
     await app.button(/Choose another plate/).click();
     await app.button(/^AIRPORT DIAGRAM/).click();
     await expect(app.button('Rotate')).toBeEnabled();
-    const view = await app.restingView(/^Plate /);
     const ends = runwayEndsIn('05400AD.grid.json');
     for (const [index, end] of ends.entries()) {
       const opposite = ends[index ^ 1];
       await app.set({
         held: fixAt(end.lat, end.lon, { trackDeg: (geodesic(end, opposite).azi1 + 360) % 360 }),
       });
-      await expectAirplaneAt(app, planeToScreen(view, end), noseDeg(end, opposite));
+      await page.waitForFunction(
+        (lat) => isogon.services.ownship.store.getState().fix?.lat === lat,
+        end.lat,
+      );
+      await expect(app.toggle('Follow')).toBeChecked();
+      const view = await app.restingView(/^Plate /);
+      await expectAirplaneAt(app, planeToScreen(view, end), noseDeg(end, opposite), 22);
+      const metresPerPt = geodesic(end, opposite).s12 / pointGap(end, opposite) / view.scale;
+      expect((22 * metresPerPt) / 0.3048).toBeLessThan(205);
     }
   });
 

@@ -15,12 +15,16 @@ const BESIDE_NOSE = [
 ];
 
 /** Waits until the airplane's pixels stand on a spot, with the nose that far clockwise from up. */
-export async function expectAirplaneAt(app, { x, y }, noseDeg) {
-  const [sin, cos] = [Math.sin, Math.cos].map((part) => part((noseDeg * Math.PI) / 180));
+export async function expectAirplaneAt(app, { x, y }, noseDeg, wingspanPt = 40) {
+  const [sin, cos] = [Math.sin, Math.cos].map(
+    (part) => (part((noseDeg * Math.PI) / 180) * wingspanPt) / 40,
+  );
+  // On a smaller symbol each spot's pixel is blended with the edge.
+  const isPaint = wingspanPt < 40 ? ([red, , blue]) => blue - red > 110 : isOwnshipBlue;
   await expect(async () => {
     const { at } = await app.pixels();
     const isBlue = ([ahead, right]) =>
-      isOwnshipBlue(at(x + ahead * sin + right * cos, y - ahead * cos + right * sin));
+      isPaint(at(x + ahead * sin + right * cos, y - ahead * cos + right * sin));
     expect([...ON_AIRPLANE, ...BESIDE_NOSE].filter(isBlue)).toEqual(ON_AIRPLANE);
   }).toPass({ timeout: 30_000 });
 }

@@ -1,7 +1,14 @@
 import type { Box, Viewport } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import { wrap180 } from './angles';
-import { placeUnder, planeToScreen, pointGap, screenToPlane, withCamera } from './camera';
+import {
+  boxCentre,
+  placeUnder,
+  planeToScreen,
+  pointGap,
+  screenToPlane,
+  withCamera,
+} from './camera';
 import { clamp } from './clamp';
 import { glidePose, isGliding, type Glide } from './glide';
 
@@ -19,6 +26,8 @@ export interface CameraLimits {
   maxScale: number;
   /** Where on the plane the middle of the screen may be. */
   extent: Box;
+  /** For a page, turned by quarters: the extent fills this box of the screen, or stays within it. */
+  window?: Box;
 }
 
 /** Carries a point of the plane, or the airplane, to a spot on the screen. */
@@ -44,8 +53,21 @@ export interface Motion {
   moving: boolean;
 }
 
-function confine(view: Viewport, { extent }: CameraLimits): Viewport {
+function confineToWindow(view: Viewport, extent: Box, box: Box): Viewport {
   'worklet';
+  const [cos, sin] = [Math.abs(view.cos) * view.scale, Math.abs(view.sin) * view.scale];
+  const playX = Math.abs(extent.width * cos + extent.height * sin - box.width) / 2;
+  const playY = Math.abs(extent.width * sin + extent.height * cos - box.height) / 2;
+  const at = planeToScreen(view, boxCentre(extent));
+  const { x, y } = boxCentre(box);
+  const held = { x: clamp(at.x, x - playX, x + playX), y: clamp(at.y, y - playY, y + playY) };
+  return pointGap(at, held) === 0 ? view : placeUnder(view, boxCentre(extent), held);
+}
+
+function confine(view: Viewport, limits: CameraLimits): Viewport {
+  'worklet';
+  const { extent } = limits;
+  if (limits.window) return confineToWindow(view, extent, limits.window);
   return {
     ...view,
     x: view.wraps ? view.x - Math.floor(view.x) : clamp(view.x, extent.x, extent.x + extent.width),
@@ -128,6 +150,7 @@ export function advance(motion: Motion, elapsedMs: number): Motion {
     anchor = settled && anchor.subject !== 'ownship' ? null : { ...anchor, at };
   }
 
+  if (limits.window) view = confine(view, limits);
   const moving = !settled || (glide !== null && isGliding(glide));
   return { view, limits, fling, anchor, scaleGoal, bearingGoal, glide, moving };
 }

@@ -32,7 +32,7 @@ export function PinButton({ mark, onStrip }: { mark: PlateMark; onStrip?: boolea
 const styles = StyleSheet.create({
   target: {
     width: CHART_TARGET,
-    minHeight: CHART_TARGET,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   },

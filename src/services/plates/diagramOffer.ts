@@ -26,6 +26,9 @@ export interface OfferNeeds extends HolderNeeds {
   ownship: Pick<OwnshipService, 'store'>;
 }
 
+export const isAtTaxiSpeed = ({ groundSpeedKt }: Position): boolean =>
+  groundSpeedKt !== null && groundSpeedKt <= TAXI_MAX_KT;
+
 function couldBeOn(airport: Airport, fix: Position): boolean {
   const { elevationFt } = airport;
   const isAbove =
@@ -64,7 +67,7 @@ export function createDiagramOffer({
 
   function review(): void {
     const { fix } = ownship.store.getState();
-    if (!fix || fix.groundSpeedKt === null || fix.groundSpeedKt > TAXI_MAX_KT) {
+    if (!fix || !isAtTaxiSpeed(fix)) {
       askedAt = null;
       if (store.getState().mark) store.setState({ mark: null });
     } else if (!askedAt || distanceNm(askedAt, fix) > RECHECK_NM) {

@@ -13,7 +13,9 @@ const pageViewSchema = z.object({
   pageIndex: z.int().nonnegative(),
   /** Clockwise. */
   quarterTurns: z.int(),
-  /** Null while the whole page is fitted to the screen. */
+  /** What of the page fills the screen, and how far down it is read, while it is not zoomed. */
+  fitted: z.enum(['width', 'page']).default('width'),
+  scrolledPt: z.number().default(0),
   zoomed: cameraSchema.nullable(),
 });
 export type PageView = z.infer<typeof pageViewSchema>;
@@ -24,6 +26,8 @@ export interface PageViews {
   of(plate: LibraryPlate): PageView;
   change(plate: LibraryPlate, changes: Partial<PageView>): void;
 }
+
+export const AS_OPENED = { fitted: 'width', scrolledPt: 0, zoomed: null } as const;
 
 const FORMAT = {
   key: 'plates.views',
@@ -36,8 +40,8 @@ export function createPageViews(keyValues: KeyValueStore): PageViews {
 
   function of({ id, edition, openAt }: LibraryPlate): PageView {
     const key = `${edition.localPath}/${id}`;
-    const fitted = { key, pageIndex: openAt ?? 0, quarterTurns: 0, zoomed: null };
-    return store.getState().views.find((view) => view.key === key) ?? fitted;
+    const fresh = { key, pageIndex: openAt ?? 0, quarterTurns: 0, ...AS_OPENED };
+    return store.getState().views.find((view) => view.key === key) ?? fresh;
   }
 
   return {

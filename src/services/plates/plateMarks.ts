@@ -11,7 +11,9 @@ export function markOf(airport: AirportMark, { id, name, category }: Plate): Pla
 export function shortPlateName({ airport, name }: PlateMark): string {
   const short = name
     .replace(/^AIRPORT DIAGRAM/, 'Diagram')
-    .replace(/^(ILS(?: [A-Z])?) OR LOC.* RWY/, '$1')
+    // The letter that tells two approaches apart may follow ILS, LOC or both.
+    .replace(/^(ILS [A-Z]) OR LOC.* RWY/, '$1')
+    .replace(/^ILS OR LOC\S*/, 'ILS')
     .replace(/ RWY| \(GPS\)/g, '');
   return `${airport.ident} ${short}`;
 }

@@ -1,20 +1,22 @@
 import { useCallback, type ReactNode } from 'react';
 import { usePosition } from '@/hooks/usePosition';
 import type { Point } from '@/models/geo';
+import { TAXI_WINGSPAN_PT } from '@/services/plates/pageFit';
 import { isOnPlanView } from '@/utils/platePlacement';
 import { OwnshipLayer } from '../../surface/OwnshipLayer';
-import { useSurfaceTouch } from '../../surface/surfaceHooks';
 import { InkLayer } from '../../tools/ink/InkLayer';
 import { PressLayer } from '../../tools/press/PressLayer';
 import type { ShownPage } from './shownPage';
 import type { PageModes } from './usePageModes';
 
 function PageOwnship({ plate, page }: ShownPage): ReactNode {
+  const isDiagram = plate.category === 'diagram';
   return (
     <OwnshipLayer
       position={usePosition()}
       within={page.placement}
-      trackMinutes={plate.category === 'diagram' ? 0 : 1}
+      trackMinutes={isDiagram ? 0 : 1}
+      size={isDiagram ? TAXI_WINGSPAN_PT : undefined}
     />
   );
 }
@@ -26,10 +28,9 @@ export function PageMarks({ shown, modes }: { shown: ShownPage; modes: PageModes
     (point: Point) => placement !== null && isOnPlanView(placement, point),
     [placement],
   );
-  useSurfaceTouch('plate', { onPan: () => modes.setFollowing(false) });
   return (
     <>
-      <InkLayer drawing={shown.notes.drawing} inking={modes.inking} />
+      <InkLayer onPaper drawing={shown.notes.drawing} inking={modes.inking} />
       <PressLayer session={modes.session} isToScale={isToScale} />
       {modes.airplaneOnPage && <PageOwnship {...shown} />}
     </>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import type { PlateMark } from '@/models/plateBookmarks';
+import { AS_OPENED } from '@/services/plates/pageViews';
 import { shortPlateName } from '@/services/plates/plateMarks';
 import { Chip } from '../../common/Chip';
 import { Glass } from '../../common/Glass';
@@ -16,7 +17,6 @@ import type { ShownPage } from './shownPage';
 interface PinRowProps {
   mark: PlateMark;
   shown: ShownPage | null;
-  inOneRow: boolean;
 }
 
 function Pager({ plate, pageIndex }: ShownPage): ReactNode {
@@ -27,7 +27,7 @@ function Pager({ plate, pageIndex }: ShownPage): ReactNode {
       disabled={!plate.pages[to]}
       hitSlop={space.xs}
       style={styles.arrow}
-      onPress={() => views.change(plate, { pageIndex: to, zoomed: null })}
+      onPress={() => views.change(plate, { pageIndex: to, ...AS_OPENED })}
     >
       <Icon name={icon} color="accent" />
     </Touchable>
@@ -43,41 +43,64 @@ function Pager({ plate, pageIndex }: ShownPage): ReactNode {
   );
 }
 
-/** The pinned plates, and the way through this plate's pages. */
-export function PinRow({ mark, shown, inOneRow }: PinRowProps): ReactNode {
+function Pins({ pins, openId }: { pins: PlateMark[]; openId: string }): ReactNode {
   const { plates } = useServices();
-  const pins = useStore(plates.arrangement, (arrangement) => arrangement.pins);
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const middle: number | undefined = middles[openId];
+  useEffect(() => {
+    if (middle !== undefined) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
+  }, [middle, width]);
+
   return (
-    <Through style={inOneRow ? styles.row : styles.column}>
-      {pins.length > 0 && (
-        <ScrollView
-          horizontal={inOneRow}
-          role="group"
-          aria-label="Pinned plates"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[styles.pins, !inOneRow && styles.wrapped]}
-        >
-          {pins.map((pin) => (
+    <Glass corner="round" style={styles.shrinks}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        role="group"
+        aria-label="Pinned plates"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.pins}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {pins.map((pin, index) => (
+          <View
+            // With its place in the key, a pin that moves up the row is measured again.
+            key={`${index} ${pin.plateId}`}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setMiddles((known) => ({ ...known, [pin.plateId]: layout.x + layout.width / 2 }))
+            }
+          >
             <Chip
-              key={pin.plateId}
-              overChart
               label={shortPlateName(pin)}
-              selected={pin.plateId === mark.plateId}
-              onPress={() => pin.plateId !== mark.plateId && plates.open(pin)}
+              selected={pin.plateId === openId}
+              onPress={() => pin.plateId !== openId && plates.open(pin)}
             />
-          ))}
-        </ScrollView>
-      )}
+          </View>
+        ))}
+      </ScrollView>
+    </Glass>
+  );
+}
+
+/** The pinned plates, scrolled to the open one, and the way through this plate's pages. */
+export function PinRow({ mark, shown }: PinRowProps): ReactNode {
+  const pins = useStore(useServices().plates.arrangement, (arrangement) => arrangement.pins);
+  return (
+    <Through style={styles.row}>
+      {pins.length > 0 && <Pins pins={pins} openId={mark.plateId} />}
       {shown && shown.plate.pages.length > 1 && <Pager {...shown} />}
     </Through>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  column: { flexShrink: 1 },
-  pins: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm, padding: space.xs },
-  wrapped: { flexWrap: 'wrap' },
-  pager: { flexGrow: 0, alignSelf: 'center', marginVertical: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrinks: { flexShrink: 1, marginBottom: space.xs },
+  scroller: { borderRadius: radius.round },
+  pins: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  pager: { marginLeft: 'auto', marginBottom: space.xs },
   arrow: { alignItems: 'center', justifyContent: 'center' },
 });

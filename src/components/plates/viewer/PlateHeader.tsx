@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHART_TARGET } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useFlightReadings } from '@/hooks/useFlightReadings';
@@ -18,24 +17,19 @@ import { describeValidity } from '../plateWords';
 interface PlateHeaderProps {
   mark: PlateMark;
   plate: LibraryPlate | null;
-  shape: 'narrow' | 'twoRows' | 'oneRow';
+  inOneRow: boolean;
 }
 
-function Readings({ shape }: Pick<PlateHeaderProps, 'shape'>): ReactNode {
+function Readings({ inOneRow }: Pick<PlateHeaderProps, 'inOneRow'>): ReactNode {
   const styles = useStyles();
   return (
     <View
       role="region"
       aria-label="Flight data"
-      style={[styles.readings, shape === 'oneRow' ? styles.beside : styles.below]}
+      style={[styles.readings, inOneRow ? styles.beside : styles.below]}
     >
       {Object.values(useFlightReadings()).map(({ label, spokenLabel, value, unit }) => (
-        <View
-          key={label}
-          role="group"
-          aria-label={spokenLabel}
-          style={shape === 'twoRows' && styles.inLine}
-        >
+        <View key={label} role="group" aria-label={spokenLabel} style={!inOneRow && styles.inLine}>
           <Text variant="label" color="stripLabel" allowFontScaling={false}>
             {label}
           </Text>
@@ -51,10 +45,9 @@ function Readings({ shape }: Pick<PlateHeaderProps, 'shape'>): ReactNode {
   );
 }
 
-export function PlateHeader({ mark, plate, shape }: PlateHeaderProps): ReactNode {
+export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactNode {
   const styles = useStyles();
   const { plates } = useServices();
-  const inOneRow = shape === 'oneRow';
   const title = `${mark.airport.ident} · ${plate?.name ?? mark.name}`;
   return (
     <Glass fill="strip" style={inOneRow && styles.row}>
@@ -76,7 +69,7 @@ export function PlateHeader({ mark, plate, shape }: PlateHeaderProps): ReactNode
         </Touchable>
         <PinButton mark={mark} onStrip />
       </View>
-      <Readings shape={shape} />
+      <Readings inOneRow={inOneRow} />
     </Glass>
   );
 }
@@ -84,22 +77,17 @@ export function PlateHeader({ mark, plate, shape }: PlateHeaderProps): ReactNode
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  title: {
-    gap: space.md,
-    minHeight: CHART_TARGET,
-    paddingLeft: space.lg,
-    paddingVertical: space.xs,
-  },
+  title: { gap: space.md, paddingLeft: space.lg, paddingVertical: space.xs },
   readings: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     columnGap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: 5,
+    paddingVertical: 3,
     borderColor: colors.stripHairline,
   },
   below: { borderTopWidth: StyleSheet.hairlineWidth },
-  beside: { width: 300, paddingRight: space.xl, borderLeftWidth: StyleSheet.hairlineWidth },
+  beside: { columnGap: space.lg, borderLeftWidth: StyleSheet.hairlineWidth },
   inLine: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -91,6 +91,6 @@ export function PlateToolbar({ mark, shown, modes, inOneRow }: PlateToolbarProps
 }
 
 const styles = StyleSheet.create({
-  bar: { minWidth: 76, padding: 6, gap: 2 },
+  bar: { padding: 3, gap: 2 },
   row: { flexDirection: 'row' },
 });

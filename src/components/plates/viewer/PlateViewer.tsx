@@ -2,15 +2,17 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useBackButton } from '@/hooks/useBackButton';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
-import type { Box } from '@/models/camera';
 import type { PlateMark } from '@/models/plateBookmarks';
 import { pageProjection } from '@/utils/platePlacement';
 import { createSurface } from '../../surface/createSurface';
 import { Surface } from '../../surface/Surface';
+import { useControlLayout } from '../../surface/useControlLayout';
 import { InkTools } from '../../tools/ink/InkTools';
 import { SessionCard } from '../../tools/press/SessionCard';
 import { usePageImage } from '../usePageImage';
+import { PageCamera } from './PageCamera';
 import { PageLayer } from './PageLayer';
 import { PageMarks } from './PageMarks';
 import { PinRow } from './PinRow';
@@ -18,11 +20,8 @@ import { PlateFrame } from './PlateFrame';
 import { PlateStatus } from './PlateStatus';
 import { PlateToolbar } from './PlateToolbar';
 import { PlateTrouble } from './PlateTrouble';
-import { usePageCamera } from './usePageCamera';
+import { printedBox } from './printedBox';
 import { usePageModes } from './usePageModes';
-
-/** On a screen this much wider than high, the bars stand at the sides. */
-const SIDE_BARS_ASPECT = 1.25;
 
 const BEFORE_A_PAGE = {
   camera: { x: 0, y: 0, scale: 1, bearingDeg: 0 },
@@ -33,33 +32,31 @@ const BEFORE_A_PAGE = {
 export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean }): ReactNode {
   const { views, opened, notes } = useServices().plates;
   const [surface] = useState(() => createSurface(BEFORE_A_PAGE));
-  const [clear, setClear] = useState<Box | null>(null);
+  const [layout, onMeasure] = useControlLayout(surface);
   const plate = useStore(opened, (held) => held.plate);
   const pageIndex = useStore(views.store, () => (plate ? views.of(plate).pageIndex : 0));
-  const quarterTurns = useStore(views.store, () => (plate ? views.of(plate).quarterTurns : 0));
   const page = plate?.pages[pageIndex];
   const ground = useMemo(() => (page?.placement ? pageProjection(page.placement) : null), [page]);
   const image = usePageImage(plate, pageIndex);
-  const modes = usePageModes(page);
+  const modes = usePageModes(page, plate?.category === 'diagram');
   const hasCard = useStore(modes.session.store, ({ points }) => points.length > 0);
   const shown = useMemo(
     () => (plate && page ? { plate, page, pageIndex, notes: notes.on(plate, pageIndex) } : null),
     [notes, plate, page, pageIndex],
   );
-  const atSides = useStore(
-    surface.viewStore,
-    ({ view }) => view.width > SIDE_BARS_ASPECT * view.height,
-  );
   const isDrawn = shown !== null && image.status === 'ready';
+  const pixels = isDrawn ? image.value : null;
+  const print = useMemo(() => page && pixels && printedBox(page, pixels), [page, pixels]);
+  const sideways = usePanelLayout().form === 'sideways';
 
-  usePageCamera(surface, { plate, page, quarterTurns, clear, following: modes.following });
   useBackButton(hasCard ? modes.session.clear : modes.inking ? () => modes.setInking(false) : null);
 
   return (
     <View aria-hidden={!onShow} style={styles.viewer}>
       <Surface surface={surface} label={`Plate ${mark.name}`} ground={ground} visible={onShow}>
-        {isDrawn && clear && (
+        {isDrawn && print && layout && (
           <>
+            <PageCamera shown={shown} modes={modes} print={print} layout={layout} />
             <PageLayer page={shown.page} image={image.value} />
             <PageMarks shown={shown} modes={modes} />
           </>
@@ -70,12 +67,11 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           surface={surface}
           mark={mark}
           plate={plate}
-          atSides={atSides}
           status={<PlateStatus mark={mark} shown={shown} />}
-          pins={<PinRow inOneRow={!atSides} mark={mark} shown={shown} />}
+          pins={<PinRow mark={mark} shown={shown} />}
           toolbar={
             <PlateToolbar
-              inOneRow={!atSides}
+              inOneRow={!sideways}
               mark={mark}
               shown={isDrawn ? shown : null}
               modes={modes}
@@ -83,7 +79,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           }
           inkTools={shown && modes.inking && <InkTools drawing={shown.notes.drawing} />}
           card={hasCard && <SessionCard session={modes.session} />}
-          onClearArea={setClear}
+          onMeasure={onMeasure}
         >
           {!isDrawn && (
             <PlateTrouble mark={mark} failure={image.status === 'failed' ? image.message : null} />

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import type { PlatePage } from '@/models/plates';
+import { isAtTaxiSpeed } from '@/services/plates/diagramOffer';
 import { showsPlace } from '@/services/plates/platePosition';
 import type { PressSession } from '@/services/press/pressSession';
 
@@ -15,28 +16,30 @@ export interface PageModes {
   setFollowing(on: boolean): void;
 }
 
-export function usePageModes(page: PlatePage | undefined): PageModes {
+export function usePageModes(page: PlatePage | undefined, isDiagram: boolean): PageModes {
   const { press, ownship } = useServices();
   const [session] = useState(press.createSession);
   const [inking, setInking] = useState(false);
-  const [following, setFollowing] = useState(false);
+  // Null until the pilot has chosen, or has begun to taxi on this page.
+  const [following, setFollowing] = useState<boolean | null>(null);
   const [modesOf, setModesOf] = useState(page);
   const airplaneOnPage = useStore(ownship.store, ({ position }) =>
     Boolean(position && page?.placement && showsPlace(page.placement, position)),
   );
+  const isSlow = useStore(ownship.store, ({ position }) => position && isAtTaxiSpeed(position));
 
   if (modesOf !== page) {
     setModesOf(page);
     setInking(false);
-    setFollowing(false);
-  }
+    setFollowing(null);
+  } else if (following === null && isDiagram && airplaneOnPage && isSlow) setFollowing(true);
   useEffect(() => session.clear, [session, page]);
 
   return {
     session,
     airplaneOnPage,
     inking,
-    following: following && airplaneOnPage,
+    following: following === true && airplaneOnPage,
     setInking,
     setFollowing,
   };

@@ -15,7 +15,7 @@ import {
   useSurfaceTouch,
 } from '../../surface/surfaceHooks';
 import { feedDryInk } from './dryInk';
-import { DAY_PENS, drawStrokes, NIGHT_PENS } from './strokes';
+import { CHART_PENS, drawStrokes, PAPER_PENS } from './strokes';
 
 const POINT_GAP_PT = 2.5;
 const BORDER_PT = 4;
@@ -24,13 +24,14 @@ interface InkLayerProps {
   drawing: Drawing;
   /** While on, one finger draws, and the surface has a border in the pen's colour. */
   inking: boolean;
+  onPaper?: boolean;
 }
 
-export function InkLayer({ drawing, inking }: InkLayerProps): null {
+export function InkLayer({ drawing, inking, onPaper }: InkLayerProps): null {
   const { surface } = useSurface();
   const { isNight } = useTheme();
   const pen = useStore(useServices().drawings.store, (state) => state.pen);
-  const pens = isNight ? NIGHT_PENS : DAY_PENS;
+  const pens = (onPaper ? PAPER_PENS : CHART_PENS)[isNight ? 'night' : 'day'];
   const paints = pens[pen];
   const color = PEN_LOOKS[pen][isNight ? 'night' : 'day'];
 

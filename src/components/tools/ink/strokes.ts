@@ -15,18 +15,22 @@ interface PenPaints {
 
 export type PenSet = Record<Pen, PenPaints>;
 
-function makePens(theme: 'day' | 'night', haloColor: string): PenSet {
+function makePens(theme: 'day' | 'night', haloColor?: string): PenSet {
   function make(pen: Pen): PenPaints {
     const { widthPt, opacity, [theme]: color } = PEN_LOOKS[pen];
     const line = strokePaint(color, widthPt);
     line.setAlphaf(opacity);
-    return { line, halo: opacity < 1 ? null : strokePaint(haloColor, widthPt + 2 * PEN_HALO_PT) };
+    return {
+      line,
+      halo: opacity < 1 || !haloColor ? null : strokePaint(haloColor, widthPt + 2 * PEN_HALO_PT),
+    };
   }
   return { red: make('red'), blue: make('blue'), highlighter: make('highlighter') };
 }
 
-export const DAY_PENS = makePens('day', ink.halo);
-export const NIGHT_PENS = makePens('night', ink.casing);
+export const CHART_PENS = { day: makePens('day', ink.halo), night: makePens('night', ink.casing) };
+/** On plain paper a halo would do nothing but wipe out the print beside a stroke. */
+export const PAPER_PENS = { day: makePens('day'), night: makePens('night') };
 
 /** Curves through the middle of each step, which irons out a shaking finger. */
 function smoothPath(points: Point[]): SkPath {

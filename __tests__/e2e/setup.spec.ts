@@ -65,6 +65,31 @@ test('a double tap does what one tap does, whatever comes under the finger', asy
   await expect(app.button(/^Download and fly/)).toBeVisible();
   await app.button('Close').click();
 
+  await test.step('a card that closes leaves the dock and the chart untouched', async () => {
+    const map = await app.surface('Moving map');
+    const taps = await map.evaluateHandle(({ touchHandlers }) => {
+      const heard = [];
+      touchHandlers.add({ order: Infinity, current: { onTap: () => !heard.push('tap') } });
+      return heard;
+    });
+    await app.longPress({ x: 150, y: 250 });
+    // The chart times its taps by the wall clock, which stands still so that load cannot part them.
+    const realNow = await app.page.evaluateHandle(() => {
+      const [{ now }, at] = [Date, Date.now()];
+      Date.now = () => at;
+      return now;
+    });
+    await app
+      .button(/^Close/)
+      .last()
+      .dblclick({ position: { x: 6, y: 20 } });
+    await realNow.evaluate((now) => void (Date.now = now));
+    await app.longPress({ x: 150, y: 250 });
+    await app.button('Set as Active').dblclick({ delay: 60 });
+    await expect(app.text(/^Active point/)).toBeVisible();
+    expect(await taps.jsonValue()).toEqual([]);
+  });
+
   await app.button('Menu').dblclick({ delay: 60 });
   await app.frames(10);
   await app.page.getByRole('dialog').getByRole('button', { name: 'Downloads' }).click();

@@ -4,6 +4,7 @@ import { createDataApi } from '@/native/api/dataApi';
 import { createPhoneClock } from '@/native/clock';
 import { createFileStore } from '@/native/files';
 import { phoneHandset } from '@/native/handset';
+import { createImageDecoder } from '@/native/imageDecoder';
 import { skiaImageReader } from '@/native/images';
 import { createKeyValueStore } from '@/native/keyValues';
 import { createDeviceLinks } from '@/native/links/deviceLinks';
@@ -29,5 +30,6 @@ const services = createServices({
   network: createNetworkStatus(apiUrl),
   sql: createSqlReader(),
 });
+const decodeImage = createImageDecoder();
 
-registerRootComponent(() => createElement(AppRoot, { services }));
+registerRootComponent(() => createElement(AppRoot, { services, decodeImage }));

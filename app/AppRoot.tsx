@@ -14,6 +14,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ToastAnnouncer } from '@/components/common/ToastView';
+import { ImageDecoderContext, type ImageDecoder } from '@/components/surface/imageDecoder';
 import { LABEL_FONT_SIZE, LabelFontContext } from '@/components/surface/labels/font';
 import { DAY_THEME, NIGHT_THEME } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
@@ -30,7 +31,12 @@ const FONTS = {
   ...Ionicons.font,
 };
 
-export function AppRoot({ services }: { services: Services }): ReactNode {
+interface AppRootProps {
+  services: Services;
+  decodeImage: ImageDecoder;
+}
+
+export function AppRoot({ services, decodeImage }: AppRootProps): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const labelFont = useFont(Inter_700Bold, LABEL_FONT_SIZE);
   const systemIsDark = useColorScheme() === 'dark';
@@ -49,7 +55,9 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
           <ThemeContext value={theme}>
             <LabelFontContext value={labelFont}>
               <StatusBar style={isNight ? 'light' : 'dark'} />
-              {(fontsLoaded || fontError) && <RootNavigator />}
+              <ImageDecoderContext value={decodeImage}>
+                {(fontsLoaded || fontError) && <RootNavigator />}
+              </ImageDecoderContext>
               <ToastAnnouncer />
             </LabelFontContext>
           </ThemeContext>

@@ -7,6 +7,7 @@ import { createServices, type Services } from '@/services/createServices';
 import { AppRoot } from '../app/AppRoot';
 import { createBrowserFileStore } from './fakes/files';
 import { createFakeGeocodeApi } from './fakes/geocodeApi';
+import { createBrowserImageDecoder } from './fakes/imageDecoder';
 import { createReplayLinks } from './fakes/links';
 import { createFakePackageApi } from './fakes/packageApi';
 import { createFakeHandset, createFakeLocation, createFakeNetwork } from './fakes/phone';
@@ -23,6 +24,7 @@ declare global {
 
 const world = createWorld();
 const files = createBrowserFileStore(world);
+const decodeImage = createBrowserImageDecoder();
 const apiUrl =
   new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_DEV_API_URL;
 
@@ -49,7 +51,7 @@ globalThis.isogon = { world, services, install: (kinds) => installPackages(servi
 
 registerRootComponent(() => (
   <>
-    <AppRoot services={services} />
+    <AppRoot services={services} decodeImage={decodeImage} />
     <DevPanel world={world} services={services} />
   </>
 ));

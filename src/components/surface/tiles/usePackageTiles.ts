@@ -5,24 +5,25 @@ import { useServices } from '@/hooks/useServices';
 import type { ChartLayer, InstalledPackage } from '@/models/packages';
 import { toSheets, type Sheet } from '@/services/charts/sheets';
 import type { Tile } from '@/services/charts/tileSource';
-import { decodeImage } from '../decodeImage';
+import { useImageDecoder } from '../imageDecoder';
 import { useTiles, type TileDrawing } from './useTiles';
 
 /** Draws the installed packages of one kind. Returns those in view that cannot be read. */
 export function usePackageTiles(kind: ChartLayer, drawing: TileDrawing): InstalledPackage[] {
   const { charts, packages } = useServices();
+  const decodeImage = useImageDecoder();
   const editions = usePackagesInUse(kind);
   const sources = useMemo(() => toSheets(editions), [editions]);
   const load = useCallback(
     async (tile: Tile<Sheet>): Promise<SkImage | null> => {
       const bytes = await charts.readTile(tile.source.edition, tile);
       if (!bytes) return null;
-      const image = decodeImage(bytes);
+      const image = await decodeImage(bytes);
       if (image) return image;
       packages.reportDamage(tile.source.edition);
       throw new Error('A tile is not an image');
     },
-    [charts, packages],
+    [charts, packages, decodeImage],
   );
   const unreadable = useTiles({ sources, load }, drawing);
   return useMemo(() => unreadable.map(({ edition }) => edition), [unreadable]);

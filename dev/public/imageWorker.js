@@ -1,0 +1,19 @@
+// The other end of dev/fakes/imageDecoder.ts.
+
+async function decode(bytes) {
+  // Terrain tiles hold heights, which colour management would change.
+  const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
+  const { width, height } = bitmap;
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  const { data } = context.getImageData(0, 0, width, height);
+  let isOpaque = true;
+  for (let alpha = 3; isOpaque && alpha < data.length; alpha += 4) isOpaque = data[alpha] === 255;
+  return { width, height, isOpaque, buffer: data.buffer };
+}
+
+onmessage = async ({ data: bytes, ports: [reply] }) => {
+  const pixels = await decode(bytes).catch(() => null);
+  reply.postMessage(pixels, pixels ? [pixels.buffer] : []);
+};

@@ -10,14 +10,14 @@ import { createManifestCache } from './manifestCache';
  */
 const PACKAGE_FILE = /^[A-Za-z0-9][A-Za-z0-9-]*-[0-9a-f]{12}\.[a-z0-9]+$/;
 
-/** Four times Node's default, for fewer turns to a download. A slow client holds two reads. */
-const READ_BYTES = 256 * 1024;
+// A download moves by one read in each turn of the event loop, and a read is 16 kB by default. A
+// slow client holds two. Only `sendFile` passes this option on, not the plugin's own settings.
+const SENDING = { immutable: true, maxAge: '1y', highWaterMark: 256 * 1024 };
 
 export const packageRoutes: FastifyPluginAsync<ServerContext> = async (server, { settings }) => {
   const root = resolve(settings.PACKAGES_DIR);
   const currentManifest = createManifestCache(root);
-  const sending = { immutable: true, maxAge: '1y', highWaterMark: READ_BYTES };
-  await server.register(fastifyStatic, { root, serve: false, ...sending });
+  await server.register(fastifyStatic, { root, serve: false });
 
   server.get('/manifest', ({ headers }, reply) => {
     const { etag, json, gzipped } = currentManifest();
@@ -30,6 +30,6 @@ export const packageRoutes: FastifyPluginAsync<ServerContext> = async (server, {
   });
 
   server.get<{ Params: { '*': string } }>('/*', ({ params }, reply) =>
-    PACKAGE_FILE.test(params['*']) ? reply.sendFile(params['*']) : reply.callNotFound(),
+    PACKAGE_FILE.test(params['*']) ? reply.sendFile(params['*'], SENDING) : reply.callNotFound(),
   );
 };

@@ -41,6 +41,8 @@ export function listeningDecoder(startAt = '2027-01-07T18:00:00Z') {
     weather: [],
     notams: [],
     cancelled: [],
+    advisories: [],
+    lists: [],
   };
   const clock = { now: Date.parse(startAt) };
   const decoder = createStreamDecoder({
@@ -55,6 +57,9 @@ export function listeningDecoder(startAt = '2027-01-07T18:00:00Z') {
     onWeather: (report) => heard.weather.push(report),
     onNotam: (notam) => heard.notams.push(notam),
     onNotamCancelled: (id) => heard.cancelled.push(id),
+    onAdvisory: (advisory) => heard.advisories.push(advisory),
+    onAdvisoryCancelled: (id) => heard.cancelled.push(id),
+    onReportList: (list) => heard.lists.push(list),
   });
   return { decoder, heard, clock };
 }

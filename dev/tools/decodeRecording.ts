@@ -6,7 +6,15 @@ import { toInstant } from '@/utils/weather/reportTime';
 import type { RecordedPart } from './recordingFile';
 
 export interface DecodedRecord {
-  type: 'position' | 'traffic' | 'weather' | 'notam' | 'notamCancelled';
+  type:
+    | 'position'
+    | 'traffic'
+    | 'weather'
+    | 'notam'
+    | 'notamCancelled'
+    | 'advisory'
+    | 'advisoryCancelled'
+    | 'reportList';
   [field: string]: unknown;
 }
 
@@ -42,6 +50,9 @@ export function decodeRecording(
     onWeather: (report) => write({ type: 'weather', ...report }),
     onNotam: (notam) => write({ type: 'notam', ...notam }),
     onNotamCancelled: (id) => write({ type: 'notamCancelled', id }),
+    onAdvisory: (advisory) => write({ type: 'advisory', ...advisory }),
+    onAdvisoryCancelled: (id) => write({ type: 'advisoryCancelled', id }),
+    onReportList: (list) => write({ type: 'reportList', ...list }),
   });
   for (const { bytes, at } of parts) {
     now = at ?? now;

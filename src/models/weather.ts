@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Bounds, latLonSchema } from './geo';
+import { type Bounds, type LatLon, latLonSchema } from './geo';
 import { type Instant, instantSchema } from './time';
 
 /** Best first. */
@@ -106,6 +106,21 @@ export const ADVISORY_FEEDS = ['sigmets', 'cwas', 'gairmets'] as const;
 export type AdvisoryFeed = (typeof ADVISORY_FEEDS)[number];
 
 export type FeedName = ReportFeed | AdvisoryFeed | 'tfrs' | 'notams';
+
+/** A ground station's list of what it is sending of one kind, checked against what has arrived. */
+export interface ReportList {
+  /** The same for each list from one station of one product. */
+  key: string;
+  feed: AdvisoryFeed | 'tfrs';
+  station: LatLon;
+  rangeNm: number;
+  listedAt: number;
+  /** The station has more than a list can hold. */
+  isCutShort: boolean;
+  listed: string[];
+  /** Those whose text or outline has yet to come. */
+  missing: string[];
+}
 
 /** Lists `<feed>=<instant>`, or `<feed>=never`, for each feed behind an answer. */
 export const CONFIRMED_HEADER = 'sources-confirmed';

@@ -1,4 +1,5 @@
 import { distanceNm } from '@/utils/geodesy';
+import { pointsOf } from '@/utils/weather/advisoryShape';
 import { readRecording } from '../../../dev/tools/recordingFile';
 import { describeOnRealData } from '../../support/realData';
 import { deviceFile, jsonLinesOf, listeningDecoder } from '../../support/recordings';
@@ -23,8 +24,32 @@ const THEIR_SLIPS = [
   '1505301019-1507311000 1507310512-1510311000',
 ];
 
+// Two SIGMETs that the stations went on sending for months. fisb-decode leaves them out by name.
+const STUCK = { texts: /^WST KMKC (062057|170253)/, reports: ['20/7489', '20/7676'] };
+
 const words = (text: string) => text.replace(/\s+/g, ' ').trim().replace(/ ?=$/, '');
 const instant = (time?: string) => time?.replace('Z', '.000Z') ?? null;
+
+const HAZARDS = {
+  TURB: 'turbulence',
+  LLWS: 'windShear',
+  SFC: 'surfaceWind',
+  ICING: 'icing',
+  FRZLVL: 'freezingLevel',
+  IFR: 'ifr',
+  MTN: 'mountains',
+};
+
+/** To a few metres. Ours may add the point that closes a ring. */
+function hasOutline(advisory, { coordinates }) {
+  const points = pointsOf(advisory);
+  return (
+    [0, 1].includes(points.length - coordinates.length) &&
+    coordinates.every(
+      ([lon, lat], index) => Math.hypot(lon - points[index][0], lat - points[index][1]) < 3e-5,
+    )
+  );
+}
 
 function decodeCapture(name: string) {
   const { decoder, heard, clock } = listeningDecoder();
@@ -36,6 +61,17 @@ function decodeCapture(name: string) {
 }
 
 describeOnRealData('FIS-B captures, against fisb-decode', () => {
+  test('Indiana: a SIGMET stuck on the air since July ended in July, and 4 of the 7 TFRs arrive', () => {
+    const { advisories, lists } = decodeCapture('indiana-2020');
+    expect(advisories.findLast(({ series }) => series === '99C').endAt).toBe(
+      '2020-07-06T22:57:00.000Z',
+    );
+    const progress = lists
+      .filter(({ feed }) => feed === 'tfrs')
+      .map(({ listed, missing }) => `${listed.length - missing.length} of ${listed.length}`);
+    expect(progress).toEqual(['1 of 7', '2 of 7', '3 of 7', '4 of 7']);
+  });
+
   describe.each(CAPTURES)('%s', (name) => {
     let ours;
     let theirs;
@@ -107,6 +143,81 @@ describeOnRealData('FIS-B captures, against fisb-decode', () => {
           },
         );
       expect(differing.slice(0, 3)).toEqual([]);
+    });
+
+    test('every SIGMET and AIRMET has the same text, times, outline and altitudes, and a hazard', () => {
+      const worded = theirs.filter(({ type }) => ['SIGMET', 'AIRMET', 'CWA'].includes(type));
+      const differing = worded.filter(
+        ({
+          contents,
+          issued_time,
+          for_use_from_time: from,
+          for_use_to_time: to,
+          geometry: [area] = [],
+        }) =>
+          !ours.advisories.some(
+            (one) =>
+              words(one.text) === words(contents) &&
+              one.hazard &&
+              // It dates a stuck SIGMET for a hurricane of the year before nine days ahead.
+              (one.issuedAt === instant(issued_time) || contents.includes('TC EPSILON')) &&
+              (!area ||
+                (hasOutline(one, area) &&
+                  [one.startAt, one.endAt, one.ceiling?.feet ?? 0, one.floor.feet].join() ===
+                    [instant(from), instant(to), area.altitudes[0], area.altitudes[2]].join())),
+          ),
+      );
+      expect(differing.slice(0, 3)).toEqual([]);
+      const texts = ours.advisories.flatMap(({ kind, text }) =>
+        kind === 'gairmet' || STUCK.texts.test(text) ? [] : words(text),
+      );
+      expect(new Set(texts)).toEqual(new Set(worded.map(({ contents }) => words(contents))));
+    });
+
+    test('every G-AIRMET has the same hazard, times, outline and altitudes, and none is made up', () => {
+      const listed = theirs.filter(({ type }) => type === 'G_AIRMET');
+      const heard = ours.advisories.filter(({ kind }) => kind === 'gairmet');
+      const agree = (one, { issued_time, for_use_from_time, for_use_to_time, geometry: [area] }) =>
+        one.hazard === HAZARDS[area.element] &&
+        [one.issuedAt, one.startAt, one.endAt].join() ===
+          [issued_time, for_use_from_time, for_use_to_time].map(instant).join() &&
+        hasOutline(one, area) &&
+        (!['TURB', 'ICING', 'FRZLVL'].includes(area.element) ||
+          one.ceiling.feet === area.altitudes[0]) &&
+        (!['TURB', 'ICING'].includes(area.element) || one.floor.feet === area.altitudes[2]);
+      expect(listed.filter((other) => !heard.some((one) => agree(one, other)))).toEqual([]);
+      expect(heard.filter((one) => !listed.some((other) => agree(one, other)))).toEqual([]);
+    });
+
+    test('every report list has the same station, range and reports', () => {
+      const feeds = { CRL_8: 'tfrs', CRL_12: 'sigmets', CRL_14: 'gairmets', CRL_15: 'cwas' };
+      const line = (feed, place, rangeNm, names) =>
+        [feed, place.map((degrees) => Number(degrees).toFixed(2)), rangeNm, names].join();
+      expect(
+        new Set(
+          ours.lists.map(({ feed, station, rangeNm, listed }) =>
+            line(
+              feed,
+              [station.lat, station.lon],
+              rangeNm,
+              listed.filter((name) => !STUCK.reports.includes(name)),
+            ),
+          ),
+        ),
+      ).toEqual(
+        new Set(
+          theirs
+            .filter(({ type }) => feeds[type])
+            .map(({ type, station, range_nm, reports }) =>
+              line(
+                feeds[type],
+                station.split('~'),
+                range_nm,
+                reports.map((name) => name.split('/')[0].replace('-', '/')),
+              ),
+            ),
+        ),
+      );
     });
 
     test('every TFR ring has the same centre, radius, ceiling and hours', () => {

@@ -1,6 +1,8 @@
 import { notamSchema } from '@/models/weather';
+import { packBits } from '../../../dev/fakes/links/bitFields';
 import {
   apdu,
+  listUplink,
   noticeShapeUplinks,
   noticeTextUplinks,
   uplinkOf,
@@ -27,7 +29,7 @@ test('an unknown product is skipped alone, and one product may hold several repo
   const reports =
     'METAR KSEA 071753Z 00000KT 2SM OVC004 10/05 A3000=\x1eSPECI KBFI 071755Z 00000KT 10SM CLR 10/05 A3000=';
   const { weather } = decodeAll([
-    uplinkOf(apdu(19, [0x22, 0x10, 0, 0, 0, 0, 0xff, 0xff]), weatherApdu(reports)),
+    uplinkOf(apdu(20, [0x22, 0x10, 0, 0, 0, 0, 0xff, 0xff]), weatherApdu(reports)),
   ]);
   expect(weather).toMatchObject([
     {
@@ -130,4 +132,66 @@ test('a text that is cut off before its dates takes them from its areas', () => 
     ...shape({ cylinders: [RING], startAt: Date.parse(startAt), endAt: Date.parse(endAt) }),
   ]);
   expect(notams.at(-1)).toMatchObject({ startAt, endAt });
+});
+
+test.each([18, 19])(
+  'product %i carries TFRs, and its segments do not mix with those of 8',
+  (product) => {
+    const other = { ...TFR, number: TFR.number + 1024, product };
+    const otherText = noticeTextUplinks(other, TEXT.replace('7/0123', '7/1147'));
+    const mixed = text.flatMap((uplink, index) => [uplink, otherText[index]]);
+    const { notams } = decodeAll([...mixed, ...noticeShapeUplinks(other, [{ cylinders: [RING] }])]);
+    expect(notams.map(({ id, isTfr, shape }) => [id, isTfr, shape?.features.length])).toEqual([
+      ['7/0123', true, undefined],
+      ['7/1147', true, undefined],
+      ['7/1147', true, 1],
+    ]);
+  },
+);
+
+test('a renewal in product 18 that claims 1,130 bytes confirms the text held', () => {
+  const renewal = apdu(18, [
+    0x22,
+    0x10,
+    0,
+    0,
+    0,
+    0xff,
+    ...packBits([
+      [1130, 16],
+      [123, 14],
+      [7, 7],
+      [1, 1],
+    ]),
+  ]);
+  const { notams } = decodeAll([...text, uplinkOf(renewal)]);
+  expect(notams).toEqual([notams[0], notams[0]]);
+});
+
+test('a listed TFR has arrived only when both its text and its outline have, and not by a renewal', () => {
+  const list = listUplink(8, 100, [TFR, { ...TFR, number: 124 }]);
+  const missingAfter = (...uplinks) => decodeAll([list, ...uplinks]).lists.at(-1).missing;
+  expect(missingAfter(...text)).toEqual(['7/123', '7/124']);
+  expect(missingAfter(...noticeTextUplinks(TFR, ''), ...shape({ cylinders: [RING] }))).toHaveLength(
+    2,
+  );
+  expect(missingAfter(...text, ...shape({ cylinders: [RING] }))).toEqual(['7/124']);
+});
+
+test('a center advisory and a G-AIRMET are each cancelled under the id that they were given', () => {
+  const [cwa, icing] = [15, 14].map((product) => ({ location: '', year: 27, number: 5, product }));
+  const layer = { vertices: [...corners(4, 15_000), ...corners(4, 5000)], element: 4 };
+  const { advisories, cancelled } = decodeAll([
+    ...noticeShapeUplinks(cwa, [layer]),
+    ...noticeTextUplinks(cwa, 'CWA KZSE 071755 ZSE CWA 101 VALID UNTIL 071955\nAREA MOD ICE'),
+    ...noticeShapeUplinks(icing, [layer]),
+    ...noticeTextUplinks(cwa, null),
+    ...noticeShapeUplinks(icing, [{ ...layer, cancelled: true }]),
+  ]);
+  const expected = { hazard: 'icing', floor: { feet: 5000 }, ceiling: { feet: 15_000 } };
+  expect(advisories).toMatchObject([
+    { ...expected, id: 'ZSE 101 071955' },
+    { ...expected, kind: 'gairmet' },
+  ]);
+  expect(cancelled).toEqual(advisories.map(({ id }) => id));
 });

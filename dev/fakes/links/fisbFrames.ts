@@ -1,18 +1,28 @@
+import type { LatLon } from '@/models/geo';
 import { DLAC_ALPHABET } from '@/services/devices/fisb/dlac';
 import type { Cylinder, Overlay, Vertex } from '@/services/devices/fisb/overlays';
+import { PRODUCTS } from '@/services/devices/fisb/products';
 import {
   TEXT_HEADER_BYTES,
   TWGO_FORMATS,
   TWGO_HEADER_BYTES,
   type ReportRef,
 } from '@/services/devices/fisb/twgo';
-import { DATA_VALID, PRODUCTS, UPLINK_HEADER_BYTES } from '@/services/devices/fisb/uplink';
+import { DATA_VALID, LIST_FRAME, UPLINK_HEADER_BYTES } from '@/services/devices/fisb/uplink';
 import { packBits, padBytes, type BitField } from './bitFields';
 import { uplinkFrame } from './gdl90Frames';
 
 const SEGMENT_BYTES = 400;
 const IN_FORCE = 15;
 const CANCELLED = 13;
+
+/** A NOTAM or a TFR, unless it names another product. */
+type Report = ReportRef & { product?: number };
+
+const STATION: LatLon = { lat: 47.5, lon: -122.2 };
+
+const angles = (degrees: number[], width: number): BitField[] =>
+  degrees.map((angle) => [(angle * 2 ** width) / 360, width]);
 
 const dlac = (text: string): number[] =>
   packBits([...text].map((letter) => [DLAC_ALPHABET.indexOf(letter), 6]));
@@ -24,14 +34,32 @@ export function apdu(product: number, payload: number[], segment: BitField[] = [
 }
 
 export function uplinkOf(...apdus: number[][]): Uint8Array {
-  const header = padBytes([], UPLINK_HEADER_BYTES);
+  const [[lat], lon] = angles([STATION.lat, STATION.lon], 24);
+  const header = padBytes(packBits([[lat, 23], lon]), UPLINK_HEADER_BYTES);
   header[DATA_VALID.byte] = DATA_VALID.mask;
   return uplinkFrame([...header, ...apdus.flat()]);
 }
 
 export const weatherApdu = (text: string): number[] => apdu(PRODUCTS.textWeather, dlac(text));
 
-function noticeUplinks(report: ReportRef, format: number, records: number[][]): Uint8Array[] {
+/** The station's list of one product's reports, each of which has an outline. */
+export function listUplink(product: number, rangeNm: number, reports: ReportRef[]): Uint8Array {
+  const items = reports.flatMap(({ year, number }): BitField[] => [
+    [year, 8],
+    [product === PRODUCTS.gairmet ? 1 : 3, 2],
+    [number, 14],
+  ]);
+  const list = packBits([[product, 11], [0, 5], [rangeNm / 5, 8], [reports.length, 8], ...items]);
+  return uplinkOf([
+    ...packBits([
+      [list.length, 9],
+      [LIST_FRAME, 7],
+    ]),
+    ...list,
+  ]);
+}
+
+function noticeUplinks(report: Report, format: number, records: number[][]): Uint8Array[] {
   const header = padBytes(
     [format << 4, records.length << 4, ...dlac(report.location)],
     TWGO_HEADER_BYTES,
@@ -45,12 +73,14 @@ function noticeUplinks(report: ReportRef, format: number, records: number[][]): 
       [total, 9],
       [index + 1, 9],
     ];
-    return uplinkOf(apdu(PRODUCTS.notams, [...header, ...part], total > 1 ? segment : []));
+    return uplinkOf(
+      apdu(report.product ?? PRODUCTS.notams, [...header, ...part], total > 1 ? segment : []),
+    );
   });
 }
 
 /** An empty text renews the notice, and null cancels it. */
-export function noticeTextUplinks(report: ReportRef, text: string | null): Uint8Array[] {
+export function noticeTextUplinks(report: Report, text: string | null): Uint8Array[] {
   const words = dlac(text ?? '');
   const heading = packBits([
     [TEXT_HEADER_BYTES + words.length, 16],
@@ -68,9 +98,6 @@ function timeBytes(at: number | null): number[] {
     : [date.getUTCMonth() + 1, date.getUTCDate(), date.getUTCHours(), date.getUTCMinutes()];
 }
 
-const angles = (degrees: number[], width: number): BitField[] =>
-  degrees.map((angle) => [(angle * 2 ** width) / 360, width]);
-
 const vertexBytes = ({ lon, lat, feet }: Vertex): number[] =>
   packBits([...angles([lon, lat], 19), [feet / 100, 10]]);
 
@@ -84,7 +111,7 @@ const cylinderBytes = ({ lon, lat, floorFt, topFt, radiusNm }: Cylinder): number
     [0, 8],
   ]);
 
-export function noticeShapeUplinks(report: ReportRef, overlays: Partial<Overlay>[]): Uint8Array[] {
+export function noticeShapeUplinks(report: Report, overlays: Partial<Overlay>[]): Uint8Array[] {
   const records = overlays.map((overlay) => {
     const { startAt = null, endAt = null, vertices = [], cylinders = [] } = overlay;
     const rest = [
@@ -97,7 +124,9 @@ export function noticeShapeUplinks(report: ReportRef, overlays: Partial<Overlay>
       [11 + rest.length, 10],
       [report.number, 14],
       [report.year, 7],
-      [0, 37],
+      [0, 28],
+      [overlay.element ?? 0, 5],
+      [0, 4],
       [overlay.cancelled ? CANCELLED : IN_FORCE, 4],
       [(endAt === null ? 0 : 2) | (startAt === null ? 0 : 1), 2],
       [1, 2],

@@ -1,8 +1,9 @@
 import { DAY_MS } from '@/constants/units';
+import type { Advisory } from '@/models/advisories';
 import type { Fix } from '@/models/position';
 import type { Satellite } from '@/models/sky';
 import type { OwnReport, Traffic } from '@/models/traffic';
-import type { Notam, WeatherReport } from '@/models/weather';
+import type { Notam, ReportList, WeatherReport } from '@/models/weather';
 
 // No field holds more than a simulator's 32-bit traffic id.
 const LARGEST_FIELD = 2 ** 32;
@@ -27,6 +28,10 @@ export interface DecoderListener {
   onWeather?(report: WeatherReport): void;
   onNotam?(notam: Notam): void;
   onNotamCancelled?(id: string): void;
+  onAdvisory?(advisory: Advisory): void;
+  onAdvisoryCancelled?(id: string): void;
+  /** When a list is heard, and again whenever more of what it names has come. */
+  onReportList?(list: ReportList): void;
 }
 
 export interface MessageCounts {

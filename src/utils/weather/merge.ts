@@ -75,6 +75,9 @@ export function mergeNotam(held: Notam | undefined, copy: Notam): Notam {
   }
   // ADS-B sends outlines apart, and the FAA's site can lose one. Reworded, a notice may have moved.
   const isReworded =
-    newer.source === older.source && !isCutOff(older.text) && wordsOf(newer) !== wordsOf(older);
+    newer.source === older.source &&
+    (newer.source === 'internet' || heldMinute !== copyMinute) &&
+    !isCutOff(older.text) &&
+    wordsOf(newer) !== wordsOf(older);
   return isReworded ? newer : named({ ...newer, shape: newer.shape ?? older.shape });
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/constants/units';
+import { DAY_MS, HOUR_MS } from '@/constants/units';
 import type { Advisory, AdvisoryKind, Hazard } from '@/models/advisories';
 import type { AltitudeLimit, Receipt } from '@/models/weather';
 import { resolveDayTime, toDayTime, toInstant } from './reportTime';
@@ -60,7 +60,7 @@ function writtenEnd(words: string, issuedAt: number): number | null {
   const [, digits] = /VALID (?:UNTIL |\d{6}\/)(\d{6}|\d{4})/.exec(words) ?? [];
   if (digits?.length !== 4) return digits ? resolveDayTime(digits, issuedAt) : null;
   const sameDay = resolveDayTime(toDayTime(issuedAt).slice(0, 2) + digits, issuedAt);
-  return sameDay && (sameDay < issuedAt ? sameDay + 24 * HOUR_MS : sameDay);
+  return sameDay && (sameDay < issuedAt ? sameDay + DAY_MS : sameDay);
 }
 
 const known = (...values: (number | null | undefined)[]): number[] =>
@@ -85,7 +85,8 @@ export function readAdvisory(
   const [heading] = /\b\d{6}\b/.exec(words.split('VALID')[0]) ?? [];
   const near = fields.startAt ?? receivedAt;
   const issuedAt = (heading && resolveDayTime(heading, near)) || near;
-  const ends = known(writtenEnd(words, issuedAt), fields.endAt);
+  // Stations have repeated SIGMETs for months, with 1 January in place of an end.
+  const ends = known(writtenEnd(words, issuedAt), fields.endAt).filter((at) => at - near < DAY_MS);
   if (ends.length === 0) ends.push(issuedAt + LIFE_HOURS[kind] * HOUR_MS);
 
   const written = writtenLimits(body);

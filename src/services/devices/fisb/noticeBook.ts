@@ -4,8 +4,7 @@ import { readNotam } from '@/utils/weather/readNotam';
 import { isCutOff } from '@/utils/weather/readReport';
 import type { DecoderListener } from '../decoding';
 import { overlayAreas } from './overlayAreas';
-import type { Overlay } from './overlays';
-import type { ReportRef, TwgoRecord } from './twgo';
+import { overlaysByReport, reportKey, type ReportRef, type TwgoRecord } from './twgo';
 
 const MAX_NOTICES = 2000;
 
@@ -13,8 +12,6 @@ interface Notice {
   text: string | null;
   areas: TfrArea[];
 }
-
-const keyOf = ({ year, number, location }: ReportRef): string => `${year}/${number}/${location}`;
 
 /** An FDC notice is broadcast under its own number, so it can be named without its text. */
 function fdcId({ year, number }: ReportRef): string | null {
@@ -51,22 +48,20 @@ export function createNoticeBook(listener: DecoderListener): (records: TwgoRecor
   }
 
   function cancel(report: ReportRef): void {
-    const notice = notices.get(keyOf(report));
-    notices.delete(keyOf(report));
+    const notice = notices.get(reportKey(report));
+    notices.delete(reportKey(report));
     const id = (notice && toNotam(notice)?.id) ?? fdcId(report);
     if (id) listener.onNotamCancelled?.(id);
   }
 
   return (records) => {
-    const shapes = new Map<string, Overlay[]>();
     for (const record of records) {
-      const key = keyOf(record);
-      if ('overlay' in record) shapes.set(key, [...(shapes.get(key) ?? []), record.overlay]);
-      else if (!record.active) cancel(record);
+      if ('overlay' in record) continue;
+      if (!record.active) cancel(record);
       // With no text, the record only says that the notice still stands.
-      else update(key, record.text ? { text: record.text } : {});
+      else update(reportKey(record), record.text ? { text: record.text } : {});
     }
-    shapes.forEach((overlays, key) => {
+    overlaysByReport(records).forEach((overlays, key) => {
       const areas = overlayAreas(overlays, listener.now());
       const isWithdrawn = overlays.every(({ cancelled }) => cancelled);
       if (areas.length > 0 || isWithdrawn) update(key, { areas });

@@ -7,6 +7,7 @@ import type { BitReader } from './bits';
 const CANCELLED = 13;
 const POLYGONS = [3, 4];
 const CYLINDERS = [7, 8];
+const LINES = [11, 12];
 
 export interface Vertex extends LatLon {
   feet: number;
@@ -18,14 +19,18 @@ export interface Cylinder extends LatLon {
   topFt: number;
 }
 
-/** One graphic record. Points and lines enclose no airspace, and so leave both lists empty. */
+/** One graphic record: a polygon's `vertices`, some `cylinders` or a `line`. Points are not read. */
 export interface Overlay {
   cancelled: boolean;
+  /** A G-AIRMET's hazard, and the bits of its causes. */
+  element: number;
+  qualifier: number;
   startAt: number | null;
   endAt: number | null;
   reference: 'MSL' | 'AGL';
   vertices: Vertex[];
   cylinders: Cylinder[];
+  line: Vertex[];
 }
 
 /** Format 1 starts at the month, 2 at the day and 3 at the hour. The clock supplies the rest. */
@@ -48,6 +53,11 @@ function readPlace(bits: BitReader, width: number): LatLon {
   return { lon: bits.signed(width) * step, lat: bits.signed(width) * step };
 }
 
+function readVertex(bits: BitReader): Vertex {
+  const { lon, lat } = readPlace(bits, 19);
+  return { lon, lat, feet: bits.unsigned(10) * 100 };
+}
+
 function readCylinder(bits: BitReader): Cylinder {
   const base = readPlace(bits, 18);
   bits.skip(36); // The centre of the top, which is over that of the base.
@@ -64,9 +74,11 @@ export function readOverlay(bits: BitReader, now: number): Overlay {
   bits.skip(8); // Start year, end year and record id.
   bits.skip(bits.unsigned(1) ? 72 : 16); // The label.
   const flags = bits.unsigned(3);
-  bits.skip(9); // Element and object type.
+  const element = bits.unsigned(5);
+  bits.skip(4); // The object type.
   const status = bits.unsigned(4);
-  bits.skip((flags & 2 ? 24 : 0) + (flags & 1 ? 16 : 0)); // Qualifier and parameter.
+  const qualifier = flags & 2 ? bits.unsigned(24) : 0;
+  bits.skip(flags & 1 ? 16 : 0); // The parameter.
   const times = bits.unsigned(2);
   const timeFormat = bits.unsigned(2);
   const geometry = bits.unsigned(4);
@@ -77,10 +89,13 @@ export function readOverlay(bits: BitReader, now: number): Overlay {
 
   return {
     cancelled: status === CANCELLED,
+    element,
+    qualifier,
     startAt: times & 1 ? readTime(bits, timeFormat, now) : null,
     endAt: times & 2 ? readTime(bits, timeFormat, now) : null,
     reference: geometry % 2 ? 'MSL' : 'AGL',
-    vertices: readAll(POLYGONS, () => ({ ...readPlace(bits, 19), feet: bits.unsigned(10) * 100 })),
+    vertices: readAll(POLYGONS, () => readVertex(bits)),
     cylinders: readAll(CYLINDERS, () => readCylinder(bits)),
+    line: readAll(LINES, () => readVertex(bits)),
   };
 }

@@ -15,7 +15,20 @@ export interface ReportRef {
 
 export type TwgoRecord = ReportRef & ({ active: boolean; text: string } | { overlay: Overlay });
 
-/** Reads "text with graphical overlay", the wrapping of NOTAMs and TFRs. */
+export const reportKey = ({ year, number, location }: ReportRef): string =>
+  `${year}/${number}/${location}`;
+
+export function overlaysByReport(records: TwgoRecord[]): Map<string, Overlay[]> {
+  const overlays = new Map<string, Overlay[]>();
+  for (const record of records) {
+    if (!('overlay' in record)) continue;
+    const key = reportKey(record);
+    overlays.set(key, [...(overlays.get(key) ?? []), record.overlay]);
+  }
+  return overlays;
+}
+
+/** Reads "text with graphical overlay", the wrapping of NOTAMs, TFRs and advisories. */
 export function readTwgo(payload: Uint8Array, now: number): TwgoRecord[] {
   const format = payload[0] >> 4;
   const isText = format === TWGO_FORMATS.text;

@@ -1,22 +1,34 @@
+import { HOUR_MS, MINUTE_MS } from '@/constants/units';
 import { readReport } from '@/utils/weather/readReport';
-import type { DecoderListener } from '../decoding';
+import { type DecoderListener, nearestTimeOfDay } from '../decoding';
+import { createAdvisoryBook } from './advisoryBook';
 import { BitReader } from './bits';
 import { END_OF_RECORD, readDlac } from './dlac';
 import { createNoticeBook } from './noticeBook';
+import { ADVISORY_PRODUCTS, NOTICE_PRODUCTS, PRODUCTS } from './products';
+import { createListChecker } from './reportLists';
 import { createSegmentJoiner } from './segments';
 import { readTwgo } from './twgo';
 
-export const PRODUCTS = { notams: 8, textWeather: 413 } as const;
 export const UPLINK_HEADER_BYTES = 8;
 export const DATA_VALID = { byte: 6, mask: 0x20 } as const;
 
 const FRAME_HEADER_BYTES = 2;
 const APDU_FRAME = 0;
+export const LIST_FRAME = 14;
+
+/** A product's time ends in the hour and minute of its issue, which is seldom over 10 hours back. */
+function issueTime(time: number, now: number): number {
+  const msAfterMidnight = ((time >> 6) & 0x1f) * HOUR_MS + (time & 0x3f) * MINUTE_MS;
+  return nearestTimeOfDay(msAfterMidnight, now - 6 * HOUR_MS);
+}
 
 /** Reads the 432-byte messages of FIS-B ground stations. */
 export function createUplinkReader(listener: DecoderListener): (uplink: Uint8Array) => void {
   const joinSegment = createSegmentJoiner();
   const fileNotices = createNoticeBook(listener);
+  const fileAdvisories = createAdvisoryBook(listener);
+  const lists = createListChecker(listener);
 
   function readWeather(payload: Uint8Array): void {
     for (const text of readDlac(payload).split(END_OF_RECORD)) {
@@ -29,21 +41,30 @@ export function createUplinkReader(listener: DecoderListener): (uplink: Uint8Arr
     const bits = new BitReader(apdu);
     bits.skip(3);
     const product = bits.unsigned(11);
-    if (product !== PRODUCTS.notams && product !== PRODUCTS.textWeather) return;
+    const advisories = ADVISORY_PRODUCTS[product];
+    const isTwgo = advisories || NOTICE_PRODUCTS.includes(product);
+    if (!isTwgo && product !== PRODUCTS.textWeather) return;
     const isSegmented = bits.unsigned(1) === 1;
     const timeOption = bits.unsigned(2);
     const time = bits.unsigned(timeOption & 2 ? 20 : 11);
     if (timeOption & 1) bits.skip(6);
     // File ids come round again, so the file's time is part of its name.
     const segment = isSegmented
-      ? { file: `${bits.unsigned(10)}/${time}`, total: bits.unsigned(9), index: bits.unsigned(9) }
+      ? {
+          file: `${product}/${bits.unsigned(10)}/${time}`,
+          total: bits.unsigned(9),
+          index: bits.unsigned(9),
+        }
       : null;
     const payload = apdu.subarray(bits.bytesRead);
 
-    if (product === PRODUCTS.notams) {
-      const whole = segment ? joinSegment(segment, payload) : payload;
-      if (whole) fileNotices(readTwgo(whole, listener.now()));
-    } else if (!segment) readWeather(payload);
+    if (!isTwgo) return segment ? undefined : readWeather(payload);
+    const whole = segment ? joinSegment(segment, payload) : payload;
+    if (!whole) return;
+    const records = readTwgo(whole, listener.now());
+    if (advisories) fileAdvisories(advisories, records, issueTime(time, listener.now()));
+    else fileNotices(records);
+    lists.noteArrival(product, records);
   }
 
   return (uplink) => {
@@ -53,7 +74,9 @@ export function createUplinkReader(listener: DecoderListener): (uplink: Uint8Arr
       const start = at + FRAME_HEADER_BYTES;
       const end = start + ((uplink[at] << 1) | (uplink[at + 1] >> 7));
       if (end === start || end > uplink.length) return;
-      if ((uplink[at + 1] & 0x0f) === APDU_FRAME) readApdu(uplink.subarray(start, end));
+      const type = uplink[at + 1] & 0x0f;
+      if (type === APDU_FRAME) readApdu(uplink.subarray(start, end));
+      else if (type === LIST_FRAME) lists.readList(uplink.subarray(start, end), uplink);
       at = end;
     }
   };

@@ -140,7 +140,7 @@ export const TERRAIN: HelpTopic = {
     },
     {
       title: 'Which obstacles are marked',
-      text: 'Only those over 500 ft AGL whose top is within 200 ft of your GPS altitude. Shorter towers are never marked, and none is without a fix. The chart itself prints more.',
+      text: 'Only those over 500 ft AGL whose top is within 200 ft of your GPS altitude. Shorter towers are never marked, and none is without a fix. A double tower is a group, marked at its highest. The chart itself prints more.',
       keywords: 'antenna missing disappear',
     },
     {

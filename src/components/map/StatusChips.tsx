@@ -5,7 +5,8 @@ import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { InstalledPackage } from '@/models/packages';
-import { sheetsInView, toSheets } from '@/services/charts/wantedTiles';
+import { toSheets } from '@/services/charts/sheets';
+import { sourcesInView } from '@/services/charts/wantedTiles';
 import { isMagneticModelOld } from '@/utils/magnetic';
 import { Chip } from '../common/Chip';
 import { ExpiredChip } from '../common/ExpiredChip';
@@ -29,7 +30,7 @@ interface StatusChipsProps {
 function StaleChartChip({ surface }: { surface: SurfaceHandle }): ReactNode {
   const charts = usePackagesInUse(useSetting('layer'));
   const sheets = useMemo(() => toSheets(charts), [charts]);
-  const shown = sheetsInView(sheets, useRestingView(surface), 0).map(({ source }) => source);
+  const shown = sourcesInView(sheets, useRestingView(surface), 0).map(({ edition }) => edition);
   return <ExpiredChip subject="Chart" editions={shown} overChart />;
 }
 

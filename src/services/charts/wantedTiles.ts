@@ -1,7 +1,6 @@
 import { TILE_PIXELS } from '@/constants/packageKinds';
 import type { Box, Viewport } from '@/models/camera';
 import { visibleBox } from '@/utils/camera';
-import type { Sheet } from './sheets';
 import type { Tile, TileSource } from './tileSource';
 import { visibleTiles, type TileAddress } from './visibleTiles';
 
@@ -60,7 +59,3 @@ export function wantedTiles<Source extends TileSource>(
     if (tiles.length <= demand.maxTiles || zoom === 0) return tiles.slice(0, demand.maxTiles);
   }
 }
-
-export { toSheets } from './sheets';
-export const sheetsInView = (sheets: Sheet[], view: Viewport, marginPt: number) =>
-  sourcesInView(sheets, view, marginPt).map(({ edition }) => ({ source: edition }));

@@ -24,6 +24,7 @@ describeOnRealData('whose weather a field shows', () => {
     const metarOf = (id) =>
       minutesOld[id] && {
         kind: 'metar',
+        valid: null,
         observedAt: new Date(now - minutesOld[id] * 60_000).toISOString(),
       };
     expect(reportingField(field, neighbours, metarOf, now).weatherStationId).toBe(stationId);

@@ -11,6 +11,7 @@ import { createDeviceLinks } from '@/native/links/deviceLinks';
 import { tiedToClock } from '@/native/links/tiedToClock';
 import { createPhoneLocation } from '@/native/location';
 import { createNetworkStatus } from '@/native/network';
+import { createPhoneSpeech } from '@/native/speech';
 import { createSqlReader } from '@/native/sql';
 import { createServices } from '@/services/createServices';
 import { AppRoot } from './app/AppRoot';
@@ -28,6 +29,7 @@ const services = createServices({
   links: createDeviceLinks().map((link) => tiedToClock(link, clock)),
   location: createPhoneLocation(clock),
   network: createNetworkStatus(apiUrl),
+  speech: createPhoneSpeech(),
   sql: createSqlReader(),
 });
 const decodeImage = createImageDecoder();

@@ -13,6 +13,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { AlertAnnouncer } from '@/components/alerts/AlertAnnouncer';
 import { ToastAnnouncer } from '@/components/common/ToastView';
 import { ImageDecoderContext, type ImageDecoder } from '@/components/surface/imageDecoder';
 import { LABEL_FONT_SIZE, LabelFontContext } from '@/components/surface/labels/font';
@@ -58,6 +59,7 @@ export function AppRoot({ services, decodeImage }: AppRootProps): ReactNode {
               <ImageDecoderContext value={decodeImage}>
                 {(fontsLoaded || fontError) && <RootNavigator />}
               </ImageDecoderContext>
+              <AlertAnnouncer />
               <ToastAnnouncer />
             </LabelFontContext>
           </ThemeContext>

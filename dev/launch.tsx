@@ -11,6 +11,7 @@ import { createBrowserImageDecoder } from './fakes/imageDecoder';
 import { createReplayLinks } from './fakes/links';
 import { createFakePackageApi } from './fakes/packageApi';
 import { createFakeHandset, createFakeLocation, createFakeNetwork } from './fakes/phone';
+import { createFakeSpeech } from './fakes/speech';
 import { createBrowserSqlReader } from './fakes/sql';
 import { createFakeWeatherApi } from './fakes/weatherApi';
 import { installPackages } from './installPackages';
@@ -44,6 +45,7 @@ const services: Services = createServices({
   links: createReplayLinks(world),
   location: createFakeLocation(world),
   network: createFakeNetwork(world),
+  speech: createFakeSpeech(world.clock, globalThis.speechSynthesis),
   sql: createBrowserSqlReader(files),
 });
 

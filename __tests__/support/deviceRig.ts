@@ -50,8 +50,8 @@ export function deviceRig({
   ...given
 }: RigOptions = {}) {
   const [udp, tcp, ble] = [puppetLink('udp'), puppetLink('tcp'), puppetLink('ble')];
-  const heard = { reports: [], notams: [], cancelled: [], haptics: [] };
-  const handset = fakeHandset({ haptic: (kind) => heard.haptics.push(kind) });
+  const heard = { reports: [], notams: [], cancelled: [] };
+  const handset = fakeHandset();
   const ports = { clock, keyValues, handset, links: links ?? [udp, tcp, ble] };
   const weather = given.weather ?? {
     receiveReport: (report) => heard.reports.push(report),

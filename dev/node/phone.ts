@@ -8,6 +8,7 @@ import type { Ports } from '@/models/ports';
 import { createDataApi } from '@/native/api/dataApi';
 import { createServices, type Services } from '@/services/createServices';
 import { readManifest } from '../../backend/formats/manifestFile';
+import { createFakeSpeech } from '../fakes/speech';
 import { installPackages } from '../installPackages';
 import { nodeImageReader } from './images';
 import { fakeHandset, fakeNetwork, manualClock, memoryKeyValues } from './standIns';
@@ -44,12 +45,13 @@ function folderPackageApi(folder: string): PackageApi {
 export function nodePorts({
   packagesDir,
   apiUrl,
+  clock = manualClock(),
   ...given
 }: Omit<PhoneOptions, 'kinds'>): Ports & PhoneStorage {
   const folder = mkdtempSync(join(tmpdir(), 'isogon-'));
   return {
     api: { ...createDataApi(apiUrl), ...(packagesDir ? folderPackageApi(packagesDir) : {}) },
-    clock: manualClock(),
+    clock,
     files: nodeFileStore(folder),
     handset: fakeHandset(),
     images: nodeImageReader,
@@ -62,6 +64,7 @@ export function nodePorts({
       watchInFlight: async () => () => {},
     },
     network: fakeNetwork(),
+    speech: createFakeSpeech(clock),
     sql: nodeSqlReader(folder),
     ...given,
     folder,

@@ -1,12 +1,9 @@
 import { useStore } from 'zustand';
+import { locationRemedy, type Remedy } from '@/services/ownship/locationRemedy';
 import { useServices } from './useServices';
 
-/** The button that gets location allowed again. Null while it is allowed. */
-export function useLocationRemedy(): { label: string; onPress: () => void } | null {
-  const { internalGps, handset } = useServices();
-  const permission = useStore(internalGps.store, (state) => state.permission);
-  if (permission === 'denied') return { label: 'Settings', onPress: handset.openSystemSettings };
-  if (permission !== 'undetermined') return null;
-  // After "Allow once" the system asks again, and its settings have nothing to switch on.
-  return { label: 'Allow', onPress: () => void internalGps.requestPermission() };
+export function useLocationRemedy(): Remedy | null {
+  const services = useServices();
+  useStore(services.internalGps.store, (state) => state.permission);
+  return locationRemedy(services);
 }

@@ -79,6 +79,13 @@ export interface ImageReader {
   pixels(encoded: Uint8Array): Promise<Uint8Array>;
 }
 
+/** Sounds with the silent switch on and the screen off, and ducks other audio meanwhile. */
+export interface Speech {
+  /** Cuts off what is being said. Resolves once said or cut off, and rejects if the phone cannot speak. */
+  say(words: string): Promise<void>;
+  stop(): void;
+}
+
 export type DataApi = PackageApi & WeatherApi & GeocodeApi;
 
 export interface Ports {
@@ -91,5 +98,6 @@ export interface Ports {
   links: DeviceLink[];
   location: LocationSource;
   network: NetworkStatus;
+  speech: Speech;
   sql: SqlReader;
 }

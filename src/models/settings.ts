@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   layer: z.enum(CHART_LAYERS).catch('sectional'),
   defaultLayer: z.enum(['lastUsed', ...CHART_LAYERS]).catch('lastUsed'),
   showObstacles: z.boolean().catch(true),
+  trafficAlerts: z.boolean().catch(true),
   obstacleCaution: z.boolean().catch(true),
   showTerrainWarning: z.boolean().catch(false),
   showTfrs: z.boolean().catch(true),

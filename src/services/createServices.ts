@@ -3,6 +3,9 @@ import { createTimeStore } from '@/stores/timeStore';
 import { createActivePointService } from './activePoint/activePointService';
 import { createAircraftService } from './aircraft/aircraftService';
 import { createAirportService } from './airports/airportService';
+import { createAlertRules } from './alerts/alertRules';
+import { createAlertService } from './alerts/alertService';
+import { createAlertVoice } from './alerts/voice';
 import { createAutopilotService } from './autopilot/autopilotService';
 import { createChartService } from './charts/chartService';
 import { createDatabaseService } from './database/databaseService';
@@ -71,7 +74,10 @@ export function createServices(ports: Ports) {
     .add('traffic', createTrafficService)
     .add('devices', createDeviceService)
     .add('receiverCalls', createReceiverCalls)
-    .add('autopilot', createAutopilotService).parts;
+    .add('autopilot', createAutopilotService)
+    .add('alertRules', createAlertRules)
+    .add('alerts', createAlertService)
+    .add('alertVoice', createAlertVoice).parts;
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -40,8 +40,8 @@ describe('the iOS project', () => {
     for (const [, words] of prompts) expect(words).toMatch(/^Isogon /);
   });
 
-  test('has only the location background mode and the multicast entitlement', () => {
-    expect(info().UIBackgroundModes).toEqual(['location']);
+  test('has only the audio and location background modes, and the multicast entitlement', () => {
+    expect(info().UIBackgroundModes).toEqual(['audio', 'location']);
     expect(Object.keys(plist.parse(read('ios/Isogon/Isogon.entitlements')))).toEqual([
       'com.apple.developer.networking.multicast',
     ]);

@@ -3,6 +3,7 @@
 // Import this first in a native test. Each library's own JavaScript then runs over a stand-in for
 // the native half that jest-expo leaves out, or over the stand-in that the library ships.
 
+export { speaker } from './nativeAudio';
 export { FIELD, gps } from './nativeLocation';
 export { system } from './nativeSystem';
 
@@ -15,6 +16,8 @@ jest.mock(
   '../../../node_modules/expo-keep-awake/src/ExpoKeepAwake',
   () => require('./nativeSystem').ExpoKeepAwake,
 );
+jest.mock('expo-audio/build/AudioModule', () => require('./nativeAudio').ExpoAudio);
+jest.mock('expo-speech/build/ExponentSpeech', () => require('./nativeAudio').ExpoSpeech);
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

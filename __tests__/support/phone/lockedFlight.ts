@@ -2,7 +2,7 @@ import { launchRelease } from './releaseApp';
 import { act, screen } from '@testing-library/react-native';
 import { ActivityType } from 'expo-location';
 import { AppState } from 'react-native';
-import { FIELD, gps, system } from '.';
+import { FIELD, gps, speaker, system } from '.';
 import { heartbeatFrame } from '../../../dev/fakes/links/gdl90Frames';
 
 const AUTOPILOT_PORT = 10110;
@@ -14,7 +14,7 @@ const textsTo = (port: number) =>
 
 export function testLockedFlight(os: 'ios' | 'android') {
   /** Lets time pass. Out of sight, each system gives the app only what it has leave to have. */
-  const pass = (seconds: number, coords: object) =>
+  const pass = (seconds: number, coords: object, hearsReceiver = true) =>
     act(async () => {
       for (let second = 0; second < seconds; second++) {
         const isAway = AppState.currentState === 'background';
@@ -24,7 +24,7 @@ export function testLockedFlight(os: 'ios' | 'android') {
         else jest.advanceTimersByTime(1000);
         if (isSuspended) continue;
         gps.report(coords);
-        system.receive(4000, heartbeatFrame(Date.now()));
+        if (hearsReceiver) system.receive(4000, heartbeatFrame(Date.now()));
         for (let turn = 0; turn < 50; turn++) await null;
       }
     });
@@ -79,6 +79,12 @@ export function testLockedFlight(os: 'ios' | 'android') {
     expect(ownship.store.getState().fix).toBeNull();
     await pass(5, TAXIING);
     expect([gps.tasks.size, devices.store.getState().adsb.state]).toEqual([1, 'connected']);
+
+    expect(speaker.heard).toEqual([]);
+    await become('background');
+    await pass(15, CRUISING, false);
+    expect(speaker.heard).toEqual(['A D S B receiver lost']);
+    await become('active');
 
     await act(async () => settings.change({ fliesWithScreenOff: false }));
     await become('background');

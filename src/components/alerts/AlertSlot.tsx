@@ -1,47 +1,28 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
-import { ALERT_KINDS, type MapAlert } from '@/models/mapAlert';
+import type { AlertLead } from '@/services/alerts/rule';
 import { formatCount } from '@/utils/format';
-import { Banner } from '../common/Banner';
-import { useDeviceAlerts } from '../devices/useDeviceAlerts';
-import { useObstacleAlerts } from '../obstacles/useObstacleAlerts';
-import { usePermissionAlerts } from '@/hooks/usePermissionAlerts';
-import { usePositionAlerts } from './usePositionAlerts';
+import { BannerView } from '../common/Banner';
 
-const byUrgency = (a: MapAlert, b: MapAlert): number =>
-  ALERT_KINDS.indexOf(a.kind) - ALERT_KINDS.indexOf(b.kind);
+interface AlertSlotProps {
+  withNotices?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** The most urgent alert, with a count that opens the others. */
-export function AlertSlot({
-  kinds = ALERT_KINDS,
-  style,
-}: {
-  kinds?: readonly MapAlert['kind'][];
-  style?: StyleProp<ViewStyle>;
-}): ReactNode {
-  const raised = [
-    ...useDeviceAlerts(),
-    ...useObstacleAlerts(),
-    ...usePositionAlerts(),
-    ...usePermissionAlerts(),
-  ];
-  const { store, setDismissedAlerts } = useServices().map;
-  const dismissed = useStore(store, (state) => state.dismissedAlerts);
+export function AlertSlot({ withNotices = true, style }: AlertSlotProps): ReactNode {
+  const { alerts, map } = useServices();
+  const { openPage, showMap } = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
-
-  // An alert that has ended shows again when its condition recurs.
-  useEffect(() => {
-    const lasting = dismissed.filter((id) => raised.some((alert) => alert.id === id));
-    if (lasting.length < dismissed.length) setDismissedAlerts(lasting);
-  });
-
-  const alerts = raised
-    .filter(({ id, kind }) => kinds.includes(kind) && !dismissed.includes(id))
-    .sort(byUrgency);
-  const others = alerts.length - 1;
+  const shown = useStore(alerts.store).alerts.filter(
+    ({ level, acknowledged, staysInSight }) =>
+      (withNotices || level !== 'notice') && (staysInSight || !acknowledged),
+  );
+  const others = shown.length - 1;
   if (showsAll && others < 1) setShowsAll(false);
   const toggle = {
     label: showsAll ? 'Less' : `+${others}`,
@@ -49,14 +30,22 @@ export function AlertSlot({
     onPress: () => setShowsAll(!showsAll),
   };
 
-  const banners = (showsAll ? alerts : alerts.slice(0, 1)).map(
-    ({ id, tone, message, action, dismissible }, index) => (
-      <Banner
-        key={id}
-        tone={tone}
+  function follow(lead: AlertLead): void {
+    if ('page' in lead) return openPage(lead.page, lead.params);
+    showMap();
+    if (lead.card) map.openCard(lead.card);
+    map.focusOn(lead.focus);
+  }
+
+  const banners = (showsAll ? shown : shown.slice(0, 1)).map(
+    ({ key, level, message, action, leadsTo, staysInSight }, index) => (
+      <BannerView
+        key={key}
+        tone={level === 'warning' ? 'danger' : 'caution'}
         message={message}
         actions={[...(action ? [action] : []), ...(index === 0 && others > 0 ? [toggle] : [])]}
-        onDismiss={dismissible ? () => setDismissedAlerts([...dismissed, id]) : undefined}
+        onPress={leadsTo && (() => follow(leadsTo))}
+        onDismiss={staysInSight ? undefined : () => alerts.acknowledge(key)}
       />
     ),
   );

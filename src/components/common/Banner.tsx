@@ -14,24 +14,34 @@ interface BannerProps {
   tone: 'caution' | 'danger';
   message: string;
   actions?: { label: string; spokenLabel?: string; onPress: () => void }[];
+  onPress?: () => void;
   onDismiss?: () => void;
 }
 
-export function Banner({ tone, message, actions = [], onDismiss }: BannerProps): ReactNode {
-  const { fill, onFill } = TONES[tone];
-  // A traffic alert's figures change faster than they can be spoken.
-  const [firstMessage] = useState(message);
+/** A banner that the screen reader speaks when it appears. */
+export function Banner(props: BannerProps): ReactNode {
+  // Its figures may change faster than they can be spoken.
+  const [firstMessage] = useState(props.message);
   useAnnouncement(firstMessage);
+  return <BannerView {...props} />;
+}
+
+export function BannerView(props: BannerProps): ReactNode {
+  const { tone, message, actions = [], onPress, onDismiss } = props;
+  const { fill, onFill } = TONES[tone];
+  const Body = onPress ? Touchable : View;
   return (
     <View
       role="alert"
       style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}
       {...useControlBox()}
     >
-      <Icon name="warning" size={18} color={onFill} />
-      <Text variant="detail" weight="semibold" color={onFill} style={styles.message}>
-        {message}
-      </Text>
+      <Body style={styles.body} onPress={onPress}>
+        <Icon name="warning" size={18} color={onFill} />
+        <Text variant="detail" weight="semibold" color={onFill} style={styles.message}>
+          {message}
+        </Text>
+      </Body>
       {actions.map(({ label, spokenLabel = label, onPress }) => (
         <Touchable
           key={label}
@@ -59,10 +69,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TARGET,
-    paddingLeft: 14,
     paddingRight: space.xs,
     borderRadius: radius.card,
     borderCurve: 'continuous',
+  },
+  body: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
   },
   message: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
   action: {

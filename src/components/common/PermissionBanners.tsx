@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/hooks/useServices';
 import { Banner } from './Banner';
-import { usePermissionAlerts } from '@/hooks/usePermissionAlerts';
 
 /** The map's permission alerts, for a screen that hides the map. */
 export function PermissionBanners(): ReactNode {
-  const alerts = usePermissionAlerts();
-  return alerts.map(({ id, tone, message, action }) => (
-    <Banner key={id} tone={tone} message={message} actions={action && [action]} />
-  ));
+  return useStore(useServices().alerts.store)
+    .alerts.filter(({ kind }) => kind === 'permission')
+    .map(({ key, message, action }) => (
+      <Banner key={key} tone="caution" message={message} actions={action && [action]} />
+    ));
 }

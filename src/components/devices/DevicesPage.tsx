@@ -5,13 +5,14 @@ import { useDevice } from '@/hooks/useDevice';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
+import { pointName } from '@/services/activePoint/pointName';
 import { steerableFix } from '@/services/autopilot/autopilotService';
 import { formatCount } from '@/utils/format';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Page } from '../common/Page';
 import { DeviceCard } from './DeviceCard';
-import { formatLastHeard, pointName } from './deviceWords';
+import { formatLastHeard } from './deviceWords';
 
 function TrafficRow(): ReactNode {
   const count = useStore(

@@ -1,9 +1,7 @@
 import { TRANSPORT_NAMES } from '@/constants/devices';
 import { SECOND_MS } from '@/constants/units';
-import type { ActivePoint } from '@/models/activePoint';
 import type { Device, DeviceKind, Endpoint } from '@/models/devices';
 import { formatAge } from '@/utils/age';
-import { formatLatLon } from '@/utils/format';
 
 const WIFI_HINTS: Record<DeviceKind, string> = {
   adsb: 'Join the receiver’s Wi-Fi',
@@ -41,8 +39,6 @@ export function deviceHint({
 export function endpointName({ transport, address, name }: Endpoint): string {
   return name ?? `${TRANSPORT_NAMES[transport]} ${address}`;
 }
-
-export const pointName = (point: ActivePoint): string => point.label ?? formatLatLon(point);
 
 /** The page's clock ticks once a second, so anything newer than two reads as now. */
 export function formatLastHeard(at: number | null, now: number): string {

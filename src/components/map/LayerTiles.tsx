@@ -7,7 +7,6 @@ import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { CHART_LAYERS, type ChartLayer } from '@/models/packages';
-import type { SwitchSetting } from '@/models/settings';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -53,7 +52,7 @@ function ChartTile({ layer, onChosen }: { layer: ChartLayer; onChosen: () => voi
   );
 }
 
-function OverlayTile({ name }: { name: SwitchSetting }): ReactNode {
+function OverlayTile({ name }: { name: keyof typeof SWITCHES }): ReactNode {
   const styles = useStyles();
   const { settings } = useServices();
   const { title, icon } = SWITCHES[name];

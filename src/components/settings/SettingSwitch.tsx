@@ -6,10 +6,14 @@ import type { IconName } from '../common/Icon';
 import { SwitchRow } from '../common/ListRow';
 import type { Tone } from '../common/tones';
 
-export const SWITCHES: Record<
-  SwitchSetting,
-  { title: string; detail: string; icon: IconName; iconTone: Tone }
-> = {
+interface SwitchLabel {
+  title: string;
+  detail: string;
+  icon: IconName;
+  iconTone: Tone;
+}
+
+export const SWITCHES = {
   showTfrs: {
     title: 'TFRs',
     detail: 'Active in red, upcoming in amber',
@@ -58,9 +62,9 @@ export const SWITCHES: Record<
     icon: 'warning',
     iconTone: 'caution',
   },
-};
+} satisfies Partial<Record<SwitchSetting, SwitchLabel>>;
 
-export const MAP_OVERLAYS: SwitchSetting[] = [
+export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [
   'showTfrs',
   'showTraffic',
   'showObstacles',
@@ -73,7 +77,7 @@ export function SettingSwitch({
   name,
   explained,
 }: {
-  name: SwitchSetting;
+  name: keyof typeof SWITCHES;
   explained?: boolean;
 }): ReactNode {
   const { settings } = useServices();

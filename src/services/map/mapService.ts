@@ -25,8 +25,6 @@ interface MapState {
   drawing: boolean;
   card: MapCardRef | null;
   broken: BrokenPart[];
-  /** Ids of the alerts that the pilot has put away, on the map or on a plate. */
-  dismissedAlerts: string[];
 }
 
 /** `withAirplane` follows the airplane, and zooms out until the place shows too. */
@@ -41,7 +39,6 @@ export interface MapService {
   setDrawing(drawing: boolean): void;
   openCard(card: MapCardRef): void;
   closeCard(): void;
-  setDismissedAlerts(ids: string[]): void;
   reportBroken(part: BrokenPart): Cancel;
   /** Shows a place or an area clear of every control and card, until the pilot moves the map. */
   focusOn(focus: MapFocus): void;
@@ -63,7 +60,6 @@ export function createMapService({ keyValues }: Pick<Ports, 'keyValues'>): MapSe
     drawing: false,
     card: null,
     broken: [],
-    dismissedAlerts: [],
   }));
   const events = new EventEmitter<{ focus: [MapFocus | null] }>();
 
@@ -79,7 +75,6 @@ export function createMapService({ keyValues }: Pick<Ports, 'keyValues'>): MapSe
     setDrawing: (drawing) => store.setState({ drawing }),
     openCard: (card) => store.setState({ card }),
     closeCard: () => store.setState({ card: null }),
-    setDismissedAlerts: (dismissedAlerts) => store.setState({ dismissedAlerts }),
     reportBroken(part) {
       store.setState(({ broken }) => ({ broken: [...broken, part] }));
       return () =>

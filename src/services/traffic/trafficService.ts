@@ -6,10 +6,10 @@ import type { Position } from '@/models/position';
 import type { OwnReport, Target, Threat, Traffic } from '@/models/traffic';
 import type { Readable } from '@/stores/readable';
 import { wrap360 } from '@/utils/angles';
+import { createClimbMeter } from '@/utils/climbMeter';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
 import type { AircraftService } from '../aircraft/aircraftService';
 import type { OwnshipService } from '../ownship/ownshipService';
-import { createClimbMeter } from './climbMeter';
 import { assessThreat, ENCOUNTER_RANGE_NM, relativeHeight, type OwnState } from './encounter';
 import { judgeClaimed, judgeEcho, type EchoVerdict } from './ownEcho';
 
@@ -37,7 +37,7 @@ interface Track {
   threatAt: number;
 }
 
-interface Needs extends Pick<Ports, 'clock' | 'handset'> {
+interface Needs extends Pick<Ports, 'clock'> {
   aircraft: Pick<AircraftService, 'store'>;
   ownship: Pick<OwnshipService, 'store'>;
 }
@@ -55,7 +55,7 @@ function clockHour(fix: Position | null, report: Traffic): number | null {
 const byUrgency = (a: Target, b: Target): number =>
   URGENCY[b.threat] - URGENCY[a.threat] || (a.distanceNm ?? 0) - (b.distanceNm ?? 0);
 
-export function createTrafficService({ aircraft, clock, handset, ownship }: Needs): TrafficService {
+export function createTrafficService({ aircraft, clock, ownship }: Needs): TrafficService {
   const store = createStore<{ targets: Target[] }>(() => ({ targets: [] }));
   const tracks = new Map<string, Track>();
   const measureClimb = createClimbMeter();
@@ -111,12 +111,7 @@ export function createTrafficService({ aircraft, clock, handset, ownship }: Need
     });
     for (const { id } of targets.sort(byUrgency).splice(MAX_TARGETS)) tracks.delete(id);
 
-    const shown = store.getState().targets;
-    if (targets.length === 0 && shown.length === 0) return;
-    if (URGENCY[targets[0]?.threat ?? 'none'] > URGENCY[shown[0]?.threat ?? 'none']) {
-      handset.haptic('warning');
-    }
-    store.setState({ targets });
+    if (targets.length > 0 || store.getState().targets.length > 0) store.setState({ targets });
   }
 
   clock.every(PUBLISH_MS, publish);

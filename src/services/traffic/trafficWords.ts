@@ -2,6 +2,7 @@ import { TRAFFIC_TREND_FPM } from '@/constants/traffic';
 import type { DistanceUnit } from '@/models/settings';
 import type { RelativeHeight, Target } from '@/models/traffic';
 import { formatDistance, formatWhole } from '@/utils/format';
+import { spokenDistance } from '@/utils/spoken';
 
 const hundredsOf = ({ aboveFt }: RelativeHeight): number => Math.round(Math.abs(aboveFt) / 100);
 
@@ -26,12 +27,19 @@ function heightInWords(height: RelativeHeight | null): string {
 }
 
 /** "2 o'clock, 1.5 nm, 300 above", less whatever is not known. */
-export function whereToLook(target: Target, unit: DistanceUnit): string {
+export function whereToLook(
+  target: Target,
+  unit: DistanceUnit,
+  wordDistance: typeof spokenDistance = formatDistance,
+): string {
   return [
     target.clockHour !== null && `${target.clockHour} o'clock`,
-    target.distanceNm !== null && formatDistance(target.distanceNm, unit),
+    target.distanceNm !== null && wordDistance(target.distanceNm, unit),
     target.report.airborne ? heightInWords(target.height) : 'on the ground',
   ]
     .filter(Boolean)
     .join(', ');
 }
+
+export const trafficCall = (target: Target, unit: DistanceUnit): string =>
+  `${target.threat === 'danger' ? 'Traffic, traffic' : 'Traffic'}, ${whereToLook(target, unit, spokenDistance)}`;

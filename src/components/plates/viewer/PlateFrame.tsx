@@ -5,7 +5,6 @@ import { MAP_CONTROL_TEXT_SCALE, PANEL, SIDEWAYS_CARD_WIDTH, TARGET } from '@/co
 import { space } from '@/constants/theme';
 import { useFlightView } from '@/hooks/useFlightView';
 import { useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
-import type { MapAlert } from '@/models/mapAlert';
 import type { PlateMark } from '@/models/plateBookmarks';
 import type { LibraryPlate } from '@/services/plateLibrary/plateLibrary';
 import type { ControlLayout } from '@/utils/clearSpace';
@@ -18,9 +17,6 @@ import type { SurfaceHandle } from '../../surface/createSurface';
 import { PlateHeader } from './PlateHeader';
 
 const ONE_ROW_MIN_WIDTH = 700;
-
-// These are worth covering print for. The chips say when there is no position.
-const URGENT: MapAlert['kind'][] = ['traffic', 'obstacle', 'autopilot', 'deviceLost'];
 
 interface PlateFrameProps {
   surface: SurfaceHandle;
@@ -58,7 +54,7 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
           <Through style={styles.fill}>
             <ChartArea style={[styles.fill, bleed]}>{props.children}</ChartArea>
             <Through style={styles.floating}>
-              {!sideBySide && <AlertSlot kinds={URGENT} style={styles.alerts} />}
+              {!sideBySide && <AlertSlot withNotices={false} style={styles.alerts} />}
               <Through style={styles.fill} />
               {!sideBySide && <ToastView />}
               {inkTools}

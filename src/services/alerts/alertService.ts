@@ -1,0 +1,128 @@
+import EventEmitter from 'eventemitter3';
+import { createStore } from 'zustand/vanilla';
+import { SECOND_MS } from '@/constants/units';
+import type { Cancel, Ports } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
+import { createClimbMeter } from '@/utils/climbMeter';
+import type { MotionService } from '../motion/motionService';
+import type { OwnshipService } from '../ownship/ownshipService';
+import type { SettingsService } from '../settings/settingsService';
+import { createEpisodes, type Episodes } from './episodes';
+import {
+  URGENCY,
+  type Alert,
+  type AlertRule,
+  type AlertSwitch,
+  type Hazard,
+  type Situation,
+} from './rule';
+
+const REARMS_AFTER_MS = 30 * SECOND_MS;
+
+export interface AlertService {
+  /** Every hazard there is, acknowledged or not, the most urgent first. */
+  store: Readable<{ alerts: Alert[] }>;
+  switches: AlertSwitch[];
+  /** Silences an alert until it worsens, or until its hazard has been left and is met again. */
+  acknowledge(key: string): void;
+  /** Hears of each alert once when it is raised, and again each time that it worsens. */
+  onNews(listener: (news: Alert[]) => void): Cancel;
+}
+
+interface Needs extends Pick<Ports, 'clock'> {
+  alertRules: AlertRule[];
+  motion: MotionService;
+  ownship: Pick<OwnshipService, 'store'>;
+  settings: Pick<SettingsService, 'store'>;
+}
+
+interface Watch {
+  rule: AlertRule;
+  episodes: Episodes;
+  alerts: Alert[];
+}
+
+export function createAlertService(needs: Needs): AlertService {
+  const { alertRules, clock, motion, ownship, settings } = needs;
+  const store = createStore<{ alerts: Alert[] }>(() => ({ alerts: [] }));
+  const events = new EventEmitter<{ news: [Alert[]] }>();
+  const watches = alertRules.map((rule): Watch => {
+    return { rule, episodes: createEpisodes(rule.rearmsAfterMs ?? REARMS_AFTER_MS), alerts: [] };
+  });
+  const measureClimb = createClimbMeter();
+  let climbFpm = 0;
+
+  function situation(): Situation {
+    const { fix } = ownship.store.getState();
+    const isAirborne = motion.store.getState().phase === 'airborne';
+    const flight = fix && isAirborne ? { ...fix, climbFpm } : null;
+    return { flight, isAirborne, now: clock.now(), unit: settings.store.getState().distanceUnit };
+  }
+
+  /** A rule that throws costs no other rule, and its silence is never taken for safety. */
+  function hazardsOf(rule: AlertRule, present: Situation): Hazard[] {
+    if (rule.switch && !settings.store.getState()[rule.switch.setting]) return [];
+    try {
+      return rule.check(present);
+    } catch {
+      const message = `Alerts have failed: ${rule.switch?.title ?? rule.kind}`;
+      return [{ id: 'failed', level: 'caution', message }];
+    }
+  }
+
+  function review(due: Watch[]): void {
+    const present = situation();
+    const news: Alert[] = [];
+    let isCalm = true;
+    for (const watch of due) {
+      const { rule, episodes } = watch;
+      const hazards = hazardsOf(rule, present);
+      const fresh = episodes.follow(hazards, clock.monotonic());
+      if (hazards.length === 0 && watch.alerts.length === 0) continue;
+      isCalm = false;
+      watch.alerts = hazards.map((hazard) => ({
+        ...hazard,
+        kind: rule.kind,
+        key: `${rule.kind}:${hazard.id}`,
+        acknowledged: episodes.isAcknowledged(hazard),
+      }));
+      news.push(...watch.alerts.filter((_, index) => fresh.includes(hazards[index])));
+    }
+    if (isCalm) return;
+    const alerts = watches.flatMap((watch) => watch.alerts);
+    store.setState({ alerts: alerts.sort((a, b) => URGENCY[b.level] - URGENCY[a.level]) });
+    if (news.length > 0) events.emit('news', news);
+  }
+
+  const reviewAll = (): void => review(watches);
+
+  ownship.store.subscribe(({ fix, origin }, before) => {
+    if (fix !== before.fix) {
+      climbFpm = measureClimb(String(origin), fix?.altitudeFtMsl ?? null, clock.monotonic());
+    }
+    reviewAll();
+  });
+  settings.store.subscribe(reviewAll);
+  clock.every(SECOND_MS, reviewAll);
+  for (const watch of watches) {
+    watch.rule.watches?.forEach((watched) => watched.subscribe(() => review([watch])));
+  }
+  reviewAll();
+
+  return {
+    store,
+    switches: alertRules.flatMap((rule) => rule.switch ?? []),
+    acknowledge(key) {
+      for (const watch of watches) {
+        const alert = watch.alerts.find((raised) => raised.key === key);
+        if (!alert) continue;
+        watch.episodes.acknowledge(alert);
+        review([watch]);
+      }
+    },
+    onNews(listener) {
+      events.on('news', listener);
+      return () => void events.off('news', listener);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { URGENCY, type Hazard } from './rule';
+
+type Gravity = Pick<Hazard, 'level' | 'severity'>;
+
+interface Episode {
+  /** The worst that the pilot has been told of. */
+  told: Gravity;
+  acknowledged: Gravity | null;
+  goneAt: number | null;
+}
+
+/** What the pilot knows of one rule's hazards, kept until each has been left behind. */
+export interface Episodes {
+  /** Gives the hazards that are news: new, or worse than they have been. */
+  follow(hazards: Hazard[], now: number): Hazard[];
+  acknowledge(hazard: Hazard): void;
+  isAcknowledged(hazard: Hazard): boolean;
+}
+
+const isWorse = (a: Gravity, b: Gravity): boolean =>
+  (URGENCY[a.level] - URGENCY[b.level] || (a.severity ?? 0) - (b.severity ?? 0)) > 0;
+
+export function createEpisodes(rearmsAfterMs: number): Episodes {
+  const episodes = new Map<string, Episode>();
+  return {
+    follow(hazards, now) {
+      episodes.forEach((episode, id) => {
+        const isPresent = hazards.some((hazard) => hazard.id === id);
+        episode.goneAt = isPresent ? null : (episode.goneAt ?? now);
+        if (episode.goneAt !== null && now - episode.goneAt >= rearmsAfterMs) episodes.delete(id);
+      });
+      return hazards.filter((hazard) => {
+        const episode = episodes.get(hazard.id);
+        if (episode && !isWorse(hazard, episode.told)) return false;
+        episodes.set(hazard.id, { told: hazard, acknowledged: null, goneAt: null });
+        return true;
+      });
+    },
+    acknowledge(hazard) {
+      const episode = episodes.get(hazard.id);
+      if (episode) episode.acknowledged = hazard;
+    },
+    isAcknowledged(hazard) {
+      const acknowledged = episodes.get(hazard.id)?.acknowledged;
+      return !!acknowledged && !isWorse(hazard, acknowledged);
+    },
+  };
+}

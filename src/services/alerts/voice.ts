@@ -1,0 +1,76 @@
+import { createStore } from 'zustand/vanilla';
+import type { Cancel, Ports } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
+import type { AlertService } from './alertService';
+import { URGENCY } from './rule';
+
+// A phone call can take the speaker away with no word that the speech has ended.
+const LONGEST_SPEECH_MS = 10_000;
+
+export interface AlertVoice {
+  /** Whether the phone failed to say the last thing that it was asked to. */
+  store: Readable<{ failing: boolean }>;
+  /** Gives way to any real alert. */
+  saySample(words: string): void;
+}
+
+interface Needs extends Pick<Ports, 'clock' | 'handset' | 'speech'> {
+  alerts: Pick<AlertService, 'store' | 'onNews'>;
+}
+
+/** Speaks and vibrates for each alert that is news, one at a time and the most urgent first. */
+export function createAlertVoice({ alerts, clock, handset, speech }: Needs): AlertVoice {
+  const store = createStore(() => ({ failing: false }));
+  const waiting = new Set<string>();
+  let speaking: { key: string | null; urgency: number; cancelLimit: Cancel } | null = null;
+
+  function say(words: string, key: string | null, urgency: number): void {
+    speaking?.cancelLimit();
+    const turn = { key, urgency, cancelLimit: clock.after(LONGEST_SPEECH_MS, () => end(true)) };
+    function end(failing: boolean): void {
+      if (speaking !== turn) return;
+      store.setState({ failing });
+      hush();
+      sayNext();
+    }
+    speaking = turn;
+    speech.say(words).then(
+      () => end(false),
+      () => end(true),
+    );
+  }
+
+  function hush(): void {
+    speaking?.cancelLimit();
+    speaking = null;
+    speech.stop();
+  }
+
+  /** The words are taken when their turn comes, so that no old figure is ever spoken. */
+  function sayNext(): void {
+    const unheeded = alerts.store.getState().alerts.filter(({ acknowledged }) => !acknowledged);
+    const next = unheeded.find(({ key, spoken }) => spoken && waiting.has(key));
+    if (!next?.spoken || (speaking && URGENCY[next.level] <= speaking.urgency)) return;
+    // What is cut off is said again afterwards.
+    if (speaking?.key) waiting.add(speaking.key);
+    waiting.delete(next.key);
+    say(next.spoken, next.key, URGENCY[next.level]);
+  }
+
+  alerts.onNews((news) => {
+    const audible = news.filter(({ spoken }) => spoken);
+    if (audible.length > 0) handset.haptic('warning');
+    audible.forEach(({ key }) => waiting.add(key));
+    sayNext();
+  });
+  alerts.store.subscribe((state) => {
+    if (state.alerts.some(({ key, acknowledged }) => acknowledged && key === speaking?.key)) hush();
+    // One that came and went before its turn is still owed, should it come back.
+    if (waiting.size > 0) sayNext();
+  });
+
+  return {
+    store,
+    saySample: (words) => void (speaking?.key || say(words, null, 0)),
+  };
+}

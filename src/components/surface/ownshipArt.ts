@@ -13,6 +13,7 @@ const DOT_RADIUS_PT = 9;
 
 const AIRPLANE = Skia.Path.MakeFromSVGString(AIRPLANE_OUTLINE)!;
 const EDGES = [strokePaint(ink.shadow, 7), strokePaint(ink.light, 4)];
+const GLOW = Skia.MaskFilter.MakeBlur(BlurStyle.Outer, GLOW_BLUR_PT, true);
 const LIVE = fillPaint(ink.ownship);
 const STALE = fillPaint(ink.ownshipStale);
 const CROSSHAIR = [strokePaint(ink.casing, 6), strokePaint(ink.placed, 3)];
@@ -45,7 +46,7 @@ export function makeOwnshipSprites(own: Own, isLive: boolean): OwnshipSprites {
 export function makeRim(own: Own, isNight: boolean): Sprite {
   const { rim, edge, glow } = ownshipDiscInk[isNight ? 'night' : 'day'];
   const blurred = own(fillPaint(glow));
-  blurred.setMaskFilter(own(Skia.MaskFilter.MakeBlur(BlurStyle.Outer, GLOW_BLUR_PT, true)));
+  blurred.setMaskFilter(GLOW);
   const paints = [blurred, own(strokePaint(edge, 7)), own(strokePaint(rim, 4))];
   return ownedSprite(own, DISC_RADIUS_PT + 3 * GLOW_BLUR_PT, (canvas) =>
     paints.forEach((paint) => canvas.drawCircle(0, 0, DISC_RADIUS_PT, paint)),

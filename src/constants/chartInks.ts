@@ -20,12 +20,12 @@ export const ink = {
 
 export const ownshipDiscInk = {
   day: {
-    clearing: 'rgba(255,255,255,0.82)',
+    clearing: 'rgba(255,255,255,0.6)',
     rim: '#0B3FE0',
     edge: ink.light,
     glow: 'rgba(0,16,80,0.75)',
   },
-  night: { clearing: 'rgba(4,10,22,0.8)', rim: '#C4DEFF', edge: '#040A16', glow: '#000000' },
+  night: { clearing: 'rgba(4,10,22,0.62)', rim: '#C4DEFF', edge: '#040A16', glow: '#000000' },
 } as const;
 
 export const ringInk = {

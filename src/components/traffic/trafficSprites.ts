@@ -1,16 +1,19 @@
 import {
-  Skia,
+  BlendMode,
+  FilterMode,
+  MipmapMode,
   type SkCanvas,
+  Skia,
   type SkImage,
-  type SkRect,
-  type SkRSXform,
+  TileMode,
+  VertexMode,
 } from '@shopify/react-native-skia';
 import { ink } from '@/constants/chartInks';
 import { ARROWHEAD_OUTLINE } from '@/constants/symbols';
 import { trafficInk } from '@/constants/traffic';
 import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { Point } from '@/models/geo';
-import { fillPaint, strokePaint } from '../surface/paints';
+import { fillPaint, imagePaint, strokePaint } from '../surface/paints';
 import { makeSprite, SPRITE_PIXELS_PER_PT } from '../surface/sprite';
 
 const DIAMOND_OUTLINE = 'M0-9L9 0L0 9L-9 0Z';
@@ -30,12 +33,25 @@ export const FADE_OPACITIES = [1, 0.62, 0.38];
 
 // The atlas has a column for each look and fade: an arrowhead, a diamond, then a long line.
 const CELL = 36;
-// The part of a cell that has ink. Blending the clear rest would double the cost of a symbol.
-const INKED = { width: 24, height: 28 };
-const LINE_WIDTH = 4.5;
+const LINE_WIDTH = 4;
+/** Just inside the smallest symbol's nose. */
+const LINE_START = 7;
 export const LONGEST_LINE_PT = 240;
 
-const PLAIN = Skia.Paint();
+// Four corners that hug each shape's ink. Blending the clear rest of its cell would cost as much again.
+const ARROWHEAD_HULL = [
+  { x: -1.6, y: -13.8 },
+  { x: 1.6, y: -13.8 },
+  { x: 13.2, y: 12.8 },
+  { x: -13.2, y: 12.8 },
+];
+const DIAMOND_HULL = [
+  { x: 0, y: -13 },
+  { x: 13, y: 0 },
+  { x: 0, y: 13 },
+  { x: -13, y: 0 },
+];
+const TWO_TRIANGLES = [0, 1, 2, 0, 2, 3];
 
 export interface Mark extends Point {
   look: Look;
@@ -82,12 +98,11 @@ export function makeAtlas(): SkImage {
   }).image;
 }
 
-/** A piece of a mark's column, and how far down it the mark's own position lies. */
+/** A piece of a mark's column: four corners round the mark's position, which is this far down it. */
 interface Cut {
-  top: number;
-  width: number;
-  height: number;
-  pivot: number;
+  corners: Point[];
+  size: number;
+  down: number;
 }
 
 function drawCuts(
@@ -96,45 +111,59 @@ function drawCuts(
   marks: Mark[],
   cutOf: (mark: Mark) => Cut,
 ): void {
-  const sources: SkRect[] = [];
-  const placings: Omit<SkRSXform, 'set' | 'dispose' | '__typename__' | symbol>[] = [];
+  if (marks.length === 0) return;
+  const onScreen: Point[] = [];
+  const onAtlas: Point[] = [];
+  const indices: number[] = [];
   for (const mark of marks) {
-    const { top, width, height, pivot } = cutOf(mark);
-    const column = LOOK_NAMES.indexOf(mark.look) * FADE_OPACITIES.length + mark.fade;
-    const cos = Math.cos((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
-    const sin = Math.sin((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
-    sources.push({
-      x: ((column + 0.5) * CELL - width / 2) * SPRITE_PIXELS_PER_PT,
-      y: top * SPRITE_PIXELS_PER_PT,
-      width: width * SPRITE_PIXELS_PER_PT,
-      height: height * SPRITE_PIXELS_PER_PT,
-    });
-    placings.push({
-      scos: cos / SPRITE_PIXELS_PER_PT,
-      ssin: sin / SPRITE_PIXELS_PER_PT,
-      tx: mark.x - (cos * width) / 2 + sin * pivot,
-      ty: mark.y - (sin * width) / 2 - cos * pivot,
-    });
+    const { corners, size, down } = cutOf(mark);
+    const across = (LOOK_NAMES.indexOf(mark.look) * FADE_OPACITIES.length + mark.fade + 0.5) * CELL;
+    const cos = size * Math.cos((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
+    const sin = size * Math.sin((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
+    for (const corner of TWO_TRIANGLES) indices.push(onScreen.length + corner);
+    for (const { x, y } of corners) {
+      onScreen.push({ x: mark.x + cos * x - sin * y, y: mark.y + sin * x + cos * y });
+      onAtlas.push({
+        x: (across + size * x) * SPRITE_PIXELS_PER_PT,
+        y: (down + size * y) * SPRITE_PIXELS_PER_PT,
+      });
+    }
   }
-  // Skia reads these four numbers from any object, which spares a native object for each symbol.
-  if (marks.length > 0) canvas.drawAtlas(atlas, sources, placings as SkRSXform[], PLAIN);
+  const { Clamp } = TileMode;
+  const mesh = Skia.MakeVertices(
+    VertexMode.Triangles,
+    onScreen,
+    onAtlas,
+    undefined,
+    indices,
+    false,
+  );
+  const shader = atlas.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None);
+  const paint = imagePaint();
+  paint.setShader(shader);
+  canvas.drawVertices(mesh, BlendMode.Src, paint);
+  for (const spent of [mesh, shader, paint]) spent.dispose();
 }
 
 export function drawSymbols(canvas: SkCanvas, atlas: SkImage, marks: Mark[]): void {
-  drawCuts(canvas, atlas, marks, ({ angleDeg, look }) => {
-    const { size } = LOOKS[look];
-    const pivot = (INKED.height * size) / 2;
-    const top = (angleDeg === null ? 1.5 : 0.5) * CELL - pivot;
-    return { top, width: INKED.width * size, height: 2 * pivot, pivot };
-  });
+  drawCuts(canvas, atlas, marks, ({ angleDeg, look }) => ({
+    corners: angleDeg === null ? DIAMOND_HULL : ARROWHEAD_HULL,
+    size: LOOKS[look].size,
+    down: (angleDeg === null ? 1.5 : 0.5) * CELL,
+  }));
 }
 
 export function drawTrendLines(canvas: SkCanvas, atlas: SkImage, marks: Mark[]): void {
   const moving = marks.filter(({ linePt }) => linePt > CELL / 3);
+  const x = LINE_WIDTH / 2;
   drawCuts(canvas, atlas, moving, ({ linePt }) => ({
-    top: 3 * CELL,
-    width: LINE_WIDTH,
-    height: linePt,
-    pivot: linePt,
+    corners: [
+      { x: -x, y: -linePt },
+      { x, y: -linePt },
+      { x, y: -LINE_START },
+      { x: -x, y: -LINE_START },
+    ],
+    size: 1,
+    down: 3 * CELL + linePt,
   }));
 }

@@ -17,6 +17,8 @@ export const LABEL_PRIORITIES = [
 /** Screen points from the label's own point, or from another point of the plane, as along a line. */
 export interface LabelSpot extends Point {
   at?: Point;
+  /** Taken only while the others are blocked by more than lesser symbols. */
+  isLastResort?: boolean;
 }
 
 /** Something on a surface that stays upright and one size: a symbol, a text, or both. */
@@ -42,7 +44,8 @@ export interface LabelOf<Art> {
 }
 
 /** A label's symbol or text, and where it went. */
-export interface PlacedArt<Art> extends Required<LabelSpot> {
+export interface PlacedArt<Art> extends Point {
+  at: Point;
   label: LabelOf<Art>;
   art: Art;
 }

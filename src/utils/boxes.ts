@@ -1,7 +1,7 @@
 import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
 
-const BUCKET_PT = 64;
+const BUCKET_PT = 40;
 const BUCKETS_IN_A_ROW = 1024;
 
 export const shiftBox = ({ x, y, width, height }: Box, by: Point): Box => ({
@@ -24,8 +24,8 @@ export const boxesOverlap = (a: Box, b: Box): boolean =>
 
 export interface BoxIndex<Entry> {
   add(entry: Entry): void;
-  /** One that lies in several buckets may be listed more than once. */
-  overlapping(box: Box): Entry[];
+  /** The first that overlaps the box and passes the test, which may be put to one more than once. */
+  find(box: Box, test: (entry: Entry) => boolean): Entry | undefined;
 }
 
 function bucketsUnder({ x, y, width, height }: Box): number[] {
@@ -49,14 +49,14 @@ export function createBoxIndex<Entry extends { box: Box }>(): BoxIndex<Entry> {
         else buckets.set(key, [entry]);
       }
     },
-    overlapping(box) {
-      const found: Entry[] = [];
+    find(box, test) {
       for (const key of bucketsUnder(box)) {
-        for (const entry of buckets.get(key) ?? []) {
-          if (boxesOverlap(entry.box, box)) found.push(entry);
-        }
+        const found = buckets
+          .get(key)
+          ?.find((entry) => boxesOverlap(entry.box, box) && test(entry));
+        if (found) return found;
       }
-      return found;
+      return undefined;
     },
   };
 }

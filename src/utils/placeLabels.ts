@@ -6,8 +6,9 @@ import { planeToScreen } from './camera';
 
 // What a spot for a text costs. Each outweighs any number of the one before it that could fit.
 const OVER_LESSER_SYMBOL = 1;
-const OVER_ANOTHER = 100;
-const OUT_OF_SIGHT = 10_000;
+const LAST_RESORT = 100;
+const OVER_ANOTHER = 1000;
+const OUT_OF_SIGHT = 1_000_000;
 
 /** Symbols are placed this far past the screen, so that they slide into sight. */
 const SYMBOL_MARGIN_PT = 100;
@@ -77,8 +78,7 @@ export function placeLabels<Art extends { box: Box }>(
     const point = labelPointOnScreen(view, airplane, at, label.ridesAlong);
     if (!point || !isNear(view, point)) return false;
     const box = shiftBox(room, point);
-    const rival =
-      art && !label.isVital && taken.overlapping(box).find((other) => other.rank === rank);
+    const rival = art && !label.isVital && taken.find(box, (other) => other.rank === rank);
     if (rival) {
       if (rival.symbol) rival.symbol.art = rival.label.groupSymbol ?? rival.symbol.art;
       return false;
@@ -90,11 +90,14 @@ export function placeLabels<Art extends { box: Box }>(
   }
 
   function costOf(label: Label, rank: number, box: Box, { x, y }: Point): number {
-    let cost = isHidden(box) || isHidden({ x, y, width: 0, height: 0 }) ? OUT_OF_SIGHT : 0;
-    if (cost > 0 && !label.isVital) return cost;
-    for (const other of taken.overlapping(box)) {
+    let cost = isHidden(box) ? OUT_OF_SIGHT : 0;
+    // Text whose own point cannot be seen would seem to name something else.
+    if (!label.isVital && (cost > 0 || isHidden({ x, y, width: 0, height: 0 })))
+      return OUT_OF_SIGHT;
+    taken.find(box, (other) => {
       if (other.label !== label) cost += other.rank > rank ? OVER_LESSER_SYMBOL : OVER_ANOTHER;
-    }
+      return cost >= OVER_ANOTHER && !label.isVital;
+    });
     return cost;
   }
 
@@ -107,11 +110,11 @@ export function placeLabels<Art extends { box: Box }>(
     for (let turn = 0; turn < spots.length && lowest > 0; turn++) {
       // The last spot first, and then the others in order.
       const index = turn === 0 ? last : turn <= last ? turn - 1 : turn;
-      const { x, y, at = label.at } = spots[index];
+      const { x, y, at = label.at, isLastResort } = spots[index];
       const point = labelPointOnScreen(view, airplane, at, label.ridesAlong);
       if (!point) return;
       const box = shiftBox(art.box, { x: point.x + x, y: point.y + y });
-      const cost = costOf(label, rank, box, label.isVital ? box : point);
+      const cost = costOf(label, rank, box, point) + (isLastResort ? LAST_RESORT : 0);
       if (cost >= lowest) continue;
       lowest = cost;
       best = { index, box };

@@ -130,3 +130,14 @@ test('a label that was pushed aside stays there, rather than hop back and forth'
   const { spots } = place([tower, label('passing', 'traffic', 240, 300, { text: undefined })]);
   expect(place([tower], { lastSpots: spots }).texts).toMatchObject([SIDES[1]]);
 });
+
+test('a last resort is taken only while the other spots are blocked', () => {
+  const spots = [SIDES[0], { x: 0, y: -80, isLastResort: true }];
+  const threat = label('threat', 'threat', 200, 300, { spots });
+  const beside = (priority) => label('other', priority, 240, 300, { text: undefined });
+  const blocked = place([threat, beside('airplane')]);
+  expect(blocked.texts).toMatchObject([{ y: -80 }]);
+  expect(place([threat, beside('place')], { lastSpots: blocked.spots }).texts).toMatchObject([
+    SIDES[0],
+  ]);
+});

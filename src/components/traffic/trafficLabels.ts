@@ -55,6 +55,8 @@ function tagsFor({ target, plane: at, fade }: TargetMark, setting: TagSetting): 
   const [side, otherSide]: Side[] =
     (height?.aboveFt ?? 0) < 0 ? ['below', 'above'] : ['above', 'below'];
   const text = pillArt(setting.font, [heightTag(target)], isVital ? THREAT_INKS[threat] : quiet);
+  const sides: Side[] = [side, 'right', 'left', otherSide];
+  const further = isVital ? spotsBeside(PAST_AIRPLANE, text, sides) : [];
   const tag: Label = {
     id: `traffic ${id} ${side}`,
     priority: isVital ? 'threat' : 'traffic',
@@ -62,9 +64,10 @@ function tagsFor({ target, plane: at, fade }: TargetMark, setting: TagSetting): 
     isVital,
     room,
     text,
-    spots: (isVital ? [room, PAST_AIRPLANE] : [room]).flatMap((box) =>
-      spotsBeside(box, text, [side, 'right', 'left', otherSide]),
-    ),
+    spots: [
+      ...spotsBeside(room, text, sides),
+      ...further.map((spot) => ({ ...spot, isLastResort: true })),
+    ],
     onTap: () => setting.onTap(target),
   };
   if (!report.callsign) return [tag];

@@ -54,7 +54,7 @@ function spotsAlong(line: Point[], view: Viewport, text: Art): LabelSpot[] {
   const beside = STAND_OFFS_PT.flatMap((gap) =>
     spotsBeside(squareBox(gap), text, ['above', 'below', 'right', 'left']),
   );
-  return [...along, ...beside.map((spot) => ({ ...spot, at: along[0].at }))];
+  return [...along, ...beside.map((spot) => ({ ...spot, at: along[0].at, isLastResort: true }))];
 }
 
 /** Two or more pressed points: room for their handles, and each leg's bearings and length. */

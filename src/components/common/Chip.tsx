@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { Through } from './Through';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useWatchedChip } from './useChipOverflow';
 
 interface ChipProps {
   label: string;
@@ -29,6 +30,7 @@ export function Chip({ label, icon, tone, selected, overChart, onPress }: ChipPr
   const isQuiet = overChart && !tone && selected === undefined;
   const pill = (
     <View
+      ref={useWatchedChip(label, tone)}
       style={[
         styles.pill,
         overChart && styles.overChart,

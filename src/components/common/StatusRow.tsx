@@ -5,7 +5,9 @@ import { useControlBox } from './ControlLayer';
 import { Glass } from './Glass';
 import { Icon } from './Icon';
 import { Through } from './Through';
+import { TONES } from './tones';
 import { Touchable } from './Touchable';
+import { ChipWatchContext, useChipOverflow } from './useChipOverflow';
 
 interface StatusRowProps {
   /** Stands before the others, and is never folded away. */
@@ -13,20 +15,22 @@ interface StatusRowProps {
   children: ReactNode;
 }
 
-/** Chips over a chart, in one row. The first is always in sight, and a button unfolds any overflow. */
+/**
+ * Chips over a chart, in one row, with the first always in sight. Those that do not fit fold behind
+ * a button in the colour of the gravest.
+ */
 export function StatusRow({ lead, children }: StatusRowProps): ReactNode {
-  const [overflows, setOverflows] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
+  const { hidden, watch, row } = useChipOverflow();
+  const overflows = hidden !== null;
+  const warning = !unfolded && (hidden === 'danger' || hidden === 'caution') ? TONES[hidden] : null;
   if (unfolded && !overflows) setUnfolded(false);
   return (
     <Through role="group" aria-label="Status" style={styles.row} {...useControlBox()}>
       {lead}
       <Through style={[styles.window, !unfolded && styles.folded]}>
-        <Through
-          style={styles.chips}
-          onLayout={({ nativeEvent }) => setOverflows(nativeEvent.layout.height > 1.5 * TARGET)}
-        >
-          {children}
+        <Through style={styles.chips} {...row}>
+          <ChipWatchContext value={watch}>{children}</ChipWatchContext>
         </Through>
       </Through>
       {overflows && (
@@ -36,8 +40,12 @@ export function StatusRow({ lead, children }: StatusRowProps): ReactNode {
           style={styles.more}
           onPress={() => setUnfolded(!unfolded)}
         >
-          <Glass corner="round" style={styles.morePill}>
-            <Icon name={unfolded ? 'chevron-up' : 'ellipsis-horizontal'} size={18} />
+          <Glass corner="round" fill={warning?.fill} style={styles.morePill}>
+            <Icon
+              name={unfolded ? 'chevron-up' : 'ellipsis-horizontal'}
+              size={18}
+              color={warning?.onFill}
+            />
           </Glass>
         </Touchable>
       )}

@@ -106,9 +106,9 @@ export function PlateStatus({
           <AmendedChip notes={shown.notes} />
         </>
       )}
+      {shown && <Notams {...mark.airport} />}
       <TaxiChip shownPlateId={mark.plateId} />
       {shown && <PositionChip placement={shown.page.placement} airport={mark.airport} />}
-      {shown && <Notams {...mark.airport} />}
     </StatusRow>
   );
 }

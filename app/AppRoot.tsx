@@ -46,6 +46,8 @@ export function AppRoot({ services, decodeImage }: AppRootProps): ReactNode {
   const theme = isNight ? NIGHT_THEME : DAY_THEME;
 
   useEffect(() => services.handset.keepAwake(), [services]);
+  // On Android the services can outlive an app that was swiped away, and must not go on steering.
+  useEffect(() => () => void services.devices.setEnabled('autopilot', false), [services]);
   // The window behind the app shows while the phone turns.
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
 

@@ -91,5 +91,9 @@ export function testLockedFlight(os: 'ios' | 'android') {
     system.sent.length = 0;
     await pass(10, CRUISING);
     expect([gps.tasks.size, system.sent, complaints()]).toEqual([0, [], []]);
+
+    // Swiped away.
+    screen.unmount();
+    expect(devices.store.getState().autopilot.state).toBe('off');
   });
 }

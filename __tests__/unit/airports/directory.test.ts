@@ -38,13 +38,13 @@ test('the sketch has the published length and true heading, and leaves out what 
 });
 
 test.each([
-  ['Tower', 120.6, 'RWY 14R/32L', null, 'Tower 120.6 (RWY 14R/32L)'],
-  ['Tower', 124.7, '', 124.7, 'Tower/CTAF 124.7'],
-  ['Tower', 118.3, '', 122.725, 'Tower 118.3 · CTAF 122.725'],
-  ['CTAF', 122.9, '', 122.9, 'CTAF 122.9'],
-  ['UNICOM', 122.8, '', null, 'UNICOM 122.8'],
-])('%s %s for "%s", with CTAF %s, reads as %s', (type, mhz, qualifier, ctafMhz, words) => {
-  expect(describeCalling({ type, mhz, qualifier }, ctafMhz)).toBe(words);
+  ['Tower', 120.6, null, 'Tower 120.6'],
+  ['Tower', 124.7, 124.7, 'Tower/CTAF 124.7'],
+  ['Tower', 118.3, 122.725, 'Tower 118.3 · CTAF 122.725'],
+  ['CTAF', 122.9, 122.9, 'CTAF 122.9'],
+  ['UNICOM', 122.8, null, 'UNICOM 122.8'],
+])('%s %s, with CTAF %s, reads as %s', (type, mhz, ctafMhz, words) => {
+  expect(describeCalling({ type, mhz }, ctafMhz)).toBe(words);
 });
 
 test('unknown fuel is not called none', () => {

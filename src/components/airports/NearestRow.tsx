@@ -17,6 +17,7 @@ import { radioRemarks } from '@/services/airports/radioRemarks';
 import { FACILITY_NAMES } from '@/constants/facilityTypes';
 import { DASH } from '@/utils/format';
 import { Icon } from '../common/Icon';
+import { SectorLines } from '../common/SectorLines';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { AirportCategory } from '../weather/AirportCategory';
@@ -56,9 +57,12 @@ function Calling({ ident }: { ident: string }): ReactNode {
   if (loaded.status === 'loading') return null;
   if (airport && call) {
     return (
-      <Text variant="detail" weight="semibold" color="accent" numeric style={styles.call}>
-        {describeCalling(call, airport.ctafMhz)}
-      </Text>
+      <View style={styles.call}>
+        <Text variant="detail" weight="semibold" color="accent" numeric>
+          {describeCalling(call, airport.ctafMhz)}
+        </Text>
+        <SectorLines call={call} approach={null} />
+      </View>
     );
   }
   const absence =

@@ -35,11 +35,11 @@ export function describeFuel({ fuel }: Airport): string {
   return fuel === null ? 'Fuel unknown' : fuel.join(', ') || 'No fuel listed';
 }
 
-/** "Tower 120.6 (RWY 14R/32L)" and, where it differs for the hours when that is shut, the CTAF. */
-export function describeCalling({ type, mhz, qualifier }: Call, ctafMhz: number | null): string {
+/** "Tower 120.2" and, where it differs for the hours when that is shut, the CTAF. */
+export function describeCalling({ type, mhz }: Call, ctafMhz: number | null): string {
   const name = type === 'Tower' && mhz === ctafMhz ? 'Tower/CTAF' : type;
   return dotted(
-    `${name} ${formatMhz(mhz)}${qualifier && ` (${qualifier})`}`,
+    `${name} ${formatMhz(mhz)}`,
     ctafMhz !== null && ctafMhz !== mhz && `CTAF ${formatMhz(ctafMhz)}`,
   );
 }

@@ -10,7 +10,7 @@ export const PLATES: HelpTopic = {
   entries: [
     {
       title: 'Opening a plate',
-      text: 'Plates lists the procedures of the active airport, else the nearest. One tap then swaps between the map and the plate, each as you left it. Tap the plate’s title for the list, and pin those that you will need.',
+      text: 'Plates lists the procedures of the active airport, else the nearest. One tap then swaps between the map and the plate, each as you left it. Tap the plate’s title for the list, and pin those that you will need. A double tap goes between the whole page and a close view.',
       keywords: 'approach sid star procedure alternate minimums',
     },
     {
@@ -20,7 +20,7 @@ export const PLATES: HelpTopic = {
     },
     {
       title: 'Taxiing',
-      text: 'On the ground at a field with a diagram, a chip offers it. The circle around the airplane is the GPS accuracy: trust the signs outside first.',
+      text: 'On the ground at a field with a diagram, a chip offers it. It opens close in and follows you. The circle around the airplane is the GPS accuracy: trust the signs outside first.',
       keywords: 'airport diagram taxiway',
     },
     {

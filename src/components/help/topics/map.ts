@@ -19,8 +19,13 @@ export const MAP: HelpTopic = {
       text: 'Ground speed, magnetic track and GPS altitude above sea level. Track is not heading, and GPS altitude is not your altimeter. A dash means unknown.',
     },
     {
+      title: 'Chips',
+      text: 'The row under the strip says how old things are, the gravest first. Those that do not fit wait behind “…”, which turns amber or red if one of them is a warning.',
+      keywords: 'badge status stale',
+    },
+    {
       title: 'Layers',
-      text: 'The layers button chooses the chart and switches what is drawn over it. Night mode and units are in Settings.',
+      text: 'The layers button chooses the chart and switches what is drawn over it. Night and its dimmer are there too. Units are in Settings.',
       keywords: 'sectional tac ifr wac topo dark statute miles',
     },
     {

@@ -9,6 +9,7 @@ export const nationwideDatabase = () =>
     ...['--nasr', realData('feeds/nasr/2026-02-19')],
     ...['--dof', realData('feeds/dof/DOF_220807/DOF.agl-500-and-up.DAT.gz')],
     ...['--ourairports', realData('feeds/ourairports')],
+    ...['--airspace', realData('airspace')],
   ]);
 
 /** Puts that database in an empty folder, to which more packages can then be added. */

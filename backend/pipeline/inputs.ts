@@ -27,14 +27,15 @@ const diskFile = (path: string): InputFile => inputFile(path, async () => create
 // macOS puts a "._" twin beside each file that it zips.
 const isVisible = ({ name }: InputFile): boolean => !name.startsWith('.');
 
-/** Lends the files of a zip or of a folder at any depth, or one file. Any may be gzipped. */
+/** Lends the files of a zip or of a folder and its subfolders, or one file. Any may be gzipped. */
 export async function withInputs<Result>(
   path: string,
   use: (files: InputFile[]) => Promise<Result>,
+  { recursive = true } = {},
 ): Promise<Result> {
   if (!existsSync(path)) throw new Error(`${path} does not exist`);
   if ((await stat(path)).isDirectory()) {
-    const paths = (await readdir(path, { recursive: true, withFileTypes: true }))
+    const paths = (await readdir(path, { recursive, withFileTypes: true }))
       .filter((entry) => !entry.isDirectory())
       .map((entry) => join(entry.parentPath, entry.name));
     return use(paths.sort().map(diskFile).filter(isVisible));

@@ -3,6 +3,7 @@ import { createTimeStore } from '@/stores/timeStore';
 import { createActivePointService } from './activePoint/activePointService';
 import { createAircraftService } from './aircraft/aircraftService';
 import { createAirportService } from './airports/airportService';
+import { createAirspaceService } from './airspace/airspaceService';
 import { createAlertRules } from './alerts/alertRules';
 import { createAlertService } from './alerts/alertService';
 import { createAlertVoice } from './alerts/voice';
@@ -61,6 +62,7 @@ export function createServices(ports: Ports) {
     .add('database', createDatabaseService)
     .add('activePoint', createActivePointService)
     .add('airports', createAirportService)
+    .add('airspace', createAirspaceService)
     .add('search', createSearchService)
     .add('press', createPressService)
     .add('drawings', createDrawingService)

@@ -71,6 +71,7 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
     ]);
     expect(first.failures.map(({ name }) => name)).toEqual([
       'OurAirports',
+      'Airspace',
       'Sectional Kansas City',
       'TAC St. Louis',
       'IFR Low L-16',

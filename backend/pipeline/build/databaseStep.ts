@@ -9,7 +9,7 @@ import { discard, trying } from './sourceCache';
 import { nasrUrl } from './sourceUrls';
 
 /** Builds the cycle's database, and builds it again for as long as it lacks a part. */
-export function databaseStep({ out, edition, sources, nationalCounts, fail }: Run): Step {
+export function databaseStep({ out, now, edition, sources, nationalCounts, fail }: Run): Step {
   const gapsIn = (counts: PartCounts): string[] =>
     Object.keys(nationalCounts).filter(
       (part) => shortTables(counts[part] ?? {}, nationalCounts[part]).length > 0,
@@ -26,7 +26,7 @@ export function databaseStep({ out, edition, sources, nationalCounts, fail }: Ru
         yardsticks: [nationalCounts, ...earlier],
         async supply({ name, source }, add) {
           try {
-            const path = source ? await source.fetch(sources, edition) : nasr;
+            const path = source ? await source.fetch(sources, edition, now) : nasr;
             await trying([path], () => add(path));
           } catch (error) {
             fail(name, error);

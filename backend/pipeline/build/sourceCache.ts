@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { readdir, rm } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import pLimit from 'p-limit';
 import { hasExpired, type Edition } from '@/utils/cycles';
 import type { Upstream } from '../../upstream/upstream';
@@ -20,6 +20,12 @@ export interface SourceCache {
   fetch(url: string, edition: Edition): Promise<string>;
   /** The paths of those that exist. Any failure but "not found" is thrown. */
   fetchExisting(label: string, urls: string[], edition: Edition): Promise<string[]>;
+  /** For a file that takes many requests to put together. `url` only names it. */
+  assemble(
+    url: string,
+    edition: Edition,
+    make: (upstream: Upstream) => Promise<string>,
+  ): Promise<string>;
   /** Also removes the half-finished downloads of a killed run. */
   removeExpired(now: number): Promise<void>;
 }
@@ -55,13 +61,17 @@ export async function usingUp<Outcome>(
 }
 
 export function createSourceCache(folder: string, upstream: Upstream): SourceCache {
+  function pathOf(url: string, { expiresAt }: Edition): string {
+    const { host, pathname } = new URL(url);
+    return join(folder, `until-${expiresAt?.slice(0, 10)}`, host, pathname);
+  }
+
   async function download(
     url: string,
-    { expiresAt }: Edition,
+    edition: Edition,
     onProgress?: (received: number, total: number | null) => void,
   ): Promise<string> {
-    const { host, pathname } = new URL(url);
-    const path = join(folder, `until-${expiresAt?.slice(0, 10)}`, host, pathname);
+    const path = pathOf(url, edition);
     if (!existsSync(path)) {
       await upstream.download(url, path, { maxBytes: LARGEST_SOURCE_BYTES, onProgress });
     }
@@ -95,6 +105,17 @@ export function createSourceCache(folder: string, upstream: Upstream): SourceCac
         if (failures.length > 0) throw failures[0];
         return paths.flat();
       }),
+
+    async assemble(url, edition, make) {
+      const path = pathOf(url, edition);
+      if (existsSync(path)) return path;
+      const text = await make(upstream);
+      const partial = `${path}.${process.pid}.part`;
+      await mkdir(dirname(path), { recursive: true });
+      await writeFile(partial, text);
+      await rename(partial, path);
+      return path;
+    },
 
     async removeExpired(now) {
       if (!existsSync(folder)) return;

@@ -6,7 +6,7 @@ import { PARTS } from './parts/parts';
 export const databaseVerb: Verb = (program) => {
   const command = program
     .command('database')
-    .description('Builds the aviation database: airports, navaids, fixes and obstacles')
+    .description('Builds the aviation database: airports, navaids, fixes, obstacles and airspace')
     .requiredOption('--nasr <zip or folder>', "the FAA's NASR tables as CSV, plain or gzipped");
   for (const { source } of PARTS) {
     if (source) command.option(`--${source.option} <path>`, source.help);

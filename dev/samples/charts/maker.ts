@@ -12,7 +12,12 @@ const THREADS = 2;
 export const chartsMaker: SampleMaker = {
   name: 'charts',
   kinds: DESIGNS.map(({ kind }) => kind),
-  sources: ['dev/samples/charts', 'dev/samples/land', 'dev/samples/obstacles'],
+  sources: [
+    'dev/samples/airspace',
+    'dev/samples/charts',
+    'dev/samples/land',
+    'dev/samples/obstacles',
+  ],
   async make(folder, now) {
     const land = await sampleLand();
     const publish = (tiles: PrintedTile[], { design }: PrintJob): Promise<unknown> => {

@@ -4,6 +4,7 @@ import { readNasr } from '../../../backend/pipeline/database/nasr/readNasr';
 import { publishDatabase } from '../../../backend/pipeline/database/writeDatabase';
 import { SAMPLE_OBSTACLES } from '../obstacles/sampleObstacles';
 import type { SampleMaker } from '../sampleMaker';
+import { sampleAirspaceTables } from './airspace';
 import { readSquawkAirports, squawkTables } from './squawkTables';
 import { SAMPLE_WAYPOINTS } from './waypoints';
 
@@ -13,10 +14,13 @@ export async function publishSampleDatabase(
   airports = readSquawkAirports(),
 ): Promise<PackageListing> {
   const effectiveDay = editionInEffect('database', now).effectiveAt.slice(0, 10);
+  const nasr = squawkTables(airports, effectiveDay);
+  const essentials = await readNasr(nasr);
+  const airspace = await sampleAirspaceTables(airports, { ...essentials, nasr });
   return publishDatabase(folder, {
-    ...(await readNasr(squawkTables(airports, effectiveDay))),
+    ...essentials,
     waypoints: SAMPLE_WAYPOINTS,
-    tables: { obstacles: SAMPLE_OBSTACLES },
+    tables: { obstacles: SAMPLE_OBSTACLES, ...airspace },
     credit: 'Sample, from FAA data',
   });
 }
@@ -24,6 +28,12 @@ export async function publishSampleDatabase(
 export const databaseMaker: SampleMaker = {
   name: 'database',
   kinds: ['database'],
-  sources: ['dev/samples/database', 'dev/samples/obstacles', 'backend/pipeline/database'],
+  sources: [
+    'dev/samples/airspace',
+    'dev/samples/database',
+    'dev/samples/obstacles',
+    'backend/pipeline/airspace',
+    'backend/pipeline/database',
+  ],
   make: async (folder, now) => void (await publishSampleDatabase(folder, now)),
 };

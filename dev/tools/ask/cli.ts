@@ -8,10 +8,11 @@ import { openPhone } from '../../node/phone';
 import { manualClock } from '../../node/standIns';
 import { exitWhenOutputCloses } from '../output';
 import { airport } from './airport';
+import { airspace } from './airspace';
 import { search } from './search';
 import { readPlace, type AskVerb } from './verb';
 
-const VERBS: AskVerb[] = [search, airport];
+const VERBS: AskVerb[] = [search, airport, airspace];
 
 type Options = Partial<Record<'packages' | 'api' | 'at', string>>;
 

@@ -24,7 +24,7 @@ export interface PartSource {
   option: string;
   help: string;
   /** For `packages build`: gives a file or a folder of its own, which is deleted if it proves bad. */
-  fetch(sources: SourceCache, edition: Edition): Promise<string>;
+  fetch(sources: SourceCache, edition: Edition, now: number): Promise<string>;
 }
 
 /**

@@ -1,5 +1,6 @@
+import { airspacePart } from './airspace';
 import { obstaclesPart } from './obstacles';
 import { ourAirportsPart } from './ourAirports';
 import type { DatabasePart } from './part';
 
-export const PARTS: DatabasePart[] = [obstaclesPart, ourAirportsPart];
+export const PARTS: DatabasePart[] = [obstaclesPart, ourAirportsPart, airspacePart];

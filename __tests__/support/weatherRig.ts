@@ -16,11 +16,12 @@ export function weatherRig({
     fetchWeather: [],
     fetchTfrs: [],
     fetchNotams: [],
+    fetchAdvisories: [],
     failure: null,
     confirmedAt: null,
     failing: [],
   };
-  const asked = { fetchWeather: [], fetchTfrs: [], fetchNotams: [] };
+  const asked = { fetchWeather: [], fetchTfrs: [], fetchNotams: [], fetchAdvisories: [] };
   const call = (name: string) => async (query: unknown) => {
     asked[name].push(query);
     if (server.failure) throw server.failure;

@@ -1,10 +1,18 @@
+import type { AdvisoryApi } from '@/models/advisories';
 import { ApiError } from '@/models/apiError';
-import { type Answer, type FeedName, REPORT_FEEDS, type WeatherApi } from '@/models/weather';
+import {
+  ADVISORY_FEEDS,
+  type Answer,
+  type FeedName,
+  REPORT_FEEDS,
+  type WeatherApi,
+} from '@/models/weather';
 import type { AirportService } from '@/services/airports/airportService';
 import { boundsCentre, boundsContain } from '@/utils/bounds';
 import { toInstant } from '@/utils/weather/reportTime';
 import { mayTouch } from '@/utils/weather/tfrAreas';
 import type { DevWorld } from '../world';
+import { sampleAdvisories } from './weather/advisories';
 import { sampleNotams } from './weather/notams';
 import { sampleReports } from './weather/reports';
 import { sampleTfrs } from './weather/tfrs';
@@ -18,7 +26,7 @@ const MOST_STATIONS = 150;
 export function createFakeWeatherApi(
   { clock, controls }: Pick<DevWorld, 'clock' | 'controls'>,
   airports: () => Pick<AirportService, 'details' | 'nearest'>,
-): WeatherApi {
+): WeatherApi & AdvisoryApi {
   async function answer<Item>(
     feeds: readonly FeedName[],
     itemsAt: (now: number) => Item[] | Promise<Item[]>,
@@ -40,6 +48,7 @@ export function createFakeWeatherApi(
           .filter((airport) => boundsContain(bounds, airport))
           .flatMap((airport) => sampleReports(airport, now));
       }),
+    fetchAdvisories: () => answer(ADVISORY_FEEDS, sampleAdvisories),
     fetchTfrs: (bounds) =>
       answer(['tfrs', 'notams'], (now) => sampleTfrs(now).filter((tfr) => mayTouch(tfr, bounds))),
     fetchNotams: (locations) =>

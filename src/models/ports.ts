@@ -1,3 +1,4 @@
+import type { AdvisoryApi } from './advisories';
 import type { DeviceLink } from './devices';
 import type { GeocodeApi } from './geocode';
 import type { PackageApi } from './packageApi';
@@ -86,7 +87,7 @@ export interface Speech {
   stop(): void;
 }
 
-export type DataApi = PackageApi & WeatherApi & GeocodeApi;
+export type DataApi = PackageApi & WeatherApi & AdvisoryApi & GeocodeApi;
 
 export interface Ports {
   api: DataApi;

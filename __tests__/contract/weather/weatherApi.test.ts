@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { advisorySchema } from '@/models/advisories';
 import { notamSchema, weatherReportSchema } from '@/models/weather';
 import { createDataApi } from '@/native/api/dataApi';
 import { createAirportService } from '@/services/airports/airportService';
@@ -97,6 +98,14 @@ describe.each(['real', 'fake'])('the %s WeatherApi', (name) => {
       new Set(['SEA']),
     );
     expect(confirmedAt.notams).toBeDefined();
+  });
+
+  test('gives advisories from each of their feeds', async () => {
+    const { items, confirmedAt } = await apis[name].fetchAdvisories();
+    expect(new Set(items.map((item) => advisorySchema.parse(item).kind))).toEqual(
+      new Set(['convective', 'cwa', 'gairmet']),
+    );
+    expect(confirmedAt).toEqual({ sigmets: NOW, cwas: NOW, gairmets: NOW });
   });
 
   test('rejects as unreachable when offline', async () => {

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import type { Advisory, Hazard } from '@/models/advisories';
 import { advisoryShape } from '@/utils/weather/advisoryShape';
+import { formatHundreds } from '@/utils/weather/advisoryWording';
 import { gairmet } from '@/utils/weather/gairmet';
 
 type Fields = Partial<Record<string, string>>;
@@ -47,8 +48,6 @@ function readFeet(text = ''): number | null {
   return text.startsWith('SFC') ? 0 : /^\d+$/.test(text) ? Number(text) : null;
 }
 
-const hundreds = (feet: number): string => (feet ? String(feet / 100).padStart(3, '0') : 'SFC');
-
 function readRecord(record: GairmetRecord): Advisory | null {
   const [issuedAt, validAt] = [record.issue_time, record.valid_time].map((time = '') =>
     Date.parse(time),
@@ -63,7 +62,7 @@ function readRecord(record: GairmetRecord): Advisory | null {
   const causes = record.due_to?.match(CAUSES)?.join('/');
   const remarks = [
     HAZARDS[type] ? causes && `DUE TO ${causes}` : `${type} ${record.due_to ?? ''}`.trim(),
-    startsAtFreezing && `BASE AT FRZLVL ${freezing.map(hundreds).join('-')}`.trim(),
+    startsAtFreezing && `BASE AT FRZLVL ${freezing.map(formatHundreds).join('-')}`.trim(),
   ];
   return gairmet({
     hazard: HAZARDS[type] ?? null,

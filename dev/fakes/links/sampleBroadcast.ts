@@ -1,5 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/units';
-import { noticeShapeUplinks, noticeTextUplinks, uplinkOf, weatherApdu } from './fisbFrames';
+import { PRODUCTS } from '@/services/devices/fisb/products';
+import { STORM_AREA, STORM_TOPS_FT, stormText } from '../weather/advisories';
+import {
+  listUplink,
+  noticeShapeUplinks,
+  noticeTextUplinks,
+  uplinkOf,
+  weatherApdu,
+} from './fisbFrames';
 
 const CONDITIONS = {
   KSEA: '18009KT 10SM FEW035 BKN060 11/06 A3024',
@@ -12,6 +20,7 @@ const CONDITIONS = {
 };
 
 const TFR = { location: '', year: 9, number: 9001 };
+const SIGMET = { location: '', year: 99, number: 12, product: PRODUCTS.sigmet };
 const TAXIWAY_NOTAM = { location: 'KBFI', year: 99, number: 12_901 };
 
 /** YYMMDDHHMM. */
@@ -42,13 +51,22 @@ export function sampleBroadcast(now: number): Uint8Array[] {
     `IN THE AIRSPACE. SEATTLE ARTCC IS THE FAA COORDINATION FACILITY. ${validity}`,
   ].join(' ');
   const cylinder = { lat: 47.5667, lon: -121.8833, radiusNm: 3, floorFt: 0, topFt: 5500 };
+  const storm = [...STORM_AREA, STORM_AREA[0]].map(([lon, lat]) => ({
+    lon,
+    lat,
+    feet: STORM_TOPS_FT,
+  }));
   return [
     ...reports.map((text) => uplinkOf(weatherApdu(text))),
     ...noticeTextUplinks(
       TAXIWAY_NOTAM,
       `NOTAM-D KBFI.01/901 ${dayTime(hour)} !BFI 01/901 BFI TWY B5 CLSD ${validity}`,
     ),
+    listUplink(PRODUCTS.notams, 100, [TFR]),
     ...noticeTextUplinks(TFR, tfrText),
     ...noticeShapeUplinks(TFR, [{ startAt: hour, endAt, cylinders: [cylinder] }]),
+    listUplink(PRODUCTS.sigmet, 375, [SIGMET]),
+    ...noticeTextUplinks(SIGMET, stormText(now)),
+    ...noticeShapeUplinks(SIGMET, [{ vertices: storm }]),
   ];
 }

@@ -53,6 +53,8 @@ const PIREPS: Partial<Record<string, [kind: string, radial: string, nm: string, 
       '030',
       'FL090/TP BE36/TA M06/IC MOD-SEV RIME 075-090/RM OVER THE CASCADES',
     ],
+    KNUW: ['UUA', '140', '003', 'FL008/TP C208/RM LLWS +/-15KT ON FINAL'],
+    KTIW: ['UA', '290', '006', 'FL230/TP DH8D/TB NEG'],
     KOLM: ['UA', '350', '004', 'FLDURC/TP PC12/SK OVC002-TOP014/RM CLEAR ABOVE'],
   };
 
@@ -61,7 +63,7 @@ export const seedOf = (id: string): number =>
   [...id].reduce((seed, letter) => (seed * 31 + letter.charCodeAt(0)) % 9973, 7);
 
 /** The last time at or before `now` that lies `offsetMs` into a period. */
-const latest = (now: number, periodMs: number, offsetMs = 0): number =>
+export const latest = (now: number, periodMs: number, offsetMs = 0): number =>
   Math.floor((now - offsetMs) / periodMs) * periodMs + offsetMs;
 
 function tafText(id: string, metar: string, now: number): string {

@@ -29,6 +29,7 @@ export function sampleTfrs(now: number): Notam[] {
       areas,
     )!,
     title,
+    state: /\w+$/.exec(title)?.[0],
   });
 
   return [
@@ -44,6 +45,17 @@ export function sampleTfrs(now: number): Notam[] {
       `ZSE WA..AIRSPACE EVERETT, WA..TEMPORARY FLIGHT RESTRICTIONS. PURSUANT TO 14 CFR SECTION 91.141, ACFT FLT OPS ARE PROHIBITED WI AN AREA DEFINED AS 8NM RADIUS OF 475426N1221656W SFC-17999FT MSL, AND WI AN AREA DEFINED AS 3NM RADIUS OF THE SAME POINT SFC-2999FT AGL, EXC AS AUTH BY ATC. SAMPLE, NOT FOR NAVIGATION. ${hours(4, 8)}`,
       cylinder('Outer ring', UPCOMING_TFR_CENTRE, 8, { feet: 17_999, reference: 'MSL' }),
       cylinder('Inner core', UPCOMING_TFR_CENTRE, 3, { feet: 2999, reference: 'AGL' }),
+    ),
+    tfr(
+      '7/1203',
+      'UAS PUBLIC GATHERING: Moses Lake, WA',
+      `ZSE WA..AIRSPACE MOSES LAKE, WA..TEMPORARY FLIGHT RESTRICTIONS. UAS FLT OPS ARE PROHIBITED WI AN AREA DEFINED AS 1NM RADIUS OF 470800N1191700W SFC-400FT AGL. SAMPLE, NOT FOR NAVIGATION. ${hours(-2, 6)}`,
+      cylinder('Area A', { lat: 47.1333, lon: -119.2833 }, 1, { feet: 400, reference: 'AGL' }),
+    ),
+    tfr(
+      '5/0412',
+      'SECURITY: Rio Grande, TX',
+      `ZHU TX..AIRSPACE RIO GRANDE..TEMPORARY FLIGHT RESTRICTIONS. UAS FLT OPS ARE PROHIBITED WI 1NM OF THE RIVER. SAMPLE, NOT FOR NAVIGATION. ${standing}`,
     ),
     tfr(
       '5/2210',

@@ -1,4 +1,5 @@
 import { z, type ZodType } from 'zod';
+import { type AdvisoryApi, advisorySchema } from '@/models/advisories';
 import type { Bounds } from '@/models/geo';
 import { instantSchema } from '@/models/time';
 import {
@@ -12,11 +13,12 @@ import {
 import type { HttpClient } from './httpClient';
 
 const reportsSchema = z.array(weatherReportSchema);
+const advisoriesSchema = z.array(advisorySchema);
 const notamsSchema = z.array(notamSchema);
 
 const bbox = ({ west, south, east, north }: Bounds): string => [west, south, east, north].join();
 
-export function createWeatherApi(http: HttpClient): WeatherApi {
+export function createWeatherApi(http: HttpClient): WeatherApi & AdvisoryApi {
   async function ask<Item>(
     path: string,
     query: Record<string, string>,
@@ -33,6 +35,7 @@ export function createWeatherApi(http: HttpClient): WeatherApi {
 
   return {
     fetchWeather: (bounds) => ask('wx', { bbox: bbox(bounds) }, reportsSchema),
+    fetchAdvisories: () => ask('advisories', {}, advisoriesSchema),
     fetchTfrs: (bounds) => ask('notams', { bbox: bbox(bounds), only: 'tfrs' }, notamsSchema),
     fetchNotams: (locations) => ask('notams', { location: locations.join() }, notamsSchema),
   };

@@ -2,7 +2,7 @@ import type { DeviceKind } from '@/models/devices';
 import type { Fix } from '@/models/position';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { TrafficService } from '../traffic/trafficService';
-import type { WeatherIntake } from '../weather/weatherService';
+import type { WeatherIntake } from '../weather/adsbIntake';
 import type { Consumers } from './deviceSession';
 
 export interface ConsumingServices {
@@ -35,6 +35,9 @@ export function consumersOf(
         onWeather: weather.receiveReport,
         onNotam: weather.receiveNotam,
         onNotamCancelled: weather.cancelNotam,
+        onAdvisory: weather.receiveAdvisory,
+        onAdvisoryCancelled: weather.cancelAdvisory,
+        onReportList: weather.receiveList,
       };
   }
 }

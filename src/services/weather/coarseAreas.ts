@@ -68,7 +68,7 @@ const cornersOf = ({ west, south, east, north }: Bounds): LonLatRing => [
   [west, north],
 ];
 
-const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
+export const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 /** Beyond this a box could pass a pole, or be too wide to tell its east from its west. */
 const WIDEST_REACH_NM = 1000;
 

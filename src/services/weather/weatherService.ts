@@ -1,22 +1,24 @@
-import { createStore } from 'zustand/vanilla';
-import { MINUTE_MS, SECOND_MS } from '@/constants/units';
+import { MINUTE_MS } from '@/constants/units';
 import { TFR_RADIUS_NM } from '@/constants/weather';
+import type { AdvisoryApi } from '@/models/advisories';
 import type { Airport } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { Ports } from '@/models/ports';
-import { type Notam, REPORT_FEEDS, type WeatherApi, type WeatherReport } from '@/models/weather';
+import { ADVISORY_FEEDS, REPORT_FEEDS, type WeatherApi } from '@/models/weather';
 import type { Readable } from '@/stores/readable';
 import { boundsAround } from '@/utils/bounds';
 import { pointsAlong } from '@/utils/pointsAlong';
-import { reportKey } from '@/utils/weather/merge';
+import type { TimedPlace } from '@/utils/timedPath';
 import type { DatabaseService } from '../database/databaseService';
+import { createAdsbIntake, type WeatherIntake } from './adsbIntake';
+import { type AdsbState, createAdsbReception } from './adsbReception';
+import { type AdvisoryState, createAdvisoryCache } from './advisories/advisoryCache';
+import { type AdvisoriesAlong, advisoriesAlong } from './advisories/advisorySelectors';
 import { boxAlong, cellsAlong, keyBounds, NOTAM_GRID, WEATHER_GRID } from './coarseAreas';
 import { feedState } from './coverage';
 import { createFetcher, type Fetcher } from './fetcher';
-import { hold } from './heldNotam';
 import { createNotamCache, type NotamLists } from './notamCache';
 import { createNotamFetcher, type NotamFetcher } from './notamFetcher';
-import { placeOf } from './placeReports';
 import { airportsAlong, followFlight, type PrefetchNeeds } from './prefetch';
 import { createReportCache, type Reports } from './reportCache';
 import { checkTfrs, type TfrCheck } from './selectors';
@@ -25,12 +27,8 @@ import { createTfrCache, type TfrState } from './tfrCache';
 
 export type { TfrCheck };
 
-/** Where ADS-B hands in what it hears. Repeats are cheap, and confirm what is held. */
-export interface WeatherIntake {
-  receiveReport(report: WeatherReport): void;
-  receiveNotam(notam: Notam): void;
-  cancelNotam(id: string): void;
-}
+/** The one key of the advisories' fetcher, since the whole country comes at once. */
+export const EVERYWHERE = 'everywhere';
 
 export interface WeatherService extends WeatherIntake {
   reportStore: Readable<Reports>;
@@ -38,30 +36,32 @@ export interface WeatherService extends WeatherIntake {
   sourceStore: Readable<AreasByFeed>;
   notamStore: Readable<NotamLists>;
   tfrStore: Readable<TfrState>;
-  /** When ADS-B last brought anything, since launch. */
-  adsbStore: Readable<{ heardAt: number | null }>;
+  advisoryStore: Readable<AdvisoryState>;
+  adsbStore: Readable<AdsbState>;
   /** Their keys are coarse areas. */
-  fetchers: { stations: Fetcher; notams: NotamFetcher; tfrs: Fetcher };
+  fetchers: { stations: Fetcher; notams: NotamFetcher; tfrs: Fetcher; advisories: Fetcher };
   tfrsAlong(route: LatLon[]): TfrCheck;
-  /** Fetches TFRs, weather and NOTAMs for the way. It never rejects. */
+  /** What a path meets at the times that it gives. A null altitude is any. */
+  advisoriesAlong(path: TimedPlace[], altitudeFt: number | null): AdvisoriesAlong;
+  /** Fetches TFRs, weather, advisories and NOTAMs for the way. It never rejects. */
   refreshAlong(route: LatLon[]): Promise<void>;
 }
 
 interface Needs extends PrefetchNeeds, Pick<Ports, 'clock' | 'handset' | 'keyValues' | 'network'> {
-  api: WeatherApi;
+  api: WeatherApi & AdvisoryApi;
   database: Pick<DatabaseService, 'store' | 'all'>;
 }
 
 const CORRIDOR_NM = 25;
-const HEARD_STEP_MS = 20 * SECOND_MS;
 
 export function createWeatherService(needs: Needs): WeatherService {
-  const { api, airports, clock, database } = needs;
+  const { api, airports, clock } = needs;
   const reports = createReportCache(needs);
   const sources = createSourceAreas(needs);
   const notams = createNotamCache(needs);
   const tfrs = createTfrCache(needs);
-  const adsbStore = createStore<{ heardAt: number | null }>(() => ({ heardAt: null }));
+  const advisories = createAdvisoryCache(needs);
+  const reception = createAdsbReception(clock);
 
   const fetchers = {
     stations: createFetcher(needs, {
@@ -80,13 +80,20 @@ export function createWeatherService(needs: Needs): WeatherService {
       keep: (answers) => answers.forEach(([key, answer]) => tfrs.addAnswer(keyBounds(key), answer)),
       isWhole: (answer) => !feedState(answer, 'tfrs').failing,
     }),
+    advisories: createFetcher(needs, {
+      refreshMs: 5 * MINUTE_MS,
+      fetch: () => api.fetchAdvisories(),
+      keep: ([[, answer]]) => advisories.addAnswer(answer),
+      isWhole: (answer) => !ADVISORY_FEEDS.some((feed) => feedState(answer, feed).failing),
+    }),
   };
 
-  /** With no airports there is no database, and only TFRs can be shown. */
+  /** With no airports there is no database, and stations cannot be shown. */
   const keysAlong = (route: LatLon[], found: Airport[]): [Fetcher, string[]][] => [
     [fetchers.stations, found.length > 0 ? cellsAlong(WEATHER_GRID, route) : []],
     [fetchers.notams, found.length > 0 ? cellsAlong(NOTAM_GRID, route) : []],
     [fetchers.tfrs, [boxAlong(route, TFR_RADIUS_NM)]],
+    [fetchers.advisories, [EVERYWHERE]],
   ];
 
   followFlight(needs, (route, found) => {
@@ -95,39 +102,18 @@ export function createWeatherService(needs: Needs): WeatherService {
     return () => wishes.forEach((letGo) => letGo());
   });
 
-  function noteHeard(): void {
-    const now = clock.now();
-    if (Math.abs(now - (adsbStore.getState().heardAt ?? 0)) >= HEARD_STEP_MS)
-      adsbStore.setState({ heardAt: now });
-  }
-
   return {
+    ...createAdsbIntake(needs, { reports, notams, tfrs, advisories, reception }),
     reportStore: reports.store,
     sourceStore: sources.store,
     notamStore: notams.store,
     tfrStore: tfrs.store,
-    adsbStore,
+    advisoryStore: advisories.store,
+    adsbStore: reception.store,
     fetchers,
 
-    receiveReport(report) {
-      noteHeard();
-      const needsPlace = (report.kind === 'pirep' || report.kind === 'winds') && !report.place;
-      if (!needsPlace || reports.store.getState().get(reportKey(report))?.place)
-        return reports.hear(report);
-      placeOf(database.all, report).then(
-        (place) => reports.hear({ ...report, place }),
-        () => reports.hear(report),
-      );
-    },
-    receiveNotam(notam) {
-      noteHeard();
-      (notam.isTfr ? tfrs : notams).hear(hold(notam, clock.now()));
-    },
-    cancelNotam(id) {
-      tfrs.cancel(id);
-      notams.cancel(id);
-    },
-
+    advisoriesAlong: (path, altitudeFt) =>
+      advisoriesAlong(advisories.store.getState(), path, altitudeFt, clock.now()),
     tfrsAlong(route) {
       const boxes = pointsAlong(route, CORRIDOR_NM).map((point) =>
         boundsAround(point, CORRIDOR_NM),

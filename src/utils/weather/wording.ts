@@ -115,14 +115,17 @@ function formatSpan({ from, to }: Span, now: number): string {
   return `${formatWhen(from, now)} to ${formatWhen(to, from)}`;
 }
 
-function formatLimit(limit: AltitudeLimit | null): string {
+export function formatLimit(limit: AltitudeLimit | null): string {
   if (!limit) return 'unknown';
   if (limit.feet === 0) return 'surface';
   if (limit.reference === 'FL') return `FL${String(limit.feet / 100).padStart(3, '0')}`;
   return `${formatFeet(limit.feet)} ${limit.reference}`;
 }
 
-export function formatLimits({ floor, ceiling }: TfrArea['properties']): string {
+export function formatLimits({
+  floor,
+  ceiling,
+}: Pick<TfrArea['properties'], 'floor' | 'ceiling'>): string {
   return floor || ceiling
     ? capitalised(`${formatLimit(floor)} to ${formatLimit(ceiling)}`)
     : 'Altitudes are in the text';

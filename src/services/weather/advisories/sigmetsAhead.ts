@@ -1,0 +1,49 @@
+import { MINUTE_MS } from '@/constants/units';
+import { type Advisory, KIND_FEEDS } from '@/models/advisories';
+import type { LatLon } from '@/models/geo';
+import type { Position } from '@/models/position';
+import { destination } from '@/utils/geodesy';
+import { entersAdvisory, gravestFirst, phaseOf, reachesAltitude } from './advisorySelectors';
+
+export interface SigmetAhead {
+  advisory: Advisory;
+  /** Rounded up. It is 0 from inside. */
+  minutes: number;
+  /** Where the airplane will be then. */
+  place: LatLon;
+}
+
+/** At 120 kt, the 20 nm by which a thunderstorm should be avoided. */
+const LOOK_AHEAD_MINUTES = 10;
+
+/** The SIGMETs that the airplane is in or is flying into, the soonest first. */
+export function sigmetsAhead(
+  advisories: Advisory[],
+  position: Position,
+  now: number,
+): SigmetAhead[] {
+  const { trackDeg, groundSpeedKt, altitudeFtMsl } = position;
+  const sigmets = advisories.filter(
+    (advisory) =>
+      KIND_FEEDS[advisory.kind] === 'sigmets' &&
+      reachesAltitude(advisory, altitudeFtMsl) &&
+      phaseOf(advisory, now) === 'now',
+  );
+  if (sigmets.length === 0) return [];
+  const path =
+    trackDeg === null || !groundSpeedKt
+      ? [position]
+      : Array.from({ length: LOOK_AHEAD_MINUTES + 1 }, (_, minute) =>
+          destination(position, trackDeg, (groundSpeedKt * minute) / 60),
+        );
+  return sigmets
+    .filter((advisory) => entersAdvisory(path, advisory))
+    .map((advisory) => {
+      const minutes = path.findIndex((_, minute) =>
+        entersAdvisory(path.slice(0, minute + 1), advisory),
+      );
+      return { advisory, minutes, place: path[minutes] };
+    })
+    .filter(({ advisory, minutes }) => phaseOf(advisory, now + (minutes - 1) * MINUTE_MS) === 'now')
+    .sort((a, b) => a.minutes - b.minutes || gravestFirst(a.advisory, b.advisory));
+}

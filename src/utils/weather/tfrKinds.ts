@@ -11,7 +11,7 @@ export function isForDronesOnly({ text }: Pick<Notam, 'text'>): boolean {
   const words = text.replace(/\s+/g, ' ');
   if (HEADED_FOR_DRONES.test(words)) return true;
   // A notice to all aircraft, or under Part 91, can bind everyone without saying "prohibited".
-  if (/\b(?:91\.1(?:3[789]|4[1345])|ALL (?:ACFT|AIRCRAFT))\b/.test(words)) return false;
+  if (/\b(?:91\.1(?:3[789]|4[1345])|FOR ALL (?:ACFT|AIRCRAFT))\b/.test(words)) return false;
   const prohibitions = words
     .split(CLAUSE_END)
     .filter((clause) => / (?:ARE|IS) PROHIBITED/.test(clause));

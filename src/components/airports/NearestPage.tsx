@@ -40,8 +40,12 @@ function NoPosition(): ReactNode {
     <StateView
       icon="locate"
       tone="caution"
-      title={remedy ? 'Location is not allowed' : 'Waiting for position'}
-      message={remedy ? `Allow precise location to list the nearest airports. ${byHand}` : byHand}
+      title="Waiting for position"
+      message={
+        remedy
+          ? `Location is not allowed. Allow precise location to list the nearest airports. ${byHand}`
+          : byHand
+      }
       action={remedy ?? undefined}
     />
   );

@@ -13,7 +13,7 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
   const { RATE_LIMIT_PER_MINUTE: max, TRUSTED_PROXIES } = context.settings;
   // There is no request log, since a query tells where a pilot is.
   const server = Fastify({ trustProxy: TRUSTED_PROXIES ?? false });
-  server.addHook('onRequest', takeTurns());
+  server.addHook('onRequest', takeTurns(server.server));
   hideFaults(server, context);
   await server.register(cors, { methods: ['GET', 'HEAD'], exposedHeaders: '*' });
   // One update is hundreds of ranged requests, so packages are outside the rate limit.

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createDataApi } from '@/native/api/dataApi';
@@ -100,7 +101,7 @@ test('a damaged manifest is logged once, and no client is shown its path', async
 });
 
 test('a burst of requests is started in order, one in each turn of the event loop', async () => {
-  const [admit, started] = [takeTurns(), []];
+  const [admit, started] = [takeTurns(new EventEmitter()), []];
   for (const request of [1, 2, 3]) admit({}, {}, () => started.push(request));
   for (const expected of [[1], [1, 2], [1, 2, 3], [1, 2, 3]]) {
     expect(started).toEqual(expected);
@@ -108,6 +109,18 @@ test('a burst of requests is started in order, one in each turn of the event loo
   }
   admit({}, {}, () => started.push(4));
   expect(started).toContain(4);
+});
+
+test('new connections go before waiting requests, but cannot hold them back for ever', async () => {
+  const [listener, started] = [new EventEmitter(), []];
+  const admit = takeTurns(listener);
+  let turn = 0;
+  for (let request = 0; request < 3; request++) admit({}, {}, () => started.push(turn));
+  while (turn++ < 30) {
+    listener.emit('connection');
+    await new Promise(setImmediate);
+  }
+  expect(started).toEqual([0, 9, 18]);
 });
 
 test('with no server set, the client says so', async () => {

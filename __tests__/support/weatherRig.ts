@@ -41,7 +41,7 @@ export function weatherRig({
     handset: fakeHandset(),
     network: fakeNetwork(),
     ownship: { store: createStore(() => ({ position: null, lastKnown: null })) },
-    activePoint: { store: createStore(() => ({ point: null })) },
+    wayAhead: createStore(() => ({ start: null, points: [], destination: null })),
     database: { store: createStore(() => ({ edition: null })), all: noDatabase },
     airports: { nearest: noDatabase },
     ...parts,

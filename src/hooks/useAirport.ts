@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { AirportDetails } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { InstalledPackage } from '@/models/packages';
+import { destinationAirport } from '@/services/route/wayAhead';
 import { useLoaded, type Loaded } from './useLoaded';
 import { useServices } from './useServices';
 
@@ -29,14 +30,14 @@ export function useFirstPosition(): LatLon | null {
 }
 
 /**
- * The airport named, else the active one, else the nearest public one. The choice is made once, so
+ * The airport named, else the destination, else the nearest public one. The choice is made once, so
  * a page does not change its subject while it is read. The value is null where there is none.
  */
 export function useAirportOrDefault(id: string | null = null): Loaded<AirportDetails | null> {
-  const { airports, activePoint } = useServices();
+  const { airports, wayAhead } = useServices();
   const edition = useDatabaseEdition();
-  const [active] = useState(() => activePoint.store.getState().point?.waypoint);
-  const named = id ?? (active?.kind === 'airport' ? active.ident : null);
+  const [destination] = useState(() => destinationAirport(wayAhead.getState()));
+  const named = id ?? destination;
   const position = useFirstPosition();
   const near = named ? null : position;
 

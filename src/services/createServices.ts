@@ -23,6 +23,8 @@ import { createPackageService } from './packages/packageService';
 import { createPlateLibrary } from './plateLibrary/plateLibrary';
 import { createPlateService } from './plates/plateService';
 import { createPressService } from './press/pressService';
+import { createRouteService } from './route/routeService';
+import { createWayAhead } from './route/wayAhead';
 import { guardKeyValues } from './saving/guardedKeyValues';
 import { createSearchService } from './search/searchService';
 import { createSettingsService } from './settings/settingsService';
@@ -68,6 +70,8 @@ export function createServices(ports: Ports) {
     .add('drawings', createDrawingService)
     .add('terrain', createTerrainService)
     .add('motion', createMotionService)
+    .add('route', createRouteService)
+    .add('wayAhead', createWayAhead)
     .add('flightWatch', createFlightWatch)
     .add('obstacles', createObstacleService)
     .add('plateLibrary', createPlateLibrary)

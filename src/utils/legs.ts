@@ -1,7 +1,8 @@
+import { EARTH_RADIUS_NM, RADIANS_PER_DEGREE } from '@/constants/units';
 import type { LatLon, MagneticDeg } from '@/models/geo';
 import type { DistanceUnit } from '@/models/settings';
 import { DASH, formatBearing, formatDistance, formatTimeEnRoute } from './format';
-import { distanceNm, initialBearing } from './geodesy';
+import { crossTrackNm, distanceNm, initialBearing } from './geodesy';
 import { toMagnetic } from './magnetic';
 
 // Closer than 30 ft, the direction from one place to the other is noise.
@@ -24,6 +25,27 @@ export function measureLeg(from: LatLon, to: LatLon, now: number): Leg {
 /** Each stop of a route with the one after it. */
 export function consecutivePairs<Stop>(stops: Stop[]): [from: Stop, to: Stop][] {
   return stops.slice(1).map((to, index) => [stops[index], to]);
+}
+
+export const isSamePlace = (place: LatLon, other: LatLon): boolean =>
+  distanceNm(place, other) < SAME_PLACE_NM;
+
+export const pathLengthNm = (path: LatLon[]): number =>
+  consecutivePairs(path).reduce((sum, [from, to]) => sum + distanceNm(from, to), 0);
+
+/** Along a leg, from abeam a place to its end. Negative past the end. */
+export function alongToGoNm(from: LatLon, to: LatLon, place: LatLon): number {
+  const angle = (initialBearing(to, from) - initialBearing(to, place)) * RADIANS_PER_DEGREE;
+  const arc = distanceNm(to, place) / EARTH_RADIUS_NM;
+  return EARTH_RADIUS_NM * Math.atan2(Math.sin(arc) * Math.cos(angle), Math.cos(arc));
+}
+
+/** From a place to the nearest part of a leg. */
+export function offLegNm(from: LatLon, to: LatLon, place: LatLon): number {
+  const toGoNm = alongToGoNm(from, to, place);
+  return toGoNm > 0 && toGoNm < distanceNm(from, to)
+    ? Math.abs(crossTrackNm(from, to, place))
+    : Math.min(distanceNm(from, place), distanceNm(to, place));
 }
 
 export interface LegTerms {

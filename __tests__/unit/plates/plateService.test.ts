@@ -56,7 +56,7 @@ function phoneWith(...plates) {
     ...ports,
     packages,
     ownship: createOwnshipService(ports),
-    activePoint: { store: createStore(() => ({ point: null })) },
+    wayAhead: createStore(() => ({ destination: null })),
     airports: {
       nearest: async (place) =>
         [SUS, STRIP].sort((a, b) => distanceNm(a, place) - distanceNm(b, place)),
@@ -142,9 +142,9 @@ describe('the open plate', () => {
   });
 
   test("gives way once to a new destination's list, and not to a missed approach fix", async () => {
-    const { plates, activePoint } = await withOpen(RNAV);
+    const { plates, wayAhead } = await withOpen(RNAV);
     function listedAfterSetting(kind, ident) {
-      activePoint.store.setState({ point: { waypoint: { kind, ident } } });
+      wayAhead.setState({ destination: { waypoint: { kind, ident } } });
       plates.enter();
       const { request } = plates.list.getState();
       plates.showList(null);

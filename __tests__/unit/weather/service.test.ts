@@ -180,7 +180,7 @@ describe('fetching', () => {
     rig.ownship.store.setState({ position: SEATTLE });
     await rig.wait(1);
     expect(rig.weather.tfrsAlong([SEATTLE, BOISE]).confirmedAt).toBeNull();
-    rig.activePoint.store.setState({ point: BOISE });
+    rig.wayAhead.setState({ points: [BOISE] });
     await rig.wait(1);
     expect(rig.weather.tfrsAlong([SEATTLE, BOISE])).toEqual({
       confirmedAt: expect.any(Number),

@@ -8,12 +8,14 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { LatLon } from '@/models/geo';
 import type { PositionSource } from '@/models/position';
+import { pointName } from '@/services/activePoint/pointName';
 import { editionsAt } from '@/services/packages/editions';
 import type { PackageEntry } from '@/services/packages/overview';
 import { judgeTfrs } from '@/services/readiness/judgeTfrs';
 import { checkReadiness, enRouteLayer } from '@/services/readiness/readiness';
 import { surveyPath, type Survey } from '@/services/readiness/surveyPath';
 import { hoursOf, startingPosition, type Trip, type Verdict } from '@/services/readiness/trip';
+import { pathAhead } from '@/services/route/wayAhead';
 import { useRoughPlace } from './useRoughPlace';
 
 const START_NAMES: Partial<Record<PositionSource, string>> = {
@@ -46,14 +48,16 @@ function useSurvey(trip: Trip): Survey | null {
 }
 
 export function useReadiness(entries: PackageEntry[], daysAhead: number): FlightCheck {
-  const { activePoint, ownship, weather } = useServices();
+  const { ownship, wayAhead, weather } = useServices();
   const now = useNow(MINUTE_MS);
   const layer = useSetting('layer');
   const source = useStore(ownship.store, (state) => startingPosition(state, now)?.source);
   const place = useRoughPlace();
   const from = source ? place : null;
-  const to = useStore(activePoint.store, ({ point }) => point);
-  const path = useMemo(() => (from ? (to ? [from, to] : [from]) : []), [from, to]);
+  const way = useStore(wayAhead);
+  const to = way.destination;
+  const first = way.start ?? from;
+  const path = useMemo(() => (first ? pathAhead(way, first) : []), [way, first]);
   const trip = useMemo(() => ({ path, layer, now, daysAhead }), [path, layer, now, daysAhead]);
   const survey = useSurvey(trip);
   const { database, charts, plates, terrain } = useMemo(
@@ -62,7 +66,7 @@ export function useReadiness(entries: PackageEntry[], daysAhead: number): Flight
   );
   const { tfrs } = useStore(weather.tfrStore);
   const tfrCheck = weather.tfrsAlong(path);
-  const start = (source && START_NAMES[source]) ?? 'Here';
+  const start = way.start ? pointName(way.start) : ((source && START_NAMES[source]) ?? 'Here');
 
   return {
     subject: to

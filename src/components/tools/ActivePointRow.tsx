@@ -51,7 +51,9 @@ export function ActivePointRow(): ReactNode {
           </Text>
         </View>
         <CourseIndicator
-          rightOfCourseNm={position && start && crossTrackNm(start, point, position)}
+          rightOfCourseNm={
+            position && start && crossTrackNm(start, course.leg?.to ?? point, position)
+          }
         />
       </Touchable>
       <Touchable

@@ -1,5 +1,10 @@
 import { FLYING_KT } from '@/constants/terrain';
-import { activeCourseSchema, type ActiveCourse, type ActivePoint } from '@/models/activePoint';
+import {
+  activeCourseSchema,
+  type ActiveCourse,
+  type ActivePoint,
+  type RouteLeg,
+} from '@/models/activePoint';
 import type { Ports } from '@/models/ports';
 import type { Position } from '@/models/position';
 import type { Readable } from '@/stores/readable';
@@ -16,6 +21,9 @@ export interface ActivePointService {
   set(point: ActivePoint | null): void;
   /** Runs the course to the same point from the present fix. */
   restartCourse(): void;
+  /** These two are for the route, which has its own Undo. */
+  followLeg(point: ActivePoint, leg: RouteLeg): void;
+  restore(course: ActiveCourse): void;
 }
 
 interface Needs extends Pick<Ports, 'keyValues' | 'clock'> {
@@ -50,18 +58,27 @@ export function createActivePointService({
     if (here.simulated !== origin?.simulated || usage.hasLapsed()) store.setState({ origin: here });
   });
 
+  const restore = (course: ActiveCourse): void => store.setState(course, true);
+
   return {
     store,
+    restore,
+    followLeg(point, leg) {
+      const before = store.getState();
+      const isSameLine = leg.choice === before.leg?.choice;
+      const origin = isSameLine ? before.origin : originAt(ownship.store.getState().fix);
+      restore({ point, origin, leg });
+    },
     restartCourse: () => store.setState({ origin: originAt(ownship.store.getState().fix) }),
     set(point) {
       const before = store.getState();
       if (!point && !before.point) return;
-      store.setState({ point, origin: point && originAt(ownship.store.getState().fix) });
+      restore({ point, origin: point && originAt(ownship.store.getState().fix) });
       toasts.show({
         message: point
           ? `Active point: ${point.label ?? formatLatLon(point)}`
           : 'Active point cleared',
-        action: { label: 'Undo', onPress: () => store.setState(before) },
+        action: { label: 'Undo', onPress: () => restore(before) },
       });
     },
   };

@@ -6,8 +6,11 @@ import { DASH, formatTimeEnRoute } from '@/utils/format';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
 
 /** Where the course is shown to start. A placed position stands in for as long as it is placed. */
-export function courseStart({ origin }: ActiveCourse, position: Position | null): LatLon | null {
-  return position?.source === 'manual' ? position : origin;
+export function courseStart(
+  { origin, leg }: ActiveCourse,
+  position: Position | null,
+): LatLon | null {
+  return leg?.from ?? (position?.source === 'manual' ? position : origin);
 }
 
 /** At the present ground speed, and a dash while the point is abeam or behind. */

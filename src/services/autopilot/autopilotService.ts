@@ -19,7 +19,7 @@ export interface AutopilotState {
 
 export interface AutopilotService {
   store: Readable<AutopilotState>;
-  /** Steers direct to the proposed point, from where the airplane is now. */
+  /** Steers direct to the proposed point, or along its leg and then the rest of the route. */
   acceptProposed(): void;
 }
 
@@ -47,6 +47,7 @@ export function createAutopilotService({
 }: Needs): AutopilotService {
   const store = createStore<AutopilotState>(() => IDLE);
   let legOrigin: LatLon | null = null;
+  let agreedChoice: number | undefined;
   let stopSending: Cancel | null = null;
 
   function send(): void {
@@ -57,13 +58,18 @@ export function createAutopilotService({
   }
 
   function followActivePoint(): void {
-    const { point, origin } = activePoint.store.getState();
+    const { point, origin, leg } = activePoint.store.getState();
     const { steeringTo } = store.getState();
-    if (!point || !stopSending) return store.setState(IDLE);
-    const realOrigin = origin?.simulated ? null : origin;
+    if (!point || !stopSending || leg?.isApproach) return store.setState(IDLE);
+    if (steeringTo && leg?.from && leg.choice === agreedChoice) {
+      legOrigin = leg.from;
+      return store.setState({ steeringTo: point, proposed: null });
+    }
+    const realOrigin = leg?.from ?? (origin?.simulated ? null : origin);
     // A course that was agreed to with no fix starts at the first one.
     const keepsOrigin = !legOrigin || !realOrigin || isAt(realOrigin, legOrigin);
-    const isAgreed = isAt(point, steeringTo) && keepsOrigin;
+    const isNewRoute = leg !== undefined && leg.choice !== agreedChoice;
+    const isAgreed = isAt(point, steeringTo) && keepsOrigin && !isNewRoute;
     if (isAgreed) legOrigin ??= realOrigin;
     store.setState({ proposed: isAgreed ? null : point });
   }
@@ -84,6 +90,7 @@ export function createAutopilotService({
       // The map then draws the line that will be flown.
       activePoint.restartCourse();
       legOrigin = null;
+      agreedChoice = activePoint.store.getState().leg?.choice;
       store.setState({ steeringTo: proposed });
       followActivePoint();
     },

@@ -8,7 +8,7 @@ import {
 } from '@/models/plateBookmarks';
 import type { Readable } from '@/stores/readable';
 import { createStoredStore } from '@/stores/storedStore';
-import type { ActivePointService } from '../activePoint/activePointService';
+import { destinationAirport, type WayAhead } from '../route/wayAhead';
 import { createDiagramOffer, type DiagramOffer, type OfferNeeds } from './diagramOffer';
 import { createPageViews, type PageViews } from './pageViews';
 import { createPlateHolder, type HeldPlate } from './plateHolder';
@@ -63,7 +63,7 @@ export interface PlateService {
 }
 
 interface Needs extends OfferNeeds, NoteNeeds {
-  activePoint: Pick<ActivePointService, 'store'>;
+  wayAhead: Readable<WayAhead>;
 }
 
 export function createPlateService(needs: Needs): PlateService {
@@ -74,10 +74,7 @@ export function createPlateService(needs: Needs): PlateService {
   opened.hold(arrangement.getState().open);
   onMap.hold(arrangement.getState().onMap);
 
-  function destination(): string | null {
-    const waypoint = needs.activePoint.store.getState().point?.waypoint;
-    return waypoint?.kind === 'airport' ? waypoint.ident : null;
-  }
+  const destination = (): string | null => destinationAirport(needs.wayAhead.getState());
   let knownDestination = destination();
 
   function showList(request: ListRequest | null): void {

@@ -1,18 +1,19 @@
 import type { Airport } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { Cancel } from '@/models/ports';
+import type { Readable } from '@/stores/readable';
 import { distanceNm } from '@/utils/geodesy';
 import { pointsAlong } from '@/utils/pointsAlong';
-import type { ActivePointService } from '../activePoint/activePointService';
 import type { AirportService } from '../airports/airportService';
 import type { DatabaseService } from '../database/databaseService';
 import type { OwnshipService } from '../ownship/ownshipService';
+import { pathAhead, type WayAhead } from '../route/wayAhead';
 
 export interface PrefetchNeeds {
-  activePoint: Pick<ActivePointService, 'store'>;
   airports: Pick<AirportService, 'nearest'>;
   database: Pick<DatabaseService, 'store'>;
   ownship: Pick<OwnshipService, 'store'>;
+  wayAhead: Readable<WayAhead>;
 }
 
 const REPLAN_NM = 10;
@@ -42,9 +43,9 @@ export async function airportsAlong(
   return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
 }
 
-/** Keeps wanting reports for where the airplane is and the way to the active point. */
+/** Keeps wanting reports for where the airplane is and the way ahead. */
 export function followFlight(
-  { activePoint, airports, database, ownship }: PrefetchNeeds,
+  { airports, database, ownship, wayAhead }: PrefetchNeeds,
   want: (route: LatLon[], airports: Airport[]) => Cancel,
 ): void {
   let planned: LatLon[] = [];
@@ -52,8 +53,7 @@ export function followFlight(
 
   async function replan(always: boolean): Promise<void> {
     const { position, lastKnown } = ownship.store.getState();
-    const ends = [position ?? lastKnown?.position, activePoint.store.getState().point];
-    const route = ends.flatMap((end): LatLon[] => (end ? [end] : []));
+    const route = pathAhead(wayAhead.getState(), position ?? lastKnown?.position ?? null);
     const isSame =
       route.length === planned.length &&
       route.every((end, index) => distanceNm(end, planned[index]) < REPLAN_NM);
@@ -67,7 +67,7 @@ export function followFlight(
   }
 
   ownship.store.subscribe(() => void replan(false));
-  activePoint.store.subscribe((state, before) => void replan(state.point !== before.point));
+  wayAhead.subscribe(() => void replan(true));
   database.store.subscribe(() => void replan(true));
   void replan(true);
 }

@@ -4,6 +4,7 @@ import { useDatabaseEdition, useFirstPosition } from '@/hooks/useAirport';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useServices } from '@/hooks/useServices';
 import type { AirportMark } from '@/models/plateBookmarks';
+import { destinationAirport } from '@/services/route/wayAhead';
 import { Chip } from '../../common/Chip';
 import { ChipRow } from '../../common/ChipRow';
 import type { IconName } from '../../common/Icon';
@@ -14,13 +15,11 @@ interface AirportChipsProps {
   onFind: () => void;
 }
 
-/** The active airport, the nearest and the recent ones, one tap apart. */
+/** The destination, the nearest and the recent ones, one tap apart. */
 export function AirportChips({ listed, onChoose, onFind }: AirportChipsProps): ReactNode {
-  const { plates, airports, activePoint } = useServices();
+  const { plates, airports, wayAhead } = useServices();
   const recent = useStore(plates.arrangement, (arrangement) => arrangement.recentAirports);
-  const active = useStore(activePoint.store, ({ point }) =>
-    point?.waypoint?.kind === 'airport' ? point.waypoint.ident : null,
-  );
+  const active = useStore(wayAhead, destinationAirport);
   const position = useFirstPosition();
   const edition = useDatabaseEdition();
   const lookup = useLoaded(

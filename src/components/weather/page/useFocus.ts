@@ -7,11 +7,12 @@ import { useCoarsePosition, useWanted } from '@/hooks/useWeather';
 import type { ActivePoint } from '@/models/activePoint';
 import type { Airport } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
+import { pathAhead } from '@/services/route/wayAhead';
 import { cellsAlong, WEATHER_GRID } from '@/services/weather/coarseAreas';
 import { mercator } from '@/utils/mercator';
 
 export interface NearbyAirports {
-  /** The active airport, or the station nearest to another kind of active point. */
+  /** The destination, or the station nearest to it if it is no airport. */
   atActive: Airport | null;
   nearest: Airport[];
 }
@@ -22,7 +23,7 @@ export interface Focus {
   here: LatLon;
   hereName: 'you' | 'your last position' | 'the map’s center';
   active: ActivePoint | null;
-  /** From here to the active point, if there is one. */
+  /** The way ahead, or only here. */
   route: LatLon[];
   airports: Loaded<NearbyAirports>;
 }
@@ -30,14 +31,15 @@ export interface Focus {
 const NEAREST_COUNT = 8;
 
 export function useFocus(): Focus {
-  const { activePoint, airports: directory, map, ownship } = useServices();
+  const { airports: directory, map, ownship, wayAhead } = useServices();
   const [mapCentre] = useState(() => mercator.toGround(map.view.getState().camera));
   const position = useCoarsePosition(0.5);
   const isLive = useStore(ownship.store, (state) => state.position !== null);
   const [openedAt] = useState(position ?? mapCentre);
   // The list is chosen once, so that it does not reorder while it is read.
   const anchor = useFirstPosition() ?? openedAt;
-  const active = useStore(activePoint.store, (state) => state.point);
+  const way = useStore(wayAhead);
+  const active = way.destination;
   const edition = useDatabaseEdition();
 
   const airports = useLoaded(
@@ -55,7 +57,7 @@ export function useFocus(): Focus {
     }, [directory, edition, anchor, active]),
   );
   const here = position ?? mapCentre;
-  const route = active ? [here, active] : [here];
+  const route = pathAhead(way, here);
   useWanted('stations', cellsAlong(WEATHER_GRID, route));
 
   return {

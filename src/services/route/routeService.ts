@@ -1,0 +1,192 @@
+import { createStore } from 'zustand/vanilla';
+import type { ActiveCourse } from '@/models/activePoint';
+import {
+  MAX_ROUTE_POINTS,
+  type LoadedApproach,
+  type Route,
+  type RoutePoint,
+} from '@/models/flightRoute';
+import type { Readable } from '@/stores/readable';
+import { isSamePlace } from '@/utils/legs';
+import { pointName } from '../activePoint/pointName';
+import type { ToastService } from '../toasts/toastService';
+import {
+  cheapestIndex,
+  isProcedurePoint,
+  progressAfterEdit,
+  rearranged,
+  reversed,
+  withApproach,
+  type Arrangement,
+} from './edits';
+import { createFollower, NO_ROUTE, type FollowerNeeds, type RouteState } from './follower';
+import { directTo, pickedLeg } from './progress';
+import { destinationOf, enRoutePoints, isApproachPoint, routeName } from './routePoints';
+
+/** Every change offers Undo in a toast. An index is that of a point, and of the leg that ends there. */
+export interface RouteService {
+  store: Readable<RouteState>;
+  history: Readable<{ steps: Step[] }>;
+  /** Replaces the route. In flight it is joined on the leg that the airplane is on. */
+  fly(route: Route, message?: string): void;
+  flyLeg(index: number): void;
+  goDirect(index: number): void;
+  /** After a direct-to elsewhere. */
+  resume(): void;
+  /** With no index, where it adds the least distance to what is still to fly. */
+  insert(point: RoutePoint, index?: number): void;
+  remove(index: number): void;
+  move(index: number, toIndex: number): void;
+  reverse(): void;
+  clear(): void;
+  undo(): void;
+  /**
+   * Puts the legs in place of the airport at the route's end, or of its approach. A route to
+   * anywhere else gives way to them. Call `flyLeg` or `goDirect` to start on them at once.
+   */
+  loadApproach(approach: LoadedApproach, legs: RoutePoint[]): void;
+  removeApproach(): void;
+}
+
+interface Step {
+  state: RouteState;
+  course: ActiveCourse;
+}
+
+interface Needs extends FollowerNeeds {
+  toasts: Pick<ToastService, 'show' | 'dismiss'>;
+}
+
+const UNDO_STEPS = 30;
+
+export function createRouteService(needs: Needs): RouteService {
+  const { activePoint, toasts } = needs;
+  const { store, choose, carryOn } = createFollower(needs);
+  const history = createStore<{ steps: Step[] }>(() => ({ steps: [] }));
+  let isChanging = false;
+
+  function quietly(work: () => void): void {
+    isChanging = true;
+    work();
+    isChanging = false;
+  }
+
+  // Undoing an older edit must not also call off a diversion that was begun since.
+  activePoint.store.subscribe(({ point, leg }, before) => {
+    if (!isChanging && !leg && point !== before.point) history.setState({ steps: [] });
+  });
+
+  function undo(): void {
+    const [step, ...steps] = history.getState().steps;
+    if (!step) return;
+    history.setState({ steps });
+    toasts.dismiss();
+    quietly(() => {
+      store.setState(step.state);
+      activePoint.restore(step.course);
+    });
+  }
+
+  function change(message: string, work: () => void): void {
+    const step = { state: store.getState(), course: activePoint.store.getState() };
+    history.setState(({ steps }) => ({ steps: [step, ...steps].slice(0, UNDO_STEPS) }));
+    quietly(work);
+    toasts.show({ message, action: { label: 'Undo', onPress: undo } });
+  }
+
+  const withRoute =
+    <Args extends unknown[]>(act: (route: Route, ...args: Args) => void) =>
+    (...args: Args): void => {
+      const { route } = store.getState();
+      if (route) act(route, ...args);
+    };
+
+  const clear = withRoute(() =>
+    change('Route cleared', () => {
+      const { isFollowed } = store.getState();
+      store.setState(NO_ROUTE);
+      if (isFollowed) activePoint.restore({ point: null, origin: null });
+    }),
+  );
+
+  function edit(route: Route, message: string, arrange: (order: Arrangement) => void): void {
+    const order: Arrangement = enRoutePoints(route).map((_, index) => index);
+    arrange(order);
+    if (order.length === 0) return clear();
+    if (order.length > MAX_ROUTE_POINTS) {
+      return toasts.show({ message: `A route holds at most ${MAX_ROUTE_POINTS} points` });
+    }
+    change(message, () => {
+      const before = store.getState();
+      const edited = rearranged(route, order);
+      const { progress, isSameLine } = progressAfterEdit(route, edited, order, before.progress);
+      if (!before.isFollowed) store.setState({ route: edited, progress });
+      else (isSameLine ? carryOn : choose)(edited, progress);
+    });
+  }
+
+  /** Changes what follows the en route points, and keeps to the present leg if it is one of them. */
+  function replaceEnd(route: Route): void {
+    const { progress, isFollowed } = store.getState();
+    const end = enRoutePoints(route).length - 1;
+    if (isFollowed && progress.next < end) carryOn(route, progress);
+    else choose(route, directTo(end));
+  }
+
+  return {
+    store,
+    history,
+    undo,
+    clear,
+    fly: (route, message = `Route: ${routeName(route)}`) => change(message, () => choose(route)),
+    flyLeg: withRoute((route, index) =>
+      change(`Flying the leg to ${pointName(route.points[index])}`, () =>
+        choose(route, pickedLeg(index)),
+      ),
+    ),
+    goDirect: withRoute((route, index) =>
+      change(`Direct to ${pointName(route.points[index])}`, () => choose(route, directTo(index))),
+    ),
+    resume: withRoute((route) =>
+      change('Route resumed', () => choose(route, { ...store.getState().progress, pick: null })),
+    ),
+    insert: withRoute((route, point, index) => {
+      const at =
+        index ?? cheapestIndex(enRoutePoints(route), point, store.getState().progress.next);
+      const after = enRoutePoints(route)[at - 1];
+      const place = after ? `after ${pointName(after)}` : 'at the start';
+      edit(route, `Added ${pointName(point)} ${place}`, (order) => order.splice(at, 0, point));
+    }),
+    remove: withRoute((route, index) =>
+      edit(route, `Removed ${pointName(enRoutePoints(route)[index])}`, (order) =>
+        order.splice(index, 1),
+      ),
+    ),
+    move: withRoute((route, index, toIndex) =>
+      edit(route, `Moved ${pointName(enRoutePoints(route)[index])}`, (order) =>
+        order.splice(toIndex, 0, ...order.splice(index, 1)),
+      ),
+    ),
+    reverse: withRoute((route) => {
+      const hasProcedures = route.points.some(
+        (point) => isProcedurePoint(point) || isApproachPoint(point),
+      );
+      const message = hasProcedures ? 'Route reversed, without its procedures' : 'Route reversed';
+      change(message, () => choose(reversed(route)));
+    }),
+    loadApproach(approach, legs) {
+      const { route } = store.getState();
+      const { airport } = approach;
+      const leadIn =
+        route && isSamePlace(destinationOf(route), airport)
+          ? route
+          : { text: airport.word, points: [airport], databaseId: null };
+      change(`${approach.name} loaded`, () => replaceEnd(withApproach(leadIn, approach, legs)));
+    },
+    removeApproach: withRoute((route) => {
+      if (!route.approach) return;
+      const bare = { text: route.text, points: enRoutePoints(route), databaseId: route.databaseId };
+      change(`${route.approach.name} removed`, () => replaceEnd(bare));
+    }),
+  };
+}

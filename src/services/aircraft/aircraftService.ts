@@ -1,4 +1,4 @@
-import { aircraftSchema, type Aircraft } from '@/models/aircraft';
+import { aircraftSchema, NO_AIRCRAFT, type Aircraft } from '@/models/aircraft';
 import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { createStoredStore } from '@/stores/storedStore';
@@ -12,6 +12,6 @@ export interface AircraftService {
 const FORMAT = { key: 'aircraft', version: 1, schema: aircraftSchema };
 
 export function createAircraftService({ keyValues }: Pick<Ports, 'keyValues'>): AircraftService {
-  const store = createStoredStore(keyValues, FORMAT, { identity: null });
+  const store = createStoredStore(keyValues, FORMAT, NO_AIRCRAFT);
   return { store, change: (changes) => store.setState(changes) };
 }

@@ -28,5 +28,5 @@ export function Dock({ nearestOnly }: { nearestOnly?: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  whole: { flexDirection: 'row', alignSelf: 'flex-start', gap: 6, paddingHorizontal: 10 },
+  whole: { flexDirection: 'row', alignSelf: 'flex-start', paddingHorizontal: 6 },
 });

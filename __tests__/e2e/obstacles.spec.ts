@@ -102,7 +102,7 @@ test('acceptance 5: at 3,000 ft, of towers at 2,900 and 2,700 ft only the first 
 
   await test.step('well below a tower’s top there is no symbol, but a caution', async () => {
     await app.set(flying({ altitudeFt: 1500, groundSpeedKt: 120, trackDeg: 20 }));
-    await expect(app.text('Obstacle ahead, 2.1 nm, top 549 ft above you')).toBeVisible();
+    await expect(app.text("Obstacle 12 o'clock, 2.1 nm, top 549 ft above you")).toBeVisible();
     await expectTowers(app, []);
   });
 

@@ -15,3 +15,6 @@ export function wrap180(degrees: number): number {
 export function trueDeg(degrees: number): TrueDeg {
   return (degrees >= 0 && degrees < 360 ? degrees : wrap360(degrees)) as TrueDeg;
 }
+
+/** 1 to 12, for a direction given in degrees right of the nose. */
+export const clockHour = (offNoseDeg: number): number => Math.round(wrap360(offNoseDeg) / 30) || 12;

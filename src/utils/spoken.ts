@@ -1,10 +1,9 @@
-import { METRES_PER_NM, METRES_PER_SM } from '@/constants/units';
 import type { DistanceUnit } from '@/models/settings';
-import { formatCount } from './format';
+import { formatCount, nmToUnit } from './format';
 
 /** As a controller says it: whole miles, or half of one. */
 export function spokenDistance(distanceNm: number, unit: DistanceUnit): string {
-  const miles = unit === 'sm' ? (distanceNm * METRES_PER_NM) / METRES_PER_SM : distanceNm;
+  const miles = nmToUnit(distanceNm, unit);
   if (miles < 0.4) return 'less than half a mile';
   return miles < 0.75 ? 'half a mile' : formatCount(Math.round(miles), 'mile');
 }

@@ -59,6 +59,7 @@ describe('height above ground', () => {
     phone.clock.advance(6000);
     expect(phone.terrain.store.getState()).toEqual({
       aboveGroundFt: null,
+      ahead: null,
       clearance: 'noAltitude',
     });
   });

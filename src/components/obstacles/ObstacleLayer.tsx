@@ -15,7 +15,7 @@ import { obstacleLabels } from './obstacleLabels';
 const MARGIN_PT = 2 * VIEW_STEP_PT;
 
 export function ObstacleLayer(): null {
-  const { obstacles } = useServices();
+  const { alerts, obstacles } = useServices();
   const { surface } = useSurface();
   const { isNight } = useTheme();
   const font = useLabelFont();
@@ -25,7 +25,7 @@ export function ObstacleLayer(): null {
       (show) => {
         let shown: { marked: Obstacle[]; ahead?: Obstacle } = { marked: [] };
         function refresh(view: Viewport, hasMoved: boolean): void {
-          const ahead = obstacles.store.getState().ahead?.obstacle;
+          const ahead = alerts.store.getState().alerts.find(({ tower }) => tower)?.tower;
           const marked = obstacles.markedWithin(visibleBounds(view, MARGIN_PT));
           if (!hasMoved && ahead === shown.ahead && shallow(marked, shown.marked)) return;
           shown = { marked, ahead };
@@ -34,11 +34,13 @@ export function ObstacleLayer(): null {
         }
         const stops = [
           watchView(surface, (view) => refresh(view, true)),
-          obstacles.store.subscribe(() => refresh(surface.viewStore.getState().view, false)),
+          ...[alerts, obstacles].map(({ store }) =>
+            store.subscribe(() => refresh(surface.viewStore.getState().view, false)),
+          ),
         ];
         return () => stops.forEach((stop) => stop());
       },
-      [obstacles, surface, font, isNight],
+      [alerts, obstacles, surface, font, isNight],
     ),
   );
   return null;

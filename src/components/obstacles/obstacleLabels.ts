@@ -1,5 +1,5 @@
 import { Skia, type SkFont } from '@shopify/react-native-skia';
-import { obstacleInk } from '@/constants/chartInks';
+import { ink, obstacleInk } from '@/constants/chartInks';
 import { TOWER_OUTLINE } from '@/constants/symbols';
 import type { Obstacle } from '@/models/obstacles';
 import { growBox } from '@/utils/boxes';
@@ -39,6 +39,23 @@ const towerArt = (feet: number[], size: number, isNight: boolean): Art => ({
   },
 });
 
+const [DISC, DISC_EDGE, DISC_HALO] = [
+  fillPaint(ink.caution),
+  strokePaint(ink.dark, 1.5),
+  strokePaint(ink.light, 4.5),
+];
+const ON_DISC = fillPaint(ink.dark);
+
+/** On a disc of the caution's own amber. Red is kept for a top within 200 ft of the airplane. */
+const namedTowerArt = (isMarked: boolean): Art => ({
+  key: `named tower ${isMarked}`,
+  box: { x: -18, y: -25, width: 36, height: 36 },
+  draw(canvas) {
+    for (const paint of [DISC_HALO, DISC, DISC_EDGE]) canvas.drawCircle(0, -7, 15, paint);
+    for (const paint of isMarked ? BY_DAY : [ON_DISC]) canvas.drawPath(TOWER, paint);
+  },
+});
+
 interface TowerSetting {
   font: SkFont | null;
   isNight: boolean;
@@ -57,23 +74,24 @@ export function obstacleLabels(
   const groupSymbol = towerArt(IN_A_GROUP, size, isNight);
   const room = growBox(symbol.box, gapPt);
 
-  return obstacles.map((obstacle) => {
+  const drawn = ahead ? [ahead, ...obstacles.filter((other) => other !== ahead)] : obstacles;
+
+  return drawn.map((obstacle) => {
     const { lat, lon, mslFt, aglFt } = obstacle;
     const isVital = obstacle === ahead;
+    const named = isVital && namedTowerArt(obstacles.includes(obstacle));
     const text =
       font && (hasHeights || isVital)
         ? letteringArt(font, [`${mslFt}`, `(${aglFt})`], plainInks(isNight))
         : undefined;
     return {
       id: `obstacle ${lat} ${lon}`,
-      priority: 'obstacle',
+      priority: named ? 'threat' : 'obstacle',
       at: mercator.toPlane(obstacle),
       isVital,
-      symbol,
-      groupSymbol,
-      room,
+      ...(named ? { symbol: named } : { symbol, groupSymbol, room }),
       text,
-      spots: text && spotsBeside(symbol.box, text),
+      spots: text && spotsBeside((named || symbol).box, text),
     };
   });
 }

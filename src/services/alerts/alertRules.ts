@@ -1,19 +1,25 @@
 import type { AlertRule } from './rule';
 import { autopilotRule } from './rules/autopilot';
 import { clockRule } from './rules/clock';
+import { destinationWeatherRule } from './rules/destinationWeather';
 import { deviceRule } from './rules/device';
 import { obstacleRule } from './rules/obstacle';
 import { permissionRule } from './rules/permission';
 import { positionRule } from './rules/position';
+import { terrainRule } from './rules/terrain';
+import { tfrRule } from './rules/tfr';
 import { trafficRule } from './rules/traffic';
 
 /** Of two alerts at one level, that of the earlier rule comes first. */
 const RULES = [
+  terrainRule,
   trafficRule,
   obstacleRule,
   autopilotRule,
+  tfrRule,
   positionRule,
   deviceRule,
+  destinationWeatherRule,
   permissionRule,
   clockRule,
 ] as const;

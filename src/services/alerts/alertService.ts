@@ -1,21 +1,23 @@
 import EventEmitter from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '@/constants/units';
-import type { Cancel, Ports } from '@/models/ports';
+import type { Cancel } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { createClimbMeter } from '@/utils/climbMeter';
 import type { MotionService } from '../motion/motionService';
-import type { OwnshipService } from '../ownship/ownshipService';
 import type { SettingsService } from '../settings/settingsService';
 import { createEpisodes, type Episodes } from './episodes';
+import { watchNearbyStrips, type StripNeeds } from './nearbyStrips';
 import {
   URGENCY,
   type Alert,
   type AlertRule,
   type AlertSwitch,
+  type Flight,
   type Hazard,
   type Situation,
 } from './rule';
+import { runwayLeg } from './runwayLeg';
 
 const REARMS_AFTER_MS = 30 * SECOND_MS;
 
@@ -29,10 +31,9 @@ export interface AlertService {
   onNews(listener: (news: Alert[]) => void): Cancel;
 }
 
-interface Needs extends Pick<Ports, 'clock'> {
+interface Needs extends StripNeeds {
   alertRules: AlertRule[];
   motion: MotionService;
-  ownship: Pick<OwnshipService, 'store'>;
   settings: Pick<SettingsService, 'store'>;
 }
 
@@ -50,12 +51,13 @@ export function createAlertService(needs: Needs): AlertService {
     return { rule, episodes: createEpisodes(rule.rearmsAfterMs ?? REARMS_AFTER_MS), alerts: [] };
   });
   const measureClimb = createClimbMeter();
-  let climbFpm = 0;
+  const nearby = watchNearbyStrips(needs);
+  let live: Flight | null = null;
+  let reviewedAt = 0;
 
   function situation(): Situation {
-    const { fix } = ownship.store.getState();
     const isAirborne = motion.store.getState().phase === 'airborne';
-    const flight = fix && isAirborne ? { ...fix, climbFpm } : null;
+    const flight = isAirborne ? live : null;
     return { flight, isAirborne, now: clock.now(), unit: settings.store.getState().distanceUnit };
   }
 
@@ -94,16 +96,24 @@ export function createAlertService(needs: Needs): AlertService {
     if (news.length > 0) events.emit('news', news);
   }
 
-  const reviewAll = (): void => review(watches);
+  function reviewAll(): void {
+    reviewedAt = clock.monotonic();
+    review(watches);
+  }
 
   ownship.store.subscribe(({ fix, origin }, before) => {
     if (fix !== before.fix) {
-      climbFpm = measureClimb(String(origin), fix?.altitudeFtMsl ?? null, clock.monotonic());
+      const climbFpm = measureClimb(String(origin), fix?.altitudeFtMsl ?? null, clock.monotonic());
+      const { strips, nearestFieldFt } = nearby();
+      live = fix && { ...fix, climbFpm, nearestFieldFt, leg: runwayLeg(strips, fix, climbFpm) };
     }
     reviewAll();
   });
   settings.store.subscribe(reviewAll);
-  clock.every(SECOND_MS, reviewAll);
+  clock.every(
+    SECOND_MS,
+    () => void (clock.monotonic() - reviewedAt > SECOND_MS && review(watches)),
+  );
   for (const watch of watches) {
     watch.rule.watches?.forEach((watched) => watched.subscribe(() => review([watch])));
   }

@@ -6,12 +6,13 @@ interface Episode {
   /** The worst that the pilot has been told of. */
   told: Gravity;
   acknowledged: Gravity | null;
-  goneAt: number | null;
+  /** Since when it has been gone, or less than what was told. */
+  easedAt: number | null;
 }
 
 /** What the pilot knows of one rule's hazards, kept until each has been left behind. */
 export interface Episodes {
-  /** Gives the hazards that are news: new, or worse than they have been. */
+  /** Gives the hazards that are news: new, or worse than they have lately been. */
   follow(hazards: Hazard[], now: number): Hazard[];
   acknowledge(hazard: Hazard): void;
   isAcknowledged(hazard: Hazard): boolean;
@@ -25,14 +26,18 @@ export function createEpisodes(rearmsAfterMs: number): Episodes {
   return {
     follow(hazards, now) {
       episodes.forEach((episode, id) => {
-        const isPresent = hazards.some((hazard) => hazard.id === id);
-        episode.goneAt = isPresent ? null : (episode.goneAt ?? now);
-        if (episode.goneAt !== null && now - episode.goneAt >= rearmsAfterMs) episodes.delete(id);
+        const present = hazards.find((hazard) => hazard.id === id);
+        const hasEased = !present || isWorse(episode.told, present);
+        episode.easedAt = hasEased ? (episode.easedAt ?? now) : null;
+        if (episode.easedAt === null || now - episode.easedAt < rearmsAfterMs) return;
+        if (!present) return void episodes.delete(id);
+        const acknowledged = episode.acknowledged && present;
+        episodes.set(id, { told: present, acknowledged, easedAt: null });
       });
       return hazards.filter((hazard) => {
         const episode = episodes.get(hazard.id);
         if (episode && !isWorse(hazard, episode.told)) return false;
-        episodes.set(hazard.id, { told: hazard, acknowledged: null, goneAt: null });
+        episodes.set(hazard.id, { told: hazard, acknowledged: null, easedAt: null });
         return true;
       });
     },

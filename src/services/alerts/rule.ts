@@ -1,7 +1,9 @@
+import type { Obstacle } from '@/models/obstacles';
 import type { Position } from '@/models/position';
 import type { Pages } from '@/models/routes';
 import type { DistanceUnit, SwitchSetting } from '@/models/settings';
 import type { MapCardRef, MapFocus } from '../map/mapService';
+import type { RunwayLeg } from './runwayLeg';
 
 /** A notice shows on the map alone. A caution (amber) and a warning (red) show on every screen. */
 export type AlertLevel = 'notice' | 'caution' | 'warning';
@@ -23,6 +25,8 @@ export interface Hazard {
   spoken?: string;
   leadsTo?: AlertLead;
   action?: { label: string; onPress: () => void };
+  /** The map rings it. */
+  tower?: Obstacle;
   /** Acknowledging it stops the voice, but leaves it on the screen. */
   staysInSight?: boolean;
 }
@@ -30,6 +34,10 @@ export interface Hazard {
 /** The live fix of an airplane in the air. */
 export interface Flight extends Position {
   climbFpm: number;
+  /** Null unless it is taking off or landing in the ordinary way. */
+  leg: RunwayLeg | null;
+  /** The elevation of the nearest field, if one is within a few miles. */
+  nearestFieldFt: number | null;
 }
 
 export interface Situation {

@@ -10,6 +10,8 @@ const LONGEST_SPEECH_MS = 10_000;
 export interface AlertVoice {
   /** Whether the phone failed to say the last thing that it was asked to. */
   store: Readable<{ failing: boolean }>;
+  /** Stops an alert's words, and leaves it on the screen. */
+  silence(key: string): void;
   /** Gives way to any real alert. */
   saySample(words: string): void;
 }
@@ -53,7 +55,8 @@ export function createAlertVoice({ alerts, clock, handset, speech }: Needs): Ale
     if (!next?.spoken || (speaking && URGENCY[next.level] <= speaking.urgency)) return;
     // What is cut off is said again afterwards.
     if (speaking?.key) waiting.add(speaking.key);
-    waiting.delete(next.key);
+    // Two areas of one TFR would otherwise be called out in the same words twice.
+    for (const { key, spoken } of unheeded) if (spoken === next.spoken) waiting.delete(key);
     say(next.spoken, next.key, URGENCY[next.level]);
   }
 
@@ -71,6 +74,11 @@ export function createAlertVoice({ alerts, clock, handset, speech }: Needs): Ale
 
   return {
     store,
+    silence(key) {
+      waiting.delete(key);
+      if (speaking?.key === key) hush();
+      sayNext();
+    },
     saySample: (words) => void (speaking?.key || say(words, null, 0)),
   };
 }

@@ -2,23 +2,23 @@ import { createStore } from 'zustand/vanilla';
 import type { Bounds } from '@/models/geo';
 import type { Obstacle } from '@/models/obstacles';
 import type { Readable } from '@/stores/readable';
-import { boundsAround, boundsContain } from '@/utils/bounds';
+import { boundsContain } from '@/utils/bounds';
 import { groupBy } from '@/utils/groupBy';
 import { latitudeBand } from '@/utils/spatialIndex';
 import type { DatabaseService } from '../database/databaseService';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { SettingsService } from '../settings/settingsService';
-import { cautionReachNm, isMarked, obstacleAhead, type ObstacleAhead } from './rules';
+import { isMarked } from './rules';
 
 export interface ObstacleState {
   status: 'noDatabase' | 'loading' | 'ready' | 'unavailable';
   /** The altitude that obstacles are marked for. Null while none are. */
   markingFt: number | null;
-  ahead: ObstacleAhead | null;
 }
 
 export interface ObstacleService {
   store: Readable<ObstacleState>;
+  within(bounds: Bounds, wanted: (obstacle: Obstacle) => boolean): Obstacle[];
   /** What the map marks now, the highest first. */
   markedWithin(bounds: Bounds): Obstacle[];
 }
@@ -33,7 +33,6 @@ export function createObstacleService({ database, ownship, settings }: Needs): O
   const store = createStore<ObstacleState>(() => ({
     status: 'noDatabase',
     markingFt: null,
-    ahead: null,
   }));
   let byBand = new Map<number, Obstacle[]>();
 
@@ -41,7 +40,7 @@ export function createObstacleService({ database, ownship, settings }: Needs): O
     const found: Obstacle[] = [];
     for (let band = latitudeBand(bounds.south); band <= latitudeBand(bounds.north); band++) {
       for (const obstacle of byBand.get(band) ?? []) {
-        if (wanted(obstacle) && boundsContain(bounds, obstacle)) found.push(obstacle);
+        if (boundsContain(bounds, obstacle) && wanted(obstacle)) found.push(obstacle);
       }
     }
     return found;
@@ -49,14 +48,11 @@ export function createObstacleService({ database, ownship, settings }: Needs): O
 
   function review(status = store.getState().status): void {
     const { fix } = ownship.store.getState();
-    const { showObstacles, obstacleCaution } = settings.store.getState();
+    const { showObstacles } = settings.store.getState();
     const markingFt = showObstacles ? (fix?.altitudeFtMsl ?? null) : null;
-    const nearby =
-      fix && obstacleCaution ? within(boundsAround(fix, cautionReachNm(fix)), () => true) : [];
-    const ahead = fix && obstacleAhead(nearby, fix);
     const before = store.getState();
-    if (status !== before.status || markingFt !== before.markingFt || ahead !== before.ahead) {
-      store.setState({ status, markingFt, ahead });
+    if (status !== before.status || markingFt !== before.markingFt) {
+      store.setState({ status, markingFt });
     }
   }
 
@@ -77,6 +73,7 @@ export function createObstacleService({ database, ownship, settings }: Needs): O
 
   return {
     store,
+    within,
     markedWithin(bounds) {
       const { markingFt } = store.getState();
       if (markingFt === null) return [];

@@ -2,14 +2,16 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { LatLon } from '@/models/geo';
 import type { Ports } from '@/models/ports';
+import type { Position } from '@/models/position';
 import type { Readable } from '@/stores/readable';
-import { isWhollyKnown } from '@/utils/heightPixel';
+import { isWhollyKnown, UNCOVERED } from '@/utils/heightPixel';
 import { mercator } from '@/utils/mercator';
 import type { ChartService } from '../charts/chartService';
 import { toSheets, type Sheet } from '../charts/sheets';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { PackageService } from '../packages/packageService';
 import { clearanceFor, type Clearance } from './clearance';
+import { FIRST_MINUTE, trackPoints, type GroundAhead } from './groundAhead';
 import { createHeightReader } from './heightReader';
 import { highestFeet, profileOf, traverse, type GroundProfile } from './profile';
 
@@ -18,6 +20,8 @@ export interface TerrainState {
   aboveGroundFt: number | null;
   /** Keeps its identity until a colour on the map would change. */
   clearance: Clearance;
+  /** Along the track of the live fix. Null unless it is flying at a known altitude. */
+  ahead: GroundAhead | null;
 }
 
 export interface TerrainService {
@@ -33,7 +37,11 @@ interface Needs extends Pick<Ports, 'images'> {
 }
 
 export function createTerrainService({ packages, charts, images, ownship }: Needs): TerrainService {
-  const store = createStore<TerrainState>(() => ({ aboveGroundFt: null, clearance: 'noAltitude' }));
+  const store = createStore<TerrainState>(() => ({
+    aboveGroundFt: null,
+    clearance: 'noAltitude',
+    ahead: null,
+  }));
   const readHeights = createHeightReader(charts, images, packages.reportDamage);
   const installed = (): Sheet[] =>
     toSheets(packages.inUse.getState().packages.filter(({ kind }) => kind === 'terrain'));
@@ -46,17 +54,26 @@ export function createTerrainService({ packages, charts, images, ownship }: Need
     return isWhollyKnown(pixel) ? highestFeet(pixel) : null;
   }
 
+  async function groundAhead(fix: Position): Promise<GroundAhead> {
+    const { points, zoom } = trackPoints(fix);
+    const pixels = await readHeights(sheets, points, zoom).catch(() => points.map(() => UNCOVERED));
+    const isKnown = pixels.slice(0, FIRST_MINUTE).every(isWhollyKnown);
+    return { from: fix, elevationsFt: pixels.map(highestFeet), isKnown };
+  }
+
   async function followFix(): Promise<void> {
     const turn = ++asked;
     const { fix } = ownship.store.getState();
     const altitudeFt = fix?.altitudeFtMsl ?? null;
     // Ground that cannot be read is unknown, and shows as a dash.
     const groundFt = fix && altitudeFt !== null ? await elevationFt(fix).catch(() => null) : null;
-    if (turn < answered) return;
-    answered = turn;
     const aboveGroundFt = altitudeFt === null || groundFt === null ? null : altitudeFt - groundFt;
     const clearance = clearanceFor(fix, aboveGroundFt);
+    const ahead = fix && typeof clearance !== 'string' ? await groundAhead(fix) : null;
+    if (turn < answered) return;
+    answered = turn;
     store.setState((before) => ({
+      ahead,
       aboveGroundFt,
       clearance: shallow(clearance, before.clearance) ? before.clearance : clearance,
     }));

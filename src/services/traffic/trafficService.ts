@@ -5,7 +5,7 @@ import type { Ports } from '@/models/ports';
 import type { Position } from '@/models/position';
 import type { OwnReport, Target, Threat, Traffic } from '@/models/traffic';
 import type { Readable } from '@/stores/readable';
-import { wrap360 } from '@/utils/angles';
+import { clockHour } from '@/utils/angles';
 import { createClimbMeter } from '@/utils/climbMeter';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
 import type { AircraftService } from '../aircraft/aircraftService';
@@ -47,9 +47,9 @@ function targetId({ source, address }: Traffic): string {
   return source === 'adsb' || source === 'tisb' ? address : `${source}:${address}`;
 }
 
-function clockHour(fix: Position | null, report: Traffic): number | null {
+function hourOf(fix: Position | null, report: Traffic): number | null {
   if (!fix || fix.trackDeg === null) return null;
-  return Math.round(wrap360(initialBearing(fix, report) - fix.trackDeg) / 30) || 12;
+  return clockHour(initialBearing(fix, report) - fix.trackDeg);
 }
 
 const byUrgency = (a: Target, b: Target): number =>
@@ -86,7 +86,7 @@ export function createTrafficService({ aircraft, clock, ownship }: Needs): Traff
       id,
       report,
       distanceNm: nm,
-      clockHour: clockHour(own.fix, report),
+      clockHour: hourOf(own.fix, report),
       height: relativeHeight(report, own),
       threat: track.threat,
       ageMs,

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { Runway } from '@/models/airports';
-import { initialBearing } from '../geodesy';
+import { runwayHeading } from '../runwayHeading';
 
 export interface RunwayWind {
   endId: string;
@@ -23,12 +23,8 @@ export function runwayWinds(
   return runways.flatMap(({ ends }) =>
     ends.flatMap(({ id, surveyed }, index) => {
       const farEnd = ends[1 - index]?.surveyed;
-      const number = /^(\d\d?)[A-Z]?$/.exec(id)?.[1];
-      const trueHeading =
-        surveyed && farEnd
-          ? initialBearing(surveyed, farEnd)
-          : Number(number) * 10 + variationEastDeg;
-      if (Number.isNaN(trueHeading)) return [];
+      const trueHeading = runwayHeading(ends, index, variationEastDeg);
+      if (trueHeading === null) return [];
       const angle = (wind.fromDeg - trueHeading) * RADIANS_PER_DEGREE;
       return {
         endId: id,

@@ -21,10 +21,11 @@ export function positionRule({ internalGps, ownship }: Needs): AlertRule {
         {
           id: 'none',
           level: lastKnown ? 'caution' : 'notice',
+          severity: Number(isAirborne),
           message: unavailable ? 'No position: the phone’s location is switched off' : silence,
           spoken: isAirborne ? 'GPS position lost' : undefined,
           leadsTo: { page: 'GpsStatus' },
-          staysInSight: true,
+          staysInSight: isAirborne || !lastKnown,
         },
       ];
     },

@@ -24,7 +24,11 @@ export function trafficRule({ traffic }: { traffic: Pick<TrafficService, 'store'
           id: target.id,
           level: target.threat === 'danger' ? 'warning' : 'caution',
           message: `Traffic ${whereToLook(target, unit)}`,
-          spoken: trafficCall(target, unit),
+          // Everyone in a pattern is within the caution's reach of everyone else.
+          spoken:
+            flight.leg?.name === 'pattern' && target.threat !== 'danger'
+              ? undefined
+              : trafficCall(target, unit),
           leadsTo: { focus: { place: target.report, withAirplane: true } },
         }));
     },

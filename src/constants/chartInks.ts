@@ -18,6 +18,16 @@ export const ink = {
   caution: '#FF9F0A',
 } as const;
 
+/** Each reads over `ink.dark`, as a line's casing or a label's pill. The last three are AIRMETs. */
+export const advisoryInk = {
+  convective: '#FF7A2F',
+  sigmet: '#FFD60A',
+  cwa: '#FF8FB3',
+  cloud: '#AE96FF',
+  wind: '#D9B277',
+  ice: '#4DC9F6',
+} as const;
+
 export const ownshipDiscInk = {
   day: {
     clearing: 'rgba(255,255,255,0.6)',

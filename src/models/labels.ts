@@ -10,6 +10,7 @@ export const LABEL_PRIORITIES = [
   'station',
   'obstacle',
   'ring',
+  'outline',
   'callsign',
   'place',
 ] as const;

@@ -90,6 +90,12 @@ export const notamSchema = z.object({
 });
 export type Notam = z.infer<typeof notamSchema>;
 
+/** A place round which a TFR applies during its events. */
+export interface Stadium extends LatLon {
+  id: string;
+  name: string;
+}
+
 /** How and when a text arrived. */
 export interface Receipt {
   source: ReportSource;

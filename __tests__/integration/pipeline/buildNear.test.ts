@@ -72,6 +72,7 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
     expect(first.failures.map(({ name }) => name)).toEqual([
       'OurAirports',
       'Airspace',
+      'Stadiums',
       'Sectional Kansas City',
       'TAC St. Louis',
       'IFR Low L-16',

@@ -107,6 +107,13 @@ async function wholeLayer(upstream: Upstream, layer: string): Promise<string> {
   return `{"type":"FeatureCollection","features":[${[...rows.values()].join()}]}`;
 }
 
+/** It follows no cycle, and so has no pending layer. */
+export function fetchStadiums(sources: SourceCache, edition: Edition): Promise<string> {
+  return sources.assemble(`${SERVICES}/Stadiums/Stadiums.geojson`, edition, (upstream) =>
+    wholeLayer(upstream, 'Stadiums'),
+  );
+}
+
 /** A folder with the whole of each of the FAA's layers, as they are in that edition. */
 export async function fetchLayers(
   sources: SourceCache,

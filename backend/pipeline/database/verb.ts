@@ -8,9 +8,11 @@ export const databaseVerb: Verb = (program) => {
     .command('database')
     .description('Builds the aviation database: airports, navaids, fixes, obstacles and airspace')
     .requiredOption('--nasr <zip or folder>', "the FAA's NASR tables as CSV, plain or gzipped");
-  for (const { source } of PARTS) {
-    if (source) command.option(`--${source.option} <path>`, source.help);
-  }
+  // Two parts may read one source.
+  const options = new Map(
+    PARTS.flatMap(({ source }) => (source ? [[source.option, source.help]] : [])),
+  );
+  for (const [option, help] of options) command.option(`--${option} <path>`, help);
   command
     .requiredOption('--out <dir>', 'the packages folder')
     .action(async (sources: DatabaseSources) => {

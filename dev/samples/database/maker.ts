@@ -6,6 +6,7 @@ import { SAMPLE_OBSTACLES } from '../obstacles/sampleObstacles';
 import type { SampleMaker } from '../sampleMaker';
 import { sampleAirspaceTables } from './airspace';
 import { readSquawkAirports, squawkTables } from './squawkTables';
+import { SAMPLE_STADIUMS } from './stadiums';
 import { SAMPLE_WAYPOINTS } from './waypoints';
 
 export async function publishSampleDatabase(
@@ -20,7 +21,7 @@ export async function publishSampleDatabase(
   return publishDatabase(folder, {
     ...essentials,
     waypoints: SAMPLE_WAYPOINTS,
-    tables: { obstacles: SAMPLE_OBSTACLES, ...airspace },
+    tables: { obstacles: SAMPLE_OBSTACLES, stadiums: SAMPLE_STADIUMS, ...airspace },
     credit: 'Sample, from FAA data',
   });
 }

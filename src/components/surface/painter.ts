@@ -10,6 +10,8 @@ export const PAINT_ORDER = [
   'clearing',
   'terrain',
   'plate',
+  'advisories',
+  'stadiums',
   'tfrs',
   'rings',
   'ink',

@@ -18,7 +18,7 @@ CREATE INDEX airspaceByPlace ON airspace (west, east, south, north, kind);
 CREATE TABLE airspaceLayers (layer TEXT PRIMARY KEY) WITHOUT ROWID;`,
   source: {
     option: 'airspace',
-    help: "a folder of the FAA's class, special-use and boundary airspace as GeoJSON",
+    help: "a folder of the FAA's class, special-use and boundary airspace, and stadiums, as GeoJSON",
     fetch: fetchLayers,
   },
   // October 2026.

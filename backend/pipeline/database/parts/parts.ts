@@ -2,5 +2,6 @@ import { airspacePart } from './airspace';
 import { obstaclesPart } from './obstacles';
 import { ourAirportsPart } from './ourAirports';
 import type { DatabasePart } from './part';
+import { stadiumsPart } from './stadiums';
 
-export const PARTS: DatabasePart[] = [obstaclesPart, ourAirportsPart, airspacePart];
+export const PARTS: DatabasePart[] = [obstaclesPart, ourAirportsPart, airspacePart, stadiumsPart];

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertsBesideContext } from '@/components/common/AlertSlot';
 import { CrashGuard } from '@/components/common/CrashGuard';
 import { StateView } from '@/components/common/StateView';
 import { Through } from '@/components/common/Through';
@@ -36,7 +37,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
   const coversMap = usePanelLayout().form !== 'large';
   return (
     <ScreenGuard>
-      {children}
+      <AlertsBesideContext value={!coversMap}>{children}</AlertsBesideContext>
       <Through style={[styles.toast, { bottom: bottom + space.lg }]}>
         {coversMap && <ToastView />}
       </Through>

@@ -11,7 +11,7 @@ import { TONES } from './tones';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
-  tone: 'caution' | 'danger';
+  tone: 'neutral' | 'caution' | 'danger';
   message: string;
   actions?: { label: string; spokenLabel?: string; onPress: () => void }[];
   onPress?: () => void;
@@ -37,7 +37,11 @@ export function BannerView(props: BannerProps): ReactNode {
       {...useControlBox()}
     >
       <Body style={styles.body} onPress={onPress}>
-        <Icon name="warning" size={18} color={onFill} />
+        <Icon
+          name={tone === 'neutral' ? 'information-circle' : 'warning'}
+          size={18}
+          color={onFill}
+        />
         <Text variant="detail" weight="semibold" color={onFill} style={styles.message}>
           {message}
         </Text>

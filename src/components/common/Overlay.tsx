@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READING_WIDTH } from '@/constants/layout';
+import { space } from '@/constants/theme';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useTheme } from '@/hooks/useTheme';
+import { AlertsBesideContext, AlertSlot, useAlertsOnTop } from './AlertSlot';
 import { Dimmer } from './Dimmer';
+import { Through } from './Through';
 
 interface OverlayProps {
   label: string;
@@ -18,6 +23,8 @@ interface OverlayProps {
 export function Overlay({ label, onClose, clear, style, children }: OverlayProps): ReactNode {
   const backgroundColor = useTheme().colors[clear ? 'clear' : 'scrim'];
   const onTapOutside = useGuardedPress({ onPress: onClose });
+  const { top } = useSafeAreaInsets();
+  useAlertsOnTop();
   return (
     <Modal
       transparent
@@ -27,14 +34,21 @@ export function Overlay({ label, onClose, clear, style, children }: OverlayProps
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[styles.root, style]}>
+      <GestureHandlerRootView style={styles.root}>
         <Pressable
           role="button"
           aria-label={`Close ${label}`}
           style={[styles.scrim, { backgroundColor }]}
           onPress={onTapOutside}
         />
-        {children}
+        <AlertsBesideContext value={false}>
+          <AlertSlot
+            dimsItself={clear}
+            style={[styles.alerts, { marginTop: top + space.sm }]}
+            onLeave={onClose}
+          />
+        </AlertsBesideContext>
+        <Through style={[styles.root, style]}>{children}</Through>
         {!clear && <Dimmer />}
       </GestureHandlerRootView>
     </Modal>
@@ -43,5 +57,6 @@ export function Overlay({ label, onClose, clear, style, children }: OverlayProps
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  alerts: { alignSelf: 'center', width: '94%', maxWidth: READING_WIDTH },
   scrim: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
 });

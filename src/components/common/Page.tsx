@@ -7,6 +7,7 @@ import { makeStyles } from '@/hooks/makeStyles';
 import { useNavigator } from '@/hooks/useNavigator';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useWindowTop } from '@/hooks/useWindowTop';
+import { AlertSlot } from './AlertSlot';
 import { RoundButton } from './RoundButton';
 import { SimulatedChip } from './SimulatedChip';
 import { Text } from './Text';
@@ -67,6 +68,7 @@ export function Page({
           <SimulatedChip />
           <RoundButton label="Close" onPress={onClose ?? back} />
         </View>
+        <AlertSlot style={styles.alerts} />
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {scrolls ? (
           <ScrollView
@@ -96,6 +98,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   compactHeader: { paddingVertical: space.sm },
   fill: { flex: 1 },
+  alerts: { marginHorizontal: space.lg, marginBottom: space.sm },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.lg },
 }));

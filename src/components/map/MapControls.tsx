@@ -6,7 +6,7 @@ import { space } from '@/constants/theme';
 import { PanelCoverContext, useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
 import type { InstalledPackage } from '@/models/packages';
 import type { ControlLayout } from '@/utils/clearSpace';
-import { AlertSlot } from '../alerts/AlertSlot';
+import { AlertSlot } from '../common/AlertSlot';
 import { ChartArea, ControlLayer } from '../common/ControlLayer';
 import { MapPart } from '../common/MapPart';
 import { TextScaleLimit } from '../common/Text';
@@ -50,7 +50,10 @@ export function MapControls({ surface, unreadable, onMeasure }: MapControlsProps
           </Through>
           <Through style={sideways && styles.alertsInRow}>
             <MapPart name="Alerts">
-              <AlertSlot style={[styles.alerts, sideways ? styles.besideChips : styles.column]} />
+              <AlertSlot
+                withNotices
+                style={[styles.alerts, sideways ? styles.besideChips : styles.column]}
+              />
             </MapPart>
             <StatusChips surface={surface} unreadable={unreadable} />
           </Through>

@@ -8,6 +8,7 @@ import { useFlightView } from '@/hooks/useFlightView';
 import { useNavigator } from '@/hooks/useNavigator';
 import { PanelCoverContext, usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
+import { AlertsBesideContext } from '../common/AlertSlot';
 import { StateView } from '../common/StateView';
 import { PlateList } from './list/PlateList';
 import { PlateViewer } from './viewer/PlateViewer';
@@ -33,8 +34,16 @@ export function PlatesView(): ReactNode {
   return (
     <View style={[styles.desk, { paddingLeft: panelCover }]}>
       {request && onShow && (
-        <View style={roomForBoth ? [styles.beside, { width: panelWidth }] : styles.over}>
-          <PlateList request={request} onClose={closeList} />
+        <View
+          style={
+            roomForBoth
+              ? [styles.beside, { width: panelWidth }]
+              : [styles.over, { left: panelCover }]
+          }
+        >
+          <AlertsBesideContext value={sideBySide || (roomForBoth && mark !== null)}>
+            <PlateList request={request} onClose={closeList} />
+          </AlertsBesideContext>
         </View>
       )}
       {mark ? (

@@ -13,6 +13,7 @@ import { useSurface } from '../surface/surfaceHooks';
 import { usePackageTiles } from '../surface/tiles/usePackageTiles';
 import { AirfieldLayer } from './AirfieldLayer';
 import { clearancePainter, oneOverAnother, reliefPainter } from './terrainPainter';
+import { useTerrainColors } from './useTerrainColors';
 
 // Over a chart, coarser tiles leave the memory to the chart. They lose no summit.
 const OVER_CHART = { density: 0.6, capacity: 20 };
@@ -66,7 +67,7 @@ function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean })
 
 export function TerrainLayers(): ReactNode {
   const relief = useSetting('layer') === 'terrain';
-  const colored = useSetting('showTerrainWarning');
+  const colored = useTerrainColors();
   const isAloft = useStore(
     useServices().terrain.store,
     ({ clearance }) => typeof clearance !== 'string',

@@ -19,6 +19,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { formatFeet } from '@/utils/format';
 import { Glass } from '../common/Glass';
 import { Text, TextScaleLimit } from '../common/Text';
+import { useTerrainColors } from './useTerrainColors';
 
 // On the narrowest phone the legend ends left of the airplane, which Track Up sets low.
 const STOP_WIDTH = 19;
@@ -113,7 +114,7 @@ function ClearanceKey({ hasTerrain }: { hasTerrain: boolean }): ReactNode {
 export function TerrainLegend(): ReactNode {
   const hasTerrain = usePackagesInUse('terrain').length > 0;
   const relief = useSetting('layer') === 'terrain' && hasTerrain;
-  const colored = useSetting('showTerrainWarning');
+  const colored = useTerrainColors();
   const isSideways = usePanelLayout().form === 'sideways';
   if (!relief && !colored) return null;
   return (

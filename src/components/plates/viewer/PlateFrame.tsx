@@ -8,7 +8,7 @@ import { useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
 import type { PlateMark } from '@/models/plateBookmarks';
 import type { LibraryPlate } from '@/services/plateLibrary/plateLibrary';
 import type { ControlLayout } from '@/utils/clearSpace';
-import { AlertSlot } from '../../alerts/AlertSlot';
+import { AlertSlot } from '../../common/AlertSlot';
 import { ChartArea, ControlLayer } from '../../common/ControlLayer';
 import { TextScaleLimit } from '../../common/Text';
 import { Through } from '../../common/Through';
@@ -54,7 +54,7 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
           <Through style={styles.fill}>
             <ChartArea style={[styles.fill, bleed]}>{props.children}</ChartArea>
             <Through style={styles.floating}>
-              {!sideBySide && <AlertSlot withNotices={false} style={styles.alerts} />}
+              {!sideBySide && <AlertSlot style={styles.alerts} />}
               <Through style={styles.fill} />
               {!sideBySide && <ToastView />}
               {inkTools}

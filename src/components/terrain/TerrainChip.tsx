@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useNavigator } from '@/hooks/useNavigator';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { Chip } from '../common/Chip';
+
+/** Without it, silence over ground that is not installed would pass for clearance. */
+export function TerrainChip(): ReactNode {
+  const { motion, ownship, terrain } = useServices();
+  const { openPage } = useNavigator();
+  const isWanted = useSetting('terrainAlerts');
+  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const lacksGround = useStore(terrain.store, ({ ahead }) => ahead?.isKnown === false);
+  const lacksAltitude = useStore(ownship.store, ({ fix }) => fix?.altitudeFtMsl === null);
+  if (!isWanted || !isAirborne || !(lacksGround || lacksAltitude)) return null;
+  return (
+    <Chip
+      overChart
+      icon="image"
+      label="Terrain not checked"
+      onPress={() => openPage(lacksAltitude ? 'GpsStatus' : 'Downloads')}
+    />
+  );
+}

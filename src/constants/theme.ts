@@ -69,7 +69,9 @@ const night: Palette = {
   hairline: 'rgba(120,120,140,0.24)',
   switchOff: 'rgba(120,120,140,0.5)',
   glass: '#232329',
-  glassRim: 'rgba(255,255,255,0.14)',
+  glassRim: 'rgba(255,255,255,0.3)',
+  // The day's navy would melt into the night chart's water.
+  strip: '#232329',
   // An inverted toast would be a white flash in a dark cockpit.
   toast: '#3A3A52',
   toastAction: '#8CC4FF',

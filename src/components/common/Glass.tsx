@@ -41,7 +41,7 @@ export function Glass({
   const frosted = Platform.OS === 'ios';
   const look = {
     borderRadius: radius[corner],
-    borderColor: fill === 'glass' ? colors.glassRim : colors.stripHairline,
+    borderColor: colors.glassRim,
     backgroundColor: frosted ? undefined : colors[fill],
   };
   return (

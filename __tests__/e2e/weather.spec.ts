@@ -97,6 +97,9 @@ test('acceptance 9: the same through the real backend, on a mirror of the real f
     await expectReport();
     await tab(app, 'TFRs');
     await expect(app.text('Not drawn · 15')).toBeVisible();
+    await expect(app.button('In other states, 7')).toBeVisible();
+    await expect(app.text(/MEXICO/)).toBeHidden();
+    await app.button('Nationwide, 8').click();
     await expect(app.text('Stadiums and sporting events')).toBeVisible();
     await tab(app, 'Airports');
     await card.getByRole('button').first().click();

@@ -1,5 +1,5 @@
 export type AirportTab = 'info' | 'runways' | 'frequencies' | 'weather' | 'notams';
-export type WeatherTab = 'airports' | 'winds' | 'pireps' | 'tfrs';
+export type WeatherTab = 'airports' | 'winds' | 'pireps' | 'advisories' | 'tfrs';
 
 /** The two views that stay mounted in flight. */
 export type FlightTabs = {

@@ -7,12 +7,18 @@ import { CrashGuard } from '../common/CrashGuard';
 import { PlateOverlayCard } from '../plates/PlateOverlayCard';
 import { PressCard } from '../tools/PressCard';
 import { TrafficCard } from '../traffic/TrafficCard';
+import { AdvisoryCard } from '../weather/advisories/AdvisoryCard';
+import { PirepCard } from '../weather/PirepCard';
+import { StadiumCard } from '../weather/StadiumCard';
 import { StationCard } from '../weather/StationCard';
 import { TfrCard } from '../weather/TfrCard';
 
 const CARDS: Record<MapCardRef['kind'], ComponentType<{ id: string }>> = {
   press: PressCard,
   tfr: TfrCard,
+  stadium: StadiumCard,
+  advisory: AdvisoryCard,
+  pirep: PirepCard,
   station: StationCard,
   traffic: TrafficCard,
   plate: PlateOverlayCard,

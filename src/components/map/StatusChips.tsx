@@ -19,6 +19,7 @@ import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 import { PlacedChip } from '../tools/PlacedChip';
 import { TrafficChip } from '../traffic/TrafficChip';
+import { AdvisoryChips } from '../weather/advisories/AdvisoryChips';
 import { TfrChip } from '../weather/TfrChip';
 import { MapPart } from '../common/MapPart';
 
@@ -80,6 +81,9 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
         <PlateChips />
       </MapPart>
       <DownloadsChip />
+      <MapPart name="Advisory status">
+        <AdvisoryChips surface={surface} />
+      </MapPart>
       {layer === 'canadaTopo' && (
         <Chip overChart tone="caution" label="Not an aeronautical chart" />
       )}

@@ -44,6 +44,24 @@ export const SWITCHES = {
     icon: 'partly-sunny',
     iconTone: 'good',
   },
+  showSigmets: {
+    title: 'SIGMETs',
+    detail: 'With convective SIGMETs and center advisories',
+    icon: 'thunderstorm',
+    iconTone: 'caution',
+  },
+  showAirmets: {
+    title: 'AIRMETs',
+    detail: 'Icing, turbulence, IFR and the freezing level',
+    icon: 'snow',
+    iconTone: 'accent',
+  },
+  showPireps: {
+    title: 'PIREPs',
+    detail: 'Pilot reports of the last 2 hours',
+    icon: 'chatbubble-ellipses',
+    iconTone: 'neutral',
+  },
   showRangeRings: {
     title: 'Range rings',
     detail: 'Around the airplane, following the zoom',
@@ -71,6 +89,9 @@ export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [
   'showTerrainWarning',
   'showCategoryDots',
   'showRangeRings',
+  'showSigmets',
+  'showAirmets',
+  'showPireps',
 ];
 
 export function SettingSwitch({

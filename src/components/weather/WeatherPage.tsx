@@ -5,6 +5,7 @@ import { useParams } from '@/hooks/useParams';
 import type { WeatherTab } from '@/models/routes';
 import { Choice } from '../common/Choice';
 import { Page } from '../common/Page';
+import { AdvisoriesTab } from './page/AdvisoriesTab';
 import { AirportsTab } from './page/AirportsTab';
 import { PirepsTab } from './page/PirepsTab';
 import { RefreshButton } from './page/RefreshButton';
@@ -16,12 +17,14 @@ const TAB_NAMES: Record<WeatherTab, string> = {
   airports: 'Airports',
   winds: 'Winds',
   pireps: 'PIREPs',
+  advisories: 'Advisories',
   tfrs: 'TFRs',
 };
 const TABS: Record<WeatherTab, ComponentType<Focus>> = {
   airports: AirportsTab,
   winds: WindsTab,
   pireps: PirepsTab,
+  advisories: AdvisoriesTab,
   tfrs: TfrsTab,
 };
 

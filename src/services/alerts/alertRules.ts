@@ -6,6 +6,7 @@ import { deviceRule } from './rules/device';
 import { obstacleRule } from './rules/obstacle';
 import { permissionRule } from './rules/permission';
 import { positionRule } from './rules/position';
+import { sigmetRule } from './rules/sigmet';
 import { terrainRule } from './rules/terrain';
 import { tfrRule } from './rules/tfr';
 import { trafficRule } from './rules/traffic';
@@ -15,6 +16,7 @@ const RULES = [
   terrainRule,
   trafficRule,
   obstacleRule,
+  sigmetRule,
   autopilotRule,
   tfrRule,
   positionRule,

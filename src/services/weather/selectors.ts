@@ -1,5 +1,5 @@
-import type { Bounds, LatLon } from '@/models/geo';
-import type { Notam, WeatherReport } from '@/models/weather';
+import type { Bounds, LatLon, LonLatRing } from '@/models/geo';
+import type { WeatherReport } from '@/models/weather';
 import { ringContains } from '@/utils/bounds';
 import { pointGap } from '@/utils/camera';
 import { distanceNm } from '@/utils/geodesy';
@@ -9,7 +9,7 @@ import { nearestOnOutline } from '@/utils/polygon';
 import { hasExpired, isReportStale } from '@/utils/weather/age';
 import { stationKey } from '@/utils/weather/merge';
 import { nextSpan } from '@/utils/weather/schedule';
-import { mayTouch, ringsOf } from '@/utils/weather/tfrAreas';
+import { mayTouch } from '@/utils/weather/tfrAreas';
 import { checkAreas, type SourceCheck } from './coverage';
 import type { Reports } from './reportCache';
 import type { TfrState } from './tfrCache';
@@ -88,9 +88,8 @@ export function checkTfrs({ tfrs, areas }: TfrState, boxes: Bounds[], now: numbe
   return { ...checkAreas(areas, boxes, now), count: near.length };
 }
 
-/** The point of a TFR's outline that is nearest to a place, or the place itself from inside. */
-export function nearestPartOf(tfr: Notam, place: LatLon): LatLon {
-  const rings = ringsOf(tfr);
+/** The point of some outlines that is nearest to a place, or the place itself from inside. */
+export function nearestPartOf(rings: LonLatRing[], place: LatLon): LatLon {
   if (rings.some((ring) => ringContains(ring, place))) return place;
   const target = mercator.toPlane(place);
   const [edge] = rings

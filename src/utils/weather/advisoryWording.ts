@@ -1,3 +1,4 @@
+import { advisoryInk } from '@/constants/chartInks';
 import type { Advisory, AdvisoryKind, Hazard } from '@/models/advisories';
 import { formatLimit, formatLimits, formatWhen } from './wording';
 
@@ -31,6 +32,13 @@ const GROUND_HAZARDS: Partial<Record<Hazard, string>> = {
 };
 
 export const isAirmet = ({ kind }: Advisory): boolean => kind === 'gairmet' || kind === 'airmet';
+
+/** AIRMETs take the colour of their family: Sierra, Tango or Zulu. */
+export function inkOf({ kind, hazard }: Advisory): string {
+  if (kind !== 'gairmet' && kind !== 'airmet') return advisoryInk[kind];
+  if (hazard === 'icing' || hazard === 'freezingLevel') return advisoryInk.ice;
+  return hazard === 'ifr' || hazard === 'mountains' ? advisoryInk.cloud : advisoryInk.wind;
+}
 
 const isLayered = ({ hazard }: Advisory): boolean => hazard === 'icing' || hazard === 'turbulence';
 

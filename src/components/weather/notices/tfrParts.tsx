@@ -4,6 +4,7 @@ import { useWeatherNow } from '@/hooks/useWeather';
 import type { Notam, TfrArea } from '@/models/weather';
 import { isCutOff } from '@/utils/weather/readReport';
 import { nextAreaSpan, nextSpan } from '@/utils/weather/schedule';
+import { isForDronesOnly } from '@/utils/weather/tfrKinds';
 import { formatLimits, formatPeriod, formatStatus, formatValidity } from '@/utils/weather/wording';
 import { Badge } from '../../common/Badge';
 import { Text } from '../../common/Text';
@@ -12,6 +13,8 @@ export function TfrBadge({ tfr }: { tfr: Notam }): ReactNode {
   const now = useWeatherNow();
   const span = nextSpan(tfr, now);
   if (!span) return <Badge label="Ended" />;
+  if (isForDronesOnly(tfr)) return <Badge label="Drones only" />;
+  if (!tfr.shape) return null;
   return span.from <= now ? (
     <Badge filled tone="danger" label="Active" />
   ) : (

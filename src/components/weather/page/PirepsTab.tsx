@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { space } from '@/constants/theme';
 import { PIREP_RADIUS_NM } from '@/constants/weather';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -9,58 +7,55 @@ import { useSourceCheck, useWeatherNow } from '@/hooks/useWeather';
 import type { WeatherReport } from '@/models/weather';
 import { isCurrent } from '@/services/weather/coverage';
 import { pirepsAlong } from '@/services/weather/selectors';
-import { formatFeet } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 import { agesFrom } from '@/utils/weather/age';
 import { reportKey } from '@/utils/weather/merge';
 import { decodePirep } from '@/utils/weather/pirep';
+import { isInBand, pirepSummary, pirepTitle } from '@/utils/weather/pirepSummary';
 import { formatAway } from '@/utils/weather/wording';
 import { Badge } from '../../common/Badge';
 import { Button } from '../../common/Button';
+import { Choice } from '../../common/Choice';
 import { ListGroup } from '../../common/ListGroup';
 import { StateView } from '../../common/StateView';
 import { Text } from '../../common/Text';
 import { AgeLine } from '../AgeLine';
 import { FetchNotice } from '../FetchNotice';
+import { NoticeRow } from '../notices/NoticeRow';
 import type { Focus } from './useFocus';
 
 const PAGE = 25;
-const FIELD_NAMES = { TB: 'Turbulence', IC: 'Icing', SK: 'Sky', WX: 'Weather' };
-const PHASES: Partial<Record<string, string>> = { DURC: 'In the climb', DURD: 'In the descent' };
-
-function altitudeOf(level = ''): string {
-  return /^\d{3}$/.test(level)
-    ? formatFeet(Number(level) * 100)
-    : (PHASES[level] ?? 'Pilot report');
-}
+const BAND_NAMES = { all: 'All', low: 'To 10,000', middle: '10–18,000', high: 'FL180 up' };
 
 function PirepRow({ report, away }: { report: WeatherReport; away: string }): ReactNode {
-  const { isUrgent, fields } = decodePirep(report.raw);
-  const findings = Object.entries(FIELD_NAMES).flatMap(([code, name]) =>
-    fields[code] ? `${name} ${fields[code]}` : [],
-  );
+  const { raw, place, source } = report;
+  const pirep = decodePirep(raw);
+  const summary = pirepSummary(pirep);
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.header}>
-        {isUrgent && <Badge filled tone="danger" label="Urgent" />}
-        <Text weight="semibold" style={styles.title}>
-          {[altitudeOf(fields.FL), fields.TP].filter(Boolean).join(' · ')}
+    <NoticeRow
+      title={pirepTitle(pirep)}
+      badge={pirep.isUrgent && <Badge filled tone="danger" label="Urgent" />}
+      onMap={place && { focus: { place }, card: { kind: 'pirep', id: reportKey(report) } }}
+      text={
+        <Text variant="detail">
+          The place that it names could not be found, so it is not on the map.
         </Text>
-        <Text variant="detail" color="secondary" numeric>
-          {away}
-        </Text>
-      </View>
-      {findings.length > 0 && <Text variant="detail">{findings.join(' · ')}</Text>}
+      }
+    >
+      {summary !== '' && <Text variant="detail">{summary}</Text>}
       <Text variant="report" color="secondary">
-        {report.raw}
+        {raw}
       </Text>
-      <AgeLine event="Observed" at={agesFrom(report)} source={report.source} />
-    </View>
+      <AgeLine event={`${away} · Observed`} at={agesFrom(report)} source={source} />
+    </NoticeRow>
   );
 }
 
 export function PirepsTab({ here, hereName, route }: Focus): ReactNode {
   const [limit, setLimit] = useState(PAGE);
-  const reports = useStore(useServices().weather.reportStore);
+  const { settings, weather } = useServices();
+  const reports = useStore(weather.reportStore);
+  const band = useSetting('pirepBand');
   const unit = useSetting('distanceUnit');
   const pireps = pirepsAlong(reports, route, PIREP_RADIUS_NM, useWeatherNow());
   const check = useSourceCheck('pireps', route);
@@ -77,11 +72,26 @@ export function PirepsTab({ here, hereName, route }: Focus): ReactNode {
         />
       </>
     );
+  const inBand = pireps.filter(({ raw }) => isInBand(decodePirep(raw), band));
+  const hidden = pireps.length - inBand.length;
   return (
     <>
       {notice}
-      <ListGroup title={`Nearest to ${hereName} first`}>
-        {pireps.slice(0, limit).map((report) => (
+      <Choice
+        label="Altitude in feet"
+        options={BAND_NAMES}
+        value={band}
+        onChange={(pirepBand) => settings.change({ pirepBand })}
+      />
+      <ListGroup
+        title={`Nearest to ${hereName} first`}
+        footer={
+          hidden > 0
+            ? `Leaves out ${formatCount(hidden, 'report')} at other altitudes, here and on the map.`
+            : undefined
+        }
+      >
+        {inBand.slice(0, limit).map((report) => (
           <PirepRow
             key={reportKey(report)}
             report={report}
@@ -89,15 +99,9 @@ export function PirepsTab({ here, hereName, route }: Focus): ReactNode {
           />
         ))}
       </ListGroup>
-      {pireps.length > limit && (
+      {inBand.length > limit && (
         <Button look="tinted" label="Show more" onPress={() => setLimit(limit + PAGE)} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  title: { flexGrow: 1 },
-});

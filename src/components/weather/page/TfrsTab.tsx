@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TFR_RADIUS_NM } from '@/constants/weather';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useWanted, useWeatherNow } from '@/hooks/useWeather';
+import { tfrReception } from '@/services/weather/adsbReception';
 import { boxAlong } from '@/services/weather/coarseAreas';
 import { isCurrent } from '@/services/weather/coverage';
 import { checkTfrs, nearestPartOf, type TfrCheck } from '@/services/weather/selectors';
@@ -12,18 +12,15 @@ import { boundsAround } from '@/utils/bounds';
 import { formatCount, nmToUnit } from '@/utils/format';
 import { distanceNm } from '@/utils/geodesy';
 import { nextSpan } from '@/utils/weather/schedule';
+import { ringsOf } from '@/utils/weather/tfrAreas';
 import { formatAway, formatWhen } from '@/utils/weather/wording';
-import { Card } from '../../common/Card';
 import { ListGroup } from '../../common/ListGroup';
-import { Emblem } from '../../common/StateView';
-import { Text } from '../../common/Text';
 import { AgeLine } from '../AgeLine';
 import { FetchNotice } from '../FetchNotice';
 import { TfrRow } from '../notices/TfrRow';
+import { NotDrawn } from './NotDrawn';
+import { SummaryCard } from './SummaryCard';
 import type { Focus } from './useFocus';
-
-const NOT_DRAWN_NOTE =
-  'These have no outline, so they are not on the map and may be anywhere. Stadium TFRs come as one text, with no shapes or game times.';
 
 function summaryOf(check: TfrCheck, reach: string, now: number): [title: string, detail: string] {
   const { confirmedAt, failing, count } = check;
@@ -46,26 +43,35 @@ function Summary({ check, reach }: { check: TfrCheck; reach: string }): ReactNod
   const { confirmedAt, count } = check;
   const known = confirmedAt !== null;
   return (
-    <Card style={styles.summary}>
-      <Emblem
-        size={44}
-        icon={known && !check.failing ? 'shield-half' : 'help'}
-        tone={!isCurrent(check) ? 'caution' : count > 0 ? 'danger' : 'good'}
-      />
-      <View style={styles.words}>
-        <Text variant="subheading" role="heading">
-          {title}
-        </Text>
-        <Text variant="detail" color="secondary">
-          {detail}
-        </Text>
-        {known && <AgeLine event="Confirmed" at={confirmedAt} source="internet" />}
-      </View>
-    </Card>
+    <SummaryCard
+      icon={known && !check.failing ? 'shield-half' : 'help'}
+      tone={!isCurrent(check) ? 'caution' : count > 0 ? 'danger' : 'good'}
+      title={title}
+      detail={detail}
+    >
+      {known && <AgeLine event="Confirmed" at={confirmedAt} source="internet" />}
+    </SummaryCard>
   );
 }
 
-export function TfrsTab({ here, hereName, route }: Focus): ReactNode {
+function Reception(): ReactNode {
+  const lists = useStore(useServices().weather.adsbStore, ({ tfrLists }) => tfrLists);
+  const reception = tfrReception(lists, useWeatherNow());
+  if (!reception) return null;
+  const rest = reception.isWhole
+    ? 'They may leave out notices over 30 days old.'
+    : 'The rest can take 10 minutes more.';
+  return (
+    <SummaryCard
+      icon="radio"
+      tone={reception.isWhole ? 'accent' : 'caution'}
+      title={reception.words}
+      detail={`Of those that the ADS-B stations in range are sending. ${rest}`}
+    />
+  );
+}
+
+export function TfrsTab({ here, hereName, active, route }: Focus): ReactNode {
   const state = useStore(useServices().weather.tfrStore);
   const now = useWeatherNow();
   const unit = useSetting('distanceUnit');
@@ -76,7 +82,7 @@ export function TfrsTab({ here, hereName, route }: Focus): ReactNode {
     () =>
       state.tfrs
         .filter(({ shape }) => shape)
-        .map((tfr) => ({ tfr, edge: nearestPartOf(tfr, here) }))
+        .map((tfr) => ({ tfr, edge: nearestPartOf(ringsOf(tfr), here) }))
         .sort((a, b) => distanceNm(here, a.edge) - distanceNm(here, b.edge)),
     [state.tfrs, here],
   );
@@ -93,6 +99,7 @@ export function TfrsTab({ here, hereName, route }: Focus): ReactNode {
         check={check}
         reach={`within about ${Math.round(nmToUnit(TFR_RADIUS_NM, unit))} ${unit} of ${hereName}`}
       />
+      <Reception />
       {drawn.length > 0 && (
         <ListGroup title="On the map, nearest first">
           {drawn.map(({ tfr, edge }) => (
@@ -104,18 +111,7 @@ export function TfrsTab({ here, hereName, route }: Focus): ReactNode {
           ))}
         </ListGroup>
       )}
-      {shapeless.length > 0 && (
-        <ListGroup title={`Not drawn · ${shapeless.length}`} footer={NOT_DRAWN_NOTE}>
-          {shapeless.map((tfr) => (
-            <TfrRow key={tfr.id} tfr={tfr} />
-          ))}
-        </ListGroup>
-      )}
+      <NotDrawn key={`${active?.lat} ${hereName}`} tfrs={shapeless} route={route} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, gap: 2 },
-});

@@ -14,14 +14,16 @@ export function straight(from: LatLon, values: FixValues, climbFpm = 0) {
   });
 }
 
+const isReadFor = (fix, before) => fix !== before && fix !== null && fix.altitudeFtMsl !== null;
+
 /** The whole app but for its screens, flown a second at a time. Call `remove` when done. */
 export async function alertRig({ clock = manualClock(), ...options }: PhoneOptions = {}) {
   const phone = await openPhone({ clock, ...options });
   const { alerts, ownship, terrain } = phone;
-  const groundRead = () =>
-    new Promise((resolve) => {
-      const stop = terrain.store.subscribe(() => resolve(stop()));
-    });
+  // A tile is decoded on another thread, which the manual clock would outrun.
+  let isReading = false;
+  ownship.store.subscribe(({ fix }, before) => void (isReading ||= isReadFor(fix, before.fix)));
+  terrain.store.subscribe(() => (isReading = false));
 
   /** Gives each alert that was news with words to say, and the second at which it came. */
   async function fly(seconds: number, fixAfter: (second: number) => Fix | null = () => null) {
@@ -33,12 +35,9 @@ export async function alertRig({ clock = manualClock(), ...options }: PhoneOptio
     for (; second < seconds; second++) {
       clock.advance(1000);
       const fix = fixAfter(second);
-      if (fix) {
-        const read = groundRead();
-        ownship.report('internal', { ...fix, at: clock.now() });
-        await read;
-      }
-      await settle();
+      if (fix) ownship.report('internal', { ...fix, at: clock.now() });
+      do await settle();
+      while (isReading);
     }
     stop();
     return told;

@@ -11,6 +11,7 @@ import type { AirportService } from '@/services/airports/airportService';
 import { boundsCentre, boundsContain } from '@/utils/bounds';
 import { toInstant } from '@/utils/weather/reportTime';
 import { mayTouch } from '@/utils/weather/tfrAreas';
+import { phaseStartMs, SCRIPT_MS } from '../flight/scriptedFlight';
 import type { DevWorld } from '../world';
 import { sampleAdvisories } from './weather/advisories';
 import { sampleNotams } from './weather/notams';
@@ -24,7 +25,7 @@ const MOST_STATIONS = 150;
 
 /** Samples dated from the dev clock. The airports give them real places and runways. */
 export function createFakeWeatherApi(
-  { clock, controls }: Pick<DevWorld, 'clock' | 'controls'>,
+  { clock, controls, scriptMs }: Pick<DevWorld, 'clock' | 'controls' | 'scriptMs'>,
   airports: () => Pick<AirportService, 'details' | 'nearest'>,
 ): WeatherApi & AdvisoryApi {
   async function answer<Item>(
@@ -44,9 +45,10 @@ export function createFakeWeatherApi(
         const near = await airports().nearest(boundsCentre(bounds), MOST_STATIONS, {
           withWeather: true,
         });
+        const hasFrontCome = scriptMs() % SCRIPT_MS >= phaseStartMs('Mountains');
         return near
           .filter((airport) => boundsContain(bounds, airport))
-          .flatMap((airport) => sampleReports(airport, now));
+          .flatMap((airport) => sampleReports(airport, now, hasFrontCome));
       }),
     fetchAdvisories: () => answer(ADVISORY_FEEDS, sampleAdvisories),
     fetchTfrs: (bounds) =>

@@ -35,8 +35,10 @@ export const ROUTE: RoutePoint[] = [
   { ...CRUISE, lat: 47.548, lon: -122.6 },
   { ...CRUISE, lat: 47.541, lon: -122.735, begins: 'Obstacles' },
   { ...CRUISE, lat: 47.535, lon: -122.87 },
-  { ...CRUISE, lat: 47.6, lon: -122.975, begins: 'Mountains' },
+  // It turns away from the foothills here, and from a TFR two points on, each after its caution.
+  { ...CRUISE, lat: 47.61, lon: -122.991, begins: 'Mountains' },
   { ...CRUISE, lat: 47.7, lon: -122.86 },
+  { ...CRUISE, lat: 47.725, lon: -122.785 },
   { ...CRUISE, lat: 47.815, lon: -122.72 },
   { ...CRUISE, ...shortOf(threshold, finalFix, 19) },
   { ...CRUISE, ...intermediateFix, groundSpeedKt: 110, turnNm: 0, begins: 'Approach' },

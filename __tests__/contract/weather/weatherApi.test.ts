@@ -51,7 +51,7 @@ beforeAll(async () => {
       : Promise.reject(new TypeError('Failed to fetch'));
   apis.real = createDataApi(await backend.listen(), send);
   apis.fake = createFakeWeatherApi(
-    { clock: { ...systemClock, now: () => Date.parse(NOW) }, controls },
+    { clock: { ...systemClock, now: () => Date.parse(NOW) }, controls, scriptMs: () => 0 },
     () => airports,
   );
 });

@@ -7,11 +7,13 @@ import type { Reported } from './gdl90Frames';
 const SCENE_MS = 5 * MINUTE_MS;
 const SCENE_RADIUS_NM = 15;
 const LOWEST_FT = 1100;
+// After the first scene, the one that crosses ahead is too high to raise an alert.
+const LATER_CROSSING_FT = 900;
 
 /** Where each is, from the airplane, `atS` seconds into a scene. Angles are from its track. */
 // prettier-ignore
 const CAST = [
-  { callsign: 'N512ZS', emitter: 1, atS: 110, side: 0, nm: 0.2, aboveFt: 300, turn: -100, speedKt: 105, climbFpm: 0 },
+  { callsign: 'N512ZS', emitter: 1, atS: 150, side: 0, nm: 0.2, aboveFt: 500, turn: -100, speedKt: 105, climbFpm: 0 },
   { callsign: 'N48QZ', emitter: 1, atS: 0, side: -50, nm: 3.2, aboveFt: 200, turn: -25, speedKt: 135, climbFpm: 0 },
   { callsign: 'ZZA412', emitter: 3, atS: 0, side: -120, nm: 4.5, aboveFt: 2600, turn: 35, speedKt: 240, climbFpm: 1400 },
   { callsign: 'N907ZH', emitter: 7, atS: 0, side: 150, nm: 3.4, aboveFt: -1700, turn: 110, speedKt: 85, climbFpm: 0 },
@@ -44,7 +46,8 @@ export function createSampleTraffic(): (aircraft: Fix) => Reported[] {
       );
       const mark = destination(ownPlace, trueDeg(ownTrack + side), nm);
       const trackDeg = trueDeg(ownTrack + turn);
-      const climbedFt = (performance.climbFpm * elapsedMs) / MINUTE_MS;
+      const liftFt = atS > 0 && scene > 1 ? LATER_CROSSING_FT : 0;
+      const climbedFt = liftFt + (performance.climbFpm * elapsedMs) / MINUTE_MS;
       return {
         ...performance,
         ...destination(

@@ -31,6 +31,9 @@ const PUGET_SOUND: Partial<Record<string, string>> = {
   KHQM: '19019G29KT 2SM +RA BR OVC006 09/09 A2988',
 };
 
+/** What the scripted flight's destination reports once the front has reached it. */
+const BOEING_FIELD_LATER = '18012G20KT 6SM -RA BKN028 OVC040 10/07 A2991';
+
 const ELSEWHERE = [
   '27008KT 10SM CLR 16/04 A3008',
   '31012G19KT 10SM FEW060 14/02 A3011',
@@ -101,7 +104,11 @@ function winds(stationId: string, place: LatLon, now: number): WeatherReport[] {
   );
 }
 
-export function sampleReports(airport: AirportListing, now: number): WeatherReport[] {
+export function sampleReports(
+  airport: AirportListing,
+  now: number,
+  hasFrontCome = false,
+): WeatherReport[] {
   const { weatherStationId: id, ident, lat, lon, towerMhz } = airport;
   if (!id) return [];
   const read = (text: string, place: LatLon = { lat, lon }): WeatherReport => ({
@@ -118,6 +125,8 @@ export function sampleReports(airport: AirportListing, now: number): WeatherRepo
   const reports = [
     read(`METAR ${id} ${toDayTime(observedAt)}Z ${towerMhz ? '' : 'AUTO '}${metar} RMK AO2`),
   ];
+  if (hasFrontCome && id === 'KBFI')
+    reports[0] = read(`SPECI ${id} ${toDayTime(now)}Z ${BOEING_FIELD_LATER} RMK AO2`);
   if (towerMhz || id === 'KPWT' || id === 'KHQM') reports.push(read(tafText(id, metar, now)));
   const pirep = id in PUGET_SOUND || seed % 6 > 0 ? PIREPS[id] : PIREPS.KSEA;
   if (pirep) {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { AirportInfoPage } from '@/components/airports/AirportInfoPage';
 import { NearestPage } from '@/components/airports/NearestPage';
 import { SearchPage } from '@/components/airports/SearchPage';
+import { AlertsPage } from '@/components/alerts/AlertsPage';
 import { DevicesPage } from '@/components/devices/DevicesPage';
 import { GpsStatusPage } from '@/components/devices/GpsStatusPage';
 import { CoveragePage } from '@/components/downloads/CoveragePage';
@@ -22,6 +23,7 @@ export const PAGES: Record<keyof Pages, ComponentType> = {
   Devices: DevicesPage,
   GpsStatus: GpsStatusPage,
   Settings: SettingsPage,
+  Alerts: AlertsPage,
   Help: HelpPage,
   HelpTopic: HelpTopicPage,
 };

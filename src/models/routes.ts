@@ -19,6 +19,7 @@ export type Pages = {
   Devices: undefined;
   GpsStatus: undefined;
   Settings: undefined;
+  Alerts: undefined;
   Help: undefined;
   HelpTopic: { topicId: string };
 };

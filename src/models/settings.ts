@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   layer: z.enum(CHART_LAYERS).catch('sectional'),
   defaultLayer: z.enum(['lastUsed', ...CHART_LAYERS]).catch('lastUsed'),
   showObstacles: z.boolean().catch(true),
+  speaksAlerts: z.boolean().catch(true),
   trafficAlerts: z.boolean().catch(true),
   terrainAlerts: z.boolean().catch(true),
   tfrAlerts: z.boolean().catch(true),

@@ -17,6 +17,7 @@ import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
+import { TerrainChip } from '../terrain/TerrainChip';
 import { PlacedChip } from '../tools/PlacedChip';
 import { TrafficChip } from '../traffic/TrafficChip';
 import { AdvisoryChips } from '../weather/advisories/AdvisoryChips';
@@ -81,6 +82,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
         <PlateChips />
       </MapPart>
       <DownloadsChip />
+      <TerrainChip />
       <MapPart name="Advisory status">
         <AdvisoryChips surface={surface} />
       </MapPart>

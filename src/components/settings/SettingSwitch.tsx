@@ -74,12 +74,6 @@ export const SWITCHES = {
     icon: 'lock-closed',
     iconTone: 'accent',
   },
-  obstacleCaution: {
-    title: 'Obstacle caution',
-    detail: 'Warns of a tall obstacle ahead that tops out above you',
-    icon: 'warning',
-    iconTone: 'caution',
-  },
 } satisfies Partial<Record<SwitchSetting, SwitchLabel>>;
 
 export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [

@@ -10,6 +10,7 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow, OptionRow } from '../common/ListRow';
 import { Page } from '../common/Page';
 import { Drawer } from '../common/Drawer';
+import { AlertsRow } from './AlertsRow';
 import { AppearanceChoice, DimmerChoice } from './NightChoices';
 import { MAP_OVERLAYS, SettingSwitch } from './SettingSwitch';
 
@@ -86,6 +87,9 @@ export function SettingsPage(): ReactNode {
   const { isTablet } = usePanelLayout();
   return (
     <Page title="Settings">
+      <ListGroup>
+        <AlertsRow />
+      </ListGroup>
       <ListGroup title="Appearance" footer="Night shows charts and plates as light print on dark.">
         <AppearanceChoice />
       </ListGroup>
@@ -118,9 +122,6 @@ export function SettingsPage(): ReactNode {
         {MAP_OVERLAYS.map((name) => (
           <SettingSwitch key={name} name={name} explained />
         ))}
-      </ListGroup>
-      <ListGroup title="Cautions" footer="Obstacles of 500 ft AGL or less are never marked.">
-        <SettingSwitch name="obstacleCaution" explained />
       </ListGroup>
       <ListGroup
         title="In flight"

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Cancel, Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
+import type { SettingsService } from '../settings/settingsService';
 import type { AlertService } from './alertService';
 import { URGENCY } from './rule';
 
@@ -18,10 +19,11 @@ export interface AlertVoice {
 
 interface Needs extends Pick<Ports, 'clock' | 'handset' | 'speech'> {
   alerts: Pick<AlertService, 'store' | 'onNews'>;
+  settings: Pick<SettingsService, 'store'>;
 }
 
 /** Speaks and vibrates for each alert that is news, one at a time and the most urgent first. */
-export function createAlertVoice({ alerts, clock, handset, speech }: Needs): AlertVoice {
+export function createAlertVoice({ alerts, clock, handset, settings, speech }: Needs): AlertVoice {
   const store = createStore(() => ({ failing: false }));
   const waiting = new Set<string>();
   let speaking: { key: string | null; urgency: number; cancelLimit: Cancel } | null = null;
@@ -63,6 +65,7 @@ export function createAlertVoice({ alerts, clock, handset, speech }: Needs): Ale
   alerts.onNews((news) => {
     const audible = news.filter(({ spoken }) => spoken);
     if (audible.length > 0) handset.haptic('warning');
+    if (!settings.store.getState().speaksAlerts) return;
     audible.forEach(({ key }) => waiting.add(key));
     sayNext();
   });

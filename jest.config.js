@@ -8,6 +8,8 @@ const moduleOnly = [
   '@squawk',
   'cookie',
   'content-disposition',
+  'flatbush',
+  'flatqueue',
   'is-network-error',
   'lineclip',
   'metar-taf-parser',

@@ -4,6 +4,7 @@ import { createActivePointService } from './activePoint/activePointService';
 import { createAircraftService } from './aircraft/aircraftService';
 import { createAirportService } from './airports/airportService';
 import { createAirspaceService } from './airspace/airspaceService';
+import { createAirspaceWatch } from './airspace/airspaceWatch';
 import { createAlertRules } from './alerts/alertRules';
 import { createAlertService } from './alerts/alertService';
 import { createAlertVoice } from './alerts/voice';
@@ -73,6 +74,7 @@ export function createServices(ports: Ports) {
     .add('route', createRouteService)
     .add('wayAhead', createWayAhead)
     .add('flightWatch', createFlightWatch)
+    .add('airspaceWatch', createAirspaceWatch)
     .add('obstacles', createObstacleService)
     .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)

@@ -28,7 +28,7 @@ const pageSchema = z.object({
 function ask<Reply>(upstream: Upstream, url: string, schema: ZodType<Reply>): Promise<Reply> {
   return upstream.read(url, REQUEST, async (body) => {
     const reply = await json(body).catch((error: unknown) => {
-      if (!(error instanceof SyntaxError)) throw error;
+      if (error instanceof UpstreamError) throw error;
     });
     const refusal = refusalSchema.safeParse(reply).data?.error;
     if (refusal) {

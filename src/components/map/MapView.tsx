@@ -7,6 +7,7 @@ import { useSetting } from '@/hooks/useSetting';
 import type { InstalledPackage } from '@/models/packages';
 import { formatAge } from '@/utils/age';
 import { mercator } from '@/utils/mercator';
+import { OutlineLayer } from '../airspace/OutlineLayer';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
 import { PlateLayer } from '../plates/PlateLayer';
 import type { SurfaceHandle } from '../surface/createSurface';
@@ -26,6 +27,7 @@ const TRACK_LINE_MINUTES = 2;
 const OVERLAYS = {
   Terrain: TerrainLayers,
   'Plate overlay': PlateLayer,
+  'Airspace outline': OutlineLayer,
   TFRs: WeatherLayers,
   'Course and notes': ToolLayers,
   Obstacles: ObstacleLayer,

@@ -12,6 +12,7 @@ export const PAINT_ORDER = [
   'plate',
   'advisories',
   'stadiums',
+  'airspaceOutline',
   'tfrs',
   'rings',
   'ink',

@@ -8,6 +8,7 @@ import {
 } from '@/models/airspace';
 import type { Bounds, LatLon } from '@/models/geo';
 import type { Readable } from '@/stores/readable';
+import type { AirportService } from '../airports/airportService';
 import type { DatabaseService, Query } from '../database/databaseService';
 import { createAirspaceFinder, type AirspaceFinder } from './airspaceFinder';
 import { createVolumeReader } from './volumeReader';
@@ -36,6 +37,11 @@ export interface AirspaceService {
   along(path: LatLon[]): Promise<AirspaceCrossing[] | null>;
   /** Every volume whose bounds meet a box. */
   within(bounds: Bounds, options?: BoxOptions): Promise<OutlinedVolume[] | null>;
+  /** The nearest airport is not the FAA's, so there may be airspace that the data lacks. */
+  isAbroad(place: LatLon): Promise<boolean>;
+  /** What the pilot has touched, to see it on the map. */
+  outlined: Readable<{ volume: OutlinedVolume | null }>;
+  outline(volume: OutlinedVolume | null): void;
 }
 
 interface Source extends AirspaceFinder {
@@ -43,6 +49,7 @@ interface Source extends AirspaceFinder {
 }
 
 interface Needs {
+  airports: Pick<AirportService, 'nearest'>;
   database: Pick<DatabaseService, 'store' | 'read'>;
 }
 
@@ -55,8 +62,9 @@ async function layersIn(query: Query): Promise<AirspaceLayer[]> {
   return rows.map(({ layer }) => layer);
 }
 
-export function createAirspaceService({ database }: Needs): AirspaceService {
+export function createAirspaceService({ airports, database }: Needs): AirspaceService {
   const store = createStore<AirspaceState>(() => ({ status: 'loading', missing: [], revision: 0 }));
+  const outlined = createStore<{ volume: OutlinedVolume | null }>(() => ({ volume: null }));
   let source: Source | null = null;
 
   function createSource(): Source {
@@ -114,5 +122,11 @@ export function createAirspaceService({ database }: Needs): AirspaceService {
     at: (place) => answer((from) => from.at(place)),
     along: (path) => answer((from) => from.along(path)),
     within: (bounds, options) => answer((from) => from.within(bounds, options)),
+    async isAbroad(place) {
+      const [nearest] = await airports.nearest(place, 1).catch(() => []);
+      return nearest !== undefined && nearest.country !== 'US';
+    },
+    outlined,
+    outline: (volume) => outlined.setState({ volume }),
   };
 }

@@ -48,7 +48,11 @@ export function createAlertService(needs: Needs): AlertService {
   const store = createStore<{ alerts: Alert[] }>(() => ({ alerts: [] }));
   const events = new EventEmitter<{ news: [Alert[]] }>();
   const watches = alertRules.map((rule): Watch => {
-    return { rule, episodes: createEpisodes(rule.rearmsAfterMs ?? REARMS_AFTER_MS), alerts: [] };
+    return {
+      rule,
+      episodes: createEpisodes(rule.rearmsAfterMs ?? REARMS_AFTER_MS, rule.staysAcknowledged),
+      alerts: [],
+    };
   });
   const measureClimb = createClimbMeter();
   const nearby = watchNearbyStrips(needs);

@@ -1,4 +1,4 @@
-import { URGENCY, type Hazard } from './rule';
+import { URGENCY, type AlertRule, type Hazard } from './rule';
 
 type Gravity = Pick<Hazard, 'level' | 'severity'>;
 
@@ -21,13 +21,17 @@ export interface Episodes {
 const isWorse = (a: Gravity, b: Gravity): boolean =>
   (URGENCY[a.level] - URGENCY[b.level] || (a.severity ?? 0) - (b.severity ?? 0)) > 0;
 
-export function createEpisodes(rearmsAfterMs: number): Episodes {
+export function createEpisodes(
+  rearmsAfterMs: number,
+  staysAcknowledged?: AlertRule['staysAcknowledged'],
+): Episodes {
   const episodes = new Map<string, Episode>();
   return {
     follow(hazards, now) {
       episodes.forEach((episode, id) => {
         const present = hazards.find((hazard) => hazard.id === id);
-        const hasEased = !present || isWorse(episode.told, present);
+        const isHeld = episode.acknowledged && staysAcknowledged?.(id);
+        const hasEased = present ? isWorse(episode.told, present) : !isHeld;
         episode.easedAt = hasEased ? (episode.easedAt ?? now) : null;
         if (episode.easedAt === null || now - episode.easedAt < rearmsAfterMs) return;
         if (!present) return void episodes.delete(id);

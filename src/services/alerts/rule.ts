@@ -65,6 +65,8 @@ export interface AlertRule {
   watches?: { subscribe(listener: () => void): unknown }[];
   /** How long a hazard must be gone before its return is news. The default is 30 s. */
   rearmsAfterMs?: number;
+  /** While this holds, an acknowledged hazard that has gone is not yet left behind. */
+  staysAcknowledged?(id: string): boolean;
   /** The hazards there are now, the most urgent first. */
   check(situation: Situation): Hazard[];
 }

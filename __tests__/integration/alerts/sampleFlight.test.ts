@@ -14,6 +14,7 @@ import { manualClock } from '../../support/fakePorts';
 const CALLS = {
   traffic: [/^Traffic, \d+ o'clock, \d miles, \d00 above$/],
   obstacle: [/^Obstacle, \d+ o'clock, \d miles$/],
+  sigmet: [/^Sigmet, thunderstorms, \d+ minutes ahead$/],
   terrain: [/^Caution, terrain ahead$/],
   destinationWeather: [/^Destination is now marginal V F R$/],
   tfr: [/^T F R ahead, 4 miles$/],

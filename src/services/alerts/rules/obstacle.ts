@@ -24,7 +24,7 @@ interface Needs {
 interface Conflict {
   tower: Obstacle;
   rangeNm: number;
-  /** Near, straight ahead and higher than the airplane. */
+  /** Near, and straight ahead. */
   isInTheWay: boolean;
 }
 
@@ -43,10 +43,7 @@ function worstConflict(flight: Flight, obstacles: Needs['obstacles']): Conflict 
       const { aheadNm, rightNm } = frame(tower.lat, tower.lon);
       const missNm = Math.hypot(rightNm, Math.max(0, aheadNm - reachNm));
       if (aheadNm < 0 || missNm > corridorNm) return [];
-      const isInTheWay =
-        missNm <= IN_THE_WAY.asideNm &&
-        aheadNm <= speed * IN_THE_WAY.withinS &&
-        topAbove(tower, altitudeFtMsl) >= 0;
+      const isInTheWay = missNm <= IN_THE_WAY.asideNm && aheadNm <= speed * IN_THE_WAY.withinS;
       return { tower, rangeNm: distanceNm(flight, tower), isInTheWay };
     })
     .sort((a, b) => Number(b.isInTheWay) - Number(a.isInTheWay) || a.rangeNm - b.rangeNm)[0];

@@ -11,13 +11,11 @@ interface Pixels {
 /** A web worker stands in for the phone's worklet runtime. Both hand back pixels in memory. */
 export function createBrowserImageDecoder(): ImageDecoder {
   const worker = new Worker('/imageWorker.js');
+  const waiting: ((pixels: Pixels | null) => void)[] = [];
+  worker.onmessage = ({ data }) => waiting.shift()?.(data);
   return async (bytes) => {
-    const { port1, port2 } = new MessageChannel();
-    const pixels = await new Promise<Pixels | null>((resolve) => {
-      port1.onmessage = ({ data }) => resolve(data);
-      worker.postMessage(bytes, [port2]);
-    });
-    port1.close();
+    worker.postMessage(bytes);
+    const pixels = await new Promise<Pixels | null>((resolve) => waiting.push(resolve));
     if (!pixels) return null;
     const { width, height, isOpaque, buffer } = pixels;
     const alphaType = isOpaque ? AlphaType.Opaque : AlphaType.Unpremul;

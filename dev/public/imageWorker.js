@@ -13,7 +13,12 @@ async function decode(bytes) {
   return { width, height, isOpaque, buffer: data.buffer };
 }
 
-onmessage = async ({ data: bytes, ports: [reply] }) => {
-  const pixels = await decode(bytes).catch(() => null);
-  reply.postMessage(pixels, pixels ? [pixels.buffer] : []);
+// Answers go back in the order of the questions.
+let turn = Promise.resolve();
+
+onmessage = ({ data: bytes }) => {
+  turn = turn.then(async () => {
+    const pixels = await decode(bytes).catch(() => null);
+    postMessage(pixels, pixels ? [pixels.buffer] : []);
+  });
 };

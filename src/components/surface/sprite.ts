@@ -1,12 +1,16 @@
 import {
+  BlendMode,
   FilterMode,
   MipmapMode,
-  Skia,
   type SkCanvas,
+  Skia,
   type SkImage,
+  TileMode,
+  VertexMode,
 } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 import type { Box } from '@/models/camera';
+import type { Point } from '@/models/geo';
 import { imagePaint } from './paints';
 
 export const SPRITE_PIXELS_PER_PT = Math.max(2, Math.ceil(PixelRatio.get()));
@@ -37,4 +41,31 @@ export function makeSprite(box: Box, draw: (canvas: SkCanvas) => void): Sprite {
 export function drawSprite(canvas: SkCanvas, { image, pixels, box }: Sprite): void {
   'worklet';
   canvas.drawImageRectOptions(image, pixels, box, FilterMode.Linear, MipmapMode.None, PLAIN);
+}
+
+/** Any number of pieces of an image in one draw. Each four points go round a piece. */
+export function drawQuads(
+  canvas: SkCanvas,
+  image: SkImage,
+  onScreen: Point[],
+  onImage: Point[],
+): void {
+  if (onScreen.length === 0) return;
+  const indices: number[] = [];
+  for (let at = 0; at < onScreen.length; at += 4)
+    indices.push(at, at + 1, at + 2, at, at + 2, at + 3);
+  const { Clamp } = TileMode;
+  const mesh = Skia.MakeVertices(
+    VertexMode.Triangles,
+    onScreen,
+    onImage,
+    undefined,
+    indices,
+    false,
+  );
+  const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None);
+  const paint = imagePaint();
+  paint.setShader(shader);
+  canvas.drawVertices(mesh, BlendMode.Src, paint);
+  for (const spent of [mesh, shader, paint]) spent.dispose();
 }

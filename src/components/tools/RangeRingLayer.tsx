@@ -7,17 +7,17 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/models/camera';
-import { planeToScreen } from '@/utils/camera';
 import { rangeRings, type RangeRing } from '@/utils/rangeRings';
 import { makeInks, pillArt, type Label } from '../surface/labels/art';
 import { useLabelFont } from '../surface/labels/font';
 import { useLabelFeed } from '../surface/labels/useLabels';
-import type { Painter } from '../surface/painter';
 import { strokePaint } from '../surface/paints';
 import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
+import { ringPainter } from './ringPainter';
 
 // Over this much latitude the map's scale changes by less than a pixel in a ring's radius.
 const LATITUDE_STEP_DEG = 0.05;
+const MOST_STRETCH = 0.1;
 // Clockwise from the top of the screen. Never 0, where the track line is in Track Up.
 const LABEL_ANGLES_DEG = [37, 22, 52, 10, 67, 82, 98, 113, 128, 143, 158, 170].flatMap((angle) => [
   -angle,
@@ -30,21 +30,6 @@ const lookOf = ({ halo, line, letters }: Record<keyof typeof ringInk.day, string
 });
 const DAY = lookOf(ringInk.day);
 const NIGHT = lookOf(ringInk.night);
-
-function ringPainter(rings: RangeRing[], { strokes }: typeof DAY): Painter {
-  return (canvas, frame) => {
-    'worklet';
-    const { ownship } = frame;
-    if (!ownship) return;
-    for (const { radius, centreDrop } of rings) {
-      const { x, y } = planeToScreen(frame, { x: ownship.x, y: ownship.y + centreDrop });
-      // Away from the origin, rounding makes Skia take a circle for an ellipse and shade all inside it.
-      canvas.translate(x, y);
-      for (const paint of strokes) canvas.drawCircle(0, 0, radius * frame.scale, paint);
-      canvas.translate(-x, -y);
-    }
-  };
-}
 
 function ringLabel(ring: RangeRing, view: Viewport, font: SkFont, { inks }: typeof DAY): Label {
   const { label, radius, centreDrop } = ring;
@@ -79,12 +64,13 @@ export function RangeRingLayer(): null {
     'rings',
     useCallback(
       (show) => {
-        let shownLabel: string | undefined;
+        let shown: { label?: string; scale: number } = { scale: 0 };
         return watchView(surface, (view) => {
           const rings = ringsIn(view);
-          if (rings[0]?.label === shownLabel) return;
-          shownLabel = rings[0]?.label;
-          show(() => ringPainter(rings, look));
+          const isStretched = Math.abs(view.scale / shown.scale - 1) > MOST_STRETCH;
+          if (rings[0]?.label === shown.label && !isStretched) return;
+          shown = { label: rings[0]?.label, scale: view.scale };
+          show((own) => ringPainter(own, view, rings, look.strokes));
         });
       },
       [surface, ringsIn, look],

@@ -19,6 +19,8 @@ import {
 } from './trafficSprites';
 
 const TREND_MINUTES = 1;
+/** More than this many only hatch the chart. */
+const MOST_TREND_LINES = 40;
 const CHOSEN_RADIUS = 18;
 const CHOSEN_RING = [strokePaint(ink.casing, 5), strokePaint(ink.light, 2.5)];
 
@@ -65,16 +67,17 @@ export function marksInView(targets: Target[], view: Viewport, marginPt: number)
   return marks;
 }
 
-/** Each target's line ahead, and a ring round the chosen one. */
+/** The most urgent targets' lines ahead, and a ring round the chosen one. */
 export function trendPainter(
   own: Own,
   { view, marks }: MarksInView,
   atlas: SkImage,
   chosenId: string | null,
 ): Painter {
+  const inSight = marks.filter((mark) => isInSight(mark, view, mark.linePt));
   const chosen = marks.find(({ target }) => target.id === chosenId);
   return recordForView(own, view, (canvas) => {
-    drawTrendLines(canvas, atlas, [...marks].reverse());
+    drawTrendLines(canvas, atlas, inSight.slice(0, MOST_TREND_LINES).reverse());
     if (!chosen) return;
     for (const paint of CHOSEN_RING) canvas.drawCircle(chosen.x, chosen.y, CHOSEN_RADIUS, paint);
   });

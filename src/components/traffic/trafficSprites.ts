@@ -1,20 +1,11 @@
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  Skia,
-  type SkImage,
-  TileMode,
-  VertexMode,
-} from '@shopify/react-native-skia';
+import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 import { ink } from '@/constants/chartInks';
 import { ARROWHEAD_OUTLINE } from '@/constants/symbols';
 import { trafficInk } from '@/constants/traffic';
 import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { Point } from '@/models/geo';
-import { fillPaint, imagePaint, strokePaint } from '../surface/paints';
-import { makeSprite, SPRITE_PIXELS_PER_PT } from '../surface/sprite';
+import { fillPaint, strokePaint } from '../surface/paints';
+import { drawQuads, makeSprite, SPRITE_PIXELS_PER_PT } from '../surface/sprite';
 
 const DIAMOND_OUTLINE = 'M0-9L9 0L0 9L-9 0Z';
 const THREAT_GROWTH = 28 / 22;
@@ -51,7 +42,6 @@ const DIAMOND_HULL = [
   { x: 0, y: 13 },
   { x: -13, y: 0 },
 ];
-const TWO_TRIANGLES = [0, 1, 2, 0, 2, 3];
 
 export interface Mark extends Point {
   look: Look;
@@ -111,16 +101,13 @@ function drawCuts(
   marks: Mark[],
   cutOf: (mark: Mark) => Cut,
 ): void {
-  if (marks.length === 0) return;
   const onScreen: Point[] = [];
   const onAtlas: Point[] = [];
-  const indices: number[] = [];
   for (const mark of marks) {
     const { corners, size, down } = cutOf(mark);
     const across = (LOOK_NAMES.indexOf(mark.look) * FADE_OPACITIES.length + mark.fade + 0.5) * CELL;
     const cos = size * Math.cos((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
     const sin = size * Math.sin((mark.angleDeg ?? 0) * RADIANS_PER_DEGREE);
-    for (const corner of TWO_TRIANGLES) indices.push(onScreen.length + corner);
     for (const { x, y } of corners) {
       onScreen.push({ x: mark.x + cos * x - sin * y, y: mark.y + sin * x + cos * y });
       onAtlas.push({
@@ -129,20 +116,7 @@ function drawCuts(
       });
     }
   }
-  const { Clamp } = TileMode;
-  const mesh = Skia.MakeVertices(
-    VertexMode.Triangles,
-    onScreen,
-    onAtlas,
-    undefined,
-    indices,
-    false,
-  );
-  const shader = atlas.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None);
-  const paint = imagePaint();
-  paint.setShader(shader);
-  canvas.drawVertices(mesh, BlendMode.Src, paint);
-  for (const spent of [mesh, shader, paint]) spent.dispose();
+  drawQuads(canvas, atlas, onScreen, onAtlas);
 }
 
 export function drawSymbols(canvas: SkCanvas, atlas: SkImage, marks: Mark[]): void {

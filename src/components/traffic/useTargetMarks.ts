@@ -33,6 +33,7 @@ export function useTargetMarks(): TargetMarks {
       const { targets } = traffic.store.getState();
       // With the layer switched off, a threat is still drawn: its alert has to point at something.
       const shown = showsAll ? targets : targets.filter(({ threat }) => threat !== 'none');
+      if (shown.length === 0 && seen.getState().marks.length === 0) return;
       seen.setState({ view, marks: view.width > 0 ? marksInView(shown, view, MARGIN_PT) : [] });
     }
 

@@ -1,11 +1,4 @@
-import {
-  AlphaType,
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkImage,
-  type SkPaint,
-} from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkImage, type SkPaint } from '@shopify/react-native-skia';
 import type { Box, Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import type { Own, Painter } from '../painter';
@@ -26,14 +19,11 @@ export function tilePainter(
   cells: TileCell<SkImage>[],
   paint: SkPaint,
 ): Painter {
-  // A tile that hides all beneath it need not be blended with it.
-  const replacing = own(paint.copy());
-  if (paint.getAlphaf() === 1) replacing.setBlendMode(BlendMode.Src);
   return recordForView(own, view, (canvas) => {
     canvas.translate(view.width / 2, view.height / 2);
     canvas.rotate(-view.bearingDeg, 0, 0);
     for (const { image, part, box } of cells) {
-      const { width: side, alphaType } = image.getImageInfo();
+      const side = image.width();
       const from = {
         x: part.x * side,
         y: part.y * side,
@@ -41,8 +31,7 @@ export function tilePainter(
         height: part.height * side,
       };
       const to = fromMiddle(view, box);
-      const tilePaint = alphaType === AlphaType.Opaque ? replacing : paint;
-      canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, MipmapMode.None, tilePaint);
+      canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, MipmapMode.None, paint);
     }
   });
 }

@@ -35,6 +35,16 @@ export interface TileSupply<Source extends TileSource> {
   load: (tile: Tile<Source>) => Promise<SkImage | null>;
 }
 
+/** Each new tile is an upload to the GPU, so they are spread over the frames. */
+function oneEachFrame<Input, Output>(job: (input: Input) => Promise<Output>): typeof job {
+  let turn: Promise<unknown> = Promise.resolve();
+  return (input) => {
+    const result = turn.then(() => job(input));
+    turn = turn.then(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+    return result;
+  };
+}
+
 /** Draws the tiles of any sources under the view. Returns the sources there that cannot be read. */
 export function useTiles<Source extends TileSource>(
   { sources, load }: TileSupply<Source>,
@@ -49,7 +59,7 @@ export function useTiles<Source extends TileSource>(
   useEffect(() => {
     const opened = createTileLoader<SkImage, Source>({
       capacity,
-      load,
+      load: oneEachFrame(load),
       release: (image) => image.dispose(),
       onChange: scene.setState,
     });

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { ink } from '@/constants/chartInks';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
+import { useTheme } from '@/hooks/useTheme';
 import { useWeatherNow } from '@/hooks/useWeather';
 import { type TfrOutline, tfrOutlines, tfrPhases } from '@/services/weather/tfrOutlines';
 import { isForDronesOnly } from '@/utils/weather/tfrKinds';
@@ -14,16 +15,21 @@ import { useChosenId, useOutlineLayer } from './useOutlineLayer';
 
 const DASHES = [10, 9];
 
-const ACTIVE = [fillPaint(ink.dangerWash), strokePaint(ink.halo, 6), strokePaint(ink.danger, 3)];
 const UPCOMING = [strokePaint(ink.casing, 5.5, DASHES), strokePaint(ink.caution, 3, DASHES)];
 
-function drawTfr(canvas: SkCanvas, path: SkPath, { isActive }: TfrOutline): void {
-  for (const paint of isActive ? ACTIVE : UPCOMING) canvas.drawPath(path, paint);
+function tfrDrawing(edge: string): (canvas: SkCanvas, path: SkPath, outline: TfrOutline) => void {
+  const active = [fillPaint(ink.dangerWash), strokePaint(edge, 6), strokePaint(ink.danger, 3)];
+  return (canvas, path, { isActive }) => {
+    for (const paint of isActive ? active : UPCOMING) canvas.drawPath(path, paint);
+  };
 }
+const BY_DAY = tfrDrawing(ink.halo);
+const BY_NIGHT = tfrDrawing(ink.casing);
 
 export function TfrLayer(): null {
   const { weather, time } = useServices();
   const tfrs = useStore(weather.tfrStore, (state) => state.tfrs);
+  const { isNight } = useTheme();
   const showsAll = useSetting('showTfrs');
   const chosenId = useChosenId('tfr');
   const phases = tfrPhases(tfrs, useWeatherNow());
@@ -40,7 +46,7 @@ export function TfrLayer(): null {
       .map((outline) => ({ ...outline, tag: 'Drones only', inks: BOLD_INKS }));
   }, [tfrs, outlines]);
 
-  useOutlineLayer('tfrs', 'tfr', outlines, drawTfr);
+  useOutlineLayer('tfrs', 'tfr', outlines, isNight ? BY_NIGHT : BY_DAY);
   useEdgeLabels('tfr', forDrones);
   return null;
 }

@@ -1,5 +1,6 @@
 import type { LatLon } from '@/models/geo';
 import { ACTIVE_TFR_CENTRE, UPCOMING_TFR_CENTRE } from '../../dev/fakes/weather/tfrs';
+import { SAMPLE_STADIUMS } from '../../dev/samples/database/stadiums';
 import { publishSampleDatabase } from '../../dev/samples/database/maker';
 import { readSquawkAirports } from '../../dev/samples/database/squawkTables';
 import { feedBackend } from '../support/feedBackend';
@@ -146,6 +147,43 @@ test('the METAR of an airport in view is 1 tap from the map, with default settin
     ]);
     await expectAccessible(app);
   });
+});
+
+test('advisories, PIREPs and a stadium answer a tap, and an old list is not shown as clear', async ({
+  app,
+}) => {
+  const [STORM, STADIUM] = [{ lat: 47.7, lon: -123.45 }, SAMPLE_STADIUMS[0]];
+  await app.launch({
+    install: ['database'],
+    controls: { held: fixAt(47.45, -122.5) },
+    view: { lat: 47.5, lon: -122.8, zoom: 6.8 },
+  });
+  await app.page.waitForFunction(() => isogon.services.weather.reportStore.getState().size > 0);
+  await tap(app, { ...STADIUM, lat: STADIUM.lat - 3 / 60 });
+  await expect(region(app, 'Stadium')).toContainText(/TFR during events.*Surface to 3,000 ft AGL/);
+  await tap(app, STORM);
+  const card = region(app, 'Advisory');
+  await expect(card).toContainText(
+    /Thunderstorms.*Tops to FL280Valid .*55Z.*Convective SIGMET 12W/,
+  );
+  await app.button('Show more').click();
+  await expect(card).toContainText('LINE TS 20 NM WIDE');
+
+  await app.button('Advisory list').click();
+  await expect(app.text(/^4 advisories as of/)).toBeVisible();
+  await expectAccessible(app);
+  await tab(app, 'PIREPs');
+  await expect(app.button(/^23,000 ft/)).toBeVisible();
+  await app.page.getByRole('radio', { name: 'To 10,000' }).click();
+  await expect(app.button(/^23,000 ft/)).toBeHidden();
+  await app.button(/Wind shear/).click();
+  await expect(region(app, 'Pilot report')).toContainText(/Urgent.*Wind shear \+\/-15KT/);
+
+  await app.set({ online: false, clockOffsetMs: 3 * HOUR_MS });
+  await app.button('PIREP list').click();
+  await tab(app, 'Advisories');
+  await expect(app.text(/^SIGMETs, center advisories, G-AIRMETs: stale/)).toBeVisible();
+  await expect(app.button(/^Thunderstorms/)).toBeHidden();
 });
 
 test('TFRs are drawn by their state, tell their limits on a tap, and are unknown beyond what was fetched', async ({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import Svg, { G, Rect } from 'react-native-svg';
-import { backdropInk, ink } from '@/constants/chartInks';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+import { advisoryInk, backdropInk, ink } from '@/constants/chartInks';
+import { PIREP_SYMBOLS } from '@/constants/pirepSymbols';
 import { radius } from '@/constants/theme';
 import { trafficInk } from '@/constants/traffic';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,6 +28,25 @@ const SYMBOLS = {
       <Tfr x={-8} y={-8} r={13} />
     </>
   ),
+  advisory: (
+    <>
+      <Path
+        d="M-7-15L15-10L9 14L-15 9Z"
+        fill="none"
+        stroke={advisoryInk.convective}
+        strokeOpacity={0.32}
+        strokeWidth={8}
+      />
+      <CasedLine d="M-10-20L20-13L12 19L-20 12Z" color={advisoryInk.convective} width={2.5} />
+    </>
+  ),
+  pirep: (
+    <>
+      <Rect x={-11} y={-11} width={22} height={22} rx={6} fill={ink.dark} stroke={ink.halo} />
+      <CasedLine d={PIREP_SYMBOLS.icing[2]} color={advisoryInk.ice} width={1.75} />
+    </>
+  ),
+  stadium: <CasedLine d={ring(0, 0, 19)} color={ink.caution} width={1.5} dashes={[5, 7]} />,
   obstacle: <Tower y={9} />,
 };
 

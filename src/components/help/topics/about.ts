@@ -11,7 +11,7 @@ export const LIMITS: HelpTopic = {
     { title: NOTICE_TITLE, text: NOTICE_TEXT, keywords: 'certification notice legal disclaimer' },
     {
       title: 'Not a briefing',
-      text: 'There is no radar, and no AIRMET, SIGMET or center NOTAM. Some TFRs cannot be drawn. Get an official briefing before you fly.',
+      text: 'There is no radar and no center NOTAM. SIGMETs and AIRMETs cover only the lower 48. Some TFRs cannot be drawn. Get an official briefing before you fly.',
       keywords: 'weather nexrad',
     },
     {

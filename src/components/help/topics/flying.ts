@@ -76,7 +76,7 @@ export const AIRPORTS: HelpTopic = {
 export const WEATHER: HelpTopic = {
   id: 'weather',
   title: 'Weather',
-  summary: 'Reports, NOTAMs and TFRs',
+  summary: 'Reports, advisories, NOTAMs and TFRs',
   icon: 'partly-sunny',
   tone: 'caution',
   picture: 'weather',
@@ -84,7 +84,7 @@ export const WEATHER: HelpTopic = {
   entries: [
     {
       title: 'METARs and TAFs',
-      text: 'Tap an airport on the map for its METAR, and drag the card up for the TAF. Weather in the Menu adds nearby stations, winds aloft, PIREPs and the TFR list.',
+      text: 'Tap an airport on the map for its METAR, and drag the card up for the TAF. Weather in the Menu adds nearby stations, winds aloft, PIREPs, advisories and the TFR list.',
       keywords: 'forecast',
     },
     {
@@ -93,13 +93,32 @@ export const WEATHER: HelpTopic = {
       keywords: 'colors dots visibility',
     },
     {
+      legend: 'advisory',
+      title: 'SIGMETs and AIRMETs',
+      text: 'Each is a labelled edge with a band on its inside. Tap it for its heights, times and text. Deep inside one no edge is in view, so check Advisories in Weather, which lists those on the way first.',
+      keywords:
+        'convective g-airmet center advisory cwa thunderstorm icing turbulence freezing level',
+    },
+    {
+      legend: 'pirep',
+      title: 'PIREPs',
+      text: 'Switch them on in the layer picker. Peaks are turbulence and a barred cup is icing, above the altitude in hundreds of feet. Red is urgent. The altitude filter in Weather applies to the map too.',
+      keywords: 'pilot report wind shear symbol',
+    },
+    {
+      legend: 'stadium',
+      title: 'Stadiums',
+      text: 'A fine dashed ring is a TFR to 3,000 ft AGL, from an hour before a major event until an hour after. Isogon does not know the times of events.',
+      keywords: 'game sporting',
+    },
+    {
       title: 'Age and source',
       text: 'Reports come by internet or ADS-B and are kept for use offline. Each shows its age and source. After 2 hours it is marked stale, and its category turns gray.',
       keywords: 'old cache',
     },
     {
       title: 'Unknown is not clear',
-      text: '“TFRs unknown” means that part of the view has never been fetched. ADS-B alone never proves that there are none. Stadium TFRs have no shapes, so they are listed under “Not drawn”.',
+      text: '“TFRs unknown” means that part of the view has never been fetched. “TFRs may be missing” means that the FAA’s list could not be read. “3 of 7 TFRs received” counts those that ADS-B stations are sending, which never proves that there are no others.',
     },
     {
       title: 'NOTAMs',

@@ -53,7 +53,7 @@ export function AdvisoriesTab({ here, hereName, active, route }: Focus): ReactNo
         badge={
           edge && (
             <Text variant="detail" color="secondary" numeric>
-              {edge === here ? 'Overhead' : formatAway(here, edge, unit)}
+              {edge === route[0] ? 'Overhead' : formatAway(here, edge, unit)}
             </Text>
           )
         }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/constants/units';
 import { type Advisory, KIND_FEEDS } from '@/models/advisories';
 import type { LatLon } from '@/models/geo';
 import type { Position } from '@/models/position';
-import { destination } from '@/utils/geodesy';
+import { placeAfter } from '@/utils/deadReckoning';
 import { entersAdvisory, gravestFirst, phaseOf, reachesAltitude } from './advisorySelectors';
 
 export interface SigmetAhead {
@@ -22,20 +22,16 @@ export function sigmetsAhead(
   position: Position,
   now: number,
 ): SigmetAhead[] {
-  const { trackDeg, groundSpeedKt, altitudeFtMsl } = position;
   const sigmets = advisories.filter(
     (advisory) =>
       KIND_FEEDS[advisory.kind] === 'sigmets' &&
-      reachesAltitude(advisory, altitudeFtMsl) &&
+      reachesAltitude(advisory, position.altitudeFtMsl) &&
       phaseOf(advisory, now) === 'now',
   );
   if (sigmets.length === 0) return [];
-  const path =
-    trackDeg === null || !groundSpeedKt
-      ? [position]
-      : Array.from({ length: LOOK_AHEAD_MINUTES + 1 }, (_, minute) =>
-          destination(position, trackDeg, (groundSpeedKt * minute) / 60),
-        );
+  const path = Array.from({ length: LOOK_AHEAD_MINUTES + 1 }, (_, minute) =>
+    placeAfter(position, 60 * minute),
+  );
   return sigmets
     .filter((advisory) => entersAdvisory(path, advisory))
     .map((advisory) => {

@@ -34,7 +34,7 @@ function start(...otherRules) {
   });
   return {
     ...{ ...ports, alerts, settings },
-    voice: createAlertVoice({ ...ports, alerts }),
+    voice: createAlertVoice({ ...ports, alerts, settings }),
     meet: (...hazards) => sky.setState({ hazards }),
     shown: () =>
       alerts.store
@@ -143,4 +143,11 @@ test('a rule that throws says so, and the others go on', () => {
   const { meet, shown } = start({ kind: 'faulty', check: () => JSON.parse('') });
   meet(hazard('jet', 'warning'));
   expect(shown()).toEqual(['jet', 'Alerts have failed: faulty']);
+});
+
+test('with the voice switched off, an alert is still shown and felt', () => {
+  const { meet, speech, settings, shown, handset } = start();
+  settings.change({ speaksAlerts: false });
+  meet(hazard('jet', 'warning'));
+  expect([shown(), speech.said, handset.haptic.mock.calls.length]).toEqual([['jet'], [], 1]);
 });

@@ -5,6 +5,7 @@ import { createAircraftService } from './aircraft/aircraftService';
 import { createAirportService } from './airports/airportService';
 import { createAirspaceService } from './airspace/airspaceService';
 import { createAirspaceWatch } from './airspace/airspaceWatch';
+import { createAirwayService } from './airways/airwayService';
 import { createAlertRules } from './alerts/alertRules';
 import { createAlertService } from './alerts/alertService';
 import { createAlertVoice } from './alerts/voice';
@@ -26,6 +27,7 @@ import { createPlateService } from './plates/plateService';
 import { createPressService } from './press/pressService';
 import { createRouteService } from './route/routeService';
 import { createWayAhead } from './route/wayAhead';
+import { createRouteReader } from './routeReader/routeReader';
 import { guardKeyValues } from './saving/guardedKeyValues';
 import { createSearchService } from './search/searchService';
 import { createSettingsService } from './settings/settingsService';
@@ -66,6 +68,8 @@ export function createServices(ports: Ports) {
     .add('activePoint', createActivePointService)
     .add('airports', createAirportService)
     .add('airspace', createAirspaceService)
+    .add('airways', createAirwayService)
+    .add('routeReader', createRouteReader)
     .add('search', createSearchService)
     .add('press', createPressService)
     .add('drawings', createDrawingService)

@@ -19,7 +19,7 @@ const zip = (files) => zipSync(files, { level: 0 });
 
 /** The real rows of the two states around St. Louis. */
 function nasrZip(day) {
-  const nasrTables = nasrCut(/"(MO|IL)"/);
+  const nasrTables = nasrCut(/"(MO|IL|AARCH\.AARCH2|ACCRA5\.ACCRA)"/);
   return zip(saveTables(nasrTables, (rows) => latin1Csv(redated(day)(rows))));
 }
 

@@ -1,4 +1,5 @@
 import { METRES_PER_FOOT } from '@/constants/units';
+import { JET_ROUTES, VICTOR_AIRWAYS } from '../database/airwayStretches';
 import { LAND_BOUNDS } from '../land/grid';
 import {
   addIfrAirports,
@@ -18,14 +19,7 @@ import {
   shoresOf,
 } from './features/ground';
 import { BLACK, BLUE, WHITE } from './features/inks';
-import {
-  addAirways,
-  addNavaids,
-  addWaypoints,
-  JET_ROUTES,
-  labelNavaids,
-  VICTOR_AIRWAYS,
-} from './features/navaids';
+import { addAirways, addNavaids, addWaypoints, labelNavaids } from './features/navaids';
 import { addObstacles } from './features/obstacles';
 import type { ReliefStyle, Sheet, SheetDesign } from './sheet';
 

@@ -15,6 +15,7 @@ export const chartsMaker: SampleMaker = {
   sources: [
     'dev/samples/airspace',
     'dev/samples/charts',
+    'dev/samples/database',
     'dev/samples/land',
     'dev/samples/obstacles',
   ],

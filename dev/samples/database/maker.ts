@@ -5,9 +5,10 @@ import { publishDatabase } from '../../../backend/pipeline/database/writeDatabas
 import { SAMPLE_OBSTACLES } from '../obstacles/sampleObstacles';
 import type { SampleMaker } from '../sampleMaker';
 import { sampleAirspaceTables } from './airspace';
+import { sampleRouteTables } from './airways';
 import { readSquawkAirports, squawkTables } from './squawkTables';
 import { SAMPLE_STADIUMS } from './stadiums';
-import { SAMPLE_WAYPOINTS } from './waypoints';
+import { DISTANT_NAVAIDS, SAMPLE_WAYPOINTS } from './waypoints';
 
 export async function publishSampleDatabase(
   folder: string,
@@ -20,8 +21,13 @@ export async function publishSampleDatabase(
   const airspace = await sampleAirspaceTables(airports, { ...essentials, nasr });
   return publishDatabase(folder, {
     ...essentials,
-    waypoints: SAMPLE_WAYPOINTS,
-    tables: { obstacles: SAMPLE_OBSTACLES, stadiums: SAMPLE_STADIUMS, ...airspace },
+    waypoints: [...SAMPLE_WAYPOINTS, ...DISTANT_NAVAIDS],
+    tables: {
+      obstacles: SAMPLE_OBSTACLES,
+      stadiums: SAMPLE_STADIUMS,
+      ...airspace,
+      ...sampleRouteTables(),
+    },
     credit: 'Sample, from FAA data',
   });
 }
@@ -33,7 +39,9 @@ export const databaseMaker: SampleMaker = {
     'dev/samples/airspace',
     'dev/samples/database',
     'dev/samples/obstacles',
+    'dev/samples/plates',
     'backend/pipeline/airspace',
+    'backend/pipeline/airways',
     'backend/pipeline/database',
   ],
   make: async (folder, now) => void (await publishSampleDatabase(folder, now)),

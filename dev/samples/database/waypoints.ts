@@ -19,6 +19,17 @@ const NAVAIDS: Navaid[] = [
   ['TCM', 'McChord', 'TACAN', 47.14766, -122.47503, 109.6, 15],
 ];
 
+const DISTANT: Navaid[] = [
+  ['BTG', 'Battle Ground', 'VORTAC', 45.74781, -122.59154, 116.6, 21],
+  ['EAT', 'Wenatchee', 'VOR/DME', 47.39969, -120.21083, 114.35, 15],
+  ['ELN', 'Ellensburg', 'VOR/DME', 47.02437, -120.45841, 117.9, 21],
+  ['TOU', 'Tatoosh', 'VORTAC', 48.2999, -124.62704, 112.2, 22],
+  ['YDC', 'Princeton', 'VORTAC', 49.38155, -120.37372, 113.9, 16],
+  ['YKM', 'Yakima', 'VORTAC', 46.57024, -120.44464, 116, 21],
+  ['YVR', 'Vancouver', 'VOR/DME', 49.07732, -123.14907, 115.9, 17],
+  ['YYJ', 'Victoria', 'VOR/DME', 48.72704, -123.48436, 113.7, 17],
+];
+
 const FIXES: [ident: string, lat: number, lon: number][] = [
   ['ARPEE', 47.8339, -122.7826],
   ['BLAKO', 47.3266, -122.0681],
@@ -42,21 +53,25 @@ const FIXES: [ident: string, lat: number, lon: number][] = [
   ['VPWIN', 47.6261, -122.5211],
 ];
 
+function navaidRecord([
+  ident,
+  name,
+  type,
+  lat,
+  lon,
+  frequency,
+  stationVariationDeg,
+]: Navaid): WaypointRecord {
+  const state = lat < 48.5 ? 'WA' : null;
+  return { kind: 'navaid', ident, name, type, state, lat, lon, frequency, stationVariationDeg };
+}
+
+/** Real VORs beyond the sample charts, where their airways lead. */
+export const DISTANT_NAVAIDS = DISTANT.map(navaidRecord);
+
 /** Real navaids, fixes and visual waypoints around Puget Sound, where the FAA places them. */
 export const SAMPLE_WAYPOINTS: WaypointRecord[] = [
-  ...NAVAIDS.map(
-    ([ident, name, type, lat, lon, frequency, stationVariationDeg]): WaypointRecord => ({
-      kind: 'navaid',
-      ident,
-      name,
-      type,
-      state: 'WA',
-      lat,
-      lon,
-      frequency,
-      stationVariationDeg,
-    }),
-  ),
+  ...NAVAIDS.map(navaidRecord),
   ...FIXES.map(([ident, lat, lon]): WaypointRecord => ({
     kind: ident.startsWith('VP') ? 'visualWaypoint' : 'fix',
     ident,

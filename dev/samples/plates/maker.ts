@@ -13,12 +13,10 @@ import { drawDiagram } from './diagram';
 import { sampleField, type Field } from './field';
 import { LAYOUTS } from './layouts';
 import { createPress, type Drawing } from './page';
-import { drawNarrative, drawRoute, ROUTES } from './routes';
+import { AIRPORTS_WITH_ROUTES, drawNarrative, drawRoute, ROUTES } from './routes';
 import { drawMinimumsPage, drawSupplement, MINIMUMS } from './textPages';
 
 type Print = (draw: Drawing) => PlatePage;
-
-const WITH_ROUTES = ['BFI', 'SEA'];
 
 function plate(
   { faaId }: Field,
@@ -44,7 +42,7 @@ function procedures(fields: Field[], seas: LatLon[][], print: Print): Plate[] {
     });
   });
   const routes = fields
-    .filter(({ faaId }) => WITH_ROUTES.includes(faaId))
+    .filter(({ faaId }) => AIRPORTS_WITH_ROUTES.includes(faaId))
     .flatMap((field) =>
       ROUTES.map((route) => {
         const pages = [drawRoute, drawNarrative].map((draw) => ({

@@ -29,6 +29,8 @@ export interface Route {
   transitions: string[][];
 }
 
+export const AIRPORTS_WITH_ROUTES = ['BFI', 'SEA'];
+
 export const ROUTES: Route[] = [
   {
     name: 'PUGET TWO',

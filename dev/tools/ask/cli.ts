@@ -9,10 +9,11 @@ import { manualClock } from '../../node/standIns';
 import { exitWhenOutputCloses } from '../output';
 import { airport } from './airport';
 import { airspace } from './airspace';
+import { route } from './route';
 import { search } from './search';
 import { readPlace, type AskVerb } from './verb';
 
-const VERBS: AskVerb[] = [search, airport, airspace];
+const VERBS: AskVerb[] = [search, airport, airspace, route];
 
 type Options = Partial<Record<'packages' | 'api' | 'at', string>>;
 

@@ -1,8 +1,7 @@
 import { RADIANS_PER_DEGREE as RAD } from '@/constants/units';
-import type { LatLon } from '@/models/geo';
 import { wrap360 } from '@/utils/angles';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
-import { SAMPLE_WAYPOINTS } from '../../database/waypoints';
+import { DISTANT_NAVAIDS, SAMPLE_WAYPOINTS } from '../../database/waypoints';
 import { between } from '../../land/course';
 import { label, slantedLabel, write, type Type } from '../lettering';
 import { centredBox, disc, paint, type Ink, type Sheet } from '../sheet';
@@ -15,18 +14,7 @@ const TACAN_LOBES = 'M-3 5.2h6v3.5h-6ZM-6 0l3-5.2-3-1.8-3 5.2ZM6 0l-3-5.2 3-1.8 
 const MORSE = `·– –··· –·–· –·· · ··–· ––· ···· ·· ·––– –·– ·–·· –– –· ––– ·––· ––·– ·–· ··· – ··–
   ···– ·–– –··– –·–– ––··`.split(/\s+/);
 
-/** Real VORs beyond the sheets, where airways lead. */
-const STATIONS: (LatLon & { ident: string; stationVariationDeg?: number | null })[] = [
-  ...SAMPLE_WAYPOINTS,
-  { ident: 'ELN', lat: 47.024, lon: -120.458 },
-  { ident: 'YKM', lat: 46.57, lon: -120.445 },
-  { ident: 'EAT', lat: 47.4, lon: -120.211 },
-  { ident: 'BTG', lat: 45.748, lon: -122.592 },
-  { ident: 'TOU', lat: 48.3, lon: -124.627 },
-  { ident: 'YYJ', lat: 48.727, lon: -123.484 },
-  { ident: 'YVR', lat: 49.077, lon: -123.149 },
-  { ident: 'YDC', lat: 49.382, lon: -120.374 },
-];
+const STATIONS = [...SAMPLE_WAYPOINTS, ...DISTANT_NAVAIDS];
 
 export function addNavaids(sheet: Sheet, colour: string, roseRadius: number): void {
   for (const navaid of NAVAIDS) {
@@ -119,27 +107,3 @@ export function addAirways(sheet: Sheet, airways: string[], style: AirwayStyle):
     });
   }
 }
-
-export const VICTOR_AIRWAYS = [
-  'V23 3000 SEA PAE CVV YVR',
-  'V4 4000 SEA LOFAL JAWBN TOU',
-  'V27 3000 SEA CARRO HQM',
-  'V2 8400 SEA VAMPS ELN',
-  'V4 10000 SEA BLAKO HUMPP YKM',
-  'V120 12000 SEA EAT',
-  'V495 5000 SEA CIDUG BTG',
-  'V165 6000 OLM CARRO ARPEE DIGGN CVV',
-  'V287 3000 PAE LOFAL ARPEE',
-  'V204 4500 OLM HQM',
-  'V495 5400 JAWBN YYJ',
-];
-
-export const JET_ROUTES = [
-  'J1 BTG',
-  'J70 HQM',
-  'J20 YKM',
-  'J12 EAT',
-  'J5 YVR',
-  'J503 YDC',
-  'J523 TOU',
-].map((route) => route.replace(' ', ' MEA-18000 SEA '));

@@ -27,8 +27,15 @@ async function spokenOn(name: string) {
 describeOnRealData('recorded flights, with the real airports and obstacles', () => {
   const [CAUTION, WARNING] = ['traffic caution', 'traffic warning'];
 
-  test('Chicago, from taxi to landing, calls two airplanes and nothing else', async () => {
-    expect(await spokenOn('stratux-chicago-flight')).toEqual([CAUTION, CAUTION, WARNING, WARNING]);
+  // It climbs at 850 ft a minute to 2,450 ft, toward a floor of 4,000.
+  test('Chicago, from taxi to landing, calls the Class B, two airplanes and nothing else', async () => {
+    expect(await spokenOn('stratux-chicago-flight')).toEqual([
+      'classAirspace caution',
+      CAUTION,
+      CAUTION,
+      WARNING,
+      WARNING,
+    ]);
   });
 
   test('Lancaster calls three airplanes and one gap in its GPS', async () => {

@@ -18,6 +18,8 @@ const CALLS = {
   terrain: [/^Caution, terrain ahead$/],
   destinationWeather: [/^Destination is now marginal V F R$/],
   tfr: [/^T F R ahead, 4 miles$/],
+  restrictedAirspace: [/^Prohibited area ahead, 4 miles, surface to 2,500$/],
+  classAirspace: [/^Class D ahead, 3 miles, surface to 2,500. Tower 120.6$/],
 };
 
 let told;

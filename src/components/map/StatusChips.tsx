@@ -8,6 +8,7 @@ import type { InstalledPackage } from '@/models/packages';
 import { toSheets } from '@/services/charts/sheets';
 import { sourcesInView } from '@/services/charts/wantedTiles';
 import { isMagneticModelOld } from '@/utils/magnetic';
+import { AirspaceChip } from '../airspace/AirspaceChip';
 import { Chip } from '../common/Chip';
 import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
@@ -78,6 +79,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       </MapPart>
       <TrafficChip />
       <ObstacleChip />
+      <AirspaceChip />
       <MapPart name="Plate shortcuts">
         <PlateChips />
       </MapPart>

@@ -46,6 +46,15 @@ export interface AirspaceWatch {
 
 type Needs = SurveyNeeds & DepartureNeeds & { airspace: AirspaceService };
 
+/** Shelves that differ only in their floors are one surface from above. */
+const isOverTop = ({ stretches }: Survey, { shelf }: SurveyedStretch, alongNm: number): boolean =>
+  stretches.some(
+    (under) =>
+      under.fromNm <= alongNm &&
+      under.shelf.airspaceKey === shelf.airspaceKey &&
+      under.shelf.ceiling.feet === shelf.ceiling.feet,
+  );
+
 export function createAirspaceWatch(needs: Needs): AirspaceWatch {
   const { airports, airspace, clock, ownship, terrain } = needs;
   const store = createStore<WatchState>(() => ({ survey: null, isAbroad: false }));
@@ -113,6 +122,7 @@ export function createAirspaceWatch(needs: Needs): AirspaceWatch {
       const entry = entryInto(stretch, stretch.groundFt, motion);
       const key = stretch.shelf.airspaceKey;
       if (!entry || entry.minutes >= (met.get(key)?.minutes ?? Infinity)) continue;
+      if (entry.isFromAbove && isOverTop(survey, stretch, alongNm)) entry.where = 'below';
       met.set(key, { ...entry, stretch, nm: entry.minutes * motion.nmPerMinute });
       if (entry.where === 'inside') entered.add(key);
     }

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@/constants/units';
+import { clamp } from '@/utils/clamp';
 import { createClimbMeter } from '@/utils/climbMeter';
 
-const BRISK_FPM = 300;
+const BRISK_FPM = 360;
 const STEADY_FPM = 120;
 
 const bothExceed = (fpm: number, a: number, b: number): boolean =>
@@ -9,7 +10,7 @@ const bothExceed = (fpm: number, a: number, b: number): boolean =>
 
 /**
  * The climb that is worth carrying two minutes ahead. A bump of 30 ft would reach a shelf 400 ft up,
- * so a brisk climb must have lasted some seconds, and a gentle one about a minute.
+ * so a brisk climb counts once it has gained 150 ft in 25 s, and a gentle one 120 ft in a minute.
  */
 export function createClimbTrend(): (
   gauge: string,
@@ -17,13 +18,17 @@ export function createClimbTrend(): (
   latestFpm: number,
   now: number,
 ) => number {
-  const [short, long] = [20, 60].map((seconds) => createClimbMeter(seconds * SECOND_MS));
+  const [short, long] = [25, 60].map((seconds) => createClimbMeter(seconds * SECOND_MS));
   let [sampledAt, shortFpm, longFpm] = [-Infinity, 0, 0];
   return (gauge, feet, latestFpm, now) => {
     if (now - sampledAt >= 2 * SECOND_MS) {
       [sampledAt, shortFpm, longFpm] = [now, short(gauge, feet, now), long(gauge, feet, now)];
     }
-    if (bothExceed(BRISK_FPM, latestFpm, shortFpm)) return shortFpm;
+    if (bothExceed(BRISK_FPM, latestFpm, shortFpm)) {
+      // A zoom of a few hundred feet is not yet a climb of a thousand.
+      const mostFpm = Math.max(BRISK_FPM, 1.5 * Math.abs(longFpm));
+      return clamp(shortFpm, -mostFpm, mostFpm);
+    }
     if (!bothExceed(STEADY_FPM, shortFpm, longFpm) || latestFpm * longFpm < 0) return 0;
     return Math.abs(shortFpm) < Math.abs(longFpm) ? shortFpm : longFpm;
   };

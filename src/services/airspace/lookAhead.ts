@@ -1,29 +1,37 @@
 import { MINUTE_MS } from '@/constants/units';
 import { wrap180 } from '@/utils/angles';
+import { clamp } from '@/utils/clamp';
 import type { Flight } from '../alerts/rule';
-import { lookAheadS } from '../alerts/runwayLeg';
 
 export const LOOK_AHEAD_MINUTES = 2;
-const TURN_DEG = 40;
+const IN_PATTERN_MINUTES = 1 / 3;
+const CORNER_DEG = 70;
 // Longer than a downwind leg.
-const PASSING_THROUGH_MS = 2.5 * MINUTE_MS;
+const LEG_MS = 2.5 * MINUTE_MS;
 const LEVEL_FPM = 200;
+const FIRST_TURN_FT = 900;
+const OVER_RUNWAY_NM = 0.2;
 
 /**
- * Minutes to look ahead. A final ends at its runway and a pattern soon turns, so neither is bound for
- * the airspace next door. An airplane that only passes low over a field, straight and level, still is.
+ * Minutes to look ahead. A pattern soon turns and a descent to a field ends there, so neither is bound
+ * for the airspace next door. An airplane that only passes low over a field still is.
  */
 export function createLookAhead(): (flight: Flight, now: number) => number {
   let held: { trackDeg: number; since: number } | null = null;
-  return (flight, now) => {
-    const { leg, trackDeg, climbFpm } = flight;
-    if (trackDeg !== null) {
-      held ??= { trackDeg, since: -Infinity };
-      if (Math.abs(wrap180(trackDeg - held.trackDeg)) > TURN_DEG) held = { trackDeg, since: now };
+  return ({ leg, trackDeg, climbFpm, altitudeFtMsl }, now) => {
+    if (!leg || trackDeg === null || altitudeFtMsl === null) {
+      held = null;
+      return LOOK_AHEAD_MINUTES;
     }
-    const isStraight = held !== null && now - held.since > PASSING_THROUGH_MS;
-    const isPassing = isStraight && Math.abs(climbFpm) < LEVEL_FPM;
-    const endsSoon = leg?.name === 'final' || (leg?.name === 'pattern' && !isPassing);
-    return endsSoon ? lookAheadS(flight) / 60 : LOOK_AHEAD_MINUTES;
+    held ??= { trackDeg, since: -Infinity };
+    if (Math.abs(wrap180(trackDeg - held.trackDeg)) > CORNER_DEG) held = { trackDeg, since: now };
+
+    const heightFt = altitudeFtMsl - leg.fieldFt;
+    const isUpwind =
+      heightFt < FIRST_TURN_FT && (climbFpm > LEVEL_FPM || leg.runwayNm < OVER_RUNWAY_NM);
+    if (leg.name === 'pattern' && (isUpwind || now - held.since < LEG_MS))
+      return IN_PATTERN_MINUTES;
+    if (climbFpm > -LEVEL_FPM) return LOOK_AHEAD_MINUTES;
+    return clamp(heightFt / -climbFpm, IN_PATTERN_MINUTES, LOOK_AHEAD_MINUTES);
   };
 }

@@ -1,4 +1,5 @@
 import type { AlertRule } from './rule';
+import { classAirspaceRule, moaRule, restrictedAirspaceRule } from './rules/airspace';
 import { autopilotRule } from './rules/autopilot';
 import { clockRule } from './rules/clock';
 import { destinationWeatherRule } from './rules/destinationWeather';
@@ -19,9 +20,12 @@ const RULES = [
   sigmetRule,
   autopilotRule,
   tfrRule,
+  restrictedAirspaceRule,
+  classAirspaceRule,
   positionRule,
   deviceRule,
   destinationWeatherRule,
+  moaRule,
   permissionRule,
   clockRule,
 ] as const;

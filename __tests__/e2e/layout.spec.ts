@@ -181,6 +181,11 @@ for (const [device, screens] of Object.entries(DEVICES)) {
       withButton('Set as Active'),
     );
 
+    await app.button('Show more').click();
+    await page.setViewportSize(screens[1]);
+    await expect(app.text('Position')).toBeInViewport();
+    await expectInSight(app, [HERE]);
+
     await openCard({ kind: 'station', id: 'BFI' });
     await onEveryScreen('a station’s card', [HERE], withButton('All weather'));
     await openCard({ kind: 'traffic', id: 'lost' });

@@ -58,6 +58,10 @@ export function largestClearBox(layout: ControlLayout): Box {
   return clearBoxes(layout).sort((a, b) => size(b) - size(a))[0] ?? layout.area;
 }
 
+export function hasClearSquare(layout: ControlLayout, side: number): boolean {
+  return clearBoxes(layout).some(({ width, height }) => Math.min(width, height) >= side);
+}
+
 function roomyBoxes({ area, controls }: ControlLayout): Box[] {
   for (const clearance of CLEARANCES) {
     const boxes = clearBoxes({

@@ -18,9 +18,9 @@ function createTracker(report: (layout: ControlLayout) => void): (part: Part) =>
   const views = new Map<View, Part>();
   let reported = '';
   let isDue = false;
+  let isChanging = false;
 
   function measure(): void {
-    isDue = false;
     const rectsOf = (wanted: Part): Box[] =>
       [...views]
         .flatMap(([view, part]) => (part === wanted ? [view.getBoundingClientRect()] : []))
@@ -37,9 +37,18 @@ function createTracker(report: (layout: ControlLayout) => void): (part: Part) =>
     if (reported !== (reported = JSON.stringify(layout))) report(layout);
   }
 
+  // A card that is being dragged changes in every frame, and only where it stops matters.
+  function measureOnceStill(): void {
+    isDue = isChanging;
+    isChanging = false;
+    if (isDue) requestAnimationFrame(measureOnceStill);
+    else measure();
+  }
+
   function onLayout(): void {
-    if (!isDue) requestAnimationFrame(measure);
+    if (!isDue) requestAnimationFrame(measureOnceStill);
     isDue = true;
+    isChanging = reported !== '';
   }
 
   return (part) => {

@@ -48,7 +48,7 @@ export function LowerControls({ surface, onOpen }: LowerControlsProps): ReactNod
   const leftWidth = sideways ? SIDEWAYS_CARD_WIDTH : panelWidth;
 
   return (
-    <Through style={styles.corners}>
+    <Through style={[styles.corners, cardTakesWidth && styles.belowAirplane]}>
       <Through style={[styles.stack, form === 'upright' ? styles.fill : { width: leftWidth }]}>
         {!sideways && <ToastView />}
         {!sideways && missingChart}
@@ -91,6 +91,8 @@ export function LowerControls({ surface, onOpen }: LowerControlsProps): ReactNod
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   corners: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  // Even a card that is drawn right up leaves this much chart.
+  belowAirplane: { marginTop: 64 },
   stack: { flexShrink: 1, alignItems: 'flex-start', justifyContent: 'flex-end', gap: space.sm },
   right: { alignItems: 'flex-end', minWidth: BUTTONS_MIN_LENGTH },
   atBottom: { justifyContent: 'flex-end' },

@@ -3,6 +3,7 @@ import type { LatLon, Point } from '@/models/geo';
 import { boxCentre, planeToScreen, withCamera } from '@/utils/camera';
 import {
   frameClear,
+  hasClearSquare,
   largestClearBox,
   nearestClearSpot,
   zoomClear,
@@ -25,6 +26,8 @@ const WIDEST_COURSE_SCALE = 2 ** 14;
 const AIRPLANE_DROP = { northUp: 0.54, trackUp: 0.74 };
 /** The view zooms back in only for this much more room, so that it cannot hunt to and fro. */
 const WORTH_ZOOMING_IN = 1.25;
+/** With less room, as above a card that is drawn right up, zooming out would show nothing useful. */
+const LEAST_ROOM_PT = 112;
 
 /** What the map keeps in sight, beside the airplane. */
 export interface Subject {
@@ -102,6 +105,8 @@ export function frameSubject(
   const wanted = { spot: wantedSpot(), scale: view.scale };
   if (kind === 'destination' && airplane)
     return zoomClear(layout, offsets.slice(1), wanted, WIDEST_COURSE_SCALE) ?? wanted;
+  if (before && !hasClearSquare(layout, LEAST_ROOM_PT))
+    return { ...before, spot: nearestClearSpot(layout, before.spot) };
   const best = frameClear(layout, offsets, wanted);
   if (!before || best.scale > before.scale * WORTH_ZOOMING_IN) return best;
   const spot = airplane ? wanted.spot : before.spot;

@@ -1,4 +1,4 @@
-import type { PackageKind } from '@/models/packages';
+import type { MapLayer, PackageKind } from '@/models/packages';
 
 export const TILE_PIXELS = 512;
 
@@ -13,6 +13,11 @@ export const KIND_NAMES: Record<PackageKind, string> = {
   canadaTopo: 'Canada Topo',
   plates: 'Plates',
   diagrams: 'Airport Diagrams',
+};
+
+export const LAYER_NAMES: Record<MapLayer, string> = {
+  ...KIND_NAMES,
+  aeronautical: 'Aeronautical',
 };
 
 /** How long an edition lasts. Null never expires. */

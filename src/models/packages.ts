@@ -13,6 +13,10 @@ export const CHART_LAYERS = [
 ] as const;
 export type ChartLayer = (typeof CHART_LAYERS)[number];
 
+/** The last is drawn from the database, and has no packages of its own. */
+export const MAP_LAYERS = [...CHART_LAYERS, 'aeronautical'] as const;
+export type MapLayer = (typeof MAP_LAYERS)[number];
+
 export const PACKAGE_KINDS = ['database', ...CHART_LAYERS, 'plates', 'diagrams'] as const;
 export type PackageKind = (typeof PACKAGE_KINDS)[number];
 

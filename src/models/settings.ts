@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CHART_LAYERS } from './packages';
+import { MAP_LAYERS } from './packages';
 import { instantSchema } from './time';
 
 /** Each field falls back by itself, so one damaged value costs no other. */
@@ -9,8 +9,8 @@ export const settingsSchema = z.object({
   orientationLock: z.enum(['free', 'portrait', 'landscape']).catch('free'),
   appearance: z.enum(['system', 'day', 'night']).catch('system'),
   nightBrightnessPercent: z.literal([35, 50, 70, 100]).catch(100),
-  layer: z.enum(CHART_LAYERS).catch('sectional'),
-  defaultLayer: z.enum(['lastUsed', ...CHART_LAYERS]).catch('lastUsed'),
+  layer: z.enum(MAP_LAYERS).catch('sectional'),
+  defaultLayer: z.enum(['lastUsed', ...MAP_LAYERS]).catch('lastUsed'),
   showObstacles: z.boolean().catch(true),
   speaksAlerts: z.boolean().catch(true),
   trafficAlerts: z.boolean().catch(true),
@@ -30,6 +30,7 @@ export const settingsSchema = z.object({
   pirepBand: z.enum(['all', 'low', 'middle', 'high']).catch('all'),
   showCategoryDots: z.boolean().catch(false),
   showTraffic: z.boolean().catch(true),
+  showAirways: z.boolean().catch(false),
   showRangeRings: z.boolean().catch(true),
   fliesWithScreenOff: z.boolean().catch(true),
   noticeAcceptedAt: instantSchema.nullable().catch(null),

@@ -11,9 +11,8 @@ export function pointsPerNm(view: Viewport, ground: GroundProjection): number {
   return planeDirection(ground, ground.toGround(view), trueDeg(90)).unitsPerNm * view.scale;
 }
 
-/** The ground that the map shows, with a margin round the screen. */
-export function visibleBounds(view: Viewport, marginPt: number): Bounds {
-  const box = visibleBox(view, marginPt);
+/** The ground under a box of the Mercator square. */
+export function groundBounds(box: Box): Bounds {
   const { lat: north, lon: west } = mercator.toGround(box);
   const { lat: south, lon: east } = mercator.toGround({
     x: box.x + box.width,
@@ -21,6 +20,10 @@ export function visibleBounds(view: Viewport, marginPt: number): Bounds {
   });
   return box.width >= 1 ? { west: -180, south, east: 180, north } : { west, south, east, north };
 }
+
+/** The ground that the map shows, with a margin round the screen. */
+export const visibleBounds = (view: Viewport, marginPt: number): Bounds =>
+  groundBounds(visibleBox(view, marginPt));
 
 /** Bounds on the Mercator square. Across 180° the box runs on past x = 1. */
 export function mercatorBox(bounds: Bounds): Box {

@@ -1,3 +1,4 @@
+import { TILE_PIXELS } from '@/constants/packageKinds';
 import { RADIANS_PER_DEGREE as RAD } from '@/constants/units';
 import type { GroundProjection } from '@/models/geo';
 import { wrap180 } from './angles';
@@ -16,3 +17,7 @@ export const mercator: GroundProjection = {
     lon: wrap180(x * 360 - 180),
   }),
 };
+
+/** Screen points across the whole world. */
+export const scaleAtZoom = (zoom: number): number => TILE_PIXELS * 2 ** zoom;
+export const zoomOfScale = (scale: number): number => Math.log2(scale / TILE_PIXELS);

@@ -25,9 +25,4 @@ export function surfaceInWords(code: string): string | null {
   return capitalise([...new Set(materials)].filter(Boolean).join('/')) || null;
 }
 
-/** A runway that is partly turf or gravel is not paved, since its paved length is unknown. */
-export function isPaved(surface: string | null): boolean {
-  return /^(asphalt|concrete|brick|paved|hard surfaced)(\/(asphalt|concrete|treated))*$/i.test(
-    surface ?? '',
-  );
-}
+export { isPaved } from '@/utils/runwaySurface';

@@ -10,7 +10,7 @@ import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { LatLon } from '@/models/geo';
-import type { PackageKind } from '@/models/packages';
+import type { MapLayer, PackageKind } from '@/models/packages';
 import { packageAt } from '@/services/packages/coverage';
 import { mercatorBox } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
@@ -45,7 +45,7 @@ export function CoveragePage(): ReactNode {
   const isFocused = useIsFocused();
   const sideways = usePanelLayout().form === 'sideways';
   const [place, setPlace] = useState<LatLon | null>(useRoughPlace());
-  const [chosenKind, setChosenKind] = useState<PackageKind>(useSetting('layer'));
+  const [chosenKind, setChosenKind] = useState<PackageKind | MapLayer>(useSetting('layer'));
 
   const kinds = [...new Set(entries.map(({ kind }) => kind))].filter((kind) => kind !== 'database');
   const kind = kinds.find((offered) => offered === chosenKind) ?? kinds[0];

@@ -4,7 +4,7 @@ import { PixelRatio } from 'react-native';
 import { NIGHT_INVERTED } from '@/constants/nightFilters';
 import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/models/camera';
-import type { ChartLayer, InstalledPackage } from '@/models/packages';
+import type { InstalledPackage, MapLayer } from '@/models/packages';
 import type { TileCell } from '@/services/charts/resolveTiles';
 import type { Own } from '../surface/painter';
 import { imagePaint } from '../surface/paints';
@@ -17,13 +17,13 @@ const CHART_TILE_CAPACITY = 68;
 // Finer than this, print is too small to read, and the tiles would only cost memory.
 const MAX_DENSITY = 2;
 
-const VISUAL_CHARTS: ChartLayer[] = ['sectional', 'tac', 'wac'];
+const VISUAL_CHARTS: MapLayer[] = ['sectional', 'tac', 'wac'];
 
 const DAY = imagePaint();
 const INVERTED = imagePaint(NIGHT_INVERTED);
 
 interface ChartTilesProps {
-  kind: ChartLayer;
+  kind: MapLayer;
   onUnreadable: (packages: InstalledPackage[]) => void;
 }
 

@@ -43,7 +43,7 @@ export function MissingChart({ surface, hidden }: MissingChartProps): ReactNode 
   const [chosen, setChosen] = useState<Partial<Record<ChartLayer, boolean>>>({});
   const box = useControlBox();
 
-  if (hidden || !place) return null;
+  if (hidden || !place || layer === 'aeronautical') return null;
   if (chosen[layer] ?? !(isAirborne || hasTraffic)) {
     const close = (): void => setChosen({ [layer]: false });
     return <MissingChartCard kind={layer} place={place} onClose={close} />;

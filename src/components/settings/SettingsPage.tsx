@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KIND_NAMES } from '@/constants/packageKinds';
+import { LAYER_NAMES } from '@/constants/packageKinds';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -24,7 +24,7 @@ interface ChoiceGroupProps<Name extends ChoiceSetting> {
 }
 
 const TABLET_ROTATION_NOTE = 'An iPad, and some other tablets, obey only their own rotation lock.';
-const DEFAULT_LAYER_NAMES = { lastUsed: 'Last used', ...KIND_NAMES };
+const DEFAULT_LAYER_NAMES = { lastUsed: 'Last used', ...LAYER_NAMES };
 
 function ChoiceGroup<Name extends ChoiceSetting>({
   name,

@@ -6,6 +6,8 @@ import type { Pose } from '@/utils/glide';
 /** Bottom first. */
 export const PAINT_ORDER = [
   'backdrop',
+  'relief',
+  'aeronautical',
   'chart',
   'clearing',
   'terrain',

@@ -7,6 +7,8 @@ export interface TileSource {
   box: Box;
   minZoom: number;
   maxZoom: number;
+  /** Tiles that something else hides, and that are never loaded. */
+  omits?(address: TileAddress): boolean;
 }
 
 export interface Tile<Source extends TileSource = TileSource> extends TileAddress {

@@ -50,7 +50,7 @@ export function wantedTiles<Source extends TileSource>(
       const z = Math.max(source.minZoom, Math.min(zoom, source.maxZoom));
       addressesByZoom[z] ??= visibleTiles(view, z, demand.marginPt);
       return addressesByZoom[z]
-        .filter((address) => overlap(tileBox(address), source.box))
+        .filter((address) => overlap(tileBox(address), source.box) && !source.omits?.(address))
         .map((address) => ({ ...address, source }));
     });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { penSchema, type Pen } from '@/models/drawings';
 import type { GroundProjection } from '@/models/geo';
-import type { ChartLayer } from '@/models/packages';
+import type { MapLayer } from '@/models/packages';
 import type { Readable } from '@/stores/readable';
 import { createStoredStore } from '@/stores/storedStore';
 import { mercator } from '@/utils/mercator';
@@ -12,7 +12,7 @@ export interface DrawingService {
   store: Readable<{ pen: Pen }>;
   choosePen(pen: Pen): void;
   /** Pinned to the ground, and shared by every region and edition of that chart. */
-  onChart(layer: ChartLayer): Drawing;
+  onChart(layer: MapLayer): Drawing;
   /** Pinned to a page, under any key. */
   onPage(key: string): Drawing;
 }

@@ -16,7 +16,11 @@ interface Needs extends PressNeeds {
 
 export function createPressService(needs: Needs): PressService {
   const { map, settings } = needs;
-  const onMap = createPressSession(needs, () => settings.store.getState().layer);
+  const onMap = createPressSession(needs, () => {
+    const { layer, showAirways } = settings.store.getState();
+    // With its airways on, the Aeronautical layer shows the low chart's fixes.
+    return layer !== 'aeronautical' ? layer : showAirways ? 'ifrLow' : 'sectional';
+  });
   const hasCard = (): boolean => map.store.getState().card?.kind === 'press';
   const hasPoints = (): boolean => onMap.store.getState().points.length > 0;
 

@@ -1,5 +1,5 @@
 import type { LatLon } from '@/models/geo';
-import type { ChartLayer, PackageKind } from '@/models/packages';
+import type { ChartLayer, MapLayer, PackageKind } from '@/models/packages';
 import { PLATE_PACKAGE_KINDS } from '@/models/plates';
 import { formatCount } from '@/utils/format';
 import { covers } from '@/utils/bounds';
@@ -21,8 +21,8 @@ const CHECKING = verdict('unknown', 'Checking');
 export type Readiness = Record<'database' | 'charts' | 'plates' | 'terrain', Verdict>;
 
 /** The chart to check: the one on the map, unless no whole flight is made on it. */
-export const enRouteLayer = (layer: ChartLayer): ChartLayer =>
-  EN_ROUTE_LAYERS.includes(layer) ? layer : 'sectional';
+export const enRouteLayer = (layer: MapLayer): ChartLayer =>
+  EN_ROUTE_LAYERS.find((enRoute) => enRoute === layer) ?? 'sectional';
 
 function spotsAlong(path: LatLon[]): LatLon[] {
   const lengthNm = path.slice(1).reduce((sum, to, index) => sum + distanceNm(path[index], to), 0);

@@ -3,7 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { MINUTE_MS } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
-import type { ChartLayer, PackageListing } from '@/models/packages';
+import type { MapLayer, PackageListing } from '@/models/packages';
 import type { Position } from '@/models/position';
 import type { OwnshipState } from '../ownship/ownshipService';
 
@@ -13,7 +13,7 @@ const POSITION_LASTS_MS = 10 * MINUTE_MS;
 export interface Trip {
   /** Its points in order, joined by great circles. One for a local flight; none with no position. */
   path: LatLon[];
-  layer: ChartLayer;
+  layer: MapLayer;
   now: number;
   /** In the phone's own days: 0 is the rest of today. */
   daysAhead: number;

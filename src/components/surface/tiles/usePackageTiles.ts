@@ -2,14 +2,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { useCallback, useMemo } from 'react';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
-import type { ChartLayer, InstalledPackage } from '@/models/packages';
+import type { InstalledPackage, MapLayer } from '@/models/packages';
 import { toSheets, type Sheet } from '@/services/charts/sheets';
 import type { Tile } from '@/services/charts/tileSource';
 import { useImageDecoder } from '../imageDecoder';
 import { useTiles, type TileDrawing } from './useTiles';
 
 /** Draws the installed packages of one kind. Returns those in view that cannot be read. */
-export function usePackageTiles(kind: ChartLayer, drawing: TileDrawing): InstalledPackage[] {
+export function usePackageTiles(kind: MapLayer, drawing: TileDrawing): InstalledPackage[] {
   const { charts, packages } = useServices();
   const decodeImage = useImageDecoder();
   const editions = usePackagesInUse(kind);

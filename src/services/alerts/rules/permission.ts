@@ -6,6 +6,9 @@ import type { OwnshipService } from '../../ownship/ownshipService';
 import type { PackageService } from '../../packages/packageService';
 import type { AlertRule, Hazard } from '../rule';
 
+/** In the air, the position rule says this, as a caution. */
+export const LOCATION_REFUSED = 'No ownship position: allow precise location';
+
 interface Needs extends Pick<Ports, 'handset'> {
   internalGps: InternalGps;
   keyValues: { saving: Readable<{ failing: boolean }> };
@@ -20,15 +23,15 @@ export function permissionRule(needs: Needs): AlertRule {
     kind: 'permission',
     watches: [internalGps.store, keyValues.saving, packages.storage],
     rearmsAfterMs: 0,
-    check() {
+    check({ isAirborne }) {
       const hazards: Hazard[] = [];
       const notice = (id: string, message: string, action?: Hazard['action']): void =>
         void hazards.push({ id, level: 'notice', message, action });
       const remedy = locationRemedy(needs);
       if (remedy && ownship.store.getState().fix) {
         notice('backup', 'No backup GPS: allow precise location', remedy);
-      } else if (remedy) {
-        notice('location', 'No ownship position: allow precise location', remedy);
+      } else if (remedy && !isAirborne) {
+        notice('location', LOCATION_REFUSED, remedy);
       }
       if (packages.storage.getState().writable === false) {
         const settings = { label: 'Settings', onPress: handset.openSystemSettings };

@@ -1,13 +1,17 @@
+import type { Ports } from '@/models/ports';
 import type { InternalGps } from '../../ownship/internalGps';
+import { locationRemedy } from '../../ownship/locationRemedy';
 import type { OwnshipService } from '../../ownship/ownshipService';
 import type { AlertRule } from '../rule';
+import { LOCATION_REFUSED } from './permission';
 
-interface Needs {
-  internalGps: Pick<InternalGps, 'store'>;
+interface Needs extends Pick<Ports, 'handset'> {
+  internalGps: InternalGps;
   ownship: Pick<OwnshipService, 'store'>;
 }
 
-export function positionRule({ internalGps, ownship }: Needs): AlertRule {
+export function positionRule(needs: Needs): AlertRule {
+  const { internalGps, ownship } = needs;
   return {
     kind: 'position',
     watches: [internalGps.store],
@@ -17,12 +21,15 @@ export function positionRule({ internalGps, ownship }: Needs): AlertRule {
       // On the ground, a missing permission has its own alert to say why there is no position.
       if (position || (permission !== 'granted' && !isAirborne)) return [];
       const silence = lastKnown ? 'GPS position lost' : 'Waiting for GPS';
+      const cause = unavailable ? 'No position: the phone’s location is switched off' : silence;
+      const remedy = locationRemedy(needs);
       return [
         {
           id: 'none',
           level: lastKnown ? 'caution' : 'notice',
           severity: Number(isAirborne),
-          message: unavailable ? 'No position: the phone’s location is switched off' : silence,
+          message: remedy ? LOCATION_REFUSED : cause,
+          action: remedy ?? undefined,
           spoken: isAirborne ? 'GPS position lost' : undefined,
           leadsTo: { page: 'GpsStatus' },
           staysInSight: isAirborne || !lastKnown,

@@ -132,7 +132,7 @@ test.each([
 test('stations and NOTAMs are fetched for both ends of a flight and the way between', async () => {
   const rig = weatherRig({ database, airports });
   rig.ownship.store.setState({ position: await airports.details('BFI') });
-  rig.activePoint.store.setState({ point: await airports.details('GEG') });
+  rig.wayAhead.setState({ points: [await airports.details('GEG')] });
   await rig.wait(1);
   for (const ident of ['BFI', 'EAT', 'GEG']) {
     const airport = await airports.details(ident);
@@ -146,7 +146,7 @@ test('flights whose ends lie 100 nm apart in the same squares send the very same
     const rig = weatherRig({ database, airports });
     rig.ownship.store.setState({ position: await airports.details(from) });
     await rig.wait(1);
-    rig.activePoint.store.setState({ point: await airports.details(to) });
+    rig.wayAhead.setState({ points: [await airports.details(to)] });
     await rig.wait(1);
     return rig.asked;
   }

@@ -4,11 +4,12 @@ import { FEED_LABELS } from '@/constants/weather';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { useSourceCheck, useWanted, useWeatherNow } from '@/hooks/useWeather';
+import { useWanted, useWeatherNow } from '@/hooks/useWeather';
 import { ADVISORY_FEEDS } from '@/models/weather';
 import { checkAdvisories } from '@/services/weather/advisories/advisorySelectors';
-import { isCurrent } from '@/services/weather/coverage';
+import { checkAreas, isCurrent } from '@/services/weather/coverage';
 import { EVERYWHERE } from '@/services/weather/weatherService';
+import { visibleBounds } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import { Chip } from '../../common/Chip';
 import type { SurfaceHandle } from '../../surface/createSurface';
@@ -17,23 +18,29 @@ import { useRestingView } from '../../surface/surfaceHooks';
 /** A layer that is on but not current would pass for a clear sky. While all is well nothing shows. */
 export function AdvisoryChips({ surface }: { surface: SurfaceHandle }): ReactNode {
   const { openPage } = useNavigator();
-  const centre = mercator.toGround(useRestingView(surface));
+  const view = useRestingView(surface);
+  const { advisoryStore, sourceStore } = useServices().weather;
   const now = useWeatherNow();
   const showsSigmets = useSetting('showSigmets');
   const showsAirmets = useSetting('showAirmets');
-  const pireps = useSourceCheck('pireps', [centre]);
-  const lacksPireps = useSetting('showPireps') && !isCurrent(pireps);
+  const showsPireps = useSetting('showPireps');
+  const lacksPireps = useStore(
+    sourceStore,
+    ({ pireps = [] }) =>
+      showsPireps && !isCurrent(checkAreas(pireps, [visibleBounds(view, 0)], now)),
+  );
   const feeds = ADVISORY_FEEDS.filter((feed) =>
     feed === 'gairmets' ? showsAirmets : showsSigmets,
   );
   useWanted('advisories', feeds.length > 0 ? [EVERYWHERE] : []);
 
-  const lacking = useStore(useServices().weather.advisoryStore, (state) => {
-    const checks = checkAdvisories(state, [centre], now);
+  const lacking = useStore(advisoryStore, (state) => {
+    const checks = checkAdvisories(state, [mercator.toGround(view)], now);
     const doubted = feeds.filter((feed) => !isCurrent(checks[feed]));
     if (doubted.length === 0) return null;
     const name = doubted.length === 1 ? FEED_LABELS[doubted[0]] : 'Advisories';
-    return `${name} ${doubted.every((feed) => checks[feed].stale) ? 'stale' : 'unknown'}`;
+    if (doubted.some((feed) => checks[feed].confirmedAt === null)) return `${name} unknown`;
+    return `${name} ${doubted.every((feed) => checks[feed].stale) ? 'stale' : 'may be missing'}`;
   });
   return (
     <>
@@ -51,7 +58,7 @@ export function AdvisoryChips({ surface }: { surface: SurfaceHandle }): ReactNod
           overChart
           icon="chatbubble-ellipses"
           tone="caution"
-          label="PIREPs unknown"
+          label="PIREPs may be missing"
           onPress={() => openPage('Weather', { tab: 'pireps' })}
         />
       )}

@@ -32,7 +32,7 @@ function summaryOf(check: TfrCheck, reach: string, now: number): [title: string,
   if (failing)
     return [
       'TFRs may be missing',
-      `${formatCount(count, 'TFR')} drawn ${reach}, but the FAA’s list could not be read whole. Ask Flight Service.`,
+      `The FAA’s list for the area ${reach} could not be read whole. Ask Flight Service.`,
     ];
   const found = count === 0 ? 'None' : formatCount(count, 'TFR');
   return [`${found} here as of ${formatWhen(confirmedAt, now)}`, `Counts those drawn ${reach}.`];

@@ -58,7 +58,7 @@ function doubtOf({ beyond, confirmedAt, stale }: AdvisoryCheck, now: number): st
       ? 'unknown, as they do not cover all of this area'
       : 'not issued that far ahead';
   if (confirmedAt === null) return 'unknown';
-  return stale ? `stale, confirmed ${formatAge(confirmedAt, now)}` : 'some may be missing';
+  return stale ? `stale, confirmed ${formatAge(confirmedAt, now)}` : 'not up to date';
 }
 
 /** A sentence for each way in which the lists are not current. Empty when they all are. */

@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { isForDronesOnly } from '@/utils/weather/tfrKinds';
-import { tfrListSchema, unreadNotam } from '../../../backend/server/notams/tfrList';
-import { readTfrXml } from '../../../backend/server/notams/tfrXml';
 import { tfrAlertsAt } from '../../support/tfrAlerts';
-import { describeOnRealData, realData } from '../../support/realData';
+import { describeOnRealData } from '../../support/realData';
+import { realTfrs } from '../../support/realTfrs';
 
 const MINUTE = 60_000;
 
@@ -21,25 +19,13 @@ function placeInside(ring) {
 }
 
 describeOnRealData('alerts in the real TFRs of 3 November 2026', () => {
-  let tfrs;
-  beforeAll(() => {
-    const file = (name: string) => readFileSync(realData('feeds/tfr/2026-11-03', name), 'utf8');
-    tfrs = tfrListSchema
-      .parse(JSON.parse(file('exportTfrList.json')))
-      .map((row) => ({
-        ...unreadNotam(row, 0),
-        ...readTfrXml(file(`detail_${row.notam_id.replace('/', '_')}.xml`)),
-      }))
-      .filter(({ shape }) => shape);
-  });
-
   test('each area warns inside, in its hours and between its heights, and not otherwise', () => {
     const GROUND_FT = 700;
     const feetOf = ({ feet, reference }) => feet + (reference === 'AGL' ? GROUND_FT : 0);
     const clearOf = ({ reference }) => (reference === 'FL' ? 1010 : 10);
     const wrong = [];
     let areas = 0;
-    for (const tfr of tfrs) {
+    for (const tfr of realTfrs().filter(({ shape }) => shape)) {
       for (const area of tfr.shape.features.filter(({ geometry }) => geometry)) {
         const { floor, ceiling, schedule, name } = area.properties;
         const [ring] = area.geometry.coordinates;

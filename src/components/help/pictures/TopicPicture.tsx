@@ -164,7 +164,7 @@ const PICTURES = {
         </>
       }
     >
-      <Chip overChart tone="caution" icon="warning" label="Obstacle ahead, 2.1 nm" />
+      <Chip overChart tone="caution" icon="warning" label="Obstacle 12 o'clock, 2.1 nm" />
     </Scene>
   ),
 };

@@ -16,12 +16,12 @@ export const LIMITS: HelpTopic = {
     },
     {
       title: 'Not collision or terrain avoidance',
-      text: 'ADS-B does not show every aircraft. Terrain data can miss a sharp peak, and wires and most towers are not marked. Alerts make no sound, and there are none for airspace.',
+      text: 'ADS-B does not show every aircraft. Terrain data can miss a sharp peak, and wires and most towers are not marked. No alert is a promise of a clear way.',
       keywords: 'traffic audio',
     },
     {
       title: 'With the screen off',
-      text: 'Isogon keeps the screen on. Once you taxi you can lock the phone or change apps: position, devices and autopilot output go on, but you will see no alerts. That ends 5 minutes after you park, or after a 15-minute hold before takeoff, until you open Isogon again. Settings can switch it off. Phones overheat and run flat, so carry a backup.',
+      text: 'Isogon keeps the screen on. Once you taxi you can lock the phone or change apps: position, devices, spoken alerts and autopilot output go on. That ends 5 minutes after you park, or after a 15-minute hold before takeoff, until you open Isogon again. Settings can switch it off. Phones overheat and run flat, so carry a backup.',
       keywords: 'background battery locked sleep',
     },
     {

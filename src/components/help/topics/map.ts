@@ -150,7 +150,7 @@ export const TERRAIN: HelpTopic = {
     },
     {
       title: 'The obstacle caution',
-      text: 'A tower far above you is not marked, so Isogon warns in words. It does so at 40 kt or more, for one over 500 ft AGL that tops out above you within 1 nm of your next minute of track.',
+      text: 'Isogon calls out a tower over 500 ft AGL within 1 nm of your next minute of track, unless you are more than 200 ft over its top. The map shows that one on an amber disc.',
       keywords: 'alert ahead',
     },
   ],

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { AircraftPage } from '@/components/aircraft/AircraftPage';
 import { AirportInfoPage } from '@/components/airports/AirportInfoPage';
 import { NearestPage } from '@/components/airports/NearestPage';
 import { SearchPage } from '@/components/airports/SearchPage';
@@ -22,6 +23,7 @@ export const PAGES: Record<keyof Pages, ComponentType> = {
   Coverage: CoveragePage,
   Devices: DevicesPage,
   GpsStatus: GpsStatusPage,
+  Aircraft: AircraftPage,
   Settings: SettingsPage,
   Alerts: AlertsPage,
   Help: HelpPage,

@@ -12,6 +12,7 @@ export const ink = {
   accuracyRim: 'rgba(0,122,255,0.5)',
   placed: '#FF9F0A',
   course: '#E000C8',
+  glide: '#2FE0A0',
   obstacle: '#E0001B',
   danger: '#FF3B30',
   dangerWash: 'rgba(255,59,48,0.15)',

@@ -1,20 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { SECOND_MS } from '@/constants/units';
 import type { Airport } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { ReportFeed, WeatherReport } from '@/models/weather';
+import { type FieldNotams, notamListOf, standingNotams } from '@/services/weather/airportNotams';
 import { areaKey, cellAt, WEATHER_GRID } from '@/services/weather/coarseAreas';
 import { checkAreas, type SourceCheck } from '@/services/weather/coverage';
-import type { HeldNotam } from '@/services/weather/heldNotam';
-import { UNKNOWN_LIST } from '@/services/weather/notamCache';
-import { notamCell, notamLocation } from '@/services/weather/notamFetcher';
+import { notamCell } from '@/services/weather/notamFetcher';
 import { stationReport } from '@/services/weather/selectors';
 import type { WeatherService } from '@/services/weather/weatherService';
 import { boundsAround } from '@/utils/bounds';
 import { distanceNm } from '@/utils/geodesy';
-import { isStale } from '@/utils/weather/age';
-import { hasEnded } from '@/utils/weather/schedule';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 
@@ -60,22 +57,13 @@ export function useStationReport(
   );
 }
 
-/** Those that have not ended. */
-export function useAirportNotams(airport: Airport): { notams: HeldNotam[]; check: SourceCheck } {
+export function useAirportNotams(airport: Airport): FieldNotams {
   const { fetchers, notamStore } = useServices().weather;
   const now = useWeatherNow();
   useEffect(() => fetchers.notams.keepFor([airport]), [fetchers, airport]);
   useWanted('notams', [notamCell(airport)]);
-  const {
-    notams,
-    checkedAt,
-    failing = false,
-  } = useStore(notamStore, (lists) => lists.get(notamLocation(airport) ?? '') ?? UNKNOWN_LIST);
-  const stale = checkedAt !== null && isStale(checkedAt, now);
-  return {
-    notams: notams.filter((notam) => !hasEnded(notam, now)),
-    check: { confirmedAt: checkedAt, stale, failing },
-  };
+  const list = useStore(notamStore, (lists) => notamListOf(lists, airport));
+  return useMemo(() => standingNotams(list, now), [list, now]);
 }
 
 /** The position, or the last one known. It changes only after a move of `stepNm`. */

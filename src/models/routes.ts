@@ -18,6 +18,7 @@ export type Pages = {
   Coverage: undefined;
   Devices: undefined;
   GpsStatus: undefined;
+  Aircraft: undefined;
   Settings: undefined;
   Alerts: undefined;
   Help: undefined;

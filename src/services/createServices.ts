@@ -15,6 +15,7 @@ import { createDatabaseService } from './database/databaseService';
 import { createDeviceService } from './devices/deviceService';
 import { createReceiverCalls } from './devices/receiverCalls';
 import { createDrawingService } from './drawings/drawingService';
+import { createGlideService } from './glide/glideService';
 import { createMapService } from './map/mapService';
 import { createMotionService } from './motion/motionService';
 import { createObstacleService } from './obstacles/obstacleService';
@@ -83,6 +84,7 @@ export function createServices(ports: Ports) {
     .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)
     .add('weather', createWeatherService)
+    .add('glide', createGlideService)
     .add('traffic', createTrafficService)
     .add('devices', createDeviceService)
     .add('receiverCalls', createReceiverCalls)

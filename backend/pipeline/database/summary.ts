@@ -1,7 +1,7 @@
 import { FREQUENCY_TYPES, type FrequencyType } from '@/models/airports';
 import { isCivilVhf, isComFrequency } from '@/utils/airband';
 import { searchWords } from '@/utils/searchWords';
-import type { AirportRecord, FrequencyRecord, RunwayRecord } from './records';
+import type { AirportRecord, FrequencyRecord } from './records';
 
 // Each spelling finds the others.
 const SPELLINGS = [
@@ -30,16 +30,6 @@ export function indexedWords(airport: AirportRecord): string[] {
   const words = [...new Set(spelled)];
   return words.filter((word) => !words.some((other) => other !== word && other.startsWith(word)));
 }
-
-/** The runways that the field's own kind of aircraft can use, longest first. */
-export function usableRunways({ type, runways }: AirportRecord): RunwayRecord[] {
-  const suits = ({ ids, surface }: RunwayRecord): boolean =>
-    type !== 'airport' || (surface !== 'Water' && !/^[HB]|\d[WX]$/.test(ids));
-  return runways.filter(suits).sort(longestFirst);
-}
-
-export const longestFirst = (a: RunwayRecord, b: RunwayRecord): number =>
-  (b.lengthFt ?? 0) - (a.lengthFt ?? 0);
 
 /** One row for each use of a frequency: in order of use, then VHF first, then primary first. */
 export function mergeFrequencies(rows: FrequencyRecord[]): FrequencyRecord[] {

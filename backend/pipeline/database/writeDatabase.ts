@@ -3,19 +3,14 @@ import Sqlite, { type Database } from 'better-sqlite3';
 import { DATABASE_FORMAT } from '@/models/airports';
 import type { PackageListing } from '@/models/packages';
 import { latitudeBand, unitVector } from '@/utils/spatialIndex';
+import { longestFirst, usableRunways } from '@/utils/usableRunways';
 import { publishPackage } from '../publish';
 import type { Essentials, PartContents } from './parts/part';
 import { PARTS } from './parts/parts';
 import type { AirportRecord, WaypointRecord } from './records';
 import { ROW_COUNTS_SCHEMA, rowCountRows, type PartCounts } from './rowCounts';
 import { SCHEMA } from './schema';
-import {
-  callingFrequencies,
-  indexedWords,
-  longestFirst,
-  mergeFrequencies,
-  usableRunways,
-} from './summary';
+import { callingFrequencies, indexedWords, mergeFrequencies } from './summary';
 import { isPaved } from './surfaces';
 
 export interface DatabaseContents extends Essentials, Pick<PartContents, 'tables'> {

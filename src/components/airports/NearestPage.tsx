@@ -1,20 +1,24 @@
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
 import { useDatabaseEdition } from '@/hooks/useAirport';
 import { useLocationRemedy } from '@/hooks/useLocationRemedy';
 import { useServices } from '@/hooks/useServices';
-import type { AirportListing } from '@/models/airports';
 import type { AirportFilter } from '@/services/airports/airportService';
 import { createNearestWatch } from '@/services/airports/nearestWatch';
+import type { LandingOption } from '@/services/glide/landingOption';
+import { createLandingWatch } from '@/services/glide/landingWatch';
 import { formatFeet } from '@/utils/format';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { ListGroup } from '../common/ListGroup';
 import { Page } from '../common/Page';
 import { LoadingView, StateView } from '../common/StateView';
+import { Text } from '../common/Text';
 import { PlacedChip } from '../tools/PlacedChip';
 import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
+import { BestFieldCard } from './BestFieldCard';
 import { NearestRow } from './NearestRow';
 
 const FIRST_SCREENFUL = 9;
@@ -22,14 +26,28 @@ const RUNWAY_LENGTHS_FT = [2000, 3000, 5000];
 
 type Switch = Exclude<keyof AirportFilter, 'minRunwayFt'>;
 
-function Rows({ airports }: { airports: AirportListing[] }): ReactNode {
-  const count = useDeferredValue(airports.length, FIRST_SCREENFUL);
+function Rows({ options }: { options: LandingOption[] }): ReactNode {
+  const count = useDeferredValue(options.length, FIRST_SCREENFUL);
+  const areAnyKnown = options.some(({ areNotamsKnown }) => areNotamsKnown);
   return (
-    <ListGroup>
-      {airports.slice(0, count).map((airport) => (
-        <NearestRow key={airport.ident} airport={airport} />
-      ))}
-    </ListGroup>
+    <View style={styles.rows}>
+      {!areAnyKnown && (
+        <Text variant="caption" color="secondary" centered>
+          Runway closures are unknown without current NOTAMs.
+        </Text>
+      )}
+      <View role="list" aria-label="Nearest airports">
+        <ListGroup>
+          {options.slice(0, count).map((option) => (
+            <NearestRow
+              key={option.airport.ident}
+              option={option}
+              tellsOfUnknownNotams={areAnyKnown}
+            />
+          ))}
+        </ListGroup>
+      </View>
+    </View>
   );
 }
 
@@ -54,25 +72,35 @@ function NoPosition(): ReactNode {
 function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
   const services = useServices();
   const watch = useMemo(() => createNearestWatch(services, filter), [services, filter]);
-  const { airports, failure } = useStore(watch.store);
+  const landing = useMemo(
+    () => createLandingWatch(services, watch.store, filter),
+    [services, watch, filter],
+  );
+  const { options, choice, status } = useStore(landing.store);
+  const { failure } = useStore(watch.store);
   const hasPosition = useStore(services.ownship.store, ({ position }) => position !== null);
   const release = (): void => watch.setTouched(false);
   useEffect(() => watch.start(), [watch]);
+  useEffect(() => landing.start(), [landing]);
 
   if (!hasPosition) return <NoPosition />;
   if (failure) return <DatabaseFailure message={failure} />;
-  if (!airports) return <LoadingView label="Finding the nearest airports" />;
-  if (airports.length === 0)
+  if (status === 'loading') return <LoadingView label="Finding the nearest airports" />;
+  if (options.size === 0)
     return <StateView icon="funnel" title="No airport fits" message="Switch a filter off." />;
   return (
     <View
-      role="list"
-      aria-label="Nearest airports"
+      style={styles.rows}
       onTouchStart={() => watch.setTouched(true)}
       onTouchEnd={release}
       onTouchCancel={release}
     >
-      <Rows airports={airports} />
+      <BestFieldCard
+        choice={choice}
+        status={status}
+        isFiltered={Object.values(filter).some(Boolean)}
+      />
+      <Rows options={[...options.values()]} />
     </View>
   );
 }
@@ -108,10 +136,12 @@ export function NearestPage(): ReactNode {
     </ChipRow>
   );
   return (
-    <Page title="Nearest" pinned={chips}>
+    <Page title="Nearest" pinned={chips} offersNearest={false}>
       <PlacedChip />
       <ExpiredDatabase />
       <NearestList key={edition?.localPath} filter={filter} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: space.sm } });

@@ -1,33 +1,47 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
-import { useAirport } from '@/hooks/useAirport';
+import { View } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/makeStyles';
 import { useCourseTo } from '@/hooks/useCourseTo';
 import { useFieldCall } from '@/hooks/useFieldCall';
 import { useNavigator } from '@/hooks/useNavigator';
-import type { AirportListing } from '@/models/airports';
+import type { AirportDetails, AirportListing } from '@/models/airports';
 import {
   describeCalling,
   describeFuel,
-  describeLongestRunway,
-  dotted,
   restrictionOf,
+  withDotsTied,
 } from '@/services/airports/airportWords';
+import type { LandingOption } from '@/services/glide/landingOption';
 import { radioRemarks } from '@/services/airports/radioRemarks';
 import { FACILITY_NAMES } from '@/constants/facilityTypes';
-import { DASH } from '@/utils/format';
+import { DASH, formatFeet } from '@/utils/format';
 import { Icon } from '../common/Icon';
 import { SectorLines } from '../common/SectorLines';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { AirportCategory } from '../weather/AirportCategory';
 import { RestrictionBadge } from '../common/RestrictionBadge';
+import { GlideVerdict } from './GlideVerdict';
+import { useDirectTo } from './useDirectTo';
 
-function Course({ airport }: { airport: AirportListing }): ReactNode {
+interface NearestRowProps {
+  option: LandingOption;
+  /** False while the page says once, for every row, that NOTAMs are unknown. */
+  tellsOfUnknownNotams: boolean;
+}
+
+function DirectButton({ airport }: { airport: AirportListing }): ReactNode {
+  const styles = useStyles();
   const course = useCourseTo(airport);
+  const directTo = useDirectTo();
   if (!course) return null;
   return (
-    <View style={styles.course}>
+    <Touchable
+      aria-label={`Direct to ${airport.ident}, ${course.distance}, ${course.bearing}`}
+      style={styles.course}
+      onPress={() => directTo(airport)}
+    >
       <Text variant="row" weight="bold" numeric>
         {course.distance}
       </Text>
@@ -46,20 +60,21 @@ function Course({ airport }: { airport: AirportListing }): ReactNode {
           {course.time}
         </Text>
       )}
-    </View>
+      <Text variant="detail" weight="semibold" color="accent">
+        Direct
+      </Text>
+    </Touchable>
   );
 }
 
-function Calling({ ident }: { ident: string }): ReactNode {
-  const loaded = useAirport(ident);
-  const airport = loaded.status === 'ready' ? loaded.value : null;
+function Calling({ airport }: { airport: AirportDetails | null }): ReactNode {
+  const styles = useStyles();
   const call = useFieldCall(airport);
-  if (loaded.status === 'loading') return null;
   if (airport && call) {
     return (
-      <View style={styles.call}>
+      <View style={styles.shrinks}>
         <Text variant="detail" weight="semibold" color="accent" numeric>
-          {describeCalling(call, airport.ctafMhz)}
+          {withDotsTied(describeCalling(call, airport.ctafMhz))}
         </Text>
         <SectorLines call={call} approach={null} />
       </View>
@@ -76,54 +91,68 @@ function Calling({ ident }: { ident: string }): ReactNode {
 }
 
 export const NearestRow = memo(function NearestRow({
-  airport,
-}: {
-  airport: AirportListing;
-}): ReactNode {
+  option,
+  tellsOfUnknownNotams,
+}: NearestRowProps): ReactNode {
+  const styles = useStyles();
   const { openPage } = useNavigator();
+  const { airport, closureWords } = option;
+  const facts = [
+    airport.type !== 'airport' && FACILITY_NAMES[airport.type],
+    option.runwayWords,
+    `Elev ${formatFeet(airport.elevationFt)}`,
+    option.lightingWords,
+    describeFuel(airport),
+    tellsOfUnknownNotams && !option.areNotamsKnown && 'Closures unknown',
+  ].filter((fact) => typeof fact === 'string');
   return (
-    <View role="listitem">
+    <View role="listitem" style={styles.row}>
       <Touchable
-        style={styles.row}
+        style={styles.words}
         onPress={() => openPage('AirportInfo', { airportIdent: airport.ident })}
       >
-        <View style={styles.words}>
-          <Text numberOfLines={2}>
-            <Text variant="row" weight="bold">
-              {airport.ident}
-            </Text>
-            {`  ${airport.name}`}
+        <Text numberOfLines={2}>
+          <Text variant="row" weight="bold">
+            {airport.ident}
           </Text>
-          <View style={styles.calling}>
-            <Calling ident={airport.ident} />
-            <RestrictionBadge restriction={restrictionOf(airport)} />
-            <AirportCategory airport={airport} />
-          </View>
-          <Text variant="caption" color="secondary">
-            {dotted(
-              airport.type !== 'airport' && FACILITY_NAMES[airport.type],
-              describeLongestRunway(airport),
-              describeFuel(airport),
-            )}
-          </Text>
+          {`  ${airport.name}`}
+        </Text>
+        <GlideVerdict option={option} />
+        <View style={styles.flow}>
+          <Calling airport={option.details} />
+          <RestrictionBadge restriction={restrictionOf(airport)} />
+          <AirportCategory airport={airport} />
         </View>
-        <Course airport={airport} />
+        {closureWords !== '' && (
+          <Text variant="caption" weight="semibold" color="danger">
+            {closureWords}
+          </Text>
+        )}
+        <View style={styles.flow}>
+          {facts.map((fact) => (
+            <Text key={fact} variant="caption" color="secondary" style={styles.shrinks}>
+              {fact}
+            </Text>
+          ))}
+        </View>
       </Touchable>
+      <DirectButton airport={airport} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 10 },
-  words: { flex: 1, gap: 2 },
-  calling: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: { flex: 1, alignSelf: 'stretch', gap: 2, paddingLeft: space.lg, paddingVertical: 10 },
+  flow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  shrinks: { flexShrink: 1 },
+  course: {
     alignItems: 'center',
-    columnGap: space.sm,
-    minHeight: 22,
+    minWidth: 88,
+    margin: space.sm,
+    padding: 6,
+    borderRadius: radius.row,
+    backgroundColor: colors.accentWash,
   },
-  call: { flexShrink: 1 },
-  course: { alignItems: 'flex-end', gap: 2, minWidth: 72 },
   bearing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});
+}));

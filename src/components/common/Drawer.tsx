@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { READING_WIDTH } from '@/constants/layout';
 import { radius, shadow, space, spring } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
+import { NearestButton } from './NearestButton';
 import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
@@ -17,6 +18,8 @@ const CLOSING_DRAG_PT = 120;
 interface DrawerProps {
   title: string;
   onClose: () => void;
+  /** False where Nearest is among the children. */
+  offersNearest?: boolean;
   children: ReactNode;
 }
 
@@ -25,7 +28,7 @@ export function Grabber(): ReactNode {
 }
 
 /** Rises from the bottom while it is mounted. Its spring follows the system's Reduce Motion. */
-export function Drawer({ title, onClose, children }: DrawerProps): ReactNode {
+export function Drawer({ title, onClose, offersNearest = true, children }: DrawerProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const drop = useSharedValue(useWindowDimensions().height / 2);
@@ -50,6 +53,7 @@ export function Drawer({ title, onClose, children }: DrawerProps): ReactNode {
               <Text variant="heading" weight="bold" role="heading" style={styles.title}>
                 {title}
               </Text>
+              {offersNearest && <NearestButton onLeave={onClose} />}
               <RoundButton label="Close" onPress={onClose} />
             </View>
           </View>

@@ -8,6 +8,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useWindowTop } from '@/hooks/useWindowTop';
 import { AlertSlot } from './AlertSlot';
+import { NearestButton } from './NearestButton';
 import { RoundButton } from './RoundButton';
 import { SimulatedChip } from './SimulatedChip';
 import { Text } from './Text';
@@ -22,6 +23,8 @@ interface PageProps {
   scrolls?: boolean;
   /** For a page that is not a screen of its own. */
   onClose?: () => void;
+  /** False on Nearest itself. */
+  offersNearest?: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +35,7 @@ export function Page({
   pinned,
   scrolls = true,
   onClose,
+  offersNearest = true,
   children,
 }: PageProps): ReactNode {
   const styles = useStyles();
@@ -66,6 +70,7 @@ export function Page({
             )}
           </View>
           <SimulatedChip />
+          {offersNearest && <NearestButton />}
           <RoundButton label="Close" onPress={onClose ?? back} />
         </View>
         <AlertSlot style={styles.alerts} />

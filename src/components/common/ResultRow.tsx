@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useCourseTo } from '@/hooks/useCourseTo';
 import type { SearchResult } from '@/models/search';
-import { dotted } from '@/services/airports/airportWords';
+import { withDotsTied } from '@/services/airports/airportWords';
 import type { IconName } from './Icon';
 import { Emblem } from './StateView';
 import { Text } from './Text';
@@ -29,16 +29,28 @@ interface ResultRowProps {
 
 export function ResultRow({ result, onPress, children }: ResultRowProps): ReactNode {
   const course = useCourseTo(result.point);
-  const away = course && `${course.bearing} ${course.distance}`.replaceAll(' ', '\u00A0');
   return (
     <View style={[styles.row, styles.whole]}>
       <Touchable style={[styles.row, styles.main]} onPress={() => onPress(result)}>
         <Emblem size={32} {...EMBLEMS[result.kind]} />
         <View style={styles.words}>
-          <Text weight="medium">{result.title}</Text>
-          <Text variant="caption" color="secondary" numeric>
-            {dotted(result.detail, away)}
-          </Text>
+          <Text weight="medium">{withDotsTied(result.title)}</Text>
+          <View style={styles.details}>
+            {[result.detail, course && `${course.bearing} ${course.distance}`].map(
+              (words, index) =>
+                words ? (
+                  <Text
+                    key={index}
+                    variant="caption"
+                    color="secondary"
+                    numeric
+                    style={styles.detail}
+                  >
+                    {withDotsTied(words)}
+                  </Text>
+                ) : null,
+            )}
+          </View>
           <RestrictionBadge restriction={result.restriction} />
         </View>
       </Touchable>
@@ -58,4 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   words: { flex: 1, alignItems: 'flex-start', gap: 1 },
+  details: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  detail: { flexShrink: 1 },
 });

@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DEFAULT_ENDPOINTS } from '@/constants/devices';
-import { radius, space } from '@/constants/theme';
-import { typography } from '@/constants/typography';
-import { makeStyles } from '@/hooks/makeStyles';
-import { useTheme } from '@/hooks/useTheme';
+import { space } from '@/constants/theme';
 import type { DeviceKind, Endpoint } from '@/models/devices';
 import {
   needsHost,
@@ -13,7 +10,7 @@ import {
 } from '@/services/devices/networkEndpoint';
 import { errorMessage } from '@/utils/errorMessage';
 import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { TextField } from '../common/TextField';
 
 interface AddressFormProps {
   kind: DeviceKind;
@@ -30,8 +27,6 @@ export function AddressForm({
   onChangeText,
   onChoose,
 }: AddressFormProps): ReactNode {
-  const styles = useStyles();
-  const { colors, isNight } = useTheme();
   const [refused, setRefused] = useState<{ text: string; reason: string } | null>(null);
   const problem = refused?.text === text ? refused.reason : null;
   const [label, example] = needsHost(kind, transport)
@@ -48,51 +43,24 @@ export function AddressForm({
 
   return (
     <View style={styles.form}>
-      <Text variant="caption" weight="semibold" color="secondary">
-        {label}
-      </Text>
-      <View style={styles.row}>
-        <TextInput
-          aria-label={label}
-          value={text}
-          placeholder={example}
-          placeholderTextColor={colors.secondary}
-          keyboardAppearance={isNight ? 'dark' : 'light'}
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="done"
-          style={[styles.input, problem !== null && styles.refused]}
-          onChangeText={onChangeText}
-          onSubmitEditing={submit}
-        />
+      <TextField
+        label={label}
+        problem={problem}
+        value={text}
+        placeholder={example}
+        keyboardType="numbers-and-punctuation"
+        style={styles.input}
+        onChangeText={onChangeText}
+        onSubmitEditing={submit}
+      >
         <Button label="Connect" style={styles.button} onPress={submit} />
-      </View>
-      {problem && (
-        <Text role="alert" variant="detail" color="danger">
-          {problem}
-        </Text>
-      )}
+      </TextField>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  form: { gap: 6, padding: space.lg, paddingTop: space.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  input: {
-    flexGrow: 20,
-    flexBasis: 190,
-    minWidth: 0,
-    minHeight: 48,
-    paddingHorizontal: space.md,
-    borderRadius: radius.row,
-    borderWidth: 1.5,
-    borderColor: colors.switchOff,
-    fontFamily: typography.row.fontFamily,
-    fontSize: typography.row.fontSize,
-    color: colors.text,
-  },
-  refused: { borderColor: colors.danger },
+const styles = StyleSheet.create({
+  form: { padding: space.lg, paddingTop: space.xs },
+  input: { flexBasis: 190 },
   button: { flexGrow: 1 },
-}));
+});

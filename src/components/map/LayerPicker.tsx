@@ -6,6 +6,7 @@ import { makeStyles } from '@/hooks/makeStyles';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { Dimmer } from '../common/Dimmer';
 import { Glass } from '../common/Glass';
+import { NearestButton } from '../common/NearestButton';
 import { Overlay } from '../common/Overlay';
 import { Text, TextScaleLimit } from '../common/Text';
 import { AppearanceChoice, DimmerChoice } from '../settings/NightChoices';
@@ -17,7 +18,12 @@ export function LayerPicker({ onClose }: { onClose: () => void }): ReactNode {
   const { form, margin } = usePanelLayout();
   const sideways = form === 'sideways';
   const sections = {
-    Appearance: <AppearanceChoice style={styles.choice} />,
+    Appearance: (
+      <View style={styles.firstRow}>
+        <AppearanceChoice style={[styles.choice, styles.fill]} />
+        <NearestButton onLeave={onClose} />
+      </View>
+    ),
     'Night dimmer': <DimmerChoice style={styles.choice} />,
     Chart: <ChartChoices onChosen={onClose} />,
     'Show on the chart': <OverlaySwitches />,
@@ -57,6 +63,8 @@ const useStyles = makeStyles(({ colors }) => ({
   sections: { padding: space.sm },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   section: { gap: space.xs, padding: 6 },
+  firstRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
   half: { width: '50%' },
   choice: { padding: 2, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
 }));

@@ -8,6 +8,7 @@ import type { InstalledPackage } from '@/models/packages';
 import { formatAge } from '@/utils/age';
 import { mercator } from '@/utils/mercator';
 import { OutlineLayer } from '../airspace/OutlineLayer';
+import { GlideRingLayer } from '../glide/GlideRingLayer';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
 import { PlateLayer } from '../plates/PlateLayer';
 import type { SurfaceHandle } from '../surface/createSurface';
@@ -29,6 +30,7 @@ const OVERLAYS = {
   'Plate overlay': PlateLayer,
   'Airspace outline': OutlineLayer,
   TFRs: WeatherLayers,
+  'Glide ring': GlideRingLayer,
   'Course and notes': ToolLayers,
   Obstacles: ObstacleLayer,
   Traffic: TrafficLayer,

@@ -22,6 +22,7 @@ const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[
   { to: 'Downloads', label: 'Downloads', icon: 'cloud-download', tone: 'good' },
   { to: 'Devices', label: 'Devices', icon: 'radio', tone: 'good' },
   { to: 'GpsStatus', label: 'GPS Status', icon: 'cellular', tone: 'good' },
+  { to: 'Aircraft', label: 'Aircraft', icon: 'airplane', tone: 'neutral' },
   { to: 'Settings', label: 'Settings', icon: 'settings-sharp', tone: 'neutral' },
   { to: 'Help', label: 'Help', icon: 'help-buoy', tone: 'neutral' },
 ];
@@ -37,7 +38,7 @@ export function MenuDrawer({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <Drawer title="Menu" onClose={onClose}>
+    <Drawer title="Menu" offersNearest={false} onClose={onClose}>
       <View style={styles.grid}>
         {SHORTCUTS.map(({ to, label, ...emblem }) => (
           <Touchable

@@ -14,6 +14,7 @@ import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
 import { StatusRow } from '../common/StatusRow';
 import { DownloadsChip } from '../downloads/DownloadsChip';
+import { GlideChip } from '../glide/GlideChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
 import type { SurfaceHandle } from '../surface/createSurface';
@@ -83,6 +84,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <MapPart name="Plate shortcuts">
         <PlateChips />
       </MapPart>
+      <GlideChip />
       <DownloadsChip />
       <TerrainChip />
       <MapPart name="Advisory status">

@@ -8,6 +8,9 @@ import type { Call } from './calling';
 export const dotted = (...parts: (string | null | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+/** Ties each dot to the words on both sides, so that no line ends or starts with one. */
+export const withDotsTied = (text: string): string => text.replaceAll(' · ', '\u00A0·\u00A0');
+
 export function pointOfAirport({ ident, lat, lon }: Airport): ActivePoint {
   return { lat, lon, label: ident, waypoint: { kind: 'airport', ident } };
 }
@@ -26,7 +29,9 @@ export function describePlace({ ident, icaoId, type, city, state, country }: Air
   return dotted(icaoId !== ident && icaoId, type !== 'airport' && FACILITY_NAMES[type], town);
 }
 
-export function describeLongestRunway(airport: AirportListing): string {
+export function describeLongestRunway(
+  airport: Pick<AirportListing, 'longestRunwayFt' | 'longestRunwaySurface'>,
+): string {
   if (!airport.longestRunwayFt) return 'Runway length unknown';
   return `${formatFeet(airport.longestRunwayFt)} ${airport.longestRunwaySurface?.toLowerCase() ?? ''}`.trim();
 }

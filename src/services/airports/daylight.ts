@@ -1,4 +1,4 @@
-import { getTimes } from 'suncalc';
+import { getPosition, getTimes } from 'suncalc';
 import { DAY_MS } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 
@@ -13,3 +13,6 @@ export function daylightAt({ lat, lon }: LatLon, now: number): Daylight {
   const at = (event: keyof Daylight): number | null => times[event]?.getTime() ?? null;
   return { dawn: at('dawn'), sunrise: at('sunrise'), sunset: at('sunset'), dusk: at('dusk') };
 }
+
+export const isSunDown = ({ lat, lon }: LatLon, now: number): boolean =>
+  getPosition(new Date(now), lat, lon).altitude < 0;

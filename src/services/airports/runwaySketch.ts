@@ -1,4 +1,4 @@
-import { METRES_PER_FOOT, METRES_PER_NM, RADIANS_PER_DEGREE } from '@/constants/units';
+import { FEET_PER_NM, RADIANS_PER_DEGREE } from '@/constants/units';
 import type { Runway } from '@/models/airports';
 import type { LatLon, Point } from '@/models/geo';
 import { boxCentre } from '@/utils/camera';
@@ -34,7 +34,7 @@ export function sketchRunways(
 
   const [origin] = surveyedEnds(surveyed[0]);
   function toFeet(place: LatLon): Point {
-    const feet = (distanceNm(origin, place) * METRES_PER_NM) / METRES_PER_FOOT;
+    const feet = distanceNm(origin, place) * FEET_PER_NM;
     const bearing = initialBearing(origin, place) * RADIANS_PER_DEGREE;
     return { x: feet * Math.sin(bearing), y: -feet * Math.cos(bearing) };
   }

@@ -7,9 +7,9 @@ import type { ChartService } from '../charts/chartService';
 import type { Sheet } from '../charts/sheets';
 import type { TileAddress } from '../charts/visibleTiles';
 
-// At 1 MB each: the tile under the aircraft, the five that a profile can cross, and two more for
-// a second package. With fewer, an open profile would decode them all again at each fix.
-const CACHED_TILES = 8;
+// At 1 MB each: the tile under the aircraft, the five that a profile can cross, the eight that a
+// glide can, and two more for a second package. With fewer, all could be decoded again at each fix.
+const CACHED_TILES = 16;
 
 /** The height pixel at each point of the Mercator square, at the nearest zoom that a sheet has. */
 export type HeightReader = (sheets: Sheet[], points: Point[], zoom: number) => Promise<number[]>;

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
-import type { LatLon } from '@/models/geo';
+import type { LatLon, Point } from '@/models/geo';
 import type { Ports } from '@/models/ports';
 import type { Position } from '@/models/position';
 import type { Readable } from '@/stores/readable';
@@ -27,6 +27,8 @@ export interface TerrainState {
 export interface TerrainService {
   store: Readable<TerrainState>;
   elevationFt(place: LatLon): Promise<number | null>;
+  /** The height pixel at each point of the Mercator square. What cannot be read is uncovered. */
+  heights(points: Point[], zoom: number): Promise<number[]>;
   profile(route: LatLon[]): Promise<GroundProfile>;
 }
 
@@ -54,9 +56,12 @@ export function createTerrainService({ packages, charts, images, ownship }: Need
     return isWhollyKnown(pixel) ? highestFeet(pixel) : null;
   }
 
+  const heights: TerrainService['heights'] = (points, zoom) =>
+    readHeights(sheets, points, zoom).catch(() => points.map(() => UNCOVERED));
+
   async function groundAhead(fix: Position): Promise<GroundAhead> {
     const { points, zoom } = trackPoints(fix);
-    const pixels = await readHeights(sheets, points, zoom).catch(() => points.map(() => UNCOVERED));
+    const pixels = await heights(points, zoom);
     const isKnown = pixels.slice(0, FIRST_MINUTE).every(isWhollyKnown);
     return { from: fix, elevationsFt: pixels.map(highestFeet), isKnown };
   }
@@ -88,6 +93,7 @@ export function createTerrainService({ packages, charts, images, ownship }: Need
   return {
     store,
     elevationFt,
+    heights,
     async profile(route) {
       const line = traverse(route);
       return profileOf(line, await readHeights(sheets, line.points, line.zoom));

@@ -34,6 +34,11 @@ function nextInPeriod(
   return null;
 }
 
+export function isInForce(notam: Notam, daily: TfrPeriod['daily'], now: number): boolean {
+  const span = nextInPeriod({ startAt: null, endAt: null, daily }, spanOf(notam), now);
+  return span !== null && span.from <= now;
+}
+
 const earliest = (spans: (Span | null)[]): Span | null =>
   spans.filter((span) => span !== null).sort((a, b) => a.from - b.from || b.to - a.to)[0] ?? null;
 

@@ -8,6 +8,7 @@ import type { PlateMark } from '@/models/plateBookmarks';
 import { planViewBounds } from '@/services/plates/platePosition';
 import { BarButton } from '../../common/BarButton';
 import { Glass } from '../../common/Glass';
+import { NearestButton } from '../../common/NearestButton';
 import type { ShownPage } from './shownPage';
 import type { PageModes } from './usePageModes';
 
@@ -85,6 +86,7 @@ export function PlateToolbar({ mark, shown, modes, inOneRow }: PlateToolbarProps
           onPress={() => plates.arrange({ besideMap: !besideMap })}
         />
       )}
+      {!(form === 'large' && besideMap) && <NearestButton grows />}
       <BarButton grows leads label="Map" icon="map" onPress={showMap} />
     </Glass>
   );

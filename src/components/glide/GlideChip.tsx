@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useNavigator } from '@/hooks/useNavigator';
+import { useServices } from '@/hooks/useServices';
+import { Chip } from '../common/Chip';
+
+/** Says why a glide ring that is switched on is missing, or short. */
+export function GlideChip(): ReactNode {
+  const { glide } = useServices();
+  const { openPage } = useNavigator();
+  const status = useStore(glide.store, (state) => state.status);
+  const isCutShort = useStore(glide.ringStore, ({ ring }) => ring?.isCutShort ?? false);
+  if (status === 'noAltitude') return <Chip overChart label="Glide: no altitude" />;
+  return (
+    isCutShort && (
+      <Chip overChart label="Glide: terrain unknown" onPress={() => openPage('Downloads')} />
+    )
+  );
+}

@@ -1,0 +1,89 @@
+import { METRES_PER_FOOT } from '@/constants/units';
+import type { LatLon, Point } from '@/models/geo';
+import { trueDeg } from '@/utils/angles';
+import { destination } from '@/utils/geodesy';
+import { highestMetres, isWhollyKnown } from '@/utils/heightPixel';
+import { mercator } from '@/utils/mercator';
+import { descentAlong, GLIDE_CLEARANCE_FT, LOWEST_GROUND_FT, type Glider } from './descent';
+import { gridSpanning, type ReadHeights } from './groundGrid';
+
+const SPOKES = 72;
+const SPOKES_PER_RADIAN = SPOKES / (2 * Math.PI);
+const GRID = { mostPixels: 44, finestZoom: 10 };
+/** Shares of the farthest reach. Near ground is read finely, or a valley's sides would close it. */
+const BANDS = [
+  [0, 0.25],
+  [0.25, 1],
+];
+// A survey's post stands for the ground this far round it.
+const POST_REACH_NM = 0.03;
+
+export interface GlideRing {
+  /** Clockwise from north. Empty when the airplane is too low to have one. */
+  outline: LatLon[];
+  /** It stops short somewhere, at ground whose height is unknown. */
+  isCutShort: boolean;
+}
+
+/** The middles of the pixels between two distances from a point, which are in pixels too. */
+function pixelsBetween(centre: Point, inner: number, outer: number, side: number): Point[] {
+  const [centreX, centreY] = [centre.x * side, centre.y * side];
+  const points: Point[] = [];
+  for (let y = Math.floor(centreY - outer) + 0.5; y <= centreY + outer; y++) {
+    const half = Math.sqrt(outer ** 2 - (y - centreY) ** 2);
+    const hole = Math.sqrt(Math.max(0, inner) ** 2 - (y - centreY) ** 2) || 0;
+    for (let x = Math.floor(centreX - half) + 0.5; x <= centreX + half; x++) {
+      if (x >= centreX + hole || x <= centreX - hole) points.push({ x: x / side, y: y / side });
+    }
+  }
+  return points;
+}
+
+/**
+ * Every pixel within reach shortens the spokes on both sides of it, so that no summit can hide
+ * between two spokes.
+ */
+export async function glideRing(glider: Glider, readHeights: ReadHeights): Promise<GlideRing> {
+  const courses = Array.from({ length: SPOKES }, (_, spoke) => (360 * spoke) / SPOKES);
+  const descents = courses.map((course) => descentAlong(glider, course));
+  const reachNm = descents.map(({ rangeNm }) => rangeNm(LOWEST_GROUND_FT + GLIDE_CLEARANCE_FT));
+  const endsAtUnknown = courses.map(() => false);
+  const farthestNm = Math.max(...reachNm);
+  const { x, y } = mercator.toPlane(glider);
+
+  for (const shares of BANDS) {
+    const [innerNm, outerNm] = shares.map((share) => share * farthestNm);
+    const { zoom, side, pixelNm } = gridSpanning(glider, outerNm, GRID);
+    const pixelReach = Math.SQRT1_2 + POST_REACH_NM / pixelNm;
+    const outer = Math.min(outerNm, Math.max(...reachNm)) / pixelNm + pixelReach;
+    const points = pixelsBetween({ x, y }, innerNm / pixelNm - pixelReach, outer, side);
+    const pixels = await readHeights(points, zoom);
+
+    for (let index = 0; index < points.length; index++) {
+      const east = (points[index].x - x) * side;
+      const north = (y - points[index].y) * side;
+      const away = Math.sqrt(east * east + north * north);
+      const nearNm = Math.max(innerNm, (away - pixelReach) * pixelNm);
+      const farNm = (away + pixelReach) * pixelNm;
+      const middle = Math.atan2(east, north) * SPOKES_PER_RADIAN + 2 * SPOKES;
+      const spread =
+        (away > pixelReach ? Math.asin(pixelReach / away) : Math.PI) * SPOKES_PER_RADIAN;
+      const metres = isWhollyKnown(pixels[index]) ? highestMetres(pixels[index]) : null;
+      const leastFt = metres === null ? Infinity : metres / METRES_PER_FOOT + GLIDE_CLEARANCE_FT;
+
+      for (let turn = Math.floor(middle - spread); turn < middle + spread + 1; turn++) {
+        const spoke = turn % SPOKES;
+        if (nearNm >= reachNm[spoke]) continue;
+        const tooLowFromNm = descents[spoke].rangeNm(leastFt);
+        if (tooLowFromNm >= farNm || tooLowFromNm >= reachNm[spoke]) continue;
+        reachNm[spoke] = Math.max(nearNm, tooLowFromNm);
+        endsAtUnknown[spoke] = metres === null;
+      }
+    }
+  }
+  const outline = reachNm.map((nm, spoke) => destination(glider, trueDeg(courses[spoke]), nm));
+  return {
+    outline: reachNm.some((nm) => nm > 0) ? outline : [],
+    isCutShort: endsAtUnknown.includes(true),
+  };
+}

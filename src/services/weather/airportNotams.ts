@@ -1,0 +1,25 @@
+import type { Airport } from '@/models/airports';
+import { isStale } from '@/utils/weather/age';
+import { hasEnded } from '@/utils/weather/schedule';
+import type { SourceCheck } from './coverage';
+import type { HeldNotam } from './heldNotam';
+import { type NotamList, type NotamLists, UNKNOWN_LIST } from './notamCache';
+import { notamLocation } from './notamFetcher';
+
+export interface FieldNotams {
+  /** Those that have not ended. */
+  notams: HeldNotam[];
+  check: SourceCheck;
+}
+
+export const notamListOf = (lists: NotamLists, airport: Airport): NotamList =>
+  lists.get(notamLocation(airport) ?? '') ?? UNKNOWN_LIST;
+
+export function standingNotams(list: NotamList, now: number): FieldNotams {
+  const { notams, checkedAt, failing = false } = list;
+  const stale = checkedAt !== null && isStale(checkedAt, now);
+  return {
+    notams: notams.filter((notam) => !hasEnded(notam, now)),
+    check: { confirmedAt: checkedAt, stale, failing },
+  };
+}

@@ -31,7 +31,7 @@ export const MAP: HelpTopic = {
     {
       legend: 'ownship',
       title: 'Your airplane',
-      text: 'It points along your track. The line ahead has a tick for each minute. It is a dot when the track is unknown.',
+      text: 'It points along your track. The line ahead has a tick for each minute. It is a dot when the track is unknown. The bold ring only helps you find it, and is no distance.',
       keywords: 'ownship symbol legend',
     },
     {

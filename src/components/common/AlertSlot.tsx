@@ -65,7 +65,7 @@ export function AlertSlot(props: AlertSlotProps): ReactNode {
     if ('page' in leadsTo) return openPage(leadsTo.page, leadsTo.params);
     showMap();
     if (leadsTo.card) map.openCard(leadsTo.card);
-    map.focusOn(leadsTo.focus);
+    map.focusOn({ ...leadsTo.focus, closeUp: true });
   }
 
   return (
@@ -75,6 +75,7 @@ export function AlertSlot(props: AlertSlotProps): ReactNode {
           <BannerView
             key={alert.key}
             tone={LEVEL_TONES[alert.level]}
+            tall={onLeave !== undefined}
             message={alert.message}
             actions={[alert.action ?? [], index === 0 && others > 0 ? toggle : []].flat()}
             onPress={alert.leadsTo || alert.spoken ? () => follow(alert) : undefined}

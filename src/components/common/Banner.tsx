@@ -14,6 +14,8 @@ interface BannerProps {
   tone: 'neutral' | 'caution' | 'danger';
   message: string;
   actions?: { label: string; spokenLabel?: string; onPress: () => void }[];
+  /** As tall as the data strip, so that it leaves no half figures showing when it lies over it. */
+  tall?: boolean;
   onPress?: () => void;
   onDismiss?: () => void;
 }
@@ -27,13 +29,13 @@ export function Banner(props: BannerProps): ReactNode {
 }
 
 export function BannerView(props: BannerProps): ReactNode {
-  const { tone, message, actions = [], onPress, onDismiss } = props;
+  const { tone, message, actions = [], tall, onPress, onDismiss } = props;
   const { fill, onFill } = TONES[tone];
   const Body = onPress ? Touchable : View;
   return (
     <View
       role="alert"
-      style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}
+      style={[styles.banner, tall && styles.tall, { backgroundColor: useTheme().colors[fill] }]}
       {...useControlBox()}
     >
       <Body style={styles.body} onPress={onPress}>
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderCurve: 'continuous',
   },
+  tall: { minHeight: 54 },
   body: {
     flex: 1,
     alignSelf: 'stretch',

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READING_WIDTH } from '@/constants/layout';
-import { space } from '@/constants/theme';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useFloatingMargins } from '@/hooks/usePanelLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { AlertsBesideContext, AlertSlot, useAlertsOnTop } from './AlertSlot';
 import { Dimmer } from './Dimmer';
@@ -23,7 +21,8 @@ interface OverlayProps {
 export function Overlay({ label, onClose, clear, style, children }: OverlayProps): ReactNode {
   const backgroundColor = useTheme().colors[clear ? 'clear' : 'scrim'];
   const onTapOutside = useGuardedPress({ onPress: onClose });
-  const { top } = useSafeAreaInsets();
+  const { paddingTop, paddingLeft, paddingRight } = useFloatingMargins();
+  const margins = { marginTop: paddingTop, marginLeft: paddingLeft, marginRight: paddingRight };
   useAlertsOnTop();
   return (
     <Modal
@@ -42,11 +41,7 @@ export function Overlay({ label, onClose, clear, style, children }: OverlayProps
           onPress={onTapOutside}
         />
         <AlertsBesideContext value={false}>
-          <AlertSlot
-            dimsItself={clear}
-            style={[styles.alerts, { marginTop: top + space.sm }]}
-            onLeave={onClose}
-          />
+          <AlertSlot dimsItself={clear} style={margins} onLeave={onClose} />
         </AlertsBesideContext>
         <Through style={[styles.root, style]}>{children}</Through>
         {!clear && <Dimmer />}
@@ -57,6 +52,5 @@ export function Overlay({ label, onClose, clear, style, children }: OverlayProps
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  alerts: { alignSelf: 'center', width: '94%', maxWidth: READING_WIDTH },
   scrim: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -52,10 +52,11 @@ export interface Situation {
 
 export function subjectOfFocus(focus: MapFocus, view: Viewport): Subject {
   if ('place' in focus) {
+    const isTooWide = view.scale < (focus.closeUp ? READING_SCALE : OVERVIEW_SCALE);
     return {
       kind: focus.withAirplane ? 'destination' : 'sought',
       points: [mercator.toPlane(focus.place)],
-      view: view.scale < OVERVIEW_SCALE ? { ...view, scale: READING_SCALE } : view,
+      view: isTooWide ? { ...view, scale: READING_SCALE } : view,
     };
   }
   const box = mercatorBox(focus.bounds);

@@ -27,8 +27,12 @@ interface MapState {
   broken: BrokenPart[];
 }
 
-/** `withAirplane` follows the airplane, and zooms out until the place shows too. */
-export type MapFocus = { place: LatLon; withAirplane?: boolean } | { bounds: Bounds };
+/**
+ * `withAirplane` follows the airplane, and zooms out until the place shows too. `closeUp` first
+ * zooms in to reading size.
+ */
+export type MapFocus =
+  { place: LatLon; withAirplane?: boolean; closeUp?: boolean } | { bounds: Bounds };
 
 export interface MapService {
   /** Where the map was left. It survives a restart. */

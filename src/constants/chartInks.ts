@@ -50,6 +50,6 @@ export const obstacleInk = {
 } as const;
 
 export const backdropInk = {
-  day: { sea: '#C5DCEA', land: '#ECE8DF', coast: '#8FB2C9', border: '#B3AB9E' },
-  night: { sea: '#0E1622', land: '#1F2230', coast: '#34465C', border: '#484C60' },
+  day: { sea: '#ABD3EE', land: '#F4F1E9', coast: '#8FB2C9', border: '#C4BCAD' },
+  night: { sea: '#0C2740', land: '#1A2127', coast: '#34465C', border: '#434F5B' },
 } as const;

@@ -24,5 +24,3 @@ export function surfaceInWords(code: string): string | null {
     .map((part) => MATERIALS.find(([spelling]) => spelling.test(part))?.[1] ?? part.toLowerCase());
   return capitalise([...new Set(materials)].filter(Boolean).join('/')) || null;
 }
-
-export { isPaved } from '@/utils/runwaySurface';

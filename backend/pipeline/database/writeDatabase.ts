@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import Sqlite, { type Database } from 'better-sqlite3';
 import { DATABASE_FORMAT } from '@/models/airports';
 import type { PackageListing } from '@/models/packages';
+import { isPaved } from '@/utils/runwaySurface';
 import { latitudeBand, unitVector } from '@/utils/spatialIndex';
 import { longestFirst, usableRunways } from '@/utils/usableRunways';
 import { publishPackage } from '../publish';
@@ -11,7 +12,6 @@ import type { AirportRecord, WaypointRecord } from './records';
 import { ROW_COUNTS_SCHEMA, rowCountRows, type PartCounts } from './rowCounts';
 import { SCHEMA } from './schema';
 import { callingFrequencies, indexedWords, mergeFrequencies } from './summary';
-import { isPaved } from './surfaces';
 
 export interface DatabaseContents extends Essentials, Pick<PartContents, 'tables'> {
   credit: string;

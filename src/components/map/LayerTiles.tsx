@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KIND_NAMES } from '@/constants/packageKinds';
+import { LAYER_NAMES } from '@/constants/packageKinds';
 import { radius } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { CHART_LAYERS, type ChartLayer } from '@/models/packages';
+import { MAP_LAYERS, type MapLayer } from '@/models/packages';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -14,11 +14,11 @@ import { MAP_OVERLAYS, SWITCHES } from '../settings/SettingSwitch';
 
 const HALF_GAP = 3;
 
-function ChartTile({ layer, onChosen }: { layer: ChartLayer; onChosen: () => void }): ReactNode {
+function ChartTile({ layer, onChosen }: { layer: MapLayer; onChosen: () => void }): ReactNode {
   const styles = useStyles();
   const { settings } = useServices();
   const chosen = useSetting('layer') === layer;
-  const installed = usePackagesInUse(layer);
+  const installed = usePackagesInUse(layer === 'aeronautical' ? 'database' : layer);
   const holdings =
     installed.length > 1 ? `${installed.length} areas` : (installed[0]?.region ?? 'Not installed');
 
@@ -31,13 +31,13 @@ function ChartTile({ layer, onChosen }: { layer: ChartLayer; onChosen: () => voi
     <View style={styles.third}>
       <Touchable
         role="radio"
-        aria-label={KIND_NAMES[layer]}
+        aria-label={LAYER_NAMES[layer]}
         aria-checked={chosen}
         style={[styles.tile, chosen && styles.chosen]}
         onPress={choose}
       >
         <Text variant="detail" weight="semibold" color={chosen ? 'onFill' : 'text'} centered>
-          {KIND_NAMES[layer]}
+          {LAYER_NAMES[layer]}
         </Text>
         <Text
           variant="label"
@@ -79,7 +79,7 @@ function OverlayTile({ name }: { name: keyof typeof SWITCHES }): ReactNode {
 export function ChartChoices({ onChosen }: { onChosen: () => void }): ReactNode {
   return (
     <View role="radiogroup" aria-label="Chart" style={useStyles().grid}>
-      {CHART_LAYERS.map((layer) => (
+      {MAP_LAYERS.map((layer) => (
         <ChartTile key={layer} layer={layer} onChosen={onChosen} />
       ))}
     </View>

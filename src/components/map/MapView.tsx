@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SECOND_MS } from '@/constants/units';
-import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { InstalledPackage } from '@/models/packages';
 import { formatAge } from '@/utils/age';
 import { mercator } from '@/utils/mercator';
+import { AeronauticalLayer } from '../aeronautical/AeronauticalLayer';
 import { OutlineLayer } from '../airspace/OutlineLayer';
 import { GlideRingLayer } from '../glide/GlideRingLayer';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
@@ -19,7 +19,6 @@ import { TerrainLayers } from '../terrain/TerrainLayers';
 import { ToolLayers } from '../tools/ToolLayers';
 import { TrafficLayer } from '../traffic/TrafficLayer';
 import { WeatherLayers } from '../weather/WeatherLayers';
-import { BackdropLayer } from '../surface/BackdropLayer';
 import { ChartTiles } from './ChartTiles';
 import { MapPart } from '../common/MapPart';
 
@@ -65,11 +64,10 @@ export const MapView = memo(function MapView({
   onUnreadable,
 }: MapViewProps): ReactNode {
   const layer = useSetting('layer');
-  const charts = usePackagesInUse(layer);
   return (
     <Surface surface={surface} label="Moving map" ground={mercator} visible={onShow}>
-      <MapPart name="Coastline">
-        <BackdropLayer under={charts} />
+      <MapPart name="Aeronautical map">
+        <AeronauticalLayer />
       </MapPart>
       <MapPart name="Chart">
         {layer !== 'terrain' && <ChartTiles kind={layer} onUnreadable={onUnreadable} />}

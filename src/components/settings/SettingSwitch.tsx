@@ -62,6 +62,12 @@ export const SWITCHES = {
     icon: 'chatbubble-ellipses',
     iconTone: 'neutral',
   },
+  showAirways: {
+    title: 'Airways',
+    detail: 'Low airways and their fixes, on the Aeronautical map',
+    icon: 'git-network',
+    iconTone: 'accent',
+  },
   showRangeRings: {
     title: 'Range rings',
     detail: 'Around the airplane, following the zoom',
@@ -86,6 +92,7 @@ export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [
   'showSigmets',
   'showAirmets',
   'showPireps',
+  'showAirways',
 ];
 
 export function SettingSwitch({

@@ -3,7 +3,7 @@ import { LAYER_NAMES } from '@/constants/packageKinds';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
-import { CHART_LAYERS } from '@/models/packages';
+import { MAP_LAYERS } from '@/models/packages';
 import type { Settings } from '@/models/settings';
 import { Choice } from '../common/Choice';
 import { ListGroup } from '../common/ListGroup';
@@ -68,7 +68,7 @@ function DefaultLayerRow(): ReactNode {
       {choosing && (
         <Drawer title="Default layer" onClose={() => setChoosing(false)}>
           <ListGroup footer="The chart that the map shows when Isogon starts.">
-            {(['lastUsed', ...CHART_LAYERS] as const).map((layer) => (
+            {(['lastUsed', ...MAP_LAYERS] as const).map((layer) => (
               <OptionRow
                 key={layer}
                 title={DEFAULT_LAYER_NAMES[layer]}

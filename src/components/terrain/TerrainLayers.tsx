@@ -1,17 +1,16 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { reliefInk } from '@/constants/terrain';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
 import type { Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
-import { MapPart } from '../common/MapPart';
 import type { Own } from '../surface/painter';
 import { useSurface } from '../surface/surfaceHooks';
 import { usePackageTiles } from '../surface/tiles/usePackageTiles';
-import { AirfieldLayer } from './AirfieldLayer';
 import { clearancePainter, oneOverAnother, reliefPainter } from './terrainPainter';
 import { useTerrainColors } from './useTerrainColors';
 
@@ -29,7 +28,7 @@ function HeightTiles({ relief, colored }: { relief: boolean; colored: boolean })
     (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => {
       const scene = { view, cells, isNight };
       const { clearance } = terrain.store.getState();
-      const ground = relief ? reliefPainter(own, scene) : null;
+      const ground = relief ? reliefPainter(own, scene, reliefInk) : null;
       if (!colored || typeof clearance === 'string') return ground;
       const colors = clearancePainter(own, scene, clearance);
       return ground ? oneOverAnother(ground, colors) : colors;
@@ -72,10 +71,5 @@ export function TerrainLayers(): ReactNode {
     useServices().terrain.store,
     ({ clearance }) => typeof clearance !== 'string',
   );
-  return (
-    <>
-      {(relief || (colored && isAloft)) && <HeightTiles relief={relief} colored={colored} />}
-      <MapPart name="Airports">{relief && <AirfieldLayer />}</MapPart>
-    </>
-  );
+  return (relief || (colored && isAloft)) && <HeightTiles relief={relief} colored={colored} />;
 }

@@ -46,6 +46,7 @@ export const RELIEF = `${DECODE}
 uniform shader tile;
 const int STOPS = ${TINT_STOPS_FT.length};
 uniform float risePerMetre;
+uniform float contrast;
 uniform float stopsM[STOPS];
 uniform float4 tints[STOPS];
 uniform float4 sea;
@@ -81,7 +82,7 @@ half4 main(float2 at) {
   }
   // The light stands north-west and 45 degrees up. Shadows are cool, as under a blue sky.
   float light = dot(normalize(float3(-rise * risePerMetre, 1.0)), float3(-0.5, -0.5, 0.7071)) / 0.7071 - 1.0;
-  tint *= 1.0 + light * (light > 0.0 ? float3(0.36, 0.33, 0.26) : float3(0.42, 0.39, 0.3));
+  tint *= 1.0 + contrast * light * (light > 0.0 ? float3(0.36, 0.33, 0.26) : float3(0.42, 0.39, 0.3));
 
   // Surveys give the sea as exactly 0.
   float3x3 dry = float3x3(abs(sign(ground[0])), abs(sign(ground[1])), abs(sign(ground[2])));

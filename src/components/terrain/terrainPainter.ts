@@ -7,7 +7,7 @@ import {
   type SkMatrix,
   type SkShader,
 } from '@shopify/react-native-skia';
-import { clearanceInk, hatchInk, reliefInk, TINT_STOPS_FT } from '@/constants/terrain';
+import { clearanceInk, hatchInk, TINT_STOPS_FT, type ReliefInks } from '@/constants/terrain';
 import { METRES_PER_FOOT, METRES_PER_NM } from '@/constants/units';
 import type { Viewport } from '@/models/camera';
 import type { TileCell } from '@/services/charts/resolveTiles';
@@ -41,9 +41,14 @@ const texelsOf = (image: SkImage, matrix: SkMatrix): SkShader =>
     matrix,
   );
 
-export function reliefPainter(own: Own, { view, cells, isNight }: TerrainScene): Painter {
-  const { tints, sea, unsurveyed } = reliefInk[isNight ? 'night' : 'day'];
+export function reliefPainter(
+  own: Own,
+  { view, cells, isNight }: TerrainScene,
+  inks: ReliefInks,
+): Painter {
+  const { tints, sea, unsurveyed, contrast } = inks[isNight ? 'night' : 'day'];
   const palette = [
+    contrast,
     ...TINT_STOPS_FT.map((feet) => feet * METRES_PER_FOOT),
     ...[...tints, sea, unsurveyed].flatMap((color) => [...Skia.Color(color)]),
   ];

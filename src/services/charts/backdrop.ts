@@ -1,93 +1,47 @@
-import { clipPolygon, clipPolyline } from 'lineclip';
-import { feature, mesh } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
-import type { Box } from '@/models/camera';
-import { wrap180 } from '@/utils/angles';
-import { mercator } from '@/utils/mercator';
+import {
+  BACKDROP_PARTS,
+  BACKDROP_STEPS,
+  type Backdrop,
+  type BackdropFile,
+} from '@/models/backdrop';
+import type { Point } from '@/models/geo';
+import { keepRecent } from '@/utils/keepRecent';
+import { ancestorAt, wrappedColumn, type TileAddress } from './visibleTiles';
 
-/** On the Mercator square. */
-export type Line = [x: number, y: number][];
-type Extent = [left: number, top: number, right: number, bottom: number];
+const MOST_UNPACKED = 8;
 
-export interface Backdrop {
-  land: Line[];
-  borders: Line[];
+// Written by `npm run backdrop`, and loaded only when bare ground first comes in sight.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const file = (): BackdropFile => require('./backdropTiles.json');
+
+const keyOf = ({ z, x, y }: TileAddress): string => `${z}/${x}/${y}`;
+
+function unpack(address: TileAddress): Backdrop {
+  const side = 2 ** -address.z;
+  const step = side / BACKDROP_STEPS;
+  function toLine(steps: number[]): Point[] {
+    const line: Point[] = [];
+    for (let at = 0, x = address.x * side, y = address.y * side; at < steps.length; at += 2) {
+      line.push({ x: (x += steps[at] * step), y: (y += steps[at + 1] * step) });
+    }
+    return line;
+  }
+  const parts: number[][][] = JSON.parse(file().tiles[keyOf(address)]);
+  const named = BACKDROP_PARTS.map((part, index) => [part, parts[index].map(toLine)]);
+  return Object.fromEntries(named);
 }
 
-interface Shape {
-  line: Line;
-  extent: Extent;
+const unpacked = new Map<string, Backdrop>();
+
+/** The finest land, water and borders that suit a tile of zoom 1 or more. They may reach far past it. */
+export function backdropUnder(tile: TileAddress): Backdrop {
+  let address = { ...tile, x: wrappedColumn(tile) };
+  while (address.z > 1 && !(keyOf(address) in file().tiles)) {
+    address = ancestorAt(address, address.z - 1);
+  }
+  const backdrop = unpacked.get(keyOf(address)) ?? unpack(address);
+  keepRecent(unpacked, keyOf(address), backdrop, MOST_UNPACKED);
+  return backdrop;
 }
 
-type Atlas = Topology<Record<string, GeometryCollection>>;
-
-// A view wider than this share of the world gets the coarser coastline.
-const COARSE_WIDTH = 0.06;
-
-// Natural Earth and the Census Bureau. Each is unpacked only when bare ground first comes in sight.
-/* eslint-disable @typescript-eslint/no-require-imports */
-const ATLASES = {
-  coarse: (): Atlas => require('world-atlas/countries-110m.json'),
-  fine: (): Atlas => require('world-atlas/countries-50m.json'),
-  states: (): Atlas => require('us-atlas/states-10m.json'),
-};
-/* eslint-enable @typescript-eslint/no-require-imports */
-
-function toShape(coordinates: number[][]): Shape {
-  const extent: Extent = [Infinity, Infinity, -Infinity, -Infinity];
-  let lon = coordinates[0][0];
-  const line = coordinates.map(([nextLon, lat]): [number, number] => {
-    lon += wrap180(nextLon - lon);
-    const { x, y } = mercator.toPlane({ lat, lon });
-    if (x < extent[0]) extent[0] = x;
-    if (y < extent[1]) extent[1] = y;
-    if (x > extent[2]) extent[2] = x;
-    if (y > extent[3]) extent[3] = y;
-    return [x, y];
-  });
-  return { line, extent };
-}
-
-const innerBorders = (atlas: Atlas, name: string): Shape[] =>
-  mesh(atlas, atlas.objects[name], (a, b) => a !== b).coordinates.map(toShape);
-
-function unpack(world: Atlas): Record<keyof Backdrop, Shape[]> {
-  const land = feature(world, world.objects.land).features.flatMap(({ geometry }) =>
-    geometry.type === 'MultiPolygon' ? geometry.coordinates.flat().map(toShape) : [],
-  );
-  return {
-    land,
-    borders: [...innerBorders(world, 'countries'), ...innerBorders(ATLASES.states(), 'states')],
-  };
-}
-
-function clipShapes(shapes: Shape[], box: Box, clip: (line: Line, to: Extent) => Line[]): Line[] {
-  // The world repeats to either side of 180°.
-  return [-1, 0, 1].flatMap((shift) => {
-    const [left, top, right, bottom] = [
-      box.x - shift,
-      box.y,
-      box.x + box.width - shift,
-      box.y + box.height,
-    ];
-    return shapes
-      .filter(
-        ({ extent }) =>
-          extent[0] < right && extent[2] > left && extent[1] < bottom && extent[3] > top,
-      )
-      .flatMap(({ line }) => clip(line, [left, top, right, bottom]))
-      .map((line) => line.map(([x, y]): [number, number] => [x + shift, y]));
-  });
-}
-
-const unpacked: Partial<Record<'coarse' | 'fine', ReturnType<typeof unpack>>> = {};
-
-/** The coasts and borders inside a box, for where there is no chart. */
-export function backdropWithin(box: Box): Backdrop {
-  const detail = box.width > COARSE_WIDTH ? 'coarse' : 'fine';
-  const { land, borders } = (unpacked[detail] ??= unpack(ATLASES[detail]()));
-  return {
-    land: clipShapes(land, box, (line, to) => [clipPolygon(line, to)]),
-    borders: clipShapes(borders, box, (line, to) => clipPolyline(line, to)),
-  };
-}
+export const stateNames = (): BackdropFile['states'] => file().states;

@@ -5,6 +5,7 @@ import { PIREP_SYMBOLS } from '@/constants/pirepSymbols';
 import { radius } from '@/constants/theme';
 import { trafficInk } from '@/constants/traffic';
 import { useTheme } from '@/hooks/useTheme';
+import { FieldMarks, HeightMarks, NavaidMarks } from './aeronauticalMarks';
 import { Airplane, CasedLine, Course, ring, Target, Tfr, ThinLine, Tower } from './marks';
 
 const SIDE = 56;
@@ -48,6 +49,9 @@ const SYMBOLS = {
   ),
   stadium: <CasedLine d={ring(0, 0, 19)} color={ink.caution} width={1.5} dashes={[5, 7]} />,
   obstacle: <Tower y={9} />,
+  fields: <FieldMarks />,
+  heights: <HeightMarks />,
+  navaid: <NavaidMarks />,
 };
 
 export type LegendName = keyof typeof SYMBOLS;

@@ -1,4 +1,5 @@
 import { CREDITS, LICENSES, LIMITS, PRIVACY } from './about';
+import { AERONAUTICAL } from './aeronautical';
 import { ALERTS } from './alerts';
 import { AIRPORTS, PLATES, WEATHER } from './flying';
 import { MAP, MEASURING, TERRAIN } from './map';
@@ -7,7 +8,7 @@ import type { HelpTopic } from './topic';
 
 export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
   'Before you fly': [SETUP, UPDATES, DEVICES],
-  'In flight': [MAP, ALERTS, MEASURING, PLATES, AIRPORTS, WEATHER, TERRAIN],
+  'In flight': [MAP, AERONAUTICAL, ALERTS, MEASURING, PLATES, AIRPORTS, WEATHER, TERRAIN],
   About: [LIMITS, PRIVACY, CREDITS, LICENSES],
 };
 

@@ -15,8 +15,12 @@ export function useLabelFont(): SkFont | null {
 const letterWidths = new WeakMap<SkFont, Record<string, number>>();
 
 export function textWidth(font: SkFont, text: string): number {
-  const widths = letterWidths.get(font) ?? {};
-  letterWidths.set(font, widths);
+  if (!letterWidths.has(font)) {
+    // Widths that are rounded to whole points would space small print unevenly.
+    font.setLinearMetrics(true);
+    letterWidths.set(font, {});
+  }
+  const widths = letterWidths.get(font)!;
   let sum = 0;
   for (const letter of text) {
     sum += widths[letter] ??= font.getGlyphWidths(font.getGlyphIDs(letter))[0];

@@ -1,0 +1,64 @@
+import type { FacilityType } from '@/models/airports';
+import type { Bounds, LatLon } from '@/models/geo';
+import { withinBands } from '@/utils/spatialIndex';
+import type { Query } from '../database/databaseService';
+
+type Flag = 0 | 1;
+
+/** An airport of any type, with what its symbol and label show. */
+export interface ChartedField extends LatLon {
+  id: number;
+  ident: string;
+  name: string;
+  city: string | null;
+  type: FacilityType;
+  isPublic: Flag;
+  isOpen: Flag;
+  isMilitary: Flag;
+  isTowered: Flag;
+  isPaved: Flag;
+  hasFuel: Flag;
+  elevationFt: number | null;
+  longestRunwayFt: number | null;
+  /** The lowest zoom at which it shows. */
+  fromZoom: number;
+}
+
+/** From here on, a field is one that most pilots cannot use. */
+export const MINOR_FIELD_ZOOM = 8.5;
+
+const serves = (airspace: string): string =>
+  `EXISTS (SELECT 1 FROM frequencies WHERE airportId = airports.id AND type = '${airspace}')`;
+// Atlanta lists no Class B frequency.
+const LONG_RUNWAYS =
+  '(SELECT count(*) FROM runways WHERE airportId = airports.id AND lengthFt >= 9000)';
+
+// Abroad, the source calls every strip public, so there only pavement earns an early place.
+const FROM_ZOOM = `CASE
+  WHEN type = 'heliport' THEN CASE WHEN NOT isOpen THEN 99 WHEN isPublic THEN 10 ELSE 11 END
+  WHEN NOT isOpen THEN 10
+  WHEN NOT isPublic AND NOT isMilitary THEN CASE WHEN type = 'airport' THEN 9 ELSE 10 END
+  WHEN type <> 'airport' THEN ${MINOR_FIELD_ZOOM}
+  WHEN towerMhz IS NOT NULL THEN CASE
+    WHEN NOT isPublic THEN 5
+    WHEN longestPavedFt >= 9000 AND (${serves('Class B')} OR ${LONG_RUNWAYS} >= 4) THEN 0
+    WHEN longestPavedFt >= 7000 AND ${serves('Class C')} THEN 3
+    WHEN longestPavedFt >= 10500 THEN 3.5
+    WHEN longestPavedFt >= 6000 THEN 4
+    ELSE 5 END
+  WHEN longestPavedFt >= 5000 THEN 5.5
+  WHEN longestPavedFt IS NOT NULL THEN 6
+  WHEN country = 'US' THEN 6.5
+  ELSE 8 END`;
+
+/** The fields that have earned a place at a zoom, the most important first. */
+export function selectFields(query: Query, bounds: Bounds, zoom: number): Promise<ChartedField[]> {
+  const { sql, values } = withinBands(bounds);
+  return query<ChartedField>(
+    `SELECT id, ident, name, city, type, lat, lon, isPublic, isOpen, isMilitary, elevationFt,
+       longestRunwayFt, towerMhz IS NOT NULL AS isTowered, longestPavedFt IS NOT NULL AS isPaved,
+       coalesce(fuel, '') <> '' AS hasFuel, ${FROM_ZOOM} AS fromZoom
+     FROM airports WHERE ${sql} AND fromZoom <= ? ORDER BY fromZoom, longestRunwayFt DESC, id`,
+    [...values, zoom],
+  );
+}

@@ -1,0 +1,84 @@
+import type { AirspaceKind, OutlinedVolume } from '@/models/airspace';
+import type { Box } from '@/models/camera';
+import type { Point } from '@/models/geo';
+import { boxCentre, pointGap } from '@/utils/camera';
+import { groupBy } from '@/utils/groupBy';
+import { stackOf, type Shelf } from '../airspace/stack';
+import { ringsOnPlane } from './airspaceShapes';
+import { createCellGrid, peel, type CellGrid } from './cellGrid';
+
+const CELL_PT = 10;
+const DEEPEST = 5;
+/** A sector offers one spot in each square of this many cells. */
+const SPOT_CELLS = 5;
+const MOST_SPOTS = 16;
+/** A spot one cell further from every edge is worth being this much further from the middle. */
+const PT_PER_DEPTH = 60;
+
+// In cells from an edge. Two figures need less room than a name and a line of heights.
+const LEAST_DEPTH: Partial<Record<AirspaceKind, number>> = { classB: 1, classC: 1, classD: 1 };
+const LEAST_DEPTH_FOR_WORDS = 3;
+
+/** The ground over which one airspace has one set of floors and ceilings. */
+export interface Sector {
+  id: string;
+  /** Lowest first. There are two where a corridor runs through. */
+  shelves: Shelf[];
+  /** Points well inside it, the best first. */
+  spots: Point[];
+}
+
+/** Splits an airspace's cells by which of its volumes lie over them. */
+function patchesOf(grid: CellGrid, volumes: OutlinedVolume[]): Map<OutlinedVolume[], number[]> {
+  if (volumes.length === 1) return new Map([[volumes, grid.cellsIn(ringsOnPlane(volumes[0]))]]);
+  const over = new Map<number, OutlinedVolume[]>();
+  for (const volume of volumes) {
+    const joined = new Map<OutlinedVolume[] | undefined, OutlinedVolume[]>();
+    for (const cell of grid.cellsIn(ringsOnPlane(volume))) {
+      const before = over.get(cell);
+      if (!joined.has(before)) joined.set(before, [...(before ?? []), volume]);
+      over.set(cell, joined.get(before)!);
+    }
+  }
+  return groupBy(over.keys(), (cell) => over.get(cell)!);
+}
+
+/** The sectors in a box that have room for a label at a scale. */
+export function sectorsIn(volumes: OutlinedVolume[], box: Box, scale: number): Sector[] {
+  const grid = createCellGrid(box, CELL_PT / scale);
+  const middle = boxCentre(box);
+
+  function spotsIn(cells: number[], leastDepth: number): Point[] {
+    const spots = new Map<number, { at: Point; cost: number }>();
+    const cores = peel(grid, cells, DEEPEST);
+    for (let depth = cores.length - 1; depth >= leastDepth; depth--) {
+      if (spots.size >= MOST_SPOTS) break;
+      for (const cell of cores[depth]) {
+        const square = grid.squareOf(cell, SPOT_CELLS);
+        if (spots.has(square)) continue;
+        const at = grid.middleOf(cell);
+        spots.set(square, { at, cost: pointGap(at, middle) * scale - depth * PT_PER_DEPTH });
+      }
+    }
+    const best = [...spots.values()].sort((a, b) => a.cost - b.cost);
+    return best.slice(0, MOST_SPOTS).map(({ at }) => at);
+  }
+
+  return [...groupBy(volumes, ({ airspaceKey }) => airspaceKey)].flatMap(([key, own]) => {
+    const patches = [...patchesOf(grid, own)].map(([over, cells]) => ({
+      shelves: stackOf(over),
+      cells,
+    }));
+    const alike = groupBy(patches, ({ shelves }) =>
+      JSON.stringify(shelves.map(({ floor, ceiling }) => [floor, ceiling])),
+    );
+    return [...alike].flatMap(([limits, same]): Sector | [] => {
+      const { shelves } = same[0];
+      const cells = ([] as number[]).concat(...same.map((patch) => patch.cells));
+      const spots = spotsIn(cells, LEAST_DEPTH[own[0].kind] ?? LEAST_DEPTH_FOR_WORDS);
+      return shelves.length > 0 && spots.length > 0
+        ? { id: `${key} ${limits}`, shelves, spots }
+        : [];
+    });
+  });
+}

@@ -167,7 +167,8 @@ describeOnRealData('airspace alerts', () => {
     ['RNT', '16', false],
     ['RNT', '34', true],
     ['SUS', '26L', false],
-  ])('none come in the pattern at %s %s, next door to the Class B', async (ident, id, isRight) => {
+  ])('none come in two circuits at %s %s, next door to the Class B', async (ident, id, isRight) => {
+    expect(await flyAll((await lineUp(ident, id, isRight)).pattern)).toEqual([]);
     expect(await flyAll((await lineUp(ident, id, isRight)).pattern)).toEqual([]);
   });
 

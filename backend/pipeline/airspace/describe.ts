@@ -36,7 +36,7 @@ function limitOf(fields: Fields, end: 'LOWER' | 'UPPER'): Limit {
 
 function titleOf(name: string): string {
   if (/^\S*\d\S*$/.test(name)) return name;
-  return titleCase(name.replace(OUTLYING_CLASS, '$2 CLASS $1').replace(/CLASS E\d/, 'CLASS E'))
+  return titleCase(name.replace(OUTLYING_CLASS, '$2 CLASS $1').replace(/(CLASS [DE])\d/, '$1'))
     .replace(/\bMoa\b/, 'MOA')
     .replace(/Mode C$/, 'Mode C Veil');
 }

@@ -1,20 +1,13 @@
-import { useCallback, type ReactNode } from 'react';
-import { useLoaded } from '@/hooks/useLoaded';
+import type { ReactNode } from 'react';
+import { useGroundFt } from '@/hooks/useGroundFt';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
-import { useServices } from '@/hooks/useServices';
 import type { LatLon } from '@/models/geo';
 import { DASH, formatFeet } from '@/utils/format';
 import { TerrainFact, whyUnknown } from './TerrainFact';
 
-export function GroundElevation({ place: { lat, lon } }: { place: LatLon }): ReactNode {
-  const { terrain } = useServices();
+export function GroundElevation({ place }: { place: LatLon }): ReactNode {
   const installed = usePackagesInUse('terrain');
-  const ground = useLoaded(
-    useCallback(
-      async () => (installed.length > 0 ? terrain.elevationFt({ lat, lon }) : null),
-      [terrain, installed, lat, lon],
-    ),
-  );
+  const ground = useGroundFt(place);
   const feet = ground.status === 'ready' ? ground.value : null;
   return (
     <TerrainFact

@@ -7,12 +7,16 @@ import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
+import { heightToShowFt } from '@/services/airspace/profileShapes';
+import type { ShelfStretch } from '@/services/airspace/stack';
 import type { GroundProfile } from '@/services/terrain/profile';
 import { clamp } from '@/utils/clamp';
 import { formatFeet } from '@/utils/format';
+import { ProfileShelves } from '../airspace/ProfileShelves';
 import { Text } from '../common/Text';
 
-const HEIGHT = 72;
+const GROUND_HEIGHT = 72;
+const AIRSPACE_HEIGHT = 124;
 const HEADROOM = 20;
 const FOOTING = 5;
 const LEAST_RANGE_FT = 500;
@@ -22,7 +26,7 @@ const HATCH_PITCH = 7;
 const DOT_RADIUS = 4;
 
 interface ProfileGraphProps extends GroundProfile {
-  highest: NonNullable<GroundProfile['highest']>;
+  shelves: ShelfStretch[];
 }
 
 interface Stretch {
@@ -46,11 +50,11 @@ function stretchesOf(columnsFt: (number | null)[], width: number): Stretch[] {
   return stretches;
 }
 
-function hatching({ left, right }: Stretch): string {
+function hatching({ left, right }: Stretch, height: number): string {
   let path = '';
-  for (let foot = left - HEIGHT; foot < right; foot += HATCH_PITCH) {
-    const [from, to] = [Math.max(left, foot), Math.min(right, foot + HEIGHT)];
-    path += `M${from} ${HEIGHT - from + foot}L${to} ${HEIGHT - to + foot}`;
+  for (let foot = left - height; foot < right; foot += HATCH_PITCH) {
+    const [from, to] = [Math.max(left, foot), Math.min(right, foot + height)];
+    path += `M${from} ${height - from + foot}L${to} ${height - to + foot}`;
   }
   return path;
 }
@@ -61,47 +65,53 @@ function useFlyingAltitudeFt(): number | null {
   return useStore(ownship.store, ({ fix }) => (isAloft ? (fix?.altitudeFtMsl ?? null) : null));
 }
 
-/** The ground from the side, in the map's red and amber where it is near the aircraft's altitude. */
-export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps): ReactNode {
+/** The ground and the airspace from the side. Ground near the aircraft's altitude is red or amber. */
+export function ProfileGraph({
+  columnsFt,
+  lengthNm,
+  highest,
+  shelves,
+}: ProfileGraphProps): ReactNode {
   const styles = useStyles();
   const { colors, isNight } = useTheme();
   const [width, setWidth] = useState(0);
   const flyingFt = useFlyingAltitudeFt() ?? Infinity;
-  const altitudeFt = flyingFt - highest.elevationFt < ALTITUDE_SHOWN_WITHIN_FT ? flyingFt : null;
+  const height = shelves.length > 0 ? AIRSPACE_HEIGHT : GROUND_HEIGHT;
+  const topFt = heightToShowFt(shelves, highest?.elevationFt ?? 0);
+  const altitudeFt =
+    flyingFt - topFt < (shelves.length > 0 ? Infinity : ALTITUDE_SHOWN_WITHIN_FT) ? flyingFt : null;
 
   const floorFt = Math.min(0, ...columnsFt.map((feet) => feet ?? 0));
-  const rangeFt = Math.max(
-    LEAST_RANGE_FT,
-    Math.max(highest.elevationFt, altitudeFt ?? 0) - floorFt,
-  );
+  const rangeFt = Math.max(LEAST_RANGE_FT, Math.max(topFt, altitudeFt ?? 0) - floorFt);
   const yOf = (feet: number): number =>
-    HEIGHT - FOOTING - ((feet - floorFt) / rangeFt) * (HEIGHT - FOOTING - HEADROOM);
+    height - FOOTING - ((feet - floorFt) / rangeFt) * (height - FOOTING - HEADROOM);
   const stretches = stretchesOf(columnsFt, width);
   const known = stretches.filter(({ tops }) => tops.length > 0);
 
-  const skyline = ({ left, right, tops }: Stretch, top = 0, bottom = HEIGHT): string => {
+  const skyline = ({ left, right, tops }: Stretch, top = 0, bottom = height): string => {
     const ys = tops.map(({ feet }) => clamp(yOf(feet), top, bottom));
     return `M${left} ${ys[0]}${tops.map(({ x }, index) => `L${x} ${ys[index]}`).join('')}H${right}`;
   };
   const [amberY, redY] = [AMBER_WITHIN_FT, RED_WITHIN_FT].map((feet) =>
-    clamp(yOf(flyingFt - feet), 0, HEIGHT),
+    clamp(yOf(flyingFt - feet), 0, height),
   );
   const bands = [
-    { top: amberY, bottom: HEIGHT, fill: colors.switchOff },
+    { top: amberY, bottom: height, fill: colors.switchOff },
     { top: redY, bottom: amberY, fill: clearanceInk.amber },
     { top: 0, bottom: redY, fill: clearanceInk.red },
   ];
-  const summitShare = highest.alongNm / (lengthNm || 1);
+  const summitShare = (highest?.alongNm ?? 0) / (lengthNm || 1);
 
   return (
     <View
       accessible
       role="img"
       aria-label="Terrain profile"
-      style={styles.graph}
+      style={[styles.graph, { height }, shelves.length > 0 && styles.withAirspace]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={height}>
+        <ProfileShelves stretches={shelves} {...{ width, height, lengthNm, columnsFt, yOf }} />
         {bands.map(({ top, bottom, fill }) => (
           <Path
             key={fill}
@@ -121,9 +131,10 @@ export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps
         <Path
           d={stretches
             .filter(({ tops }) => tops.length === 0)
-            .map(hatching)
+            .map((gap) => hatching(gap, height))
             .join('')}
           stroke={hatchInk(isNight)}
+          strokeOpacity={shelves.length > 0 ? 0.35 : 1}
         />
         {altitudeFt !== null && (
           <Path
@@ -133,14 +144,16 @@ export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps
             strokeDasharray="5 4"
           />
         )}
-        <Circle
-          cx={clamp(summitShare * width, DOT_RADIUS, width - DOT_RADIUS)}
-          cy={yOf(highest.elevationFt)}
-          r={DOT_RADIUS}
-          fill={colors.text}
-          stroke={colors.card}
-          strokeWidth={1.5}
-        />
+        {highest && (
+          <Circle
+            cx={clamp(summitShare * width, DOT_RADIUS, width - DOT_RADIUS)}
+            cy={yOf(highest.elevationFt)}
+            r={DOT_RADIUS}
+            fill={colors.text}
+            stroke={colors.card}
+            strokeWidth={1.5}
+          />
+        )}
       </Svg>
       {altitudeFt !== null && (
         <Text
@@ -148,7 +161,10 @@ export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps
           color="accent"
           numeric
           allowFontScaling={false}
-          style={[styles.altitude, summitShare < 0.5 ? styles.atRight : styles.atLeft]}
+          style={[
+            shelves.length > 0 ? styles.altitudeBelow : styles.altitude,
+            summitShare < 0.5 ? styles.atRight : styles.atLeft,
+          ]}
         >
           {`- - You, ${formatFeet(altitudeFt)}`}
         </Text>
@@ -159,11 +175,13 @@ export function ProfileGraph({ columnsFt, lengthNm, highest }: ProfileGraphProps
 
 const useStyles = makeStyles(({ colors }) => ({
   graph: {
-    height: HEIGHT,
     borderRadius: radius.row,
     overflow: 'hidden',
     backgroundColor: colors.accentWash,
   },
+  // Shelves fill the sky, so the key goes under the ground.
+  withAirspace: { height: AIRSPACE_HEIGHT + HEADROOM, backgroundColor: colors.neutralWash },
+  altitudeBelow: { position: 'absolute', bottom: 3 },
   altitude: { position: 'absolute', top: 3 },
   atLeft: { left: space.sm },
   atRight: { right: space.sm },

@@ -7,7 +7,8 @@ import { pointsAlong } from '@/utils/pointsAlong';
 import { indexEdges, type EdgeIndex } from './edgeIndex';
 
 const CELL_DEG = 0.5;
-const CELLS_KEPT = 64;
+// Enough for a line from coast to coast.
+const CELLS_KEPT = 256;
 // Over this length a great circle strays about 10 m from a line that is straight in degrees.
 const STEP_NM = 10;
 

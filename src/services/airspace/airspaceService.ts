@@ -23,7 +23,7 @@ export interface AirspaceState {
 }
 
 interface BoxOptions {
-  /** Outlines good to 250 m in place of 10 m, with a fifth of the corners. */
+  /** Outlines good to 250 m in place of 10 m, with far fewer corners. */
   isCoarse?: boolean;
   kinds?: readonly AirspaceKind[];
 }

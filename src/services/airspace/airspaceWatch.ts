@@ -74,6 +74,9 @@ export function createAirspaceWatch(needs: Needs): AirspaceWatch {
     isOutdated = true;
   });
 
+  // The next takeoff may be from just where the last survey was made.
+  needs.motion.store.subscribe(() => store.setState({ survey: null }));
+
   async function details(ident: string): Promise<AirportDetails | null> {
     const field = fields.get(ident) ?? (await airports.details(ident));
     keepRecent(fields, ident, field, AIRPORTS_KEPT);

@@ -42,7 +42,8 @@ function labelsOf(shelf: Shelf): string[] {
   const name = shelf.kind === 'moa' ? 'MOA' : shortName(shelf).replace('Class ', '');
   if (isSurface(shelf.floor)) return [name];
   const floor = limitWords(shelf.floor);
-  return [`${name} ${floor}`, name.length === 1 ? floor : name];
+  const inHundreds = String(Math.round((shelf.floor.feet ?? 0) / 100));
+  return [`${name} ${floor}`, ...(name.length === 1 ? [floor, inHundreds] : [name])];
 }
 
 export function profileShapes(stretches: ShelfStretch[], scale: ProfileScale): ProfileShape[] {

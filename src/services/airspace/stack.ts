@@ -70,6 +70,21 @@ export function stackOf(volumes: OutlinedVolume[], groundFt: number | null = nul
     .sort(lowestFirst(groundFt));
 }
 
+/**
+ * Parts a stack into what matters and its background. That has one veil, however many overlap, and no
+ * Class E that only stands in for a tower's airspace, whose hours say so.
+ */
+export function partStack(stack: Shelf[]): { main: Shelf[]; background: Shelf[] } {
+  const main = stack.filter(({ kind }) => !BACKGROUND_KINDS.includes(kind));
+  const standsIn = ({ airportIdents: [ident], hours }: Shelf): boolean =>
+    hours !== null &&
+    main.some((shelf) => isSurface(shelf.floor) && shelf.airportIdents.includes(ident));
+  const background = BACKGROUND_KINDS.flatMap(
+    (kind) => stack.find((shelf) => shelf.kind === kind && !standsIn(shelf)) ?? [],
+  );
+  return { main, background };
+}
+
 const isSameLimit = (a: Limit, b: Limit): boolean => a.feet === b.feet && a.datum === b.datum;
 
 // Shelves that share a border are drawn a few metres apart or over each other.

@@ -42,8 +42,17 @@ export function hoursWords({ hours }: AirspaceVolume): string {
 }
 
 /** Whichever of its kind and its own name `shortName` leaves out. */
-export const otherName = (shelf: AirspaceVolume): string =>
-  shortName(shelf) === shelf.title ? AIRSPACE_KIND_NAMES[shelf.kind] : shelf.title;
+export function otherName(shelf: AirspaceVolume): string | null {
+  if (shelf.kind === 'moa' || shelf.kind === 'modeC') return null;
+  return shortName(shelf) === shelf.title ? AIRSPACE_KIND_NAMES[shelf.kind] : shelf.title;
+}
+
+/** Names for a kind in a tight place, the fullest first: "Restricted", "R". */
+export function kindLabels({ kind, title }: AirspaceVolume): string[] {
+  if (kind === 'specialRules') return [/FRZ|SFRA/.exec(title)?.[0] ?? 'Rules'];
+  const name = AIRSPACE_KIND_NAMES[kind].replace(' area', '');
+  return [name, name.replace('Class ', '')[0]];
+}
 
 /** "Class D to 2,500 · Class B 3,000 to 10,000". What outranks the rest is never left to "+1". */
 export function stackSummary(stack: AirspaceVolume[]): string {

@@ -22,6 +22,8 @@ import {
 import { distanceNm } from '@/utils/geodesy';
 import { measureLeg } from '@/utils/legs';
 import { reciprocal } from '@/utils/magnetic';
+import { AirspaceLine } from '../../airspace/AirspaceLine';
+import { AirspaceStack } from '../../airspace/AirspaceStack';
 import { Badge } from '../../common/Badge';
 import { Button } from '../../common/Button';
 import { CardFrame } from '../../common/CardFrame';
@@ -118,6 +120,7 @@ export function PointCard({
   session: PressSession;
   point: PressedPoint;
 }): ReactNode {
+  const { press } = useServices();
   const position = usePosition();
   const actions = usePointActions(point, session.clear);
   const { waypoint } = point;
@@ -134,6 +137,16 @@ export function PointCard({
     return waypoint?.kind === 'navaid' && waypoint.type && <Badge label={waypoint.type} />;
   }
 
+  const stack = (
+    <MapPart name="Airspace">
+      <AirspaceStack
+        place={place}
+        elevationFt={airport?.elevationFt}
+        isOnMap={session === press.onMap}
+      />
+    </MapPart>
+  );
+
   const more = (
     <>
       <CandidateChips point={point} onChoose={(chosen) => session.choose(0, chosen)} />
@@ -142,6 +155,7 @@ export function PointCard({
           Airports and navaids are unknown here. {failure}
         </Text>
       )}
+      {waypoint?.kind !== 'airport' && stack}
       <Facts
         facts={[
           ...radialFacts(point, position),
@@ -149,6 +163,7 @@ export function PointCard({
           { label: 'Position', value: formatLatLon(place) },
         ]}
       />
+      {waypoint?.kind === 'airport' && stack}
       <MapPart name="Terrain profile">
         {!airport && <GroundElevation place={place} />}
         {route && <TerrainProfile route={route} />}
@@ -174,6 +189,7 @@ export function PointCard({
       ) : (
         <NoPosition />
       )}
+      {waypoint?.kind !== 'airport' && <AirspaceLine place={place} />}
     </CardFrame>
   );
 }

@@ -3,7 +3,9 @@ import type { LatLon, Point } from '@/models/geo';
 import type { Position } from '@/models/position';
 import { placeAfter } from '@/utils/deadReckoning';
 import { distanceNm } from '@/utils/geodesy';
+import { isWhollyKnown } from '@/utils/heightPixel';
 import { mercator } from '@/utils/mercator';
+import { highestFeet } from './profile';
 
 const STEP_S = 0.5;
 const FAR_STEP_S = 5;
@@ -22,7 +24,21 @@ export interface GroundAhead {
   isKnown: boolean;
 }
 
-export const FIRST_MINUTE = AHEAD_S.indexOf(60) + 1;
+/** For a time in the first minute. */
+export const samplesWithin = (seconds: number): number => Math.floor(seconds / STEP_S) + 1;
+
+export function groundFrom(from: LatLon, pixels: number[]): GroundAhead {
+  const elevationsFt: GroundAhead['elevationsFt'] = [];
+  const fineCount = samplesWithin(60);
+  let isKnown = true;
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
+    const isRepeat = index > 0 && pixel === pixels[index - 1];
+    elevationsFt.push(isRepeat ? elevationsFt[index - 1] : highestFeet(pixel));
+    if (!isRepeat && index < fineCount) isKnown &&= isWhollyKnown(pixel);
+  }
+  return { from, elevationsFt, isKnown };
+}
 
 const SAME_GROUND_NM = 0.5;
 

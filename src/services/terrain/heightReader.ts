@@ -41,31 +41,34 @@ export function createHeightReader(
   }
 
   return async (sheets, points, zoom) => {
-    const found = points.map(() => UNCOVERED);
+    const found: number[] = Array(points.length).fill(UNCOVERED);
+    // The loop runs at every fix, and without a JIT each import and field in it costs a lookup.
+    const [{ floor }, tilePixels] = [Math, TILE_PIXELS];
     for (const sheet of sheets) {
-      const { box } = sheet;
+      const { x: left, y: top, width, height } = sheet.box;
       const z = clamp(zoom, sheet.minZoom, sheet.maxZoom);
-      const side = 2 ** z * TILE_PIXELS;
-      let address = { z, x: NaN, y: NaN };
+      const side = 2 ** z * tilePixels;
+      let [firstColumn, firstRow] = [Infinity, Infinity];
       let rgba: Uint8Array | null = null;
       for (let index = 0; index < points.length; index++) {
-        const point = points[index];
-        const across = point.x - box.x - Math.floor(point.x - box.x);
-        if (across > box.width || point.y < box.y || point.y >= box.y + box.height) continue;
-        const column = Math.floor(point.x * side);
-        const row = Math.floor(point.y * side);
-        const x = Math.floor(column / TILE_PIXELS);
-        const y = Math.floor(row / TILE_PIXELS);
-        if (x !== address.x || y !== address.y) {
-          address = { z, x, y };
+        const { x, y } = points[index];
+        if (y < top || y >= top + height || x - left - floor(x - left) > width) continue;
+        const column = floor(x * side);
+        const row = floor(y * side);
+        const isInTile =
+          column >= firstColumn &&
+          column < firstColumn + tilePixels &&
+          row >= firstRow &&
+          row < firstRow + tilePixels;
+        if (!isInTile) {
+          const address = { z, x: floor(column / tilePixels), y: floor(row / tilePixels) };
+          [firstColumn, firstRow] = [address.x * tilePixels, address.y * tilePixels];
           rgba = await pixelsOf(sheet, address);
         }
         if (!rgba) continue;
-        const at = 4 * ((row - y * TILE_PIXELS) * TILE_PIXELS + column - x * TILE_PIXELS);
-        found[index] = overlaid(
-          found[index],
-          (rgba[at] << 16) | (rgba[at + 1] << 8) | rgba[at + 2],
-        );
+        const at = 4 * ((row - firstRow) * tilePixels + column - firstColumn);
+        const pixel = (rgba[at] << 16) | (rgba[at + 1] << 8) | rgba[at + 2];
+        found[index] = found[index] ? overlaid(found[index], pixel) : pixel;
       }
     }
     return found;

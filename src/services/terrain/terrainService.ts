@@ -11,7 +11,7 @@ import { toSheets, type Sheet } from '../charts/sheets';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { PackageService } from '../packages/packageService';
 import { clearanceFor, type Clearance } from './clearance';
-import { FIRST_MINUTE, trackPoints, type GroundAhead } from './groundAhead';
+import { groundFrom, trackPoints, type GroundAhead } from './groundAhead';
 import { createHeightReader } from './heightReader';
 import { highestFeet, profileOf, traverse, type GroundProfile } from './profile';
 
@@ -62,8 +62,7 @@ export function createTerrainService({ packages, charts, images, ownship }: Need
   async function groundAhead(fix: Position): Promise<GroundAhead> {
     const { points, zoom } = trackPoints(fix);
     const pixels = await heights(points, zoom);
-    const isKnown = pixels.slice(0, FIRST_MINUTE).every(isWhollyKnown);
-    return { from: fix, elevationsFt: pixels.map(highestFeet), isKnown };
+    return groundFrom(fix, pixels);
   }
 
   async function followFix(): Promise<void> {

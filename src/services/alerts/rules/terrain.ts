@@ -1,6 +1,6 @@
 import { nmPerSecond, placeAfter } from '@/utils/deadReckoning';
 import { formatFeet } from '@/utils/format';
-import { AHEAD_S, groundAheadOf, type GroundAhead } from '../../terrain/groundAhead';
+import { AHEAD_S, groundAheadOf, samplesWithin, type GroundAhead } from '../../terrain/groundAhead';
 import type { TerrainService } from '../../terrain/terrainService';
 import type { AlertRule, Flight, Hazard } from '../rule';
 import { isCloseOnPurpose, lookAheadS } from '../runwayLeg';
@@ -32,11 +32,14 @@ function terrainAhead(flight: Flight, { elevationsFt }: GroundAhead): Hazard[] {
   const altitudeAfter = expectedAltitude(flight, altitudeFtMsl);
   const untilS = lookAheadS(flight);
   const isClose = isCloseOnPurpose(leg);
-  const harmlessFt = isClose ? leg.fieldFt + PART_OF_THE_FIELD_FT : -Infinity;
+  const harmlessFt = Math.max(
+    Math.min(altitudeFtMsl, altitudeAfter(untilS)) - CAUTION_UNDER_FT,
+    isClose ? leg.fieldFt + PART_OF_THE_FIELD_FT : -Infinity,
+  );
   let firstS = Infinity;
   let topFt = -Infinity;
   let isWarning = false;
-  for (let index = 0; AHEAD_S[index] <= untilS; index++) {
+  for (let index = 0, count = samplesWithin(untilS); index < count; index++) {
     const groundFt = elevationsFt[index];
     if (groundFt === null || groundFt <= harmlessFt) continue;
     const seconds = AHEAD_S[index];

@@ -1,7 +1,8 @@
-import { FEET_PER_NM, RADIANS_PER_DEGREE as RAD } from '@/constants/units';
+import { FEET_PER_NM } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
 import type { WindAloft } from '@/utils/weather/windsAloft';
+import { windTriangle } from '@/utils/windTriangle';
 import { windAtAltitude } from '../weather/forecastWind';
 
 /** Kept over all ground, for the errors of GPS and of the survey, and for trees. */
@@ -57,10 +58,8 @@ export function airBelow(altitudeFt: number, glideKt: number, winds: WindAloft[]
 
 /** Ground speed as a share of airspeed. Zero where the wind is too strong to hold the course. */
 function headway({ trueAirspeedKt, windFromDeg, windKt }: AirLayer, courseDeg: number): number {
-  const angle = (windFromDeg - courseDeg) * RAD;
-  const strength = windKt / trueAirspeedKt;
-  const share = Math.sqrt(1 - (strength * Math.sin(angle)) ** 2) - strength * Math.cos(angle);
-  return share > 0 ? share : 0;
+  const triangle = windTriangle(courseDeg, trueAirspeedKt, windFromDeg, windKt);
+  return (triangle?.groundSpeedKt ?? 0) / trueAirspeedKt;
 }
 
 function turnLossFt({ trackDeg, ratio, layers }: Glider, courseDeg: number): number {

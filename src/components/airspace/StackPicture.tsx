@@ -14,7 +14,7 @@ import { Text } from '../common/Text';
 import { ShelfBlock } from './ShelfBlock';
 
 const LEAST_HEIGHT = 68;
-const LEAST_STEP = 24;
+const LEAST_STEP = 28;
 const GROUND = 4;
 const AXIS = 42;
 const AXIS_WITH_AGL = 68;

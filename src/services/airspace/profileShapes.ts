@@ -4,7 +4,7 @@ import type { Point } from '@/models/geo';
 import { boxesOverlap } from '@/utils/boxes';
 import { clamp } from '@/utils/clamp';
 import { ceilingFt, floorFt, isSurface, needsGround, type Shelf, type ShelfStretch } from './stack';
-import { limitWords, shortName } from './words';
+import { shortName } from './words';
 
 // Shelves higher than this over the ground would flatten it to nothing.
 const HIGHEST_SHOWN_FT = 9000;
@@ -37,13 +37,12 @@ export function heightToShowFt(stretches: ShelfStretch[], groundFt: number): num
   return Math.max(groundFt, ...heights.filter((feet) => feet <= groundFt + HIGHEST_SHOWN_FT));
 }
 
-/** The fullest first. */
+/** The fullest first. A class's floor is in hundreds of feet, as on the sectional. */
 function labelsOf(shelf: Shelf): string[] {
   const name = shelf.kind === 'moa' ? 'MOA' : shortName(shelf).replace('Class ', '');
-  if (isSurface(shelf.floor)) return [name];
-  const floor = limitWords(shelf.floor);
-  const inHundreds = String(Math.round((shelf.floor.feet ?? 0) / 100));
-  return [`${name} ${floor}`, ...(name.length === 1 ? [floor, inHundreds] : [name])];
+  if (name.length > 1 || shelf.floor.datum !== 'msl') return [name];
+  const hundreds = Math.round((shelf.floor.feet ?? 0) / 100);
+  return [`${name} ${hundreds}`, String(hundreds)];
 }
 
 export function profileShapes(stretches: ShelfStretch[], scale: ProfileScale): ProfileShape[] {

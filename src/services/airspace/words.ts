@@ -51,6 +51,7 @@ export function otherName(shelf: AirspaceVolume): string | null {
 export function kindLabels({ kind, title }: AirspaceVolume): string[] {
   if (kind === 'specialRules') return [/FRZ|SFRA/.exec(title)?.[0] ?? 'Rules'];
   const name = AIRSPACE_KIND_NAMES[kind].replace(' area', '');
+  if (/^[A-Z]-\d/.test(title)) return [name, title, title[0]];
   return [name, name.replace('Class ', '')[0]];
 }
 

@@ -1,5 +1,6 @@
 import { CREDITS, LICENSES, LIMITS, PRIVACY } from './about';
 import { AERONAUTICAL } from './aeronautical';
+import { AIRSPACE } from './airspace';
 import { ALERTS } from './alerts';
 import { AIRPORTS, PLATES, WEATHER } from './flying';
 import { MAP, MEASURING, TERRAIN } from './map';
@@ -8,7 +9,7 @@ import type { HelpTopic } from './topic';
 
 export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
   'Before you fly': [SETUP, UPDATES, DEVICES],
-  'In flight': [MAP, AERONAUTICAL, ALERTS, MEASURING, PLATES, AIRPORTS, WEATHER, TERRAIN],
+  'In flight': [MAP, AERONAUTICAL, ALERTS, AIRSPACE, MEASURING, PLATES, AIRPORTS, WEATHER, TERRAIN],
   About: [LIMITS, PRIVACY, CREDITS, LICENSES],
 };
 

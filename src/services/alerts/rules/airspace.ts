@@ -107,6 +107,6 @@ export const moaRule = airspaceRule(
     setting: 'moaNotices',
     title: 'MOAs, warning and alert areas',
     detail: 'A silent notice on the map',
-    sample: 'This notice is not spoken',
+    sample: 'M O A notices are shown, not spoken',
   },
 );

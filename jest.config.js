@@ -5,6 +5,7 @@ const shared = {
 
 // Packages published only as ES modules, which Jest has to compile.
 const moduleOnly = [
+  '@exodus',
   '@squawk',
   'cookie',
   'content-disposition',

@@ -142,7 +142,7 @@ test('the METAR of an airport in view is 1 tap from the map, with default settin
     await expect(card).toContainText('METAR KBFI');
     await app.button('NOTAMs').click();
     await expect(app.page.getByRole('heading', { name: /·/ })).toContainText([
-      'Closures · 2',
+      'Closures · 3',
       'Procedures · 2',
     ]);
     await expectAccessible(app);

@@ -57,11 +57,11 @@ export function useStationReport(
   );
 }
 
-export function useAirportNotams(airport: Airport): FieldNotams {
+export function useAirportNotams(airport: Airport | null): FieldNotams {
   const { fetchers, notamStore } = useServices().weather;
   const now = useWeatherNow();
-  useEffect(() => fetchers.notams.keepFor([airport]), [fetchers, airport]);
-  useWanted('notams', [notamCell(airport)]);
+  useEffect(() => fetchers.notams.keepFor(airport ? [airport] : []), [fetchers, airport]);
+  useWanted('notams', [airport && notamCell(airport)]);
   const list = useStore(notamStore, (lists) => notamListOf(lists, airport));
   return useMemo(() => standingNotams(list, now), [list, now]);
 }

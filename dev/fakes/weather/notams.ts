@@ -28,12 +28,13 @@ export function sampleNotams(
       90,
     ],
     [
-      `ODP ${field}. TAKEOFF MINIMUMS RWY ${end}, 300-1 OR STANDARD WITH MINIMUM CLIMB OF 290FT PER NM TO 900.`,
+      `ODP ${field}. TAKEOFF MINIMUMS AND (OBSTACLE) DEPARTURE PROCEDURES AMDT 1... RWY ${end}, 300-1 OR STANDARD WITH MINIMUM CLIMB OF 290FT PER NM TO 900.`,
       -6,
       120,
     ],
     [`NAV ILS RWY ${end} GP U/S`, -2, 2],
   ];
+  if (runways.length > 1) notices.push([`RWY ${runways[1].ids} CLSD EXC XNG`, -2, 12]);
   const seed = seedOf(ident);
   return notices.slice(0, towerMhz ? undefined : seed % 4).map(([text, fromDay, toDay], index) => {
     const [from, to] = [fromDay, toDay].map((day) => notamTime(today + day * DAY_MS));

@@ -15,7 +15,7 @@ import { ChipRow } from '../common/ChipRow';
 import { ListGroup } from '../common/ListGroup';
 import { Page } from '../common/Page';
 import { LoadingView, StateView } from '../common/StateView';
-import { Text } from '../common/Text';
+import { ClosuresUnknown } from '../runways/ClosureBadge';
 import { PlacedChip } from '../tools/PlacedChip';
 import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { BestFieldCard } from './BestFieldCard';
@@ -31,11 +31,7 @@ function Rows({ options }: { options: LandingOption[] }): ReactNode {
   const areAnyKnown = options.some(({ areNotamsKnown }) => areNotamsKnown);
   return (
     <View style={styles.rows}>
-      {!areAnyKnown && (
-        <Text variant="caption" color="secondary" centered>
-          Runway closures are unknown without current NOTAMs.
-        </Text>
-      )}
+      {!areAnyKnown && <ClosuresUnknown />}
       <View role="list" aria-label="Nearest airports">
         <ListGroup>
           {options.slice(0, count).map((option) => (

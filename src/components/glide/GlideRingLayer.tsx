@@ -13,7 +13,7 @@ import { recordForView } from '../surface/recording';
 import { useViewPainter } from '../surface/surfaceHooks';
 
 const PAINTS = [strokePaint(ink.casing, 5), strokePaint(ink.glide, 2.5)];
-const LABEL_INKS = makeInks(ink.dark, ink.glide);
+const LABEL_INKS = makeInks(ink.glide, ink.dark);
 const LABEL_EVERY = 6;
 
 function Ring(): null {

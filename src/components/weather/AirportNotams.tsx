@@ -4,6 +4,7 @@ import { space } from '@/constants/theme';
 import { useAirportNotams, useIsFetching, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import type { SourceCheck } from '@/services/weather/coverage';
+import type { HeldNotam } from '@/services/weather/heldNotam';
 import { notamLocation } from '@/services/weather/notamFetcher';
 import { formatAge } from '@/utils/age';
 import { groupNotams } from '@/utils/weather/notamGroups';
@@ -45,7 +46,13 @@ function NoNotams({ airport, check }: { airport: Airport; check: SourceCheck }):
   );
 }
 
-export function AirportNotams({ airport }: { airport: Airport }): ReactNode {
+interface AirportNotamsProps {
+  airport: Airport;
+  /** Those that the caller shows itself. */
+  except?: HeldNotam[];
+}
+
+export function AirportNotams({ airport, except = [] }: AirportNotamsProps): ReactNode {
   const { notams, check } = useAirportNotams(airport);
   return (
     <View style={styles.groups}>
@@ -57,7 +64,7 @@ export function AirportNotams({ airport }: { airport: Airport }): ReactNode {
           message={`This list may not be whole.${notams.some(({ source }) => source === 'adsb') ? ' ADS-B leaves out NOTAMs over 30 days old.' : ''}`}
         />
       )}
-      {groupNotams(notams).map(([title, group]) => (
+      {groupNotams(notams.filter((notam) => !except.includes(notam))).map(([title, group]) => (
         <ListGroup key={title} title={`${title} · ${group.length}`}>
           {group.map((notam) => (
             <NotamRow key={notam.id} notam={notam} />

@@ -1,4 +1,5 @@
 import type { AirportDetails, Runway } from '@/models/airports';
+import type { Plate } from '@/models/plates';
 import type { Notam } from '@/models/weather';
 import { usableRunways } from '@/utils/usableRunways';
 import { isInForce } from '@/utils/weather/schedule';
@@ -6,6 +7,8 @@ import { plainEndId, readClosure } from './readClosure';
 
 export interface ClosedRunway {
   runway: Runway;
+  /** Both ends, or the one that an approach serves. */
+  name: string;
   /** The ends that are surely closed, with no leading zeros. */
   closedEndIds: string[];
   /** False reads "may be closed". */
@@ -37,7 +40,9 @@ export function closedRunways(runways: Runway[], notams: Notam[], now: number): 
       (id) => naming(id).length > 0 || strangers.some((other) => isRenumbered(other, id)),
     );
     const closedEndIds = ids.filter((id) => naming(id).some(({ isCertain }) => isCertain));
-    return isNamed ? { runway, closedEndIds, isCertain: closedEndIds.length === ids.length } : [];
+    return isNamed
+      ? { runway, name: runway.ids, closedEndIds, isCertain: closedEndIds.length === ids.length }
+      : [];
   });
 }
 
@@ -53,6 +58,21 @@ export const closureWords = (isCertain: boolean): string =>
 
 /** "Runway 16C/34C closed, 16L/34R may be closed". Empty for none. */
 export function describeClosures(closed: ClosedRunway[]): string {
-  const each = closed.map(({ runway, isCertain }) => `${runway.ids} ${closureWords(isCertain)}`);
+  const each = closed.map(({ name, isCertain }) => `${name} ${closureWords(isCertain)}`);
   return each.length > 0 ? `Runway ${each.join(', ')}` : '';
+}
+
+/** An approach meets those of its runway, such as "16L/R". One that circles, and a diagram, meet all. */
+export function closuresOnPlate(
+  closed: ClosedRunway[],
+  { category, runway: printed }: Pick<Plate, 'category' | 'runway'>,
+): ClosedRunway[] {
+  if (category !== 'approach' && category !== 'diagram') return [];
+  if (printed === null) return closed;
+  const endIds = printed.split('/').map((id) => (/\d/.test(id) ? id : parseInt(printed, 10) + id));
+  return closed.flatMap((closure) => {
+    const served = endIdsOf(closure.runway).filter((id) => endIds.includes(id));
+    const isCertain = served.every((id) => closure.closedEndIds.includes(id));
+    return served.length > 0 ? { ...closure, name: served.join('/'), isCertain } : [];
+  });
 }

@@ -44,15 +44,18 @@ export function readClosure(notam: Notam): Closure | null {
   if (rest === undefined || BESIDE_THE_RUNWAY.test(part) || STILL_OPEN.test(rest)) return null;
 
   const [, terms = rest, days, from, to] = HOURS.exec(rest) ?? [];
+  // After words that were not read, hours may be those of an exception, or the last of several.
+  const isRead = STILL_CLOSED.test(terms);
   return {
     endIds: ids?.split('/').map(plainEndId) ?? null,
-    isCertain: (part === '' || part === 'WATERLANE') && STILL_CLOSED.test(terms),
-    daily: days
-      ? {
-          fromMinute: minuteOf(from),
-          toMinute: minuteOf(to),
-          weekdays: days === 'DLY' ? null : readWeekdays(days),
-        }
-      : null,
+    isCertain: (part === '' || part === 'WATERLANE') && isRead,
+    daily:
+      days && isRead
+        ? {
+            fromMinute: minuteOf(from),
+            toMinute: minuteOf(to),
+            weekdays: days === 'DLY' ? null : readWeekdays(days),
+          }
+        : null,
   };
 }

@@ -12,8 +12,8 @@ export interface FieldNotams {
   check: SourceCheck;
 }
 
-export const notamListOf = (lists: NotamLists, airport: Airport): NotamList =>
-  lists.get(notamLocation(airport) ?? '') ?? UNKNOWN_LIST;
+export const notamListOf = (lists: NotamLists, airport: Airport | null): NotamList =>
+  lists.get((airport && notamLocation(airport)) ?? '') ?? UNKNOWN_LIST;
 
 export function standingNotams(list: NotamList, now: number): FieldNotams {
   const { notams, checkedAt, failing = false } = list;

@@ -1,12 +1,14 @@
 import type { Notam } from '@/models/weather';
 import { groupBy } from '../groupBy';
 
+export const PROCEDURE_NOTICE = /^(?:IAP|SID|STAR|ODP|SPECIAL|VFP|DVA|CHART)\b/;
+
 /** In the order shown. A notice goes under the first pattern that its body matches. */
 const GROUPS: [title: string, pattern: RegExp][] = [
   ['Closures', /^(?:AD|AERODROME)\b.*\bCL(?:SD|OSED)\b/],
   ['Closures', /^RWY\b.*\bCL(?:SD|OSED)\b/],
   ['Closures', /^(?:TWY|APRON|RAMP)\b.*\bCL(?:SD|OSED)\b/],
-  ['Procedures', /^(?:IAP|SID|STAR|ODP|SPECIAL|VFP|DVA|CHART)\b/],
+  ['Procedures', PROCEDURE_NOTICE],
   ['Runways and taxiways', /^(?:RWY|TWY|APRON|RAMP)\b/],
   ['Navaids, radios and services', /^(?:NAV|COM|SVC|AD)\b/],
   ['Airspace', /^AIRSPACE\b/],
@@ -18,7 +20,7 @@ const GROUPS: [title: string, pattern: RegExp][] = [
 export function notamBody({ text }: Notam): string {
   return text
     .replace(/\s+/g, ' ')
-    .replace(/^!\w+ \w+\/\d+ \w+ (?:PART 1 OF \d+ )?/, '')
+    .replace(/^!\w+ \w+\/\d+ (?:\(\S+\) )?\w+ (?:PART 1 OF \d+ )?/, '')
     .replace(/ ?\d{10}-(?:\d{10}(?:EST)?|PERM)$/, '');
 }
 

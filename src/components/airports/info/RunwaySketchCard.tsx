@@ -9,6 +9,8 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Runway } from '@/models/airports';
 import { placeRunwayNumbers } from '@/services/airports/runwayNumbers';
 import { sketchRunways, type RunwaySketch } from '@/services/airports/runwaySketch';
+import { closureOf, type ClosedRunway } from '@/services/runways/closures';
+import { crossesAlong } from '@/services/runways/crosses';
 import { formatFeet } from '@/utils/format';
 import { roundFigureBelow } from '@/utils/roundFigure';
 import { Card } from '../../common/Card';
@@ -65,7 +67,34 @@ function Airplane({ toSketch }: RunwaySketch): ReactNode {
   );
 }
 
-export function RunwaySketchCard({ runways }: { runways: Runway[] }): ReactNode {
+function Crosses({ sketch, closed }: { sketch: RunwaySketch; closed: ClosedRunway[] }): ReactNode {
+  const { colors } = useTheme();
+  return sketch.runways.map(({ runway, ends }) => {
+    const closure = closureOf(closed, runway);
+    if (!closure) return null;
+    const strokes = crossesAlong(...ends)
+      .map(([a, b]) => `M${a.x} ${a.y}L${b.x} ${b.y}`)
+      .join('');
+    return (
+      <G key={runway.ids} strokeLinecap="round">
+        <Path d={strokes} stroke={colors.card} strokeWidth={6} />
+        <Path
+          d={strokes}
+          stroke={colors[closure.isCertain ? 'danger' : 'caution']}
+          strokeWidth={3}
+        />
+      </G>
+    );
+  });
+}
+
+export function RunwaySketchCard({
+  runways,
+  closed,
+}: {
+  runways: Runway[];
+  closed: ClosedRunway[];
+}): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(HEIGHT);
   const sketch = useMemo(
@@ -105,6 +134,7 @@ export function RunwaySketchCard({ runways }: { runways: Runway[] }): ReactNode 
               strokeWidth={widthPt}
             />
           ))}
+          <Crosses sketch={sketch} closed={closed} />
           <EndNumbers sketch={sketch} width={width} />
           <Path d="M8 38V16M3 22L8 16L13 22" {...rule} />
           <Lettering x={4} y={11} {...small}>

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { useClosedRunways } from '@/hooks/useClosedRunways';
 import type { AirportDetails, Runway, RunwayEnd } from '@/models/airports';
 import { dotted } from '@/services/airports/airportWords';
+import { closureOf, type ClosedRunway } from '@/services/runways/closures';
+import { isCurrent } from '@/services/weather/coverage';
 import { formatFeet, formatWhole } from '@/utils/format';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { StateView } from '../../common/StateView';
 import { Text } from '../../common/Text';
+import { ClosureBadge, ClosuresUnknown } from '../../runways/ClosureBadge';
+import { useFavoredEnds } from '../../runways/useFavoredEnds';
 import { NotesCard } from './NotesCard';
 import { RunwaySketchCard } from './RunwaySketchCard';
 
@@ -17,7 +22,8 @@ function describeLights({ lighted, lights }: Runway): string {
   return lights ? `${lights} lights` : 'Lighted';
 }
 
-function EndLine({ id, rightTraffic, aids, displacedThresholdFt }: RunwayEnd): ReactNode {
+function EndLine({ end, favor }: { end: RunwayEnd; favor?: string }): ReactNode {
+  const { id, rightTraffic, aids, displacedThresholdFt } = end;
   const side =
     rightTraffic === null
       ? 'Pattern side not listed'
@@ -35,13 +41,21 @@ function EndLine({ id, rightTraffic, aids, displacedThresholdFt }: RunwayEnd): R
         <Text variant="detail" weight="semibold" color={rightTraffic ? 'caution' : 'text'}>
           {side}
         </Text>
+        {favor && <Text variant="detail" weight="semibold" color="good">{` · ${favor}`}</Text>}
         {rest && ` · ${rest}`}
       </Text>
     </View>
   );
 }
 
-function RunwayCard(runway: Runway): ReactNode {
+interface RunwayCardProps {
+  runway: Runway;
+  closure?: ClosedRunway;
+  /** By the id of each end that the wind favors. */
+  favors: Map<string, string>;
+}
+
+function RunwayCard({ runway, closure, favors }: RunwayCardProps): ReactNode {
   const { ids, lengthFt, widthFt, surface, condition, ends } = runway;
   return (
     <Card role="group" aria-label={`Runway ${ids}`}>
@@ -62,14 +76,23 @@ function RunwayCard(runway: Runway): ReactNode {
           )}
         </Text>
       </View>
+      {closure && (
+        <View style={styles.row}>
+          <ClosureBadge closure={closure} />
+        </View>
+      )}
       {ends.map((end) => (
-        <EndLine key={end.id} {...end} />
+        <EndLine key={end.id} end={end} favor={favors.get(end.id)} />
       ))}
     </Card>
   );
 }
 
 export function RunwaysTab({ airport }: { airport: AirportDetails }): ReactNode {
+  const { closed, check } = useClosedRunways(airport);
+  const { favored, lender } = useFavoredEnds(airport, closed);
+  const favor = lender ? `Favored by the wind at ${lender}` : 'Favored by the wind';
+  const favors = new Map(favored.map(({ endId }) => [endId, favor]));
   if (airport.runways.length === 0) {
     return (
       <StateView
@@ -82,9 +105,15 @@ export function RunwaysTab({ airport }: { airport: AirportDetails }): ReactNode 
   }
   return (
     <>
-      <RunwaySketchCard runways={airport.runways} />
+      <RunwaySketchCard runways={airport.runways} closed={closed} />
+      {!isCurrent(check) && <ClosuresUnknown />}
       {airport.runways.map((runway) => (
-        <RunwayCard key={runway.ids} {...runway} />
+        <RunwayCard
+          key={runway.ids}
+          runway={runway}
+          closure={closureOf(closed, runway)}
+          favors={favors}
+        />
       ))}
       <NotesCard title="Remarks" icon="chatbox-ellipses" notes={airport.notes.runways} />
     </>

@@ -1,9 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
+import { useAirport } from '@/hooks/useAirport';
+import { useClosedRunways } from '@/hooks/useClosedRunways';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import type { AirportMark } from '@/models/plateBookmarks';
 import { groupPlates } from '@/services/plates/plateGroups';
 import { markOf } from '@/services/plates/plateMarks';
+import { notamsOfPlate } from '@/services/plates/plateNotams';
+import { closuresOnPlate } from '@/services/runways/closures';
 import { Banner } from '../../common/Banner';
 import { ExpiredChip } from '../../common/ExpiredChip';
 import { ListGroup } from '../../common/ListGroup';
@@ -24,6 +28,8 @@ export function AirportProcedures({ airport, openDiagram }: AirportProceduresPro
   const found = useAirportPlates(airport);
   const plates = found.status === 'ready' ? found.value.plates : [];
   const diagram = plates.find(({ category }) => category === 'diagram');
+  const field = useAirport(airport.ident);
+  const { closed, notams } = useClosedRunways(field.status === 'ready' ? field.value : null);
 
   useEffect(() => {
     if (openDiagram && diagram) service.open(markOf(airport, diagram));
@@ -75,6 +81,8 @@ export function AirportProcedures({ airport, openDiagram }: AirportProceduresPro
               key={plate.id}
               plate={plate}
               mark={markOf(airport, plate)}
+              notamCount={notamsOfPlate(notams, plate).length}
+              closed={closuresOnPlate(closed, plate)}
               onOpen={service.open}
             />
           ))}

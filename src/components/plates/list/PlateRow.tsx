@@ -5,20 +5,33 @@ import { space } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import type { PlateMark } from '@/models/plateBookmarks';
 import type { Plate } from '@/models/plates';
+import type { ClosedRunway } from '@/services/runways/closures';
+import { formatCount } from '@/utils/format';
 import { isGeoreferenced } from '@/utils/platePlacement';
+import { Badge } from '../../common/Badge';
 import { Emblem } from '../../common/StateView';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
+import { ClosureBadge } from '../../runways/ClosureBadge';
 import { PinButton } from '../PinButton';
 import { describePlate } from '../plateWords';
 
 interface PlateRowProps {
   plate: Plate;
   mark: PlateMark;
+  /** Of those that name it. */
+  notamCount?: number;
+  closed?: ClosedRunway[];
   onOpen: (mark: PlateMark) => void;
 }
 
-export function PlateRow({ plate, mark, onOpen }: PlateRowProps): ReactNode {
+export function PlateRow({
+  plate,
+  mark,
+  notamCount = 0,
+  closed = [],
+  onOpen,
+}: PlateRowProps): ReactNode {
   const isOpen = useStore(
     useServices().plates.arrangement,
     ({ open }) => open?.plateId === plate.id,
@@ -44,6 +57,16 @@ export function PlateRow({ plate, mark, onOpen }: PlateRowProps): ReactNode {
               {detail}
             </Text>
           )}
+          {notamCount + closed.length > 0 && (
+            <View style={styles.badges}>
+              {closed.map((closure) => (
+                <ClosureBadge key={closure.name} closure={closure} />
+              ))}
+              {notamCount > 0 && (
+                <Badge filled tone="caution" label={formatCount(notamCount, 'NOTAM')} />
+              )}
+            </View>
+          )}
         </View>
       </Touchable>
       <PinButton mark={mark} />
@@ -55,4 +78,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   opener: { flex: 1, gap: space.md, paddingLeft: space.lg, paddingVertical: 10 },
   words: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
 });

@@ -23,6 +23,7 @@ interface PlateFrameProps {
   mark: PlateMark;
   plate: LibraryPlate | null;
   status: ReactNode;
+  notam: ReactNode;
   pins: ReactNode;
   toolbar: ReactNode;
   inkTools: ReactNode;
@@ -55,6 +56,7 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
             <ChartArea style={[styles.fill, bleed]}>{props.children}</ChartArea>
             <Through style={styles.floating}>
               {!sideBySide && <AlertSlot style={styles.alerts} />}
+              {props.notam}
               <Through style={styles.fill} />
               {!sideBySide && <ToastView />}
               {inkTools}

@@ -19,6 +19,7 @@ import { StatusRow } from '../../common/StatusRow';
 import { PlacedChip } from '../../tools/PlacedChip';
 import { NotamCountChip } from '../../weather/NotamCountChip';
 import { TaxiChip } from '../TaxiChip';
+import { PlateNotamChips } from './PlateNotams';
 import type { ShownPage } from './shownPage';
 
 function PositionChip({
@@ -66,10 +67,16 @@ function AmendedChip({ notes }: { notes: PageNotes }): ReactNode {
   );
 }
 
-function Notams({ ident }: AirportMark): ReactNode {
-  const airport = useAirport(ident);
-  if (airport.status === 'ready' && airport.value)
-    return <NotamCountChip airport={airport.value} />;
+function Notams({ plate }: Pick<ShownPage, 'plate'>): ReactNode {
+  const airport = useAirport(plate.airportIdent);
+  if (airport.status === 'ready' && airport.value) {
+    return (
+      <>
+        <PlateNotamChips plate={plate} field={airport.value} />
+        <NotamCountChip airport={airport.value} />
+      </>
+    );
+  }
   return airport.status !== 'loading' && <Chip overChart label="NOTAMs unknown" />;
 }
 
@@ -106,7 +113,7 @@ export function PlateStatus({
           <AmendedChip notes={shown.notes} />
         </>
       )}
-      {shown && <Notams {...mark.airport} />}
+      {shown && <Notams plate={shown.plate} />}
       <TaxiChip shownPlateId={mark.plateId} />
       {shown && <PositionChip placement={shown.page.placement} airport={mark.airport} />}
     </StatusRow>

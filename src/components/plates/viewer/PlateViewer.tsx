@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useAirport } from '@/hooks/useAirport';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import type { PlateMark } from '@/models/plateBookmarks';
 import { pageProjection } from '@/utils/platePlacement';
+import { ClosureLayer } from '../../runways/ClosureLayer';
 import { createSurface } from '../../surface/createSurface';
 import { Surface } from '../../surface/Surface';
 import { useControlLayout } from '../../surface/useControlLayout';
@@ -17,6 +19,7 @@ import { PageLayer } from './PageLayer';
 import { PageMarks } from './PageMarks';
 import { PinRow } from './PinRow';
 import { PlateFrame } from './PlateFrame';
+import { PlateNotamBanner } from './PlateNotams';
 import { PlateStatus } from './PlateStatus';
 import { PlateToolbar } from './PlateToolbar';
 import { PlateTrouble } from './PlateTrouble';
@@ -47,6 +50,8 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
   const isDrawn = shown !== null && image.status === 'ready';
   const pixels = isDrawn ? image.value : null;
   const print = useMemo(() => page && pixels && printedBox(page, pixels), [page, pixels]);
+  const airport = useAirport(mark.airport.ident);
+  const field = airport.status === 'ready' ? airport.value : null;
   const sideways = usePanelLayout().form === 'sideways';
 
   useBackButton(hasCard ? modes.session.clear : modes.inking ? () => modes.setInking(false) : null);
@@ -58,6 +63,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           <>
             <PageCamera shown={shown} modes={modes} print={print} layout={layout} />
             <PageLayer page={shown.page} image={image.value} />
+            {field && shown.plate.category === 'diagram' && <ClosureLayer field={field} />}
             <PageMarks shown={shown} modes={modes} />
           </>
         )}
@@ -68,6 +74,7 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           mark={mark}
           plate={plate}
           status={<PlateStatus mark={mark} shown={shown} />}
+          notam={plate && field && <PlateNotamBanner plate={plate} field={field} />}
           pins={<PinRow mark={mark} shown={shown} />}
           toolbar={
             <PlateToolbar

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { describeClosures, type ClosedRunway } from '@/services/runways/closures';
+import { Badge } from '../common/Badge';
+import { Text } from '../common/Text';
+
+export function ClosureBadge({ closure }: { closure: ClosedRunway }): ReactNode {
+  return (
+    <Badge
+      filled
+      tone={closure.isCertain ? 'danger' : 'caution'}
+      label={describeClosures([closure])}
+    />
+  );
+}
+
+export function ClosuresUnknown(): ReactNode {
+  return (
+    <Text variant="caption" color="secondary" centered>
+      Runway closures are unknown without current NOTAMs.
+    </Text>
+  );
+}

@@ -2,8 +2,8 @@ import simplify from 'simplify-js';
 import { METRES_PER_NM, RADIANS_PER_DEGREE } from '@/constants/units';
 import type { FlatRing } from '@/models/airspace';
 import type { Bounds } from '@/models/geo';
+import { boundsOfPlaces } from '@/utils/boundsOfPlaces';
 import { packRings } from '@/utils/packedRings';
-import { boundsOfPlaces } from '../boundsOfPlaces';
 import type { AirspaceFeature } from './features';
 
 const METRES_PER_DEGREE = 60 * METRES_PER_NM;

@@ -7,7 +7,7 @@ import {
   type PublishedPoint,
   type TerminalRoute,
 } from '@/models/airways';
-import { boundsOfPlaces } from '../boundsOfPlaces';
+import { boundsOfPlaces } from '@/utils/boundsOfPlaces';
 
 // About a metre.
 const rounded = (degrees: number): number => Number(degrees.toFixed(5));

@@ -5,7 +5,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { Bounds, LatLon, LonLatRing } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
 import { covers, lonSpan } from '@/utils/bounds';
-import { boundsOfPlaces } from '../boundsOfPlaces';
+import { boundsOfPlaces } from '@/utils/boundsOfPlaces';
 
 // Finer than the smallest sheet, so that none can lie between the samples.
 const SAMPLE_STEP_DEG = 0.75;

@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import type { Bounds, LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from '@/utils/angles';
+import { boundsOfPlaces } from '@/utils/boundsOfPlaces';
 import { greatCirclePoints } from '@/utils/geodesy';
 import { nameKey } from '../../formats/nameKey';
-import { boundsOfPlaces } from '../boundsOfPlaces';
 
 export type FaaChartKind = 'sectional' | 'tac' | 'wac' | 'ifrLow' | 'ifrHigh';
 

@@ -1,8 +1,8 @@
 import { KIND_NAMES } from '@/constants/packageKinds';
 import type { ChartLayer, PackageListing } from '@/models/packages';
 import { boundsOverlap } from '@/utils/bounds';
+import { boundsOfPlaces } from '@/utils/boundsOfPlaces';
 import type { Edition } from '@/utils/cycles';
-import { boundsOfPlaces } from '../boundsOfPlaces';
 import { sheetsNamed } from '../catalog/catalog';
 import { withScratch } from '../scratch';
 import { publishTiles } from '../tileArchive';

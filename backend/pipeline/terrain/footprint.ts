@@ -2,9 +2,9 @@ import { TILE_PIXELS } from '@/constants/packageKinds';
 import type { Bounds } from '@/models/geo';
 import { wrap180, wrap360 } from '@/utils/angles';
 import { lonSpan } from '@/utils/bounds';
+import { boundsOfPlaces } from '@/utils/boundsOfPlaces';
 import { clamp } from '@/utils/clamp';
 import { mercator } from '@/utils/mercator';
-import { boundsOfPlaces } from '../boundsOfPlaces';
 import { MIN_ZOOM } from '../chart/pyramid';
 import type { Survey } from './survey';
 

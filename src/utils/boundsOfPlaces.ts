@@ -1,5 +1,5 @@
 import type { Bounds, LatLon } from '@/models/geo';
-import { wrap180 } from '@/utils/angles';
+import { wrap180 } from './angles';
 
 /** For places less than 180° apart, which may lie on both sides of 180°. */
 export function boundsOfPlaces(places: LatLon[]): Bounds {

@@ -10,12 +10,14 @@ import { CoveragePage } from '@/components/downloads/CoveragePage';
 import { DownloadsPage } from '@/components/downloads/DownloadsPage';
 import { HelpPage } from '@/components/help/HelpPage';
 import { HelpTopicPage } from '@/components/help/HelpTopicPage';
+import { RoutePage } from '@/components/route/RoutePage';
 import { SettingsPage } from '@/components/settings/SettingsPage';
 import { WeatherPage } from '@/components/weather/WeatherPage';
 import type { Pages } from '@/models/routes';
 
 export const PAGES: Record<keyof Pages, ComponentType> = {
   Search: SearchPage,
+  Route: RoutePage,
   Nearest: NearestPage,
   AirportInfo: AirportInfoPage,
   Weather: WeatherPage,

@@ -7,6 +7,7 @@ export const LABEL_PRIORITIES = [
   'threat',
   'measure',
   'traffic',
+  'route',
   'station',
   'obstacle',
   'ring',

@@ -9,7 +9,8 @@ export type FlightTabs = {
 
 /** Pages that open over the map on a phone, and beside it on a large display. */
 export type Pages = {
-  Search: undefined;
+  Search: { text: string } | undefined;
+  Route: undefined;
   Nearest: undefined;
   /** With no airport: the active one, else the nearest. */
   AirportInfo: { airportIdent: string; tab?: AirportTab } | undefined;

@@ -29,6 +29,7 @@ import { createPressService } from './press/pressService';
 import { createRouteService } from './route/routeService';
 import { createWayAhead } from './route/wayAhead';
 import { createRouteReader } from './routeReader/routeReader';
+import { createSavedRoutes } from './savedRoutes/savedRoutes';
 import { guardKeyValues } from './saving/guardedKeyValues';
 import { createSearchService } from './search/searchService';
 import { createSettingsService } from './settings/settingsService';
@@ -77,6 +78,7 @@ export function createServices(ports: Ports) {
     .add('terrain', createTerrainService)
     .add('motion', createMotionService)
     .add('route', createRouteService)
+    .add('savedRoutes', createSavedRoutes)
     .add('wayAhead', createWayAhead)
     .add('flightWatch', createFlightWatch)
     .add('airspaceWatch', createAirspaceWatch)

@@ -34,6 +34,7 @@ export function RecentSearches(): ReactNode {
         title="Airports"
         detail="By identifier, name or city: KSEA, Boeing, Tacoma"
       />
+      <ListRow icon="git-commit" title="Routes" detail="As cleared: KBFI SEA V23 PAE KPAE" />
       <ListRow
         icon="radio"
         iconTone="good"

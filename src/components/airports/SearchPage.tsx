@@ -1,10 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { useParams } from '@/hooks/useParams';
 import { useSearch } from '@/hooks/useSearch';
 import { useServices } from '@/hooks/useServices';
+import { looksLikeRoute } from '@/services/routeReader/looksLikeRoute';
 import { Page } from '../common/Page';
 import { SearchField } from '../common/SearchField';
 import { StateView } from '../common/StateView';
 import { Text } from '../common/Text';
+import { RouteDraft } from '../route/RouteDraft';
+import { SavedRouteList } from '../route/SavedRouteList';
+import { useRouteDraft } from '../route/useRouteDraft';
 import { AddressResults } from './AddressResults';
 import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { RecentSearches } from './RecentSearches';
@@ -12,16 +17,32 @@ import { SearchResults } from './SearchResults';
 
 export function SearchPage(): ReactNode {
   const { network } = useServices();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(useParams<'Search'>()?.text ?? '');
   const [submitted, setSubmitted] = useState<{ text: string } | null>(null);
   const answer = useSearch(text);
+  const reading = useRouteDraft(text);
+  const namesAPlace = answer.status === 'ready' && answer.value.results.length > 0;
+  const draft = reading && looksLikeRoute(reading, namesAPlace) ? reading : null;
   const submit = (): void => setSubmitted(network.current().online ? { text } : null);
 
   function body(): ReactNode {
-    if (text.trim() === '') return <RecentSearches />;
+    if (text.trim() === '')
+      return (
+        <>
+          <SavedRouteList onEdit={setText} />
+          <RecentSearches />
+        </>
+      );
     if (answer.status === 'loading') return null;
     const { results, problem } =
       answer.status === 'ready' ? answer.value : { results: [], problem: null };
+    if (draft)
+      return (
+        <>
+          <RouteDraft text={text} reading={draft} onChangeText={setText} />
+          <SearchResults results={results} />
+        </>
+      );
     if (problem)
       return (
         <StateView
@@ -51,10 +72,11 @@ export function SearchPage(): ReactNode {
   const field = (
     <SearchField
       autoFocus
-      label="Airport, fix, position or address"
+      label="Airport, route, fix or address"
       value={text}
       onChangeText={setText}
-      onSubmitEditing={submit}
+      // A route is no address, and is not sent anywhere.
+      onSubmitEditing={draft ? undefined : submit}
     />
   );
   return (

@@ -122,9 +122,11 @@ function TfrFix({ path }: { path: LatLon[] }): ReactNode {
 interface ReadyCardProps {
   entries: PackageEntry[];
   startsOpen: boolean;
+  /** Even while it is closed. */
+  offersAll?: boolean;
 }
 
-export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
+export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): ReactNode {
   const [isOpen, setIsOpen] = useState(startsOpen);
   const [daysAhead, setDaysAhead] = useState(0);
   const { subject, path, packages, tfrs, tfrCount } = useReadiness(entries, isOpen ? daysAhead : 0);
@@ -134,6 +136,10 @@ export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
   const onTheWay = entries
     .flatMap(({ downloads }) => downloads)
     .flatMap(({ listing, state }) => (state === 'queued' ? listing.id : []));
+
+  const missing = [
+    ...new Map(packages.flatMap(({ fix }) => fix.map((each) => [each.id, each] as const))).values(),
+  ].filter(({ id }) => !onTheWay.includes(id));
 
   function fixOf({ title, fix }: (typeof packages)[number]): ReactNode {
     if (fix.length === 0) return null;
@@ -163,6 +169,14 @@ export function ReadyCard({ entries, startsOpen }: ReadyCardProps): ReactNode {
         <Answer verdicts={[...packages, tfrs]} />
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={17} color="secondary" />
       </Touchable>
+      {missing.length > 0 && (isOpen || offersAll) && (
+        <Button
+          look="tinted"
+          icon="arrow-down"
+          label={`Get all that is missing, ${formatBytes(bytesToFetch(missing))}`}
+          onPress={() => request(missing)}
+        />
+      )}
       {isOpen && (
         <>
           {packages.map((item) => (

@@ -15,6 +15,7 @@ type Destination = keyof Pages | 'Plates';
 
 const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[] = [
   { to: 'Search', label: 'Search', icon: 'search', tone: 'accent' },
+  { to: 'Route', label: 'Route', icon: 'git-commit', tone: 'accent' },
   { to: 'Nearest', label: 'Nearest', icon: 'navigate', tone: 'accent' },
   { to: 'Plates', label: 'Plates', icon: 'document-text', tone: 'accent' },
   { to: 'AirportInfo', label: 'Airport Info', icon: 'information-circle', tone: 'accent' },

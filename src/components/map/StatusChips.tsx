@@ -17,6 +17,7 @@ import { DownloadsChip } from '../downloads/DownloadsChip';
 import { GlideChip } from '../glide/GlideChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
+import { RouteChips } from '../route/RouteNotices';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 import { TerrainChip } from '../terrain/TerrainChip';
@@ -78,6 +79,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <MapPart name="TFR status">
         <TfrChip surface={surface} />
       </MapPart>
+      <RouteChips />
       <TrafficChip />
       <ObstacleChip />
       <AirspaceChip />

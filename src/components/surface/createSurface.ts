@@ -42,6 +42,8 @@ export interface SurfaceHandle {
   setFix(fix: PlaneFix | null): void;
   /** Points of the plane that a finger drags, in place of panning. */
   setGrips(grips: Point[]): void;
+  /** Called on a long-press: if that finger goes on to move, it is an `onCarry` and no pan. */
+  carry(): void;
   /** While on, one finger draws and two pan. */
   setInking(inking: boolean): void;
   addLayer(layer: Omit<SceneLayer, 'id'>): Cancel;
@@ -51,6 +53,7 @@ export interface SurfaceHandle {
     motion: SharedValue<Motion>;
     scene: SharedValue<Scene>;
     grips: SharedValue<Point[]>;
+    carrying: SharedValue<boolean>;
     inking: SharedValue<boolean>;
     touching: SharedValue<boolean>;
   };
@@ -76,6 +79,7 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
   });
   const scene = makeMutable<Scene>({ layers: [], wetStroke: [] });
   const grips = makeMutable<Point[]>([]);
+  const carrying = makeMutable(false);
   const inking = makeMutable(false);
   const obstructions = createStore<Obstructions>(() => ({ controls: [], airplane: null }));
   let layerCount = 0;
@@ -130,6 +134,7 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
       obstructions.setState({ airplane: fix });
     },
     setGrips: (points) => grips.set(points),
+    carry: () => carrying.set(true),
     setInking: (on) => inking.set(on),
     addLayer(layer) {
       const id = layerCount++;
@@ -137,6 +142,6 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
       return () => scheduleOnUI(removeLayer, id);
     },
     touchHandlers: new Set(),
-    shared: { motion, scene, grips, inking, touching: makeMutable(false) },
+    shared: { motion, scene, grips, carrying, inking, touching: makeMutable(false) },
   };
 }

@@ -18,6 +18,8 @@ export interface TouchHandlers {
   onLongPress?(touch: SurfaceTouch): void;
   /** `grip` is an index into what `setGrips` was given. */
   onGripDrag?(grip: number, touch: SurfaceTouch, released: boolean): void;
+  /** The finger of a long-press moves on, after a layer has called `carry`. */
+  onCarry?(touch: SurfaceTouch, released: boolean): void;
   /** A finished stroke or dot on the plane, while `setInking` is on. There are no taps or presses then. */
   onStroke?(points: Point[], view: Viewport): void;
   /** The pilot moved the view by hand. */

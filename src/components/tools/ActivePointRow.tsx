@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -17,6 +18,7 @@ import { CourseIndicator } from './CourseIndicator';
 /** The strip's row for the active point. A tap opens that point's card. */
 export function ActivePointRow(): ReactNode {
   const { activePoint, press, clock } = useServices();
+  const { openPage } = useNavigator();
   const course = useStore(activePoint.store);
   const position = usePosition();
   const unit = useSetting('distanceUnit');
@@ -56,13 +58,19 @@ export function ActivePointRow(): ReactNode {
           }
         />
       </Touchable>
-      <Touchable
-        aria-label="Clear active point"
-        style={styles.clear}
-        onPress={() => activePoint.set(null)}
-      >
-        <Icon name="close-circle" size={22} color="stripLabel" />
-      </Touchable>
+      {course.leg ? (
+        <Touchable aria-label="Open route" style={styles.side} onPress={() => openPage('Route')}>
+          <Icon name="list" size={22} color="stripText" />
+        </Touchable>
+      ) : (
+        <Touchable
+          aria-label="Clear active point"
+          style={styles.side}
+          onPress={() => activePoint.set(null)}
+        >
+          <Icon name="close-circle" size={22} color="stripLabel" />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -85,5 +93,5 @@ const styles = StyleSheet.create({
   },
   // Room for an identifier. With less, the time drops to a second line.
   name: { flexGrow: 1, flexBasis: 48, minWidth: 0 },
-  clear: { alignItems: 'center', justifyContent: 'center' },
+  side: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { ink } from '@/constants/chartInks';
 import { useServices } from '@/hooks/useServices';
 import { courseStart } from '@/services/activePoint/course';
+import { isPlainLeg } from '@/services/route/routePoints';
 import { planeToScreen, pointGap } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
 import { greatCircleOnPlane, pointAlong, segmentsOnScreen } from '@/utils/planeLine';
@@ -16,9 +17,16 @@ const PAINTS = [strokePaint(ink.dark, 7.5), strokePaint(ink.course, 5)];
 
 /** The magenta line to the active point. It stops at a ring, which leaves the chart's symbol clear. */
 export function CourseLayer(): null {
-  const { activePoint, ownship } = useServices();
+  const { activePoint, ownship, route } = useServices();
   const course = useStore(activePoint.store);
-  const start = useStore(ownship.store, ({ position }) => courseStart(course, position));
+  // The route's own layer draws a leg that bends or is dashed.
+  const isStraight = useStore(
+    route.store,
+    (state) => !course.leg?.from || isPlainLeg(state.route?.points[course.leg.index]),
+  );
+  const start = useStore(ownship.store, ({ position }) =>
+    isStraight ? courseStart(course, position) : null,
+  );
   const { point } = course;
 
   const makePainter = useCallback((): Painter | null => {

@@ -3,6 +3,8 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { MapPart } from '../common/MapPart';
+import { RouteLayer } from '../route/RouteLayer';
+import { BendLayer } from './BendLayer';
 import { CourseLayer } from './CourseLayer';
 import { InkLayer } from './ink/InkLayer';
 import { PressLayer } from './press/PressLayer';
@@ -22,6 +24,10 @@ export function ToolLayers(): ReactNode {
       {showRings && <RangeRingLayer />}
       <MapPart name="Drawing">
         <ChartInk />
+      </MapPart>
+      <MapPart name="Route line">
+        <RouteLayer />
+        <BendLayer />
       </MapPart>
       <CourseLayer />
       <PressLayer session={press.onMap} />

@@ -2,6 +2,7 @@ import { FIX_CHARTS } from '@/constants/fixCharts';
 import type { Waypoint } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { ChartLayer } from '@/models/packages';
+import type { Settings } from '@/models/settings';
 import { distanceNm } from '@/utils/geodesy';
 
 const MOST_LANDMARKS = 6;
@@ -26,6 +27,11 @@ function handicap({ kind, type, isPublic }: Waypoint, layer: ChartLayer | null):
   if (kind !== 'airport') return enroute ? 0 : NAVAID_HANDICAP;
   if (type !== 'airport' || !isPublic) return MINOR_FIELD_HANDICAP;
   return enroute ? ENROUTE_FIELD_HANDICAP : 0;
+}
+
+/** With its airways on, the Aeronautical layer shows the low chart's fixes. */
+export function snapLayer({ layer, showAirways }: Settings): ChartLayer {
+  return layer !== 'aeronautical' ? layer : showAirways ? 'ifrLow' : 'sectional';
 }
 
 export interface Candidates {

@@ -1,5 +1,6 @@
 import type { MapService } from '../map/mapService';
 import type { SettingsService } from '../settings/settingsService';
+import { snapLayer } from './candidates';
 import { createPressSession, type PressNeeds, type PressSession } from './pressSession';
 
 export interface PressService {
@@ -16,11 +17,7 @@ interface Needs extends PressNeeds {
 
 export function createPressService(needs: Needs): PressService {
   const { map, settings } = needs;
-  const onMap = createPressSession(needs, () => {
-    const { layer, showAirways } = settings.store.getState();
-    // With its airways on, the Aeronautical layer shows the low chart's fixes.
-    return layer !== 'aeronautical' ? layer : showAirways ? 'ifrLow' : 'sectional';
-  });
+  const onMap = createPressSession(needs, () => snapLayer(settings.store.getState()));
   const hasCard = (): boolean => map.store.getState().card?.kind === 'press';
   const hasPoints = (): boolean => onMap.store.getState().points.length > 0;
 

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ActivePoint } from '@/models/activePoint';
 import type { Waypoint } from '@/models/airports';
+import type { NamedPlace } from '@/models/flightRoute';
 import type { LatLon } from '@/models/geo';
 import type { ChartLayer } from '@/models/packages';
 import type { Ports } from '@/models/ports';
@@ -13,7 +14,7 @@ import { rankCandidates, type Candidates } from './candidates';
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 // Zoomed far out, a fingertip covers whole states, and no field under it can be told from another.
-const LONGEST_REACH_NM = 15;
+export const LONGEST_REACH_NM = 15;
 // Zoomed far in, a press on a runway is more than a fingertip from its airport's reference point.
 const SHORTEST_OFFER_NM = 1;
 
@@ -57,6 +58,10 @@ export interface PressNeeds extends Pick<Ports, 'handset'> {
 }
 
 export const placeOf = ({ waypoint, exact }: PressedPoint): LatLon => waypoint ?? exact;
+export function namedPlaceOf(point: PressedPoint): NamedPlace {
+  const { lat, lon } = placeOf(point);
+  return { lat, lon, name: point.waypoint?.ident ?? point.label };
+}
 export const letterOf = (index: number): string => LETTERS[index];
 
 function isSame(one: ActivePoint['waypoint'], other?: ActivePoint['waypoint']): boolean {

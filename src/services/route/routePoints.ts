@@ -6,6 +6,10 @@ import type { Progress } from './progress';
 
 export const isApproachPoint = ({ via }: RoutePoint): boolean => via?.kind === 'approach';
 
+/** One straight line to a known place. */
+export const isPlainLeg = (point?: RoutePoint): boolean =>
+  !point?.shape && point?.endsAtAltitudeFt === undefined;
+
 export const toActivePoint = ({ lat, lon, label, waypoint }: ActivePoint): ActivePoint => ({
   lat,
   lon,
@@ -25,6 +29,12 @@ export function enRoutePoints({ points, approach }: Route): RoutePoint[] {
     ? [...points.filter((point) => !isApproachPoint(point)), approach.airport]
     : points;
 }
+
+export const withoutApproach = (route: Route): Route => ({
+  text: route.text,
+  points: enRoutePoints(route),
+  databaseId: route.databaseId,
+});
 
 export const destinationOf = ({ points, approach }: Route): RoutePoint =>
   approach?.airport ?? points[points.length - 1];

@@ -21,7 +21,13 @@ import {
 } from './edits';
 import { createFollower, NO_ROUTE, type FollowerNeeds, type RouteState } from './follower';
 import { directTo, pickedLeg } from './progress';
-import { destinationOf, enRoutePoints, isApproachPoint, routeName } from './routePoints';
+import {
+  destinationOf,
+  enRoutePoints,
+  isApproachPoint,
+  routeName,
+  withoutApproach,
+} from './routePoints';
 
 /** Every change offers Undo in a toast. An index is that of a point, and of the leg that ends there. */
 export interface RouteService {
@@ -29,6 +35,8 @@ export interface RouteService {
   history: Readable<{ steps: Step[] }>;
   /** Replaces the route. In flight it is joined on the leg that the airplane is on. */
   fly(route: Route, message?: string): void;
+  /** Replaces the route, and goes direct to its first point. */
+  flyFromHere(route: Route): void;
   flyLeg(index: number): void;
   goDirect(index: number): void;
   /** After a direct-to elsewhere. */
@@ -40,6 +48,8 @@ export interface RouteService {
   reverse(): void;
   clear(): void;
   undo(): void;
+  /** Records that the route reads the same against another database. */
+  confirm(databaseId: string): void;
   /**
    * Puts the legs in place of the airport at the route's end, or of its approach. A route to
    * anywhere else gives way to them. Call `flyLeg` or `goDirect` to start on them at once.
@@ -139,6 +149,11 @@ export function createRouteService(needs: Needs): RouteService {
     undo,
     clear,
     fly: (route, message = `Route: ${routeName(route)}`) => change(message, () => choose(route)),
+    flyFromHere: (route) =>
+      change(`Route: direct ${route.points.map(pointName).join(', then ')}`, () =>
+        choose(route, directTo(0)),
+      ),
+    confirm: withRoute((route, databaseId) => store.setState({ route: { ...route, databaseId } })),
     flyLeg: withRoute((route, index) =>
       change(`Flying the leg to ${pointName(route.points[index])}`, () =>
         choose(route, pickedLeg(index)),
@@ -185,8 +200,7 @@ export function createRouteService(needs: Needs): RouteService {
     },
     removeApproach: withRoute((route) => {
       if (!route.approach) return;
-      const bare = { text: route.text, points: enRoutePoints(route), databaseId: route.databaseId };
-      change(`${route.approach.name} removed`, () => replaceEnd(bare));
+      change(`${route.approach.name} removed`, () => replaceEnd(withoutApproach(route)));
     }),
   };
 }

@@ -26,7 +26,7 @@ function accessTo(airway: Airway, point: RoutePoint): RoutePoint | undefined {
 }
 
 export function addAirway(expansion: Expansion, index: number, namesakes: Airway[]): void {
-  const { words, points } = expansion;
+  const { words, meanings, points } = expansion;
   const [before, word, after] = [words[index - 1], words[index], words[index + 1]];
   const name = word.text;
   if (!before || !after) {
@@ -35,13 +35,15 @@ export function addAirway(expansion: Expansion, index: number, namesakes: Airway
   }
   const isJunction = after.role !== 'point';
   const from = before.problem ? undefined : points.at(-1);
+  const reaching = (point?: RoutePoint): Airway | undefined =>
+    point && namesakes.length > 1 ? namesakes.find((each) => accessTo(each, point)) : undefined;
+  const entered = reaching(from);
+  if (entered) meanings[index] = { airways: [entered] };
   const to = isJunction ? junctionAfter(expansion, index) : pointOf(expansion, index + 1);
   if (!to && after.role !== 'unknown')
     word.problem = `${name} does not meet ${after.text} at any point`;
 
-  const reaching = (point?: RoutePoint): Airway | undefined =>
-    point && namesakes.length > 1 ? namesakes.find((each) => accessTo(each, point)) : undefined;
-  const airway = reaching(from) ?? reaching(to) ?? namesakes[0];
+  const airway = entered ?? reaching(to) ?? namesakes[0];
   const [entry, exit] = [from && accessTo(airway, from), to && accessTo(airway, to)];
   const offAirway = (point: RoutePoint): string =>
     `${point.word} is not ${isAirport(point) ? 'near' : 'on'} ${name}`;

@@ -42,11 +42,12 @@ export function pointOf(
   const ownsProcedure =
     after?.procedure?.kind === 'departure' || before?.procedure?.kind === 'arrival';
   const beside = ownsProcedure ? [] : [...publishedPoints(before), ...publishedPoints(after)];
+  const isBareEnd = (!before || !after) && !before?.airways && !after?.airways;
   const formerEnd = !before ? known.former[0] : !after ? known.former.at(-1) : undefined;
   const preferences: ((point: RoutePoint) => boolean)[] = [
     (point) => beside.some((other) => isPublishedAs(point, other)),
     (point) => point.word === formerEnd?.word,
-    (point) => isAirport(point) === (!before || !after || ownsProcedure),
+    (point) => isAirport(point) === (ownsProcedure || isBareEnd),
   ];
   const [best = candidates] = preferences
     .map((test) => candidates.filter(test))

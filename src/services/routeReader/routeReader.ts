@@ -10,7 +10,6 @@ import { mercator } from '@/utils/mercator';
 import type { DatabaseService } from '../database/databaseService';
 import type { MapService } from '../map/mapService';
 import type { OwnshipService } from '../ownship/ownshipService';
-import { enRoutePoints } from '../route/routePoints';
 import { positionWord, routeText } from '../route/routeText';
 import { parseRadial } from '../search/radial';
 import { BARE_RADIAL } from './bareRadial';
@@ -28,8 +27,8 @@ export interface RouteReading {
 }
 
 export interface RouteReader {
-  /** Rejects if the database cannot be read. `former` lends the names of its own points. */
-  read(text: string, former?: Route | null): Promise<RouteReading>;
+  /** Rejects if the database cannot be read. Positions keep the names that they have in `former`. */
+  read(text: string, former?: RoutePoint[]): Promise<RouteReading>;
   /**
    * A place becomes the database's point of that name only if it lies there too. Any other keeps
    * its name as a point of the pilot's own. Rejects with none, or more than a route holds.
@@ -79,7 +78,7 @@ export function createRouteReader({ database, map, ownship }: Needs): RouteReade
   const editionId = (): string | null => database.store.getState().edition?.id ?? null;
 
   return {
-    async read(text, former) {
+    async read(text, former = []) {
       if (text.length > LONGEST_ROUTE_TEXT) {
         return {
           words: [],
@@ -99,11 +98,7 @@ export function createRouteReader({ database, map, ownship }: Needs): RouteReade
       );
       const here =
         ownship.store.getState().position ?? mercator.toGround(map.view.getState().camera);
-      const points = expand(
-        words,
-        { ...places, ...ways, former: former ? enRoutePoints(former) : [] },
-        here,
-      );
+      const points = expand(words, { ...places, ...ways, former }, here);
       const faulty = words.find((word) => word.problem);
       const problem = faulty ? `${faulty.text}: ${faulty.problem}` : whyNotHeld(points.length);
       return { words, problem, route: problem ? null : { text: text.trim(), points, databaseId } };

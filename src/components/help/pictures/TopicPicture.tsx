@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 import { ink } from '@/constants/chartInks';
+import { routeInk } from '@/constants/routeInks';
 import { clearanceInk } from '@/constants/terrain';
 import { space } from '@/constants/theme';
 import { trafficInk } from '@/constants/traffic';
@@ -113,6 +114,22 @@ const PICTURES = {
         <RadioCall words="8 miles west of Auburn, 3,500" tag="GPS" dial={null} />
       </Glass>
     </Scene>
+  ),
+  routes: (
+    <Scene
+      label="The airplane on the magenta leg of a route, with a pink leg to come"
+      drawing={
+        <>
+          <CasedLine d="M-118 62L-72 132" color={routeInk.idle} width={2.5} />
+          <CasedLine d="M34 62L116 116" color={routeInk.ahead} width={4} />
+          <Course d={`M-72 132L11 63${ring(22, 54, 14)}`} />
+          <Airfield x={-118} y={62} />
+          <Airfield x={116} y={116} />
+          <Tag x={22} y={26} text="CARRO" />
+          <Airplane x={-36} y={102} turnDeg={50} />
+        </>
+      }
+    />
   ),
   plates: <Scene label="The airplane on an approach plate" drawing={<PlateSketch />} />,
   airports: (

@@ -18,8 +18,8 @@ const GRIP_START_PT = 3;
 const PINCH_DRIFT_PT = 64;
 
 interface Drag {
-  /** What the finger will do once it has moved far enough: pan, or drag the grip of that index. */
-  intent: 'pan' | number;
+  /** What the finger will do once it has moved far enough: pan, carry, or drag the grip of that index. */
+  intent: 'pan' | 'carry' | number;
   underWay: boolean;
   /** Already used as a long-press, a pinch or a pen, so lifting it is no tap. */
   spent: boolean;
@@ -28,7 +28,7 @@ interface Drag {
 }
 
 export function createGestures(surface: SurfaceHandle, dispatch: Dispatch): ComposedGesture {
-  const { motion, grips, inking, touching } = surface.shared;
+  const { motion, grips, carrying, inking, touching } = surface.shared;
   const { pressed, gripped, panned, pinched } = dispatch;
   const { fingersDown, fingersMoved, fingersUp, putDown, isInHand } = createPen(surface, dispatch);
   const { fingerLanded, fingerTapped } = createTapCounter(dispatch);
@@ -49,12 +49,14 @@ export function createGestures(surface: SurfaceHandle, dispatch: Dispatch): Comp
     const intent = grip >= 0 && !inking.get() ? grip : 'pan';
     drag.set({ intent, underWay: false, spent: inking.get(), start, travel: origin });
     motion.set({ ...motion.get(), fling: null });
+    carrying.set(false);
     fingerLanded(start);
   }
 
   function secondFingerDown(): void {
     'worklet';
     const { intent, underWay, start, travel } = drag.get();
+    carrying.set(false);
     if (intent === 'pan') return drag.set({ ...drag.get(), spent: true });
     const screen = { x: start.x + travel.x, y: start.y + travel.y };
     if (underWay) scheduleOnRN(gripped, intent, screen, motion.get().view, true);
@@ -65,11 +67,13 @@ export function createGestures(surface: SurfaceHandle, dispatch: Dispatch): Comp
     'worklet';
     if (isInHand() || (inking.get() && fingers === 1)) return;
     if (fingers > 1) secondFingerDown();
+    if (carrying.get() && !drag.get().underWay) drag.set({ ...drag.get(), intent: 'carry' });
     const { intent, underWay } = drag.get();
     const travel = { x: drag.get().travel.x + change.x, y: drag.get().travel.y + change.y };
     const { view, anchor } = motion.get();
     const twoFingerSlop = anchor?.subject === 'ownship' ? PINCH_DRIFT_PT : 0;
-    const slop = fingers > 1 ? twoFingerSlop : intent === 'pan' ? WOBBLE_PT : GRIP_START_PT;
+    const slop =
+      fingers > 1 ? twoFingerSlop : typeof intent === 'number' ? GRIP_START_PT : WOBBLE_PT;
     drag.set({ ...drag.get(), travel, underWay: underWay || pointGap(travel, origin) > slop });
     if (!drag.get().underWay) return;
     if (intent !== 'pan') return scheduleOnRN(gripped, intent, screen, view, false);

@@ -16,7 +16,7 @@ export interface Dispatch {
   tapped(screen: Point, view: Viewport, lift: Lift): void;
   doubleTapped(screen: Point, view: Viewport): void;
   pressed(screen: Point, view: Viewport): void;
-  gripped(grip: number, screen: Point, view: Viewport, released: boolean): void;
+  gripped(grip: number | 'carry', screen: Point, view: Viewport, released: boolean): void;
   stroked(points: Point[], view: Viewport, lift: Lift): void;
   panned(): void;
   pinched(): void;
@@ -75,7 +75,11 @@ export function createDispatch(
     pressed: (screen, view) =>
       topFirst().forEach((layer) => layer.onLongPress?.(touchAt(screen, view))),
     gripped: (grip, screen, view, released) =>
-      topFirst().forEach((layer) => layer.onGripDrag?.(grip, touchAt(screen, view), released)),
+      topFirst().forEach((layer) =>
+        grip === 'carry'
+          ? layer.onCarry?.(touchAt(screen, view), released)
+          : layer.onGripDrag?.(grip, touchAt(screen, view), released),
+      ),
     stroked(points, view, lift) {
       const isStrayDot = points.length === 1 && tapGuard.followsControl(lift, lift.at);
       if (!isStrayDot) topFirst().forEach((layer) => layer.onStroke?.(points, view));

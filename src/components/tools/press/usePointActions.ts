@@ -1,13 +1,16 @@
 import { useStore } from 'zustand';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
-import { placeOf, type PressedPoint } from '@/services/press/pressSession';
+import { namedPlaceOf, placeOf, type PressedPoint } from '@/services/press/pressSession';
 import type { TileAction } from '../../common/ActionTiles';
+import { useRouteActions } from '../../route/useRouteActions';
 
 /** What can be done with a pressed point, the most useful first. */
 export function usePointActions(point: PressedPoint, onDone: () => void): TileAction[] {
-  const { activePoint, ownship } = useServices();
+  const { activePoint, ownship, route } = useServices();
   const { openPage, showPlates } = useNavigator();
+  const { add } = useRouteActions();
+  const hasRoute = useStore(route.store, (state) => state.route !== null);
   const { waypoint } = point;
   const { lat, lon } = placeOf(point);
   const hasPosition = useStore(ownship.store, ({ position }) => position !== null);
@@ -26,6 +29,14 @@ export function usePointActions(point: PressedPoint, onDone: () => void): TileAc
         label: waypoint?.ident ?? point.label,
         waypoint: waypoint && { kind: waypoint.kind, ident: waypoint.ident },
       });
+      onDone();
+    },
+  };
+  const addToRoute: TileAction = {
+    label: 'Add to route',
+    icon: 'add-circle',
+    onPress() {
+      add(namedPlaceOf(point));
       onDone();
     },
   };
@@ -50,6 +61,9 @@ export function usePointActions(point: PressedPoint, onDone: () => void): TileAc
     },
   ];
   const pages = waypoint?.kind === 'airport' ? pagesOf(waypoint.ident) : [];
+  const others = isActive ? pages : hasRoute ? [addToRoute, ...pages] : [...pages, addToRoute];
 
-  return hasPosition ? [setActive, ...pages, trackFromHere] : [trackFromHere, setActive, ...pages];
+  return hasPosition
+    ? [setActive, ...others, trackFromHere]
+    : [trackFromHere, setActive, ...others];
 }

@@ -8,16 +8,17 @@ import { useSetting } from '@/hooks/useSetting';
 import type { DistanceUnit } from '@/models/settings';
 import {
   letterOf,
+  namedPlaceOf,
   placeOf,
   type PressedPoint,
   type PressSession,
 } from '@/services/press/pressSession';
 import { formatBearing, formatDistance, formatFeet, formatTimeEnRoute } from '@/utils/format';
-import { distanceNm } from '@/utils/geodesy';
-import { consecutivePairs, describeLeg, measureLeg } from '@/utils/legs';
+import { consecutivePairs, describeLeg, measureLeg, pathLengthNm } from '@/utils/legs';
 import { CardFrame } from '../../common/CardFrame';
 import { Text } from '../../common/Text';
 import { MapPart } from '../../common/MapPart';
+import { useRouteActions } from '../../route/useRouteActions';
 import { TerrainProfile } from '../../terrain/TerrainProfile';
 import { CandidateChips } from './CandidateChips';
 import { Facts } from './Facts';
@@ -52,7 +53,7 @@ function Course({
 }
 
 /** Two or more pressed points, measured from each other. It needs no position. */
-export function RouteCard({
+export function MeasurementCard({
   session,
   points,
 }: {
@@ -60,14 +61,20 @@ export function RouteCard({
   points: PressedPoint[];
 }): ReactNode {
   const { clock, ownship } = useServices();
+  const { flyThrough } = useRouteActions();
   const unit = useSetting('distanceUnit');
   const speedKt = useStore(ownship.store, ({ position }) => position?.groundSpeedKt ?? null);
   const route = useMemo(() => points.map(placeOf), [points]);
   const now = clock.now();
   const legs = consecutivePairs(route);
-  const totalNm = legs.reduce((sum, [from, to]) => sum + distanceNm(from, to), 0);
+  const totalNm = pathLengthNm(route);
   const last = legs.length;
   const names = points.map(({ waypoint }, index) => waypoint?.ident ?? letterOf(index));
+
+  function flyThis(): void {
+    flyThrough(points.map(namedPlaceOf));
+    session.clear();
+  }
 
   const more = (
     <>
@@ -97,7 +104,7 @@ export function RouteCard({
       title={`${letterOf(0)} to ${letterOf(last)}`}
       subtitle={points.some(({ waypoint }) => waypoint) ? names.join(' – ') : null}
       actions={[
-        { label: 'Done', icon: 'checkmark', onPress: session.clear },
+        { label: 'Fly this', icon: 'navigate', onPress: flyThis },
         { label: `Remove ${letterOf(last)}`, icon: 'arrow-undo', onPress: session.removeLast },
         { label: `Only ${names[last]}`, icon: 'location', onPress: session.keepOnlyLast },
       ]}

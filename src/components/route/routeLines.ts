@@ -1,0 +1,103 @@
+import { Skia, type SkPaint, type SkPathBuilder } from '@shopify/react-native-skia';
+import { ink } from '@/constants/chartInks';
+import { routeInk } from '@/constants/routeInks';
+import type { Viewport } from '@/models/camera';
+import type { RoutePoint } from '@/models/flightRoute';
+import type { GroundProjection, Point } from '@/models/geo';
+import { lineThrough } from '@/services/route/routePoints';
+import { planeToScreen, pointGap } from '@/utils/camera';
+import { consecutivePairs } from '@/utils/legs';
+import { greatCircleOnPlane, segmentsOnScreen } from '@/utils/planeLine';
+import type { Own, Painter } from '../surface/painter';
+import { fillPaint, strokePaint } from '../surface/paints';
+import { recordForView } from '../surface/recording';
+
+export const DOT_RADIUS = 4.5;
+/** How far past the screen the route is drawn, so that the view can move without drawing it again. */
+export const MARGIN_PT = 400;
+
+const DASHES = [4, 10];
+const cased = (color: string, width: number, dashes?: number[]): SkPaint[] => [
+  strokePaint(ink.dark, width + 2.5, dashes),
+  strokePaint(color, width, dashes),
+];
+
+/** Bottom first. */
+export const LEG_PAINTS = {
+  idle: cased(routeInk.idle, 2.5),
+  idleDashed: cased(routeInk.idle, 2.5, DASHES),
+  ahead: cased(routeInk.ahead, 4),
+  aheadDashed: cased(routeInk.ahead, 4, DASHES),
+  active: cased(ink.course, 5),
+  activeDashed: cased(ink.course, 5, DASHES),
+};
+export type LegLook = keyof typeof LEG_PAINTS;
+
+const DOT_PAINTS = [fillPaint(ink.light), strokePaint(ink.dark, 2)];
+
+/** A point on the plane, with the line that leads to it and how far from it that line strays. */
+export interface PlaneLeg {
+  end: Point;
+  line: Point[];
+  reach: number;
+}
+
+export function planeLegs(ground: GroundProjection, points: RoutePoint[]): PlaneLeg[] {
+  return points.map((point, index) => {
+    const end = ground.toPlane(point);
+    const places = index > 0 ? [points[index - 1], ...lineThrough([point])] : [];
+    const line = consecutivePairs(places).flatMap(([from, to], piece) =>
+      greatCircleOnPlane(ground, from, to).slice(piece > 0 ? 1 : 0),
+    );
+    return { end, line, reach: Math.max(0, ...line.map((other) => pointGap(end, other))) };
+  });
+}
+
+/** A leg with no look is left to the course line, and so is the dot at `ringed`. */
+export function routePainter(
+  own: Own,
+  view: Viewport,
+  legs: PlaneLeg[],
+  looks: (LegLook | null)[],
+  ringed: number,
+): Painter {
+  const wide = { ...view, width: view.width + 2 * MARGIN_PT, height: view.height + 2 * MARGIN_PT };
+  const centre = { x: wide.width / 2, y: wide.height / 2 };
+  const near = legs
+    .map((leg, index) => ({ leg, index, at: planeToScreen(wide, leg.end) }))
+    .filter(
+      ({ leg, at }) =>
+        pointGap(at, centre) <= Math.hypot(centre.x, centre.y) + leg.reach * view.scale,
+    );
+
+  return recordForView(own, wide, (canvas) => {
+    function draw(paints: SkPaint[], trace: (path: SkPathBuilder) => void): void {
+      const builder = own(Skia.PathBuilder.Make());
+      trace(builder);
+      const path = own(builder.build());
+      for (const paint of paints) canvas.drawPath(path, paint);
+    }
+    for (const [look, paints] of Object.entries(LEG_PAINTS)) {
+      const segments = near.flatMap(({ leg, index }) =>
+        looks[index] === look && index > 0 ? segmentsOnScreen(wide, leg.line) : [],
+      );
+      if (segments.length === 0) continue;
+      draw(paints, (path) =>
+        segments.forEach(([from, to], index) => {
+          if (index === 0 || pointGap(segments[index - 1][1], from) > 0.5)
+            path.moveTo(from.x, from.y);
+          path.lineTo(to.x, to.y);
+        }),
+      );
+    }
+    draw(DOT_PAINTS, (path) => {
+      let last: Point | undefined;
+      for (const { index, at } of near) {
+        // Zoomed out, dots side by side would hide the line.
+        const isCrowded = last && index < legs.length - 1 && pointGap(last, at) < 5 * DOT_RADIUS;
+        if (index !== ringed && !isCrowded) path.addCircle(at.x, at.y, DOT_RADIUS);
+        if (index === ringed || !isCrowded) last = at;
+      }
+    });
+  });
+}

@@ -11,7 +11,9 @@ const BFI = {
   label: 'BFI',
   waypoint: { kind: 'airport', ident: 'BFI' },
 };
-const flying = (groundSpeedKt) => fixAt(HERE.lat, HERE.lon, { trackDeg: 140, groundSpeedKt });
+// Under the Class B, so that no alert is up.
+const flying = (groundSpeedKt) =>
+  fixAt(HERE.lat, HERE.lon, { trackDeg: 140, groundSpeedKt, altitudeFt: 1500 });
 
 const bothWays = (...sizes) =>
   sizes.flatMap(([short, long]) => [
@@ -127,7 +129,7 @@ test('in flight the controls cover at most 20% of a phone, and 25% on its side',
 
   await test.step('on a tablet a page from the map replaces the last, and Nearest names the refusal', async () => {
     await page.setViewportSize(SIZES.tablet);
-    await app.openFromMenu('Settings');
+    await app.openFromMenu('Help');
     await app.button('Nearest').click();
     await expect(app.text('Location is not allowed')).toBeVisible();
     await app.button('Close').click();

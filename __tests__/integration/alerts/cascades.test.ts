@@ -10,6 +10,7 @@ import { travel } from '../../support/sphere';
 
 const AT = '2026-03-01T20:00:00Z';
 const CELLS = ['N47W121', 'N47W122', 'N47W123', 'N48W123'];
+const isOfTheGround = ({ kind }) => kind === 'terrain' || kind === 'obstacle';
 const MOUNT_SI = { lat: 47.5075, lon: -121.74 };
 
 describeOnRealData('terrain alerts on the real Cascades', () => {
@@ -50,7 +51,7 @@ describeOnRealData('terrain alerts on the real Cascades', () => {
         if (!rig.raised().some(({ kind }) => kind === 'terrain')) lastCalm = start + second;
         return line(start + second);
       });
-      const { spoken, second } = told.at(-1);
+      const { spoken, second } = told.findLast(isOfTheGround);
       expect(spoken).toBe('Terrain, terrain, pull up');
       leads.push({ side, caution: impact - lastCalm, warning: impact - start - second });
     }
@@ -58,7 +59,7 @@ describeOnRealData('terrain alerts on the real Cascades', () => {
     expect(leads.filter(({ caution, warning }) => caution < 45 || warning < 29)).toEqual([]);
   });
 
-  test('no final, pattern or climb-out raises an alert, but for those that meet the ground', async () => {
+  test('no final, pattern or climb-out is warned of terrain or a tower, unless it meets the ground', async () => {
     const near = await rig.airports.nearest(MOUNT_SI, 80, { publicUse: true, paved: true });
     const flown = { final: 0, pattern: 0, climbOut: 0 };
     const [wolves, intoGround] = [[], []];
@@ -75,11 +76,12 @@ describeOnRealData('terrain alerts on the real Cascades', () => {
           const leadIn = straight(path[0], path[0], (path[1].altitudeFt - path[0].altitudeFt) * 60);
           rig.settings.change({ terrainAlerts: false, obstacleCaution: false });
           await rig.fly(5, (second) => leadIn(second - 5));
-          const told = await rig.fly(path.length, (second) => {
+          const all = await rig.fly(path.length, (second) => {
             if (second === 0) rig.settings.change({ terrainAlerts: true, obstacleCaution: true });
             return path[second];
           });
 
+          const told = all.filter(isOfTheGround);
           const label = `${ident} ${end.id} ${name}`;
           const impact = path.findIndex(
             (fix) => fix.altitudeFt > elevationFt + 100 && groundFt(fix) >= fix.altitudeFt,

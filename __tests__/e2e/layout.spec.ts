@@ -130,7 +130,7 @@ test('in flight the controls cover at most 20% of a phone, and 25% on its side',
   await test.step('on a tablet a page from the map replaces the last, and Nearest names the refusal', async () => {
     await page.setViewportSize(SIZES.tablet);
     await app.openFromMenu('Help');
-    await app.button('Nearest').click();
+    await page.getByRole('navigation').getByRole('button', { name: 'Nearest' }).click();
     await expect(app.text('Location is not allowed')).toBeVisible();
     await app.button('Close').click();
     await expect(app.button('Close')).toBeHidden();

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createDataApi } from '@/native/api/dataApi';
 import { createPhoneClock } from '@/native/clock';
+import { phoneDocuments } from '@/native/documents';
 import { createFileStore } from '@/native/files';
 import { phoneHandset } from '@/native/handset';
 import { createImageDecoder } from '@/native/imageDecoder';
@@ -22,6 +23,7 @@ const clock = createPhoneClock(phoneHandset);
 const services = createServices({
   api: createDataApi(apiUrl),
   clock,
+  documents: phoneDocuments,
   files: createFileStore(clock),
   handset: phoneHandset,
   images: skiaImageReader,

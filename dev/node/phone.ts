@@ -8,6 +8,7 @@ import type { Ports } from '@/models/ports';
 import { createDataApi } from '@/native/api/dataApi';
 import { createServices, type Services } from '@/services/createServices';
 import { readManifest } from '../../backend/formats/manifestFile';
+import { createFakeDocuments } from '../fakes/documents';
 import { createFakeSpeech } from '../fakes/speech';
 import { installPackages } from '../installPackages';
 import { nodeImageReader } from './images';
@@ -52,6 +53,7 @@ export function nodePorts({
   return {
     api: { ...createDataApi(apiUrl), ...(packagesDir ? folderPackageApi(packagesDir) : {}) },
     clock,
+    documents: createFakeDocuments(),
     files: nodeFileStore(folder),
     handset: fakeHandset(),
     images: nodeImageReader,

@@ -1,5 +1,6 @@
 import type { AdvisoryApi } from './advisories';
 import type { DeviceLink } from './devices';
+import type { Documents } from './documents';
 import type { GeocodeApi } from './geocode';
 import type { PackageApi } from './packageApi';
 import type { Fix } from './position';
@@ -92,6 +93,7 @@ export type DataApi = PackageApi & WeatherApi & AdvisoryApi & GeocodeApi;
 export interface Ports {
   api: DataApi;
   clock: Clock;
+  documents: Documents;
   files: FileStore;
   handset: Handset;
   images: ImageReader;

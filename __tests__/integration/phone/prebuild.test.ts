@@ -106,6 +106,16 @@ describe('the Android project', () => {
   });
 });
 
+test.each(['apple', 'android'])(
+  'the file picker and the share sheet are linked for %s',
+  (platform) => {
+    const { modules } = JSON.parse(run('autolinking', `resolve --platform ${platform} --json`));
+    expect(modules.map(({ packageName }) => packageName)).toEqual(
+      expect.arrayContaining(['expo-document-picker', 'expo-sharing']),
+    );
+  },
+);
+
 test.each([
   ['ios', ''],
   ['android', 'http://127.0.0.1:8787'],

@@ -18,6 +18,11 @@ jest.mock(
 );
 jest.mock('expo-audio/build/AudioModule', () => require('./nativeAudio').ExpoAudio);
 jest.mock('expo-speech/build/ExponentSpeech', () => require('./nativeAudio').ExpoSpeech);
+jest.mock(
+  'expo-document-picker/build/ExpoDocumentPicker',
+  () => require('./nativeDocuments').ExpoDocumentPicker,
+);
+jest.mock('expo-sharing/build/SharingNativeModule', () => require('./nativeDocuments').ExpoSharing);
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

@@ -18,6 +18,7 @@ import { createDrawingService } from './drawings/drawingService';
 import { createGlideService } from './glide/glideService';
 import { createMapService } from './map/mapService';
 import { createMotionService } from './motion/motionService';
+import { createNavLogService } from './navLog/navLogService';
 import { createObstacleService } from './obstacles/obstacleService';
 import { createFlightWatch } from './ownship/flightWatch';
 import { createInternalGps } from './ownship/internalGps';
@@ -28,6 +29,7 @@ import { createPlateService } from './plates/plateService';
 import { createPressService } from './press/pressService';
 import { createRouteService } from './route/routeService';
 import { createWayAhead } from './route/wayAhead';
+import { createRouteFileService } from './routeFiles/routeFileService';
 import { createRouteReader } from './routeReader/routeReader';
 import { createSavedRoutes } from './savedRoutes/savedRoutes';
 import { guardKeyValues } from './saving/guardedKeyValues';
@@ -72,6 +74,7 @@ export function createServices(ports: Ports) {
     .add('airspace', createAirspaceService)
     .add('airways', createAirwayService)
     .add('routeReader', createRouteReader)
+    .add('routeFiles', createRouteFileService)
     .add('search', createSearchService)
     .add('press', createPressService)
     .add('drawings', createDrawingService)
@@ -86,6 +89,7 @@ export function createServices(ports: Ports) {
     .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)
     .add('weather', createWeatherService)
+    .add('navLog', createNavLogService)
     .add('glide', createGlideService)
     .add('traffic', createTrafficService)
     .add('devices', createDeviceService)

@@ -1,5 +1,8 @@
+import { readFileSync, statSync } from 'node:fs';
+import type { PickedFile } from '@/models/documents';
 import type { Route } from '@/models/flightRoute';
 import { pointName } from '@/services/activePoint/pointName';
+import { MAX_ROUTE_FILE_BYTES } from '@/services/routeFiles/readRouteFile';
 import { distanceNm } from '@/utils/geodesy';
 import { pathLengthNm } from '@/utils/legs';
 import type { AskVerb } from './verb';
@@ -21,11 +24,23 @@ const describe = ({ text, points }: Route): object => ({
   })),
 });
 
+function fileAt(path: string): PickedFile {
+  const found = statSync(path, { throwIfNoEntry: false });
+  if (!found?.isFile()) throw new Error(`There is no file at ${path}`);
+  const { size } = found;
+  return { name: path, size, bytes: size > MAX_ROUTE_FILE_BYTES ? null : readFileSync(path) };
+}
+
 export const route: AskVerb = {
   name: 'route',
-  description: 'Reads a route as a pilot types it, and gives its points and length',
+  description:
+    'Reads a route as a pilot types it, or the path of a .fpl or .gpx file, and gives its points and length',
   needs: ['database'],
   async answer(question, app) {
+    if (/\.(fpl|gpx)$/i.test(question)) {
+      const { route: opened, ...rest } = await app.routeFiles.read(fileAt(question));
+      return { ...describe(opened), ...rest, marks: [] };
+    }
     const reading = await app.routeReader.read(question);
     const marks = reading.words
       .filter(({ problem, note }) => problem ?? note)

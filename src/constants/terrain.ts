@@ -53,7 +53,7 @@ export const softReliefInk: ReliefInks = {
     tints: [backdropInk.night.land, '#1A2628', '#1C2D2B', '#24322F', '#303738', '#414950'],
     sea: backdropInk.night.sea,
     unsurveyed: backdropInk.night.land,
-    contrast: 1,
+    contrast: 1.7,
   },
 };
 

@@ -4,8 +4,10 @@ import type { ChartReader } from '@/services/aeronautical/chartReader';
 import { MINOR_FIELD_ZOOM, type ChartedField } from '@/services/aeronautical/fields';
 import { createSpacing } from '@/services/aeronautical/spacing';
 import { stateNames } from '@/services/charts/backdrop';
+import { pointGap } from '@/utils/camera';
 import { groupBy } from '@/utils/groupBy';
 import { mercator, scaleAtZoom } from '@/utils/mercator';
+import { nearestOnOutline } from '@/utils/polygon';
 import type { Label } from '../surface/labels/art';
 import { airspaceLabels } from './airspaceLabels';
 import { fieldLabel, runwayLabels } from './fieldLabels';
@@ -13,6 +15,7 @@ import { linesArt, type Line } from './lettering';
 import type { Print } from './pens';
 import { airwayLabels, navaidLabel } from './routeLabels';
 
+const RUNWAY_CLEARANCE_PT = 24;
 const STATE_ZOOMS = { from: 3.25, below: 6 };
 const STATE_SPOTS = [0, -16, 16, -32, 32].map((y) => ({ x: 0, y }));
 
@@ -36,11 +39,13 @@ function stateLabels(print: Print): Label[] {
   }));
 }
 
-function offPaper(label: Label, paper: Paper): Label | [] {
-  if (!label.spots?.[0].at) return paper.covers(label.at) ? [] : label;
-  const spots = label.spots.filter(({ at }) => !paper.covers(at!));
-  return spots.length > 0 ? { ...label, spots } : [];
-}
+/** Drops the labels, and the spots on the plane, that stand where they may not. */
+const keepOff = (labels: Label[], isBarred: (point: Point) => boolean): Label[] =>
+  labels.flatMap((label) => {
+    if (!label.spots?.[0].at) return isBarred(label.at) ? [] : label;
+    const spots = label.spots.filter(({ at }) => !isBarred(at!));
+    return spots.length > 0 ? { ...label, spots } : [];
+  });
 
 const isMinor = ({ fromZoom }: ChartedField): boolean => fromZoom >= MINOR_FIELD_ZOOM;
 
@@ -64,7 +69,8 @@ export async function chartLabels(
     reader.fields(box, print.zoom),
     paper.coversAll ? null : reader.named(box, print.zoom),
   ]);
-  const claim = createSpacing(scaleAtZoom(print.zoom));
+  const scale = scaleAtZoom(print.zoom);
+  const claim = createSpacing(scale);
   const runways = named?.runways.filter(({ ends }) => !paper.covers(ends[0])) ?? [];
   const byField = groupBy(runways, ({ airportId }) => airportId);
   const labelOf = (field: ChartedField): Label | [] =>
@@ -73,14 +79,20 @@ export async function chartLabels(
   const airports = citiesOnce(fields.filter((field) => !isMinor(field))).flatMap(labelOf);
   if (!named) return airports;
   const navaids = named.navaids.flatMap((navaid) => navaidLabel(print, navaid, claim));
+  const isOnRunway = (at: Point): boolean =>
+    runways.some(
+      ({ ends }) => pointGap(nearestOnOutline(ends, at), at) * scale < RUNWAY_CLEARANCE_PT,
+    );
   const rest = [
     ...runways.flatMap((runway) => runwayLabels(print, runway)),
-    ...airspaceLabels(print, named.volumes, box),
+    ...keepOff(airspaceLabels(print, named.volumes, box), isOnRunway),
     ...navaids,
     ...airwayLabels(print, named.legs, claim),
     ...fields.filter(isMinor).flatMap(labelOf),
     ...stateLabels(print),
   ];
-  const uncovered = (labels: Label[]): Label[] => labels.flatMap((label) => offPaper(label, paper));
-  return [...(paper.isLegible ? uncovered(airports) : airports), ...uncovered(rest)];
+  return [
+    ...(paper.isLegible ? keepOff(airports, paper.covers) : airports),
+    ...keepOff(rest, paper.covers),
+  ];
 }

@@ -25,7 +25,7 @@ const WEIGHTS: Record<AirspaceKind, Weight> = {
   prohibited: { linePt: 1.4, wash: 0.16 },
   restricted: { linePt: 1.1, wash: 0.06 },
   specialRules: { linePt: 1.1, wash: 0.02 },
-  classB: { linePt: 1.7, wash: 0.06 },
+  classB: { linePt: 1.7, wash: 0.05 },
   classC: { linePt: 1.7, wash: 0.06 },
   classD: { linePt: 1.3, wash: 0.02, dashes: [6, 3.5] },
   moa: { linePt: 0.9, wash: 0.025 },
@@ -37,8 +37,8 @@ const WEIGHTS: Record<AirspaceKind, Weight> = {
 };
 const BAND_PT = 6;
 const BAND_ZOOM = 7;
-/** From here a tint may fill the screen, and would only dull it. */
-const CLOSE_ZOOM = 10;
+/** Close in, a tint may fill the screen, and would only dull it. */
+const FADING = { fromZoom: 9, perZoom: 0.03 };
 
 /** Slanting stripes 4 pt apart, which divides a tile's side, so that they run on into the next. */
 function hatching(color: string): SkShader {
@@ -71,12 +71,13 @@ export function drawAirspace(
       }));
     if (paths.length === 0) continue;
 
-    const tint = faded(fillPaint(color), zoom < CLOSE_ZOOM ? wash : wash / 2);
+    const opacity = Math.max(0, wash - FADING.perZoom * Math.max(0, zoom - FADING.fromZoom));
+    const tint = faded(fillPaint(color), opacity);
     const band = faded(strokePaint(color, 2 * BAND_PT * boldness), 0.65);
     if (edge === 'hatched') band.setShader(own(hatching(color)));
     for (const { path, isPocket } of paths) {
       if (isPocket) continue;
-      if (wash > 0) canvas.drawPath(path, tint);
+      if (opacity > 0) canvas.drawPath(path, tint);
       if (edge !== 'hatched' || zoom < BAND_ZOOM) continue;
       canvas.save();
       canvas.clipPath(path, ClipOp.Intersect, false);

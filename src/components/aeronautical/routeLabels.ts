@@ -2,7 +2,7 @@ import { FIX_TRIANGLE, WAYPOINT_STAR } from '@/constants/chartSymbols';
 import type { WaypointListing } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import { AIRWAY_ZOOMS, type ChartedLeg } from '@/services/aeronautical/airwayLegs';
-import type { Claim } from '@/services/aeronautical/spacing';
+import { createSpacing, type Claim } from '@/services/aeronautical/spacing';
 import { pointGap } from '@/utils/camera';
 import { mercator, scaleAtZoom } from '@/utils/mercator';
 import { partWayAlong, type Segment } from '@/utils/planeLine';
@@ -13,7 +13,7 @@ import type { Print } from './pens';
 import { navaidSymbol, pointSymbol } from './symbols';
 
 const FREQUENCY_ZOOM = 8;
-const GAP_PT = { navaid: 18, fix: 34 };
+const GAP_PT = { navaid: 18, fix: 34, sameName: 220 };
 const SHORTEST_NAMED_PT = 60;
 const NAME_SHARES = [0.5, 0.35, 0.65, 0.2, 0.8];
 
@@ -45,12 +45,15 @@ export function navaidLabel(print: Print, navaid: WaypointListing, claim: Claim)
 /** The airways' names, and then their fixes. */
 export function airwayLabels(print: Print, legs: ChartedLeg[], claim: Claim): Label[] {
   const { inks, zoom } = print;
+  const spacings = new Map<string, Claim>();
   const names = legs.flatMap(({ id, names, line, isRnav }) => {
     if (pointGap(line[0], line[line.length - 1]) * scaleAtZoom(zoom) < SHORTEST_NAMED_PT) return [];
     const segments = line.slice(1).map((to, index): Segment => [line[index], to]);
     const text = plaqueArt(print, [names.join(' '), 10, inks[isRnav ? 'rnav' : 'victor']]);
     const points = NAME_SHARES.map((share) => partWayAlong(segments, share)!);
-    return floatingLabel(`airway ${id}`, text, points);
+    if (!spacings.has(text.key)) spacings.set(text.key, createSpacing(scaleAtZoom(zoom)));
+    const isNew = spacings.get(text.key)!(points[0], GAP_PT.sameName);
+    return isNew ? floatingLabel(`airway ${id}`, text, points) : [];
   });
   if (zoom < AIRWAY_ZOOMS.fix) return names;
   const triangle = pointSymbol(print, FIX_TRIANGLE, inks.victor);

@@ -8,12 +8,12 @@ import type { AirwayService } from '../airways/airwayService';
 import type { DatabaseService } from '../database/databaseService';
 import { volumesAt } from './airspaceShapes';
 import { AIRWAY_ZOOMS, legsWithin, type ChartedLeg } from './airwayLegs';
-import { selectFields, type ChartedField } from './fields';
+import { createFieldReader, type ChartedField } from './fields';
 import { selectNavaids } from './navaids';
 import { selectRunways, type ChartedRunway } from './runways';
 
 // Runways are drawn before they can take a symbol's place, since a large screen gets coarser tiles.
-const RUNWAY_ZOOMS = { outline: 9, label: 9.5 };
+const RUNWAY_ZOOMS = { outline: 10, label: 10.5 };
 
 export interface ChartLines {
   volumes: OutlinedVolume[];
@@ -46,6 +46,8 @@ export function createChartReader(
   { database, airspace, airways }: Needs,
   { hasDatabase, showsAirways, onFailure }: Options,
 ): ChartReader {
+  const fieldsIn = createFieldReader(database.all);
+
   async function readIf<Row>(isWanted: boolean, read: () => Promise<Row[]>): Promise<Row[]> {
     try {
       return hasDatabase && isWanted ? await read() : [];
@@ -77,6 +79,6 @@ export function createChartReader(
       const navaids = await readIf(true, () => selectNavaids(database.all, bounds, zoom));
       return { ...(await linesIn(bounds, zoom, 'label')), navaids };
     },
-    fields: (box, zoom) => readIf(true, () => selectFields(database.all, groundBounds(box), zoom)),
+    fields: (box, zoom) => readIf(true, () => fieldsIn(groundBounds(box), zoom)),
   };
 }

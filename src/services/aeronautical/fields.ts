@@ -1,6 +1,7 @@
 import type { FacilityType } from '@/models/airports';
 import type { Bounds, LatLon } from '@/models/geo';
-import { withinBands } from '@/utils/spatialIndex';
+import { boundsContain } from '@/utils/bounds';
+import { withinBands, type SqlCondition } from '@/utils/spatialIndex';
 import type { Query } from '../database/databaseService';
 
 type Flag = 0 | 1;
@@ -24,6 +25,7 @@ export interface ChartedField extends LatLon {
   fromZoom: number;
 }
 
+const UNTOWERED_ZOOM = 5.5;
 /** From here on, a field is one that most pilots cannot use. */
 export const MINOR_FIELD_ZOOM = 8.5;
 
@@ -46,19 +48,38 @@ const FROM_ZOOM = `CASE
     WHEN longestPavedFt >= 10500 THEN 3.5
     WHEN longestPavedFt >= 6000 THEN 4
     ELSE 5 END
-  WHEN longestPavedFt >= 5000 THEN 5.5
+  WHEN longestPavedFt >= 5000 THEN ${UNTOWERED_ZOOM}
   WHEN longestPavedFt IS NOT NULL THEN 6
   WHEN country = 'US' THEN 6.5
   ELSE 8 END`;
 
-/** The fields that have earned a place at a zoom, the most important first. */
-export function selectFields(query: Query, bounds: Bounds, zoom: number): Promise<ChartedField[]> {
-  const { sql, values } = withinBands(bounds);
-  return query<ChartedField>(
+const select = (
+  query: Query,
+  { sql, values }: SqlCondition,
+  zoom: number,
+): Promise<ChartedField[]> =>
+  query<ChartedField>(
     `SELECT id, ident, name, city, type, lat, lon, isPublic, isOpen, isMilitary, elevationFt,
        longestRunwayFt, towerMhz IS NOT NULL AS isTowered, longestPavedFt IS NOT NULL AS isPaved,
        coalesce(fuel, '') <> '' AS hasFuel, ${FROM_ZOOM} AS fromZoom
      FROM airports WHERE ${sql} AND fromZoom <= ? ORDER BY fromZoom, longestRunwayFt DESC, id`,
     [...values, zoom],
   );
+
+/** For one edition. Gives the fields that have earned a place at a zoom, the most important first. */
+export function createFieldReader(
+  query: Query,
+): (bounds: Bounds, zoom: number) => Promise<ChartedField[]> {
+  let towered: ChartedField[] | undefined;
+  return async (bounds, zoom) => {
+    // From afar, one pass over the table is quicker than its index, and need not be made again.
+    if (zoom < UNTOWERED_ZOOM) {
+      towered ??= await select(query, { sql: 'towerMhz IS NOT NULL', values: [] }, UNTOWERED_ZOOM);
+      return towered.filter((field) => field.fromZoom <= zoom && boundsContain(bounds, field));
+    }
+    const { sql, values } = withinBands(bounds);
+    // The index knows these two, so it saves reading most rows.
+    const only = zoom < MINOR_FIELD_ZOOM ? "AND type = 'airport' AND isOpen" : '';
+    return select(query, { sql: `${sql} ${only}`, values }, zoom);
+  };
 }

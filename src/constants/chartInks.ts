@@ -13,6 +13,7 @@ export const ink = {
   placed: '#FF9F0A',
   course: '#E000C8',
   glide: '#2FE0A0',
+  favored: '#0E7A32',
   obstacle: '#E0001B',
   danger: '#FF3B30',
   dangerWash: 'rgba(255,59,48,0.15)',

@@ -21,6 +21,7 @@ export const settingsSchema = z.object({
   restrictedAirspaceAlerts: z.boolean().catch(true),
   moaNotices: z.boolean().catch(true),
   obstacleCaution: z.boolean().catch(true),
+  runwayAlerts: z.boolean().catch(true),
   showTerrainWarning: z.boolean().catch(false),
   showTfrs: z.boolean().catch(true),
   showSigmets: z.boolean().catch(true),
@@ -32,6 +33,7 @@ export const settingsSchema = z.object({
   showTraffic: z.boolean().catch(true),
   showAirways: z.boolean().catch(false),
   showRangeRings: z.boolean().catch(true),
+  showGlideRing: z.boolean().catch(false),
   fliesWithScreenOff: z.boolean().catch(true),
   noticeAcceptedAt: instantSchema.nullable().catch(null),
 });

@@ -26,10 +26,14 @@ async function spokenOn(name: string) {
 
 describeOnRealData('recorded flights, with the real airports and obstacles', () => {
   const [CAUTION, WARNING] = ['traffic caution', 'traffic warning'];
+  const RUNWAY = 'runway caution';
 
   // It climbs at 850 ft a minute to 2,450 ft, toward a floor of 4,000.
-  test('Chicago, from taxi to landing, calls the Class B, two airplanes and nothing else', async () => {
+  test('Chicago, from taxi to landing, calls its runway, the Class B, two airplanes and nothing else', async () => {
     expect(await spokenOn('stratux-chicago-flight')).toEqual([
+      RUNWAY,
+      RUNWAY,
+      RUNWAY,
       'classAirspace caution',
       CAUTION,
       CAUTION,
@@ -38,14 +42,17 @@ describeOnRealData('recorded flights, with the real airports and obstacles', () 
     ]);
   });
 
-  test('Lancaster calls three airplanes and one gap in its GPS', async () => {
+  test('Lancaster calls two runways, three airplanes and one gap in its GPS', async () => {
     expect(await spokenOn('copyleft/stratux-lancaster-flight')).toEqual([
+      RUNWAY,
+      RUNWAY,
       'position caution',
       CAUTION,
       CAUTION,
       WARNING,
       CAUTION,
       WARNING,
+      RUNWAY,
     ]);
   });
 });

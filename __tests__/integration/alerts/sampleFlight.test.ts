@@ -20,6 +20,7 @@ const CALLS = {
   tfr: [/^T F R ahead, 4 miles$/],
   restrictedAirspace: [/^Prohibited area ahead, 4 miles, surface to 2,500$/],
   classAirspace: [/^Class D ahead, 3 miles, surface to 2,500. Tower 120.6$/],
+  runway: [/^Approaching runway 1 4 left, closed$/],
 };
 
 let told;

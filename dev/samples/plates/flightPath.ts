@@ -18,16 +18,16 @@ export const BFI_APPROACH = [
   { ...onFinal(0), altitudeFt: 68 },
 ];
 
-const { right, links } = LAYOUTS.BFI.taxiways[0];
-const entrance = LAYOUTS.BFI.ramps[1].along[1] - RAMP_ENTRANCE_M;
+const { right, links } = LAYOUTS.BFI.taxiways[1];
+const entrance = LAYOUTS.BFI.ramps[4].along[1] - RAMP_ENTRANCE_M;
 const TAXI_SPOTS: Spot[] = [
   [300, 0],
-  [links[3], 0],
-  [links[3], right],
+  [links[2], 0],
+  [links[2], right],
   [entrance, right],
-  [entrance, 215],
-  [entrance - 120, 215],
+  [entrance, -290],
+  [entrance - 120, -290],
 ];
 
-/** From touchdown, off at B4, back along B and into transient parking. */
+/** From touchdown, off at A3, across the short runway, and along A to the terminal. */
 export const BFI_TAXI_ROUTE = TAXI_SPOTS.map(onField);

@@ -8,6 +8,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { formatDistance } from '@/utils/format';
 import { ListGroup } from '../common/ListGroup';
 import { Page } from '../common/Page';
+import { SettingSwitch } from '../settings/SettingSwitch';
 import { FigureField, IdentityField, NameField } from './AircraftFields';
 import { TypicalFigures } from './TypicalFigures';
 
@@ -39,6 +40,7 @@ export function AircraftPage(): ReactNode {
           <FigureField name="glideRatio" />
           <FigureField name="glideKt" />
         </View>
+        <SettingSwitch name="showGlideRing" explained />
       </ListGroup>
       <ListGroup title="Own ADS-B" footer={identityNote}>
         <View style={styles.whole}>

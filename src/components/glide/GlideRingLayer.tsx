@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ink } from '@/constants/chartInks';
 import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
 import { planeToScreen } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
 import { makeInks, pillArt, type Label } from '../surface/labels/art';
@@ -52,5 +53,5 @@ function Ring(): null {
 }
 
 export function GlideRingLayer(): ReactNode {
-  return <Ring />;
+  return useSetting('showGlideRing') && <Ring />;
 }

@@ -11,6 +11,7 @@ import { OutlineLayer } from '../airspace/OutlineLayer';
 import { GlideRingLayer } from '../glide/GlideRingLayer';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
 import { PlateLayer } from '../plates/PlateLayer';
+import { FinalsLayer } from '../runways/FinalsLayer';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { OwnshipLayer } from '../surface/OwnshipLayer';
 import { Surface } from '../surface/Surface';
@@ -29,6 +30,7 @@ const OVERLAYS = {
   'Plate overlay': PlateLayer,
   'Airspace outline': OutlineLayer,
   TFRs: WeatherLayers,
+  Centerlines: FinalsLayer,
   'Glide ring': GlideRingLayer,
   'Course and notes': ToolLayers,
   Obstacles: ObstacleLayer,

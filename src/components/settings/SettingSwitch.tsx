@@ -74,6 +74,12 @@ export const SWITCHES = {
     icon: 'disc',
     iconTone: 'neutral',
   },
+  showGlideRing: {
+    title: 'Glide ring',
+    detail: 'How far you can glide, over the terrain and in the forecast wind',
+    icon: 'trending-down',
+    iconTone: 'good',
+  },
   fliesWithScreenOff: {
     title: 'Fly with the screen off',
     detail: 'Position, devices and autopilot output go on',
@@ -92,6 +98,7 @@ export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [
   'showSigmets',
   'showAirmets',
   'showPireps',
+  'showGlideRing',
   'showAirways',
 ];
 

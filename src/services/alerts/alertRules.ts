@@ -7,6 +7,7 @@ import { deviceRule } from './rules/device';
 import { obstacleRule } from './rules/obstacle';
 import { permissionRule } from './rules/permission';
 import { positionRule } from './rules/position';
+import { runwayRule } from './rules/runway';
 import { sigmetRule } from './rules/sigmet';
 import { terrainRule } from './rules/terrain';
 import { tfrRule } from './rules/tfr';
@@ -17,6 +18,7 @@ const RULES = [
   terrainRule,
   trafficRule,
   obstacleRule,
+  runwayRule,
   sigmetRule,
   autopilotRule,
   tfrRule,

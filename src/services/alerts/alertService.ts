@@ -62,7 +62,14 @@ export function createAlertService(needs: Needs): AlertService {
   function situation(): Situation {
     const isAirborne = motion.store.getState().phase === 'airborne';
     const flight = isAirborne ? live : null;
-    return { flight, isAirborne, now: clock.now(), unit: settings.store.getState().distanceUnit };
+    const ground = live && !isAirborne ? { fix: live, fields: nearby().fields } : null;
+    return {
+      flight,
+      ground,
+      isAirborne,
+      now: clock.now(),
+      unit: settings.store.getState().distanceUnit,
+    };
   }
 
   /** A rule that throws costs no other rule, and its silence is never taken for safety. */

@@ -1,3 +1,4 @@
+import type { AirportDetails } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { Ports } from '@/models/ports';
 import { distanceNm } from '@/utils/geodesy';
@@ -19,11 +20,12 @@ export interface StripNeeds extends Pick<Ports, 'clock'> {
 }
 
 export interface Nearby {
+  fields: AirportDetails[];
   strips: Strip[];
   nearestFieldFt: number | null;
 }
 
-const NONE: Nearby = { strips: [], nearestFieldFt: null };
+const NONE: Nearby = { fields: [], strips: [], nearestFieldFt: null };
 
 /** Keeps the runways round the live fix in memory, so that a fix is judged without a query. */
 export function watchNearbyStrips({
@@ -44,6 +46,7 @@ export function watchNearbyStrips({
     );
     const variation = variationDeg(place, clock.now());
     return {
+      fields: details.filter((field) => field !== null),
       strips: details.flatMap((field) => (field ? stripsOf(field, variation) : [])),
       nearestFieldFt: details[0]?.elevationFt ?? null,
     };

@@ -1,3 +1,4 @@
+import type { AirportDetails } from '@/models/airports';
 import type { Obstacle } from '@/models/obstacles';
 import type { Position } from '@/models/position';
 import type { Pages } from '@/models/routes';
@@ -43,6 +44,8 @@ export interface Flight extends Position {
 export interface Situation {
   /** Null on the ground and without a live fix. A placed position is never a flight. */
   flight: Flight | null;
+  /** The live fix of an airplane on the ground, and the fields round it. */
+  ground: { fix: Position; fields: AirportDetails[] } | null;
   /** Stays true when the fix is lost in the air. */
   isAirborne: boolean;
   now: number;

@@ -33,7 +33,7 @@ test('a typed route is flown in two taps, to its end, through a restart and a di
 
   await app.button('Search').click();
   await page.getByRole('searchbox').fill('kbfi sea v27 olm kolm');
-  await expect(app.text('OLM is not on V27')).toBeVisible();
+  await expect(app.text('OLM: Not on V27')).toBeVisible();
   await expect(app.button('Fly this route')).toBeDisabled();
   await page.getByRole('searchbox').fill('kbfi..sea v27 v165 olm dct kolm');
   await expect(app.text('Left for V165 at CARRO')).toBeVisible();

@@ -59,10 +59,10 @@ describeOnRealData('a clearance, read against the nation', () => {
 
   test.each([
     ['KBFI SEA V23 BTGG KPDX', 'BTGG', /No airport, navaid or fix/],
-    ['KBFI OLM V23 BTG', 'OLM', /OLM is not on V23/],
-    ['SEA V23 ELN KELN', 'ELN', /not on V23/],
-    ['SEA V23 OLM', 'OLM', /not on V23/],
-    ['SEA V2 LNY PHOG', 'LNY', /not on V2/],
+    ['KBFI OLM V23 BTG', 'OLM', /Not on V23/],
+    ['SEA V23 ELN KELN', 'ELN', /Not on V23/],
+    ['SEA V23 OLM', 'OLM', /Not on V23/],
+    ['SEA V2 LNY PHOG', 'LNY', /Not on V2/],
     ['MMB V12 ICT', 'V12', /gap between MMB and ICT/],
     ['HVQ V4 HYK', 'V4', /gap between HYK and HVQ/],
     ['KBFI SEA V23', 'V23', /needs a point after/],

@@ -92,7 +92,7 @@ test('a saved route keeps its text as typed, and says why it no longer reads', a
   expect(saved.text).toBe(TYPED);
   expect(await phone.savedRoutes.reread(saved)).toEqual({
     route: null,
-    change: 'DELTA: DELTA is not on V1.',
+    change: 'DELTA: Not on V1.',
   });
 });
 

@@ -8,7 +8,7 @@ import { SearchField } from '../common/SearchField';
 import { StateView } from '../common/StateView';
 import { Text } from '../common/Text';
 import { RouteDraft } from '../route/RouteDraft';
-import { SavedRouteList } from '../route/SavedRouteList';
+import { SavedRouteList, UnfinishedRoute } from '../route/SavedRouteList';
 import { useRouteDraft } from '../route/useRouteDraft';
 import { AddressResults } from './AddressResults';
 import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
@@ -29,6 +29,7 @@ export function SearchPage(): ReactNode {
     if (text.trim() === '')
       return (
         <>
+          <UnfinishedRoute onEdit={setText} />
           <SavedRouteList onEdit={setText} />
           <RecentSearches />
         </>

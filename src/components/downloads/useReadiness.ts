@@ -15,6 +15,7 @@ import { judgeTfrs } from '@/services/readiness/judgeTfrs';
 import { checkReadiness, enRouteLayer } from '@/services/readiness/readiness';
 import { surveyPath, type Survey } from '@/services/readiness/surveyPath';
 import { hoursOf, startingPosition, type Trip, type Verdict } from '@/services/readiness/trip';
+import { airportsAhead } from '@/services/route/airportsAhead';
 import { pathAhead } from '@/services/route/wayAhead';
 import { useRoughPlace } from './useRoughPlace';
 
@@ -35,13 +36,16 @@ export interface FlightCheck {
 function useSurvey(trip: Trip): Survey | null {
   const services = useServices();
   const editions = useStore(services.packages.installed, (state) => state.editions);
+  const way = useStore(services.wayAhead);
   const { path } = trip;
   const [, endOfDay] = hoursOf(trip);
   const survey = useLoaded(
     useCallback(
       async () =>
-        path.length > 0 ? surveyPath(services, path, editionsAt(editions, endOfDay)) : null,
-      [services, path, editions, endOfDay],
+        path.length > 0
+          ? surveyPath(services, path, editionsAt(editions, endOfDay), airportsAhead(way))
+          : null,
+      [services, path, editions, endOfDay, way],
     ),
   );
   return survey.status === 'ready' ? survey.value : null;

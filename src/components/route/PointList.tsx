@@ -34,6 +34,8 @@ export function PointList({ planned }: { planned: Route }): ReactNode {
     if (!isArranging) {
       return (
         <Button
+          // A new button once it has acted, so that a double tap leaves one step to undo.
+          key={String(progress.isDirect && progress.next === index)}
           look="plain"
           label="Direct"
           spokenLabel={`Direct to ${name}`}
@@ -67,6 +69,7 @@ export function PointList({ planned }: { planned: Route }): ReactNode {
   const rows = points.slice(first, to).map((point, offset) => {
     const index = first + offset;
     const isNext = isFollowed && index === progress.next;
+    const isFlown = isNext && !progress.isDirect;
     const name = pointName(point);
     return (
       <PointRow
@@ -80,7 +83,7 @@ export function PointList({ planned }: { planned: Route }): ReactNode {
         stage={isNext ? 'next' : index < progress.next ? 'passed' : 'ahead'}
         isFirst={index === 0}
         isLast={index === last}
-        onPickLeg={isArranging || index === 0 ? undefined : () => route.flyLeg(index)}
+        onPickLeg={isArranging || index === 0 ? undefined : () => isFlown || route.flyLeg(index)}
       >
         {buttonsOf(index, name)}
       </PointRow>

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { routeName } from '@/services/route/routePoints';
 import { describeLength } from '@/services/route/routeWords';
@@ -64,6 +65,7 @@ export function RouteDraft({
   reading: { words, route, problem },
   onChangeText,
 }: RouteDraftProps): ReactNode {
+  const { savedRoutes } = useServices();
   const { fly } = useRouteActions();
   const unit = useSetting('distanceUnit');
   const faulty = words.filter((word) => word.problem);
@@ -72,6 +74,13 @@ export function RouteDraft({
     .sort((a, b) => Number(!a.isCaution) - Number(!b.isCaution));
   const remarked = faulty.length > 0 ? faulty.slice(0, MOST_REMARKS) : cautionsFirst;
   const toFix = faulty.length > 0 ? `${formatCount(faulty.length, 'word')} to put right` : problem;
+
+  useEffect(() => savedRoutes.keepUnfinished(text), [savedRoutes, text]);
+
+  function flyIt(): void {
+    savedRoutes.keepUnfinished(null);
+    if (route) fly(route);
+  }
 
   return (
     <>
@@ -91,7 +100,7 @@ export function RouteDraft({
             label="Fly"
             spokenLabel="Fly this route"
             disabled={!route}
-            onPress={() => route && fly(route)}
+            onPress={flyIt}
           />
         </View>
         <View style={styles.words}>

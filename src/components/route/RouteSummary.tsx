@@ -55,6 +55,8 @@ export function RouteSummary({
         {text.toUpperCase()}
       </Text>
       <ActionTiles
+        // New tiles for a new route, so that a double tap reverses it once.
+        key={text}
         actions={[
           { label: 'Edit', icon: 'create-outline', onPress: () => openPage('Search', { text }) },
           { label: 'Reverse', icon: 'swap-vertical', onPress: route.reverse },

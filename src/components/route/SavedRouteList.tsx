@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import type { Route } from '@/models/flightRoute';
 import { routeName } from '@/services/route/routePoints';
 import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
 import { RoundButton } from '../common/RoundButton';
 import { Emblem } from '../common/StateView';
 import { Text } from '../common/Text';
@@ -15,7 +16,6 @@ import { Touchable } from '../common/Touchable';
 import { useRouteActions } from './useRouteActions';
 
 interface SavedRouteListProps {
-  /** For one that can no longer be read. */
   onEdit: (text: string) => void;
 }
 
@@ -57,6 +57,23 @@ function SavedRow({ saved, onEdit }: SavedRouteListProps & { saved: Route }): Re
         onPress={() => savedRoutes.forget(saved)}
       />
     </View>
+  );
+}
+
+export function UnfinishedRoute({ onEdit }: SavedRouteListProps): ReactNode {
+  const { route, savedRoutes } = useServices();
+  const { text } = useStore(savedRoutes.unfinished);
+  const flownText = useStore(route.store, (state) => state.route?.text);
+  if (text === null || text === flownText) return null;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="create-outline"
+        title="Unfinished route"
+        detail={text.toUpperCase().slice(0, 120)}
+        onPress={() => onEdit(text)}
+      />
+    </ListGroup>
   );
 }
 

@@ -24,8 +24,8 @@ const cased = (color: string, width: number, dashes?: number[]): SkPaint[] => [
 
 /** Bottom first. */
 export const LEG_PAINTS = {
-  idle: cased(routeInk.idle, 2.5),
-  idleDashed: cased(routeInk.idle, 2.5, DASHES),
+  idle: cased(routeInk.idle, 3),
+  idleDashed: cased(routeInk.idle, 3, DASHES),
   ahead: cased(routeInk.ahead, 4),
   aheadDashed: cased(routeInk.ahead, 4, DASHES),
   active: cased(ink.course, 5),
@@ -53,13 +53,13 @@ export function planeLegs(ground: GroundProjection, points: RoutePoint[]): Plane
   });
 }
 
-/** A leg with no look is left to the course line, and so is the dot at `ringed`. */
+/** A leg with no look is left to the course line. */
 export function routePainter(
   own: Own,
   view: Viewport,
   legs: PlaneLeg[],
   looks: (LegLook | null)[],
-  ringed: number,
+  dots: number[],
 ): Painter {
   const wide = { ...view, width: view.width + 2 * MARGIN_PT, height: view.height + 2 * MARGIN_PT };
   const centre = { x: wide.width / 2, y: wide.height / 2 };
@@ -91,13 +91,8 @@ export function routePainter(
       );
     }
     draw(DOT_PAINTS, (path) => {
-      let last: Point | undefined;
-      for (const { index, at } of near) {
-        // Zoomed out, dots side by side would hide the line.
-        const isCrowded = last && index < legs.length - 1 && pointGap(last, at) < 5 * DOT_RADIUS;
-        if (index !== ringed && !isCrowded) path.addCircle(at.x, at.y, DOT_RADIUS);
-        if (index === ringed || !isCrowded) last = at;
-      }
+      for (const { index, at } of near)
+        if (dots.includes(index)) path.addCircle(at.x, at.y, DOT_RADIUS);
     });
   });
 }

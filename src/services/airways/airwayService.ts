@@ -12,6 +12,9 @@ export interface AirwayService {
   preferredRoutes(origin: string, destination: string): Promise<PreferredRoute[] | null>;
 }
 
+// High routes, and those whose altitude is only for jets (J) and fast turboprops (M).
+const FOR_TURBINES = "type LIKE '%H%' OR (altitude GLOB '[JM]*' AND altitude NOT GLOB '*[PQ]*')";
+
 interface Held {
   boxes?: (Bounds & { id: number })[];
   airways: Map<number, Airway>;
@@ -45,7 +48,7 @@ export function createAirwayService({
         (await hasRows(query, 'preferredRoutes'))
           ? query<PreferredRoute>(
               `SELECT type, text, altitude, aircraft, hours, direction, area FROM preferredRoutes
-               WHERE origin = ? AND destination = ? ORDER BY type LIKE '%H%', position`,
+               WHERE origin = ? AND destination = ? ORDER BY ${FOR_TURBINES}, position`,
               [origin, destination],
             )
           : null,

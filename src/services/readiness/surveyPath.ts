@@ -15,7 +15,7 @@ export interface EndAirport {
 
 /** What only the inside of the packages can tell. */
 export interface Survey {
-  /** Those nearest the two ends of the path. Null when no database can say. */
+  /** Those nearest the two ends of the path, and its stops. Null when no database can say. */
   ends: EndAirport[] | null;
   hasAllHeights: boolean;
 }
@@ -28,12 +28,10 @@ interface Needs {
 
 async function findEnds(
   { airports, plateLibrary }: Needs,
-  path: LatLon[],
+  places: LatLon[],
   editions: InstalledPackage[],
 ): Promise<EndAirport[]> {
-  const nearest = await Promise.all(
-    [path[0], path[path.length - 1]].map((end) => airports.nearest(end, 1)),
-  );
+  const nearest = await Promise.all(places.map((place) => airports.nearest(place, 1)));
   const distinct = new Map(nearest.flat().map((airport) => [airport.ident, airport]));
   return Promise.all(
     [...distinct.values()].map(async (airport) => ({
@@ -52,9 +50,10 @@ export async function surveyPath(
   needs: Needs,
   path: LatLon[],
   editions: InstalledPackage[],
+  stops: LatLon[] = [],
 ): Promise<Survey> {
   const [ends, ground] = await Promise.allSettled([
-    findEnds(needs, path, editions),
+    findEnds(needs, [path[0], ...stops, path[path.length - 1]], editions),
     needs.terrain.profile(path),
   ]);
   return {

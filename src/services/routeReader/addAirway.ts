@@ -12,6 +12,7 @@ import {
   type Expansion,
 } from './choosePoint';
 import { waypointPoint } from './lookUp';
+import type { RouteWord } from './words';
 
 /** An airway further than this from the airport beside it is more likely mistyped. */
 const FURTHEST_JOIN_NM = 60;
@@ -45,10 +46,10 @@ export function addAirway(expansion: Expansion, index: number, namesakes: Airway
 
   const airway = entered ?? reaching(to) ?? namesakes[0];
   const [entry, exit] = [from && accessTo(airway, from), to && accessTo(airway, to)];
-  const offAirway = (point: RoutePoint): string =>
-    `${point.word} is not ${isAirport(point) ? 'near' : 'on'} ${name}`;
-  if (from && !entry) before.problem = offAirway(from);
-  if (to && !exit) after.problem = offAirway(to);
+  const offAirway = (point: RoutePoint, { role }: RouteWord): string =>
+    `${role === 'point' ? 'Not' : `${point.word} is not`} ${isAirport(point) ? 'near' : 'on'} ${name}`;
+  if (from && !entry) before.problem = offAirway(from, before);
+  if (to && !exit) after.problem = offAirway(to, after);
   if (!entry || !exit) return;
 
   const { legs, gap, unusable } = stretchOf(airway, entry, exit);

@@ -25,6 +25,9 @@ export interface SavedRoutes {
   store: Readable<{ routes: Route[] }>;
   /** For the route being flown, which stays as it is until the pilot takes the new reading. */
   outdated: Readable<{ rereading: Rereading | null }>;
+  /** The last one typed and not flown, so that closing Search loses no clearance. */
+  unfinished: Readable<{ text: string | null }>;
+  keepUnfinished(text: string | null): void;
   save(route: Route): void;
   forget(route: Route): void;
   reread(route: Route): Promise<Rereading>;
@@ -53,6 +56,7 @@ export function createSavedRoutes({
 }: Needs): SavedRoutes {
   const store = createStoredStore(keyValues, FORMAT, { routes: [] });
   const outdated = createStore<{ rereading: Rereading | null }>(() => ({ rereading: null }));
+  const unfinished = createStore<{ text: string | null }>(() => ({ text: null }));
   const othersThan = ({ text }: Route): Route[] =>
     store.getState().routes.filter((other) => other.text !== text);
 
@@ -89,7 +93,9 @@ export function createSavedRoutes({
   return {
     store,
     outdated,
+    unfinished,
     reread,
+    keepUnfinished: (text) => unfinished.setState({ text }),
     save(route) {
       const others = othersThan(route);
       if (others.length < MOST_SAVED)

@@ -7,6 +7,7 @@ import { pointsAlong } from '@/utils/pointsAlong';
 import type { AirportService } from '../airports/airportService';
 import type { DatabaseService } from '../database/databaseService';
 import type { OwnshipService } from '../ownship/ownshipService';
+import { airportsAhead } from '../route/airportsAhead';
 import { pathAhead, type WayAhead } from '../route/wayAhead';
 
 export interface PrefetchNeeds {
@@ -28,6 +29,7 @@ const COUNTS = { start: 12, end: 6, between: 2 };
 export async function airportsAlong(
   airports: PrefetchNeeds['airports'],
   route: LatLon[],
+  stops: LatLon[] = [],
 ): Promise<Airport[]> {
   const points = pointsAlong(route, STEP_NM);
   const stride = Math.ceil(points.length / MAX_STEPS);
@@ -38,6 +40,7 @@ export async function airportsAlong(
     if (index === points.length - 1) return near(point, COUNTS.end);
     return index % stride === 0 ? near(point, COUNTS.between) : [];
   });
+  lookups.push(...stops.map((stop) => airports.nearest(stop, 1)));
   // Weather and TFRs need no database, and the screens that do say when it is missing.
   const results = await Promise.allSettled(lookups);
   return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
@@ -53,14 +56,17 @@ export function followFlight(
 
   async function replan(always: boolean): Promise<void> {
     const { position, lastKnown } = ownship.store.getState();
-    const route = pathAhead(wayAhead.getState(), position ?? lastKnown?.position ?? null);
+    const way = wayAhead.getState();
+    const here = position ?? lastKnown?.position;
+    // The airplane may be far from where its route starts.
+    const route = [...(here ? [here] : []), ...pathAhead(way, null)];
     const isSame =
       route.length === planned.length &&
       route.every((end, index) => distanceNm(end, planned[index]) < REPLAN_NM);
     if (route.length === 0 || (isSame && !always)) return;
 
     planned = route;
-    const found = await airportsAlong(airports, route);
+    const found = await airportsAlong(airports, route, airportsAhead(way));
     if (planned !== route) return;
     letGo?.();
     letGo = want(route, found);

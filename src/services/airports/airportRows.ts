@@ -7,6 +7,7 @@ import type {
   WaypointListing,
 } from '@/models/airports';
 import type { SqlValue } from '@/models/ports';
+import { groupBy } from '@/utils/groupBy';
 import type { Query } from '../database/databaseService';
 import { withCheckedPattern } from './patternAltitude';
 import { withRemarkedFrequency } from './radioRemarks';
@@ -14,7 +15,7 @@ import { withRemarkedFrequency } from './radioRemarks';
 type Flags = 'isPublic' | 'isOpen' | 'isMilitary';
 type ListingRow = Omit<AirportListing, Flags | 'fuel'> &
   Record<Flags, number> & { fuel: string | null };
-type RunwayRow = Omit<Runway, 'airportIdent' | 'lighted' | 'ends'> & { lighted: number | null };
+type RunwayRow = Omit<Runway, 'lighted' | 'ends'> & { lighted: number | null };
 type EndRow = Omit<RunwayEnd, 'surveyed' | 'rightTraffic'> &
   Record<'runway' | 'lat' | 'lon' | 'rightTraffic', number | null>;
 
@@ -59,22 +60,9 @@ export async function selectWaypoints(
   return rows.map((row) => Object.assign(row, { isPublic: true }));
 }
 
-async function selectRunways(query: Query, id: number, airportIdent: string): Promise<Runway[]> {
-  const [runways, ends] = await Promise.all([
-    query<RunwayRow>(
-      `SELECT ids, lengthFt, widthFt, surface, condition, lighted, lights
-       FROM runways WHERE airportId = ? ORDER BY position`,
-      [id],
-    ),
-    query<EndRow>(
-      `SELECT runway, id, lat, lon, rightTraffic, displacedThresholdFt, aids
-       FROM runwayEnds WHERE airportId = ? ORDER BY runway, position`,
-      [id],
-    ),
-  ]);
-  return runways.map((runway, position) => ({
+function runwaysOf(rows: RunwayRow[], ends: EndRow[]): Runway[] {
+  return rows.map((runway, position) => ({
     ...runway,
-    airportIdent,
     lighted: flagOrUnknown(runway.lighted),
     ends: ends
       .filter((end) => end.runway === position)
@@ -88,24 +76,67 @@ async function selectRunways(query: Query, id: number, airportIdent: string): Pr
   }));
 }
 
+/** Four queries however many the fields, since on a phone each is a trip to another thread. */
+export async function withDetails(
+  query: Query,
+  fields: AirportListing[],
+): Promise<AirportDetails[]> {
+  if (fields.length === 0) return [];
+  const idents = fields.map(({ ident }) => ident);
+  async function rowsOf<Row>(
+    table: string,
+    columns: string,
+    order: string,
+  ): Promise<(ident: string) => Row[]> {
+    const rows = await query<Row & { airportIdent: string }>(
+      `SELECT airportIdent, ${columns} FROM (
+         SELECT id AS airportId, ident AS airportIdent FROM airports
+         WHERE ident IN (${idents.map(() => '?').join()})
+       ) JOIN ${table} USING (airportId) ORDER BY ${order}`,
+      idents,
+    );
+    const byIdent = groupBy(rows, ({ airportIdent }) => airportIdent);
+    return (ident) => byIdent.get(ident) ?? [];
+  }
+
+  const [entries, runways, ends, frequencies] = await Promise.all([
+    rowsOf<{ directoryText: string; notes: string }>(
+      'directory',
+      'directoryText, notes',
+      'airportIdent',
+    ),
+    rowsOf<RunwayRow>(
+      'runways',
+      'ids, lengthFt, widthFt, surface, condition, lighted, lights',
+      'position',
+    ),
+    rowsOf<EndRow>(
+      'runwayEnds',
+      'runway, id, lat, lon, rightTraffic, displacedThresholdFt, aids',
+      'runway, position',
+    ),
+    rowsOf<Frequency>('frequencies', 'type, description, mhz', 'position'),
+  ]);
+  return fields.flatMap((field) =>
+    entries(field.ident).map(({ directoryText, notes }) => {
+      const details = {
+        ...field,
+        directoryText,
+        notes: JSON.parse(notes),
+        runways: runwaysOf(runways(field.ident), ends(field.ident)),
+        frequencies: frequencies(field.ident),
+      };
+      return withRemarkedFrequency(withCheckedPattern(details));
+    }),
+  );
+}
+
 export async function selectDetails(query: Query, code: string): Promise<AirportDetails | null> {
-  const [entry] = await query<{ id: number; ident: string; directoryText: string; notes: string }>(
-    `SELECT id, ident, directoryText, notes FROM airports JOIN directory ON airportId = id
-     WHERE ident = ? OR icaoId = ? OR weatherStationId = ?
+  const found = await selectAirports(
+    query,
+    `ident = ? OR icaoId = ? OR airports.weatherStationId = ?
      ORDER BY ident = ? DESC, icaoId IS ? DESC LIMIT 1`,
     [code, code, code, code, code],
   );
-  if (!entry) return null;
-  const { id, ident, directoryText, notes } = entry;
-  const [[airport], runways, frequencies] = await Promise.all([
-    selectAirports(query, 'id = ?', [id]),
-    selectRunways(query, id, ident),
-    query<Frequency>(
-      `SELECT ? AS airportIdent, type, description, mhz
-       FROM frequencies WHERE airportId = ? ORDER BY position`,
-      [ident, id],
-    ),
-  ]);
-  const details = { ...airport, directoryText, notes: JSON.parse(notes), runways, frequencies };
-  return withRemarkedFrequency(withCheckedPattern(details));
+  return (await withDetails(query, found))[0] ?? null;
 }

@@ -4,7 +4,7 @@ import { boundsAround } from '@/utils/bounds';
 import { distanceNm } from '@/utils/geodesy';
 import { withinBands, type SqlCondition } from '@/utils/spatialIndex';
 import type { DatabaseService } from '../database/databaseService';
-import { selectAirports, selectDetails, selectWaypoints } from './airportRows';
+import { selectAirports, selectDetails, selectWaypoints, withDetails } from './airportRows';
 import { nearestFirst, selectNearest } from './nearestQuery';
 
 export interface AirportFilter {
@@ -22,6 +22,7 @@ export interface AirportFilter {
 export interface AirportService {
   /** By FAA, ICAO or weather station id. */
   details(id: string): Promise<AirportDetails | null>;
+  detailsOf(fields: AirportListing[]): Promise<AirportDetails[]>;
   /** Open landplane fields, nearest first. */
   nearest(place: LatLon, count: number, only?: AirportFilter): Promise<AirportListing[]>;
   /** Open public landplane fields, longest runway first. */
@@ -67,6 +68,8 @@ const within = <Place extends LatLon>(from: LatLon, radiusNm: number, places: Pl
 export function createAirportService({ database }: { database: DatabaseService }): AirportService {
   return {
     details: (id) => database.read((query) => selectDetails(query, id.trim().toUpperCase())),
+
+    detailsOf: (fields) => database.read((query) => withDetails(query, fields)),
 
     nearest: (place, count, only = {}) =>
       database.read((query) => selectNearest(query, place, count, conditionOf(only))),

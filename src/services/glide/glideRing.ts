@@ -1,10 +1,16 @@
 import { METRES_PER_FOOT } from '@/constants/units';
-import type { LatLon, Point } from '@/models/geo';
+import type { LatLon, Point, TrueDeg } from '@/models/geo';
 import { trueDeg } from '@/utils/angles';
 import { destination } from '@/utils/geodesy';
 import { highestMetres, isWhollyKnown } from '@/utils/heightPixel';
 import { mercator } from '@/utils/mercator';
-import { descentAlong, GLIDE_CLEARANCE_FT, LOWEST_GROUND_FT, type Glider } from './descent';
+import {
+  descentAlong,
+  GLIDE_CLEARANCE_FT,
+  LOWEST_GROUND_FT,
+  type Descent,
+  type Glider,
+} from './descent';
 import { gridSpanning, type ReadHeights } from './groundGrid';
 
 const SPOKES = 72;
@@ -25,6 +31,14 @@ export interface GlideRing {
   isCutShort: boolean;
 }
 
+interface Spoke extends Pick<Descent, 'rangeNm'> {
+  course: TrueDeg;
+  reachNm: number;
+  endsAtUnknown: boolean;
+}
+
+const farthestNm = (spokes: Spoke[]): number => Math.max(...spokes.map(({ reachNm }) => reachNm));
+
 /** The middles of the pixels between two distances from a point, which are in pixels too. */
 function pixelsBetween(centre: Point, inner: number, outer: number, side: number): Point[] {
   const [centreX, centreY] = [centre.x * side, centre.y * side];
@@ -39,51 +53,54 @@ function pixelsBetween(centre: Point, inner: number, outer: number, side: number
   return points;
 }
 
-/**
- * Every pixel within reach shortens the spokes on both sides of it, so that no summit can hide
- * between two spokes.
- */
-export async function glideRing(glider: Glider, readHeights: ReadHeights): Promise<GlideRing> {
-  const courses = Array.from({ length: SPOKES }, (_, spoke) => (360 * spoke) / SPOKES);
-  const descents = courses.map((course) => descentAlong(glider, course));
-  const reachNm = descents.map(({ rangeNm }) => rangeNm(LOWEST_GROUND_FT + GLIDE_CLEARANCE_FT));
-  const endsAtUnknown = courses.map(() => false);
-  const farthestNm = Math.max(...reachNm);
-  const { x, y } = mercator.toPlane(glider);
+/** Each pixel shortens the spokes on both sides of it, so that no summit can hide between two. */
+async function shortenInBand(
+  spokes: Spoke[],
+  from: LatLon,
+  [innerNm, outerNm]: number[],
+  readHeights: ReadHeights,
+): Promise<void> {
+  const { x, y } = mercator.toPlane(from);
+  const { zoom, side, pixelNm } = gridSpanning(from, outerNm, GRID);
+  const pixelReach = Math.SQRT1_2 + POST_REACH_NM / pixelNm;
+  const outer = Math.min(outerNm, farthestNm(spokes)) / pixelNm + pixelReach;
+  const points = pixelsBetween({ x, y }, innerNm / pixelNm - pixelReach, outer, side);
+  const pixels = await readHeights(points, zoom);
 
-  for (const shares of BANDS) {
-    const [innerNm, outerNm] = shares.map((share) => share * farthestNm);
-    const { zoom, side, pixelNm } = gridSpanning(glider, outerNm, GRID);
-    const pixelReach = Math.SQRT1_2 + POST_REACH_NM / pixelNm;
-    const outer = Math.min(outerNm, Math.max(...reachNm)) / pixelNm + pixelReach;
-    const points = pixelsBetween({ x, y }, innerNm / pixelNm - pixelReach, outer, side);
-    const pixels = await readHeights(points, zoom);
+  for (let index = 0; index < points.length; index++) {
+    const east = (points[index].x - x) * side;
+    const north = (y - points[index].y) * side;
+    const away = Math.sqrt(east * east + north * north);
+    const nearNm = Math.max(innerNm, (away - pixelReach) * pixelNm);
+    const farNm = (away + pixelReach) * pixelNm;
+    const middle = Math.atan2(east, north) * SPOKES_PER_RADIAN + 2 * SPOKES;
+    const spread = (away > pixelReach ? Math.asin(pixelReach / away) : Math.PI) * SPOKES_PER_RADIAN;
+    const metres = isWhollyKnown(pixels[index]) ? highestMetres(pixels[index]) : null;
+    const leastFt = metres === null ? Infinity : metres / METRES_PER_FOOT + GLIDE_CLEARANCE_FT;
 
-    for (let index = 0; index < points.length; index++) {
-      const east = (points[index].x - x) * side;
-      const north = (y - points[index].y) * side;
-      const away = Math.sqrt(east * east + north * north);
-      const nearNm = Math.max(innerNm, (away - pixelReach) * pixelNm);
-      const farNm = (away + pixelReach) * pixelNm;
-      const middle = Math.atan2(east, north) * SPOKES_PER_RADIAN + 2 * SPOKES;
-      const spread =
-        (away > pixelReach ? Math.asin(pixelReach / away) : Math.PI) * SPOKES_PER_RADIAN;
-      const metres = isWhollyKnown(pixels[index]) ? highestMetres(pixels[index]) : null;
-      const leastFt = metres === null ? Infinity : metres / METRES_PER_FOOT + GLIDE_CLEARANCE_FT;
-
-      for (let turn = Math.floor(middle - spread); turn < middle + spread + 1; turn++) {
-        const spoke = turn % SPOKES;
-        if (nearNm >= reachNm[spoke]) continue;
-        const tooLowFromNm = descents[spoke].rangeNm(leastFt);
-        if (tooLowFromNm >= farNm || tooLowFromNm >= reachNm[spoke]) continue;
-        reachNm[spoke] = Math.max(nearNm, tooLowFromNm);
-        endsAtUnknown[spoke] = metres === null;
-      }
+    for (let turn = Math.floor(middle - spread); turn < middle + spread + 1; turn++) {
+      const spoke = spokes[turn % SPOKES];
+      if (nearNm >= spoke.reachNm) continue;
+      const tooLowFromNm = spoke.rangeNm(leastFt);
+      if (tooLowFromNm >= farNm || tooLowFromNm >= spoke.reachNm) continue;
+      spoke.reachNm = Math.max(nearNm, tooLowFromNm);
+      spoke.endsAtUnknown = metres === null;
     }
   }
-  const outline = reachNm.map((nm, spoke) => destination(glider, trueDeg(courses[spoke]), nm));
+}
+
+export async function glideRing(glider: Glider, readHeights: ReadHeights): Promise<GlideRing> {
+  const spokes = Array.from({ length: SPOKES }, (_, index): Spoke => {
+    const course = trueDeg((360 * index) / SPOKES);
+    const { rangeNm } = descentAlong(glider, course);
+    const reachNm = rangeNm(LOWEST_GROUND_FT + GLIDE_CLEARANCE_FT);
+    return { course, rangeNm, reachNm, endsAtUnknown: false };
+  });
+  const bands = BANDS.map((shares) => shares.map((share) => share * farthestNm(spokes)));
+  for (const band of bands) await shortenInBand(spokes, glider, band, readHeights);
+  const outline = spokes.map(({ course, reachNm }) => destination(glider, course, reachNm));
   return {
-    outline: reachNm.some((nm) => nm > 0) ? outline : [],
-    isCutShort: endsAtUnknown.includes(true),
+    outline: farthestNm(spokes) > 0 ? outline : [],
+    isCutShort: spokes.some(({ endsAtUnknown }) => endsAtUnknown),
   };
 }

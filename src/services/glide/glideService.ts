@@ -79,15 +79,19 @@ export function createGlideService(needs: Needs): GlideService {
     ringStore,
     reachOf: (glider, field) => fieldReach(glider, field, terrain.heights),
     wantRing() {
-      let isWanted = true;
+      let asked = 0;
+      let answered = 0;
       async function draw({ glider }: GlideState): Promise<void> {
+        const turn = ++asked;
         const ring = glider && (await glideRing(glider, terrain.heights));
-        if (isWanted && glider === store.getState().glider) ringStore.setState({ ring });
+        if (turn < answered) return;
+        answered = turn;
+        ringStore.setState({ ring });
       }
       const stop = store.subscribe((state) => void draw(state));
       void draw(store.getState());
       return () => {
-        isWanted = false;
+        answered = Infinity;
         stop();
         ringStore.setState({ ring: null });
       };

@@ -28,7 +28,7 @@ export interface LandingWatch {
 }
 
 interface Needs extends Pick<Ports, 'clock'> {
-  airports: Pick<AirportService, 'details'>;
+  airports: Pick<AirportService, 'detailsOf'>;
   glide: Pick<GlideService, 'store' | 'reachOf'>;
   weather: Pick<WeatherService, 'notamStore' | 'fetchers'>;
 }
@@ -47,12 +47,13 @@ export function createLandingWatch(
   }));
   let fields = new Map<string, [AirportListing, Promise<AirportDetails | null>]>();
   let wishes: Cancel[] = [];
-  let turn = 0;
+  let asked = 0;
+  let answered = 0;
 
   async function judge(): Promise<void> {
-    const mine = ++turn;
+    const turn = ++asked;
     const listed = [...fields.values()];
-    if (!nearest.getState().airports) return store.setState(store.getInitialState());
+    const isLoading = nearest.getState().airports === null;
     const { glider, status } = glide.store.getState();
     const now = clock.now();
     const isNight = listed.length > 0 && isSunDown(listed[0][0], now);
@@ -69,24 +70,30 @@ export function createLandingWatch(
         return before && shallow(before, option) ? before : option;
       }),
     );
-    if (mine !== turn) return;
+    if (turn < answered) return;
+    answered = turn;
     const judged = all.filter(({ runwayFt }) => (runwayFt ?? 0) >= minRunwayFt);
     const best =
       glider && bestField(judged, glider.layers[glider.layers.length - 1].trueAirspeedKt);
     store.setState({
       options: new Map(judged.map((option) => [option.airport.ident, option])),
       choice: best ?? judged.find(({ state }) => state !== 'closed') ?? null,
-      status,
+      status: isLoading ? 'loading' : status,
     });
   }
 
   function follow(): void {
     const listed = nearest.getState().airports ?? [];
+    // A field whose details cannot be read is still listed, and its row says what is unknown.
+    const read = airports
+      .detailsOf(listed.filter(({ ident }) => !fields.has(ident)))
+      .catch(() => []);
+    const detailsOf = async ({ ident }: AirportListing): Promise<AirportDetails | null> =>
+      (await read).find((details) => details.ident === ident) ?? null;
     fields = new Map(
       listed.map((airport) => [
         airport.ident,
-        // A field whose details cannot be read is still listed, and its row says what is unknown.
-        fields.get(airport.ident) ?? [airport, airports.details(airport.ident).catch(() => null)],
+        fields.get(airport.ident) ?? [airport, detailsOf(airport)],
       ]),
     );
     const { notams } = weather.fetchers;

@@ -33,7 +33,7 @@ const PAST_END_FT = 120;
 const MOST_SLANT = 2.4;
 
 /** Where the hold line usually is, from the centreline. */
-const holdLineFt = (widthFt: number): number => (widthFt >= 150 ? 250 : widthFt >= 100 ? 200 : 125);
+const holdLineFt = (widthFt: number): number => (widthFt >= 150 ? 250 : widthFt >= 75 ? 200 : 125);
 
 export function surveyedRunways(field: AirportDetails): SurveyedRunway[] {
   if (field.type !== 'airport') return [];

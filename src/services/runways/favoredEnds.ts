@@ -2,6 +2,7 @@ import type { AirportDetails } from '@/models/airports';
 import type { WeatherReport } from '@/models/weather';
 import { variationDeg } from '@/utils/magnetic';
 import { isReportStale } from '@/utils/weather/age';
+import type { Wind } from '@/utils/weather/conditions';
 import { decodeMetar } from '@/utils/weather/metar';
 import { runwayWinds, type RunwayWind } from '@/utils/weather/runwayWinds';
 import { openRunways, type ClosedRunway } from './closures';
@@ -10,6 +11,19 @@ import { plainEndId } from './readClosure';
 const LEAST_HEADWIND_KT = 3;
 // Parallel runways are surveyed a little apart.
 const SAME_KT = 0.3;
+
+/** A wind's parts on each end that is not surely closed, the longest runway's first. */
+export function openEndWinds(
+  field: AirportDetails,
+  closed: ClosedRunway[],
+  wind: Wind & { fromDeg: number },
+  now: number,
+): RunwayWind[] {
+  const closedEndIds = closed.flatMap((closure) => closure.closedEndIds);
+  return runwayWinds(openRunways(field, closed), wind, variationDeg(field, now)).filter(
+    ({ endId }) => !closedEndIds.includes(plainEndId(endId)),
+  );
+}
 
 /** The open ends with the most headwind. None in a calm, variable or square wind, or from an old report. */
 export function favoredEnds(
@@ -20,11 +34,7 @@ export function favoredEnds(
 ): RunwayWind[] {
   const wind = metar && !isReportStale(metar, now) ? decodeMetar(metar.raw).wind : null;
   if (!wind || wind.fromDeg === null) return [];
-  const closedEndIds = closed.flatMap((closure) => closure.closedEndIds);
-  const blowing = { ...wind, fromDeg: wind.fromDeg };
-  const winds = runwayWinds(openRunways(field, closed), blowing, variationDeg(field, now)).filter(
-    ({ endId }) => !closedEndIds.includes(plainEndId(endId)),
-  );
+  const winds = openEndWinds(field, closed, { ...wind, fromDeg: wind.fromDeg }, now);
   const mostKt = Math.max(...winds.map(({ headKt }) => headKt));
   return mostKt < LEAST_HEADWIND_KT ? [] : winds.filter(({ headKt }) => headKt > mostKt - SAME_KT);
 }

@@ -15,9 +15,7 @@ export interface TafPeriod extends Span {
   isTemporary: boolean;
   category: FlightCategory | null;
   text: string;
-}
-
-interface Prevailing extends TafPeriod {
+  /** Of a temporary group, only what it changes. */
   conditions: Conditions;
 }
 
@@ -50,9 +48,9 @@ export function decodeTaf({ raw, valid }: WeatherReport): TafPeriod[] {
   const timeOf = (digits: string | undefined, otherwise: number): number =>
     Math.min(Math.max((digits && resolveDayTime(digits, start)) || otherwise, start), end);
 
-  const prevailing: Prevailing[] = [];
+  const prevailing: TafPeriod[] = [];
   const texts = bodyWords(raw).join(' ').split(GROUP_START);
-  const periods = texts.map((text): Prevailing => {
+  const periods = texts.map((text): TafPeriod => {
     const own = readConditions(text.replace(NOTES, '').split(' '));
     const [, opens, closes] = /^FM(\d{6})/.exec(text) ?? WINDOW.exec(text) ?? [];
     const before = prevailing[prevailing.length - 1];
@@ -74,11 +72,11 @@ export function decodeTaf({ raw, valid }: WeatherReport): TafPeriod[] {
   // What follows the cut is unknown, and so is how long the last group lasts.
   if (isCutOff(raw)) prevailing[prevailing.length - 1].category = null;
 
-  return periods.map(({ conditions, ...period }) => {
+  return periods.map((period) => {
     if (!period.isTemporary) return period;
     const beneath = prevailing.filter(({ from, to }) => from < period.to && to > period.from);
     const categories = beneath.map(
-      (under) => under.category && flightCategory(inherit(conditions, under.conditions)),
+      (under) => under.category && flightCategory(inherit(period.conditions, under.conditions)),
     );
     return { ...period, category: worstOf(categories) };
   });

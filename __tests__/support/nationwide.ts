@@ -10,6 +10,7 @@ export const nationwideDatabase = () =>
     ...['--dof', realData('feeds/dof/DOF_220807/DOF.agl-500-and-up.DAT.gz')],
     ...['--ourairports', realData('feeds/ourairports')],
     ...['--airspace', realData('airspace')],
+    ...['--cifp', realData('procedures/cifp/FAACIFP18-2611.gz')],
   ]);
 
 /** Puts that database in an empty folder, to which more packages can then be added. */

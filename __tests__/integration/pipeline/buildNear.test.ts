@@ -73,6 +73,7 @@ describeOnRealData('build --near KSUS, from a mirror of real files', () => {
       'OurAirports',
       'Airspace',
       'Stadiums',
+      'Coded approaches',
       'Sectional Kansas City',
       'TAC St. Louis',
       'IFR Low L-16',

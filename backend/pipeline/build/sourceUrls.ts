@@ -29,6 +29,9 @@ export function chartZipUrl({ kind, zip }: CatalogSheet, edition: Edition): stri
 export const nasrUrl = (edition: Edition): string =>
   `https://nfdc.faa.gov/webContent/28DaySub/extra/${firstDay(edition, 'dd_MMM_yyyy')}_CSV.zip`;
 
+export const cifpUrl = (edition: Edition): string =>
+  `${AERONAV}/Upload_313-d/cifp/CIFP_${firstDay(edition, 'yyMMdd')}.zip`;
+
 export const metafileUrl = ({ cycle }: Edition): string =>
   `${AERONAV}/d-tpp/${cycle}/xml_data/d-tpp_Metafile.xml`;
 

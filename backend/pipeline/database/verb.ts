@@ -6,7 +6,9 @@ import { PARTS } from './parts/parts';
 export const databaseVerb: Verb = (program) => {
   const command = program
     .command('database')
-    .description('Builds the aviation database: airports, navaids, fixes, obstacles and airspace')
+    .description(
+      'Builds the aviation database: airports, navaids, fixes, obstacles, airspace and procedures',
+    )
     .requiredOption('--nasr <zip or folder>', "the FAA's NASR tables as CSV, plain or gzipped");
   // Two parts may read one source.
   const options = new Map(

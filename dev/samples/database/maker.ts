@@ -6,6 +6,7 @@ import { SAMPLE_OBSTACLES } from '../obstacles/sampleObstacles';
 import type { SampleMaker } from '../sampleMaker';
 import { sampleAirspaceTables } from './airspace';
 import { sampleRouteTables } from './airways';
+import { sampleApproachRows } from './approaches';
 import { readSquawkAirports, squawkTables } from './squawkTables';
 import { SAMPLE_STADIUMS } from './stadiums';
 import { DISTANT_NAVAIDS, SAMPLE_WAYPOINTS } from './waypoints';
@@ -25,6 +26,7 @@ export async function publishSampleDatabase(
     tables: {
       obstacles: SAMPLE_OBSTACLES,
       stadiums: SAMPLE_STADIUMS,
+      approaches: sampleApproachRows(airports, essentials.edition.cycle, now),
       ...airspace,
       ...sampleRouteTables(),
     },

@@ -3,7 +3,7 @@ import type { Box } from '@/models/camera';
 import type { LatLon } from '@/models/geo';
 import type { Placement } from '@/models/plates';
 import { between } from '../land/course';
-import type { Approach } from './approaches';
+import { MISSED, type Approach } from './approaches';
 import { BOTTOM, FRAME, RIGHT } from './page';
 import { drawPavement, fieldMap } from './pavement';
 import {
@@ -30,8 +30,6 @@ import { drawPlanView, PLAN_TOP, PROFILE, SKETCH } from './planView';
 import { arrow, arrowhead, COURSE_PT, mark, MISSED_DASHES, star } from './symbols';
 
 export const AMENDMENT = '3A';
-
-const MISSED_FT = 5000;
 
 const channelOf = (mhz: number): number => 17 + Math.round(10 * (mhz - 108));
 
@@ -100,7 +98,7 @@ function drawBriefing(pen: Pen, approach: Approach): void {
   const track = isIls ? `on heading ${inbound}, then direct` : `on track ${inbound}, then direct`;
   paragraph(
     pen,
-    `MISSED APPROACH: Climb to 2000 ${track} ${missedTo} and hold, continue climb-in-hold to ${MISSED_FT}.`,
+    `MISSED APPROACH: Climb to ${MISSED.turnFt} ${track} ${missedTo} and hold, continue climb-in-hold to ${MISSED.holdFt}.`,
     at(237, 69),
     127,
   );
@@ -114,8 +112,8 @@ function drawBriefing(pen: Pen, approach: Approach): void {
 function drawProfile(pen: Pen, { fixes, inbound, outbound, missedTo, isIls }: Approach): void {
   outline(pen, cornersOf(PROFILE), 0.8);
   cells(pen, { x: RIGHT - 84, y: PROFILE.y, height: 30 }, [
-    [24, '2000\n\n'],
-    [28, `${MISSED_FT}\n\n`],
+    [24, `${MISSED.turnFt}\n\n`],
+    [28, `${MISSED.holdFt}\n\n`],
     [32, `${missedTo}\n\n`],
   ]);
   arrow(pen, [at(297, 408), at(297, 394)], COURSE_PT);

@@ -28,6 +28,11 @@ const DESIGNS: Record<string, Design[]> = {
   TIW: [['17', 'ILS', 'OLALA', 'HARBR', 'WOODI', 'CARRO']],
 };
 
+/** How much higher than the intermediate fix a feeder route is flown. */
+export const FEEDER_ABOVE_FT = 800;
+/** Every missed approach climbs ahead, then turns to a hold with this magnetic outbound course. */
+export const MISSED = { turnFt: 2000, holdFt: 5000, outboundDeg: 104 };
+
 export interface Fix extends LatLon {
   name: string;
   nm: number;

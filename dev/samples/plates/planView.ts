@@ -7,7 +7,7 @@ import { apart } from '../../../backend/pipeline/georef/leastSquares';
 import { between, rounded } from '../land/course';
 import { LAKES } from '../land/waters';
 import { SAMPLE_OBSTACLES } from '../obstacles/sampleObstacles';
-import type { Approach } from './approaches';
+import { FEEDER_ABOVE_FT, MISSED, type Approach } from './approaches';
 import { waypointNamed } from './field';
 import { BOTTOM, FRAME, mapTransform, RIGHT } from './page';
 import {
@@ -80,7 +80,7 @@ function drawMissedInset(pen: Pen, { missedTo, isIls }: Approach): void {
   panel(pen, INSET);
   const fix = shifted(middleOf(INSET), -13, 8);
   text(pen, 'MISSED APCH FIX', at(middleOf(INSET).x, INSET.y + 6));
-  hold(pen, fix, Math.PI + 0.5, '104°', MISSED_DASHES);
+  hold(pen, fix, Math.PI + 0.5, `${MISSED.outboundDeg}°`, MISSED_DASHES);
   if (isIls) outline(pen, ring(fix, 3.6, 3), 0.6);
   else waypoint(pen, fix);
   text(pen, missedTo, shifted(fix, -7, 13));
@@ -102,7 +102,7 @@ function drawFeeder(
   const from = on(length);
   const zigzag = length === 56 ? [on(48), on(47, 3), on(45, -3), on(44)] : [];
   arrow(pen, [on(length - 6), ...zigzag, on(7)], 0.9);
-  const leg = `${fix.altitudeFt + 800} ${field.magnetic(initialBearing(start, fix))}\n(${distanceNm(start, fix).toFixed(1)})`;
+  const leg = `${fix.altitudeFt + FEEDER_ABOVE_FT} ${field.magnetic(initialBearing(start, fix))}\n(${distanceNm(start, fix).toFixed(1)})`;
   textAlong(pen, leg, on(length / 2 - 2), angle, { size: 6.5 });
   if (start.name && start.frequency) {
     const box = shifted(from, from.x > to.x ? 42 : -42, 0);

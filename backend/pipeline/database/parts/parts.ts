@@ -1,4 +1,5 @@
 import { airspacePart } from './airspace';
+import { approachesPart } from './approaches';
 import { obstaclesPart } from './obstacles';
 import { ourAirportsPart } from './ourAirports';
 import type { DatabasePart } from './part';
@@ -13,4 +14,5 @@ export const PARTS: DatabasePart[] = [
   airwaysPart,
   terminalRoutesPart,
   preferredRoutesPart,
+  approachesPart,
 ];

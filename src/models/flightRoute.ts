@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { activePointSchema } from './activePoint';
+import { FIX_ROLES } from './approaches';
 import { latLonSchema, type LatLon } from './geo';
 
 export const MAX_ROUTE_POINTS = 300;
@@ -23,12 +24,20 @@ export const routePointSchema = activePointSchema.extend({
   endsAtAltitudeFt: z.number().optional(),
   /** Only the pilot advances past it, as at a missed approach point. */
   waits: z.boolean().optional(),
+  role: z.enum(FIX_ROLES).optional(),
+  /** An approach's leg that is more than a line. A direct one starts wherever the turn to it ends. */
+  path: z.enum(['arc', 'hold', 'procedureTurn', 'direct', 'vectors']).optional(),
+  /** The turn to the next leg may not begin before it. */
+  isFlyOver: z.boolean().optional(),
+  /** It is no fix, but where a climb, a heading or a turn is thought to end. */
+  isEstimate: z.boolean().optional(),
 });
 export type RoutePoint = z.infer<typeof routePointSchema>;
 
 const loadedApproachSchema = z.object({
   name: z.string(),
   plateId: z.string(),
+  cycle: z.string(),
   airport: routePointSchema,
 });
 export type LoadedApproach = z.infer<typeof loadedApproachSchema>;

@@ -9,6 +9,7 @@ import { createAirwayService } from './airways/airwayService';
 import { createAlertRules } from './alerts/alertRules';
 import { createAlertService } from './alerts/alertService';
 import { createAlertVoice } from './alerts/voice';
+import { createApproachService } from './approaches/approachService';
 import { createAutopilotService } from './autopilot/autopilotService';
 import { createChartService } from './charts/chartService';
 import { createDatabaseService } from './database/databaseService';
@@ -36,6 +37,7 @@ import { guardKeyValues } from './saving/guardedKeyValues';
 import { createSearchService } from './search/searchService';
 import { createSettingsService } from './settings/settingsService';
 import { createTerrainService } from './terrain/terrainService';
+import { createTimerService } from './timer/timerService';
 import { createToastService } from './toasts/toastService';
 import { createTrafficService } from './traffic/trafficService';
 import { createWeatherService } from './weather/weatherService';
@@ -88,6 +90,8 @@ export function createServices(ports: Ports) {
     .add('obstacles', createObstacleService)
     .add('plateLibrary', createPlateLibrary)
     .add('plates', createPlateService)
+    .add('approaches', createApproachService)
+    .add('timer', createTimerService)
     .add('weather', createWeatherService)
     .add('navLog', createNavLogService)
     .add('glide', createGlideService)

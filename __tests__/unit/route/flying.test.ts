@@ -168,7 +168,7 @@ describe('an approach', () => {
     pointAt('IAF', 30, 45),
     { ...pointAt('MAP', 30, 59), shape: [place(at(33, 50)), place(at(30, 53))], waits: true },
     { ...pointAt('CLIMB', 30, 62), endsAtAltitudeFt: 4000 },
-    pointAt('HOLD', 40, 70),
+    { ...pointAt('HOLD', 40, 70), path: 'direct' },
   ];
 
   test('is flown bend by bend, waits at the missed approach point, and climbs before it turns', () => {

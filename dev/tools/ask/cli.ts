@@ -9,11 +9,12 @@ import { manualClock } from '../../node/standIns';
 import { exitWhenOutputCloses } from '../output';
 import { airport } from './airport';
 import { airspace } from './airspace';
+import { approach } from './approach';
 import { route } from './route';
 import { search } from './search';
 import { readPlace, type AskVerb } from './verb';
 
-const VERBS: AskVerb[] = [search, airport, airspace, route];
+const VERBS: AskVerb[] = [search, airport, airspace, route, approach];
 
 type Options = Partial<Record<'packages' | 'api' | 'at', string>>;
 

@@ -10,7 +10,7 @@ import {
 import type { SqlValue } from '@/models/ports';
 import type { Query } from '../database/databaseService';
 
-type RouteTable = 'airways' | 'terminalRoutes' | 'preferredRoutes';
+type RouteTable = 'airways' | 'terminalRoutes' | 'preferredRoutes' | 'approaches';
 
 /** False for a database that was built without it, as those of release 1.0 were. */
 export async function hasRows(query: Query, table: RouteTable): Promise<boolean> {

@@ -11,7 +11,7 @@ import type { ActivePointService } from '../activePoint/activePointService';
 import type { MotionService } from '../motion/motionService';
 import type { OwnshipService } from '../ownship/ownshipService';
 import { directTo, progressAt, progressSchema, type Progress } from './progress';
-import { isApproachPoint, pieceOf, toActivePoint } from './routePoints';
+import { isApproachPoint, pieceOf, toActivePoint, withWaiting } from './routePoints';
 import { createSequencer, firstProgress } from './sequencing';
 
 const stateSchema = z
@@ -30,7 +30,7 @@ const FORMAT = { key: 'route', version: 1, schema: stateSchema };
 const AT_FIELD_NM = 2;
 
 export interface FollowerNeeds extends Pick<Ports, 'keyValues'> {
-  activePoint: Pick<ActivePointService, 'store' | 'followLeg' | 'restore'>;
+  activePoint: Pick<ActivePointService, 'store' | 'followLeg' | 'restore' | 'restartCourse'>;
   motion: MotionService;
   ownship: Pick<OwnshipService, 'store'>;
 }
@@ -74,7 +74,7 @@ export function createFollower({
   const startOf = ({ points }: Route): Progress =>
     firstProgress(points, ownship.store.getState().position, isAirborne());
   const choose = (route: Route, progress = startOf(route)): void =>
-    follow(route, progress, ++lastChoice);
+    follow(withWaiting(route, true), progress, ++lastChoice);
   const carryOn = (route: Route, progress: Progress): void =>
     follow(route, progress, activePoint.store.getState().leg?.choice ?? ++lastChoice);
 
@@ -95,6 +95,9 @@ export function createFollower({
     if (!route || !isFollowed || !fix || fix === before.fix) return;
     const after = progressAfter(route, progress, fix);
     if (after !== progress) carryOn(route, after);
+    // The course of an approach's direct leg starts where the turn towards its fix ends.
+    if (after.pick && after.isDirect && route.points[after.next].path === 'direct')
+      activePoint.restartCourse();
   });
 
   activePoint.store.subscribe(({ point, leg }, before) => {

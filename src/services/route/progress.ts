@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RoutePoint } from '@/models/flightRoute';
 
 const index = z.number().int().nonnegative();
 
@@ -31,3 +32,7 @@ export const directTo = (next: number): Progress => ({
 });
 
 export const pickedLeg = (next: number): Progress => ({ ...progressAt(next), pick: 'behind' });
+
+/** On to a point, from the one before it. */
+export const onwardTo = (points: RoutePoint[], next: number): Progress =>
+  points[next].path === 'direct' ? directTo(next) : progressAt(next);

@@ -61,3 +61,13 @@ export function pieceOf(
   const line = [placeOf(points[next - 1]), ...lineThrough([points[next]])];
   return { from: line[piece], to: line[piece + 1] };
 }
+
+/** Whether the legs stop at the missed approach point. The same route if nothing changes. */
+export function withWaiting(route: Route, waits: boolean): Route {
+  const changes = (point: RoutePoint): boolean => point.role === 'MAP' && point.waits !== waits;
+  if (!route.points.some(changes)) return route;
+  return {
+    ...route,
+    points: route.points.map((point) => (changes(point) ? { ...point, waits } : point)),
+  };
+}

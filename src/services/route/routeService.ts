@@ -20,13 +20,15 @@ import {
   type Arrangement,
 } from './edits';
 import { createFollower, NO_ROUTE, type FollowerNeeds, type RouteState } from './follower';
-import { directTo, pickedLeg } from './progress';
+import { fitOf } from './legFit';
+import { directTo, onwardTo, pickedLeg, progressAt, type Progress } from './progress';
 import {
   destinationOf,
   enRoutePoints,
   isApproachPoint,
   routeName,
   withoutApproach,
+  withWaiting,
 } from './routePoints';
 
 /** Every change offers Undo in a toast. An index is that of a point, and of the leg that ends there. */
@@ -52,10 +54,13 @@ export interface RouteService {
   confirm(databaseId: string): void;
   /**
    * Puts the legs in place of the airport at the route's end, or of its approach. A route to
-   * anywhere else gives way to them. Call `flyLeg` or `goDirect` to start on them at once.
+   * anywhere else gives way to them. They begin at once if asked, or with no other point to fly.
    */
-  loadApproach(approach: LoadedApproach, legs: RoutePoint[]): void;
-  removeApproach(): void;
+  loadApproach(approach: LoadedApproach, legs: RoutePoint[], atOnce?: boolean): void;
+  startApproach(): void;
+  /** Lets the legs go on past the missed approach point, which is still flown to if it lies ahead. */
+  missApproach(): void;
+  removeApproach(message?: string): void;
 }
 
 interface Step {
@@ -68,6 +73,12 @@ interface Needs extends FollowerNeeds {
 }
 
 const UNDO_STEPS = 30;
+
+/** Direct to the airport or to its approach's first fix. Vectors have a course to join instead. */
+function startOfEnd(route: Route): Progress {
+  const end = enRoutePoints(route).length - 1;
+  return route.points[end].path === 'vectors' ? progressAt(end + 1) : directTo(end);
+}
 
 export function createRouteService(needs: Needs): RouteService {
   const { activePoint, toasts } = needs;
@@ -140,7 +151,7 @@ export function createRouteService(needs: Needs): RouteService {
     const { progress, isFollowed } = store.getState();
     const end = enRoutePoints(route).length - 1;
     if (isFollowed && progress.next < end) carryOn(route, progress);
-    else choose(route, directTo(end));
+    else choose(route, startOfEnd(route));
   }
 
   return {
@@ -189,18 +200,36 @@ export function createRouteService(needs: Needs): RouteService {
       const message = hasProcedures ? 'Route reversed, without its procedures' : 'Route reversed';
       change(message, () => choose(reversed(route)));
     }),
-    loadApproach(approach, legs) {
+    loadApproach(approach, legs, atOnce) {
       const { route } = store.getState();
       const { airport } = approach;
       const leadIn =
         route && isSamePlace(destinationOf(route), airport)
           ? route
           : { text: airport.word, points: [airport], databaseId: null };
-      change(`${approach.name} loaded`, () => replaceEnd(withApproach(leadIn, approach, legs)));
+      const loaded = withApproach(leadIn, approach, legs);
+      change(`${approach.name} loaded`, () =>
+        atOnce ? choose(loaded, startOfEnd(loaded)) : replaceEnd(loaded),
+      );
     },
-    removeApproach: withRoute((route) => {
+    startApproach: withRoute((route) =>
+      change('Approach started', () => choose(route, startOfEnd(route))),
+    ),
+    missApproach: withRoute((route) => {
+      const at = route.points.findIndex(({ waits }) => waits);
+      if (at < 1 || at === route.points.length - 1) return;
+      const { points } = route;
+      const { progress } = store.getState();
+      const { fix } = needs.ownship.store.getState();
+      const isAhead =
+        progress.next < at || (fix && fitOf(at, points[at - 1], points[at], fix).isAlong);
+      change(isAhead ? `Missed approach, from ${pointName(points[at])}` : 'Missed approach', () =>
+        carryOn(withWaiting(route, false), isAhead ? progress : onwardTo(points, at + 1)),
+      );
+    }),
+    removeApproach: withRoute((route, message) => {
       if (!route.approach) return;
-      change(`${route.approach.name} removed`, () => replaceEnd(withoutApproach(route)));
+      change(message ?? `${route.approach.name} removed`, () => replaceEnd(withoutApproach(route)));
     }),
   };
 }

@@ -1,7 +1,7 @@
 import type { PreferredRoute } from '@/models/airways';
 import type { Route, RoutePoint } from '@/models/flightRoute';
 import type { DistanceUnit } from '@/models/settings';
-import { formatBearing, formatCount, formatDistance } from '@/utils/format';
+import { formatBearing, formatCount, formatDistance, formatWhole } from '@/utils/format';
 import { joinKnown, measureLeg, pathLengthNm } from '@/utils/legs';
 import { enRoutePoints, lineThrough } from './routePoints';
 
@@ -33,8 +33,13 @@ export function describeLegTo(
   if (index === 0) return 'Start';
   const [from, to] = [points[index - 1], points[index]];
   const course = to.shape ? null : measureLeg(from, to, now).course;
-  const nm = to.endsAtAltitudeFt === undefined ? pathLengthNm([from, ...lineThrough([to])]) : null;
-  return joinKnown(to.via?.name, formatBearing(course), formatDistance(nm, unit));
+  const nm = to.isEstimate ? null : pathLengthNm([from, ...lineThrough([to])]);
+  return joinKnown(
+    to.path === 'hold' ? 'Hold' : (to.role ?? to.via?.name),
+    formatBearing(course),
+    formatDistance(nm, unit),
+    describeLimits(to),
+  );
 }
 
 /** Whom it is for, in the FAA's own shorthand. */
@@ -56,4 +61,14 @@ export function describePreferred({
     direction,
     remark && /\bTO\b/.test(area) ? remark[1] : area,
   );
+}
+
+/** "at or above 2,200 ft". */
+export function describeLimits({ altitude }: Pick<RoutePoint, 'altitude'>): string | undefined {
+  if (!altitude) return undefined;
+  const [min, max] = [altitude.minFt, altitude.maxFt].map(
+    (feet) => feet !== null && formatWhole(feet),
+  );
+  if (min && max) return min === max ? `at ${min} ft` : `${min} to ${max} ft`;
+  return min ? `at or above ${min} ft` : `at or below ${max} ft`;
 }

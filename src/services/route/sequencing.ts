@@ -2,14 +2,13 @@ import { RADIANS_PER_DEGREE } from '@/constants/units';
 import type { RoutePoint } from '@/models/flightRoute';
 import type { LatLon } from '@/models/geo';
 import type { Position } from '@/models/position';
-import { wrap180 } from '@/utils/angles';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
-import { alongToGoNm, isSamePlace, offLegNm } from '@/utils/legs';
-import { progressAt, type Progress } from './progress';
+import { alongToGoNm, isSamePlace } from '@/utils/legs';
+import { hasReversed, pieceTakenUp, underVectors } from './approachSequencing';
+import { degreesApart, fitOf, nearest, ON_LEG_NM, type Fit } from './legFit';
+import { onwardTo, progressAt, type Progress } from './progress';
 import { isApproachPoint, pieceOf } from './routePoints';
 
-const ALONG_DEG = 30;
-const ON_LEG_NM = 1;
 /** Half an airway's width. */
 const NEAR_NM = 4;
 /** Further than a standard-rate circle stays along any one leg. */
@@ -19,24 +18,6 @@ const PATTERN_NM = 5;
 /** A sharper turn is started no sooner than this one. */
 const SHARPEST_LEAD_DEG = 90;
 
-const degreesApart = (bearing: number, other: number): number => Math.abs(wrap180(bearing - other));
-
-interface Fit {
-  index: number;
-  offNm: number;
-  /** Whether the track runs along the leg, or at its end. */
-  isAlong: boolean;
-}
-
-function fitOf(index: number, from: LatLon, to: LatLon, fix: Position): Fit {
-  const { trackDeg } = fix;
-  const isAlong =
-    trackDeg !== null &&
-    alongToGoNm(from, to, fix) > 0 &&
-    [fix, from].some((start) => degreesApart(trackDeg, initialBearing(start, to)) <= ALONG_DEG);
-  return { index, offNm: offLegNm(from, to, fix), isAlong };
-}
-
 /** The legs that may be joined: an approach is only ever flown in order. */
 function fitsFrom(points: RoutePoint[], first: number, fix: Position): Fit[] {
   return points.flatMap((point, index) =>
@@ -44,12 +25,6 @@ function fitsFrom(points: RoutePoint[], first: number, fix: Position): Fit[] {
       ? []
       : fitOf(index, points[index - 1], point, fix),
   );
-}
-
-/** Of legs that lie over each other, the earliest. */
-function nearest(fits: Fit[]): Fit | undefined {
-  const leastNm = Math.min(...fits.map(({ offNm }) => offNm));
-  return fits.find(({ offNm }) => offNm <= leastNm + ON_LEG_NM / 2);
 }
 
 /** Where a route is taken up: at its start, or in flight on the leg that the airplane is on. */
@@ -94,19 +69,21 @@ function passPoint(
   fix: Position,
 ): Progress | null {
   const { next, piece, earliest } = progress;
-  const { shape = [], waits, endsAtAltitudeFt } = points[next];
+  const { shape = [], waits, endsAtAltitudeFt, path, isFlyOver } = points[next];
   const { to } = pieceOf(points, progress);
   if (!progress.isDirect && piece < shape.length) {
     return hasPassed(from, to, to, fix) ? { ...progress, piece: piece + 1 } : null;
   }
-  if (waits || next === points.length - 1) return null;
-  const onward = progressAt(next + 1);
-  if (endsAtAltitudeFt !== undefined && fix.altitudeFtMsl !== null) {
-    // The next leg starts wherever the climb ended.
-    const isDirect = !points[next + 1].shape;
-    return fix.altitudeFtMsl >= endsAtAltitudeFt ? { ...onward, isDirect } : null;
+  if (waits) return null;
+  if (next === points.length - 1) {
+    // The last hold is flown again and again.
+    return path === 'hold' && hasPassed(from, to, to, fix) ? progressAt(next) : null;
   }
-  if (!hasPassed(from, to, pieceOf(points, onward).to, fix)) return null;
+  const onward = onwardTo(points, next + 1);
+  if (endsAtAltitudeFt !== undefined && fix.altitudeFtMsl !== null) {
+    return fix.altitudeFtMsl >= endsAtAltitudeFt ? onward : null;
+  }
+  if (!hasPassed(from, to, isFlyOver ? to : pieceOf(points, onward).to, fix)) return null;
   // A point that was passed far abeam may still be flown to.
   return distanceNm(fix, to) <= NEAR_NM ? onward : { ...onward, earliest };
 }
@@ -138,6 +115,9 @@ export function createSequencer(): Sequencer {
   let joining: { point: RoutePoint; since: LatLon } | null = null;
 
   return (points, progress, origin, fix) => {
+    const vectored = underVectors(points, progress, fix);
+    if (vectored) return vectored;
+    if (hasReversed(points, progress, fix)) return progressAt(progress.next + 1);
     const piece = pieceOf(points, progress);
     const from = piece.from ?? origin;
     const present = fitOf(progress.next, from, piece.to, fix);
@@ -145,7 +125,8 @@ export function createSequencer(): Sequencer {
       const isAhead = isSamePlace(from, piece.to) || alongToGoNm(from, piece.to, fix) > 0;
       return isAhead ? { ...progress, pick: 'ahead' } : progress;
     }
-    const passed = passPoint(points, progress, from, fix);
+    const passed =
+      passPoint(points, progress, from, fix) ?? pieceTakenUp(points, progress, present, fix);
     if (passed) return passed;
     if (progress.pick) {
       return present.isAlong && present.offNm <= ON_LEG_NM ? { ...progress, pick: null } : progress;

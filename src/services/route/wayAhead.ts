@@ -11,7 +11,7 @@ import type { RouteService } from './routeService';
 export interface WayAhead {
   /** The route's first point until the airplane has left it. Null means from the airplane. */
   start: ActivePoint | null;
-  /** The next point and all after it. */
+  /** The next point and all after it, but for a missed approach that has not been taken. */
   points: ActivePoint[];
   /** The route's end, never its next fix. With an approach loaded, the airport. */
   destination: ActivePoint | null;
@@ -45,9 +45,11 @@ export function createWayAhead({ activePoint, motion, route }: Needs): Readable<
     if (!planned) return NOWHERE;
     const hasLeft =
       progress.next !== 1 || progress.isDirect || motion.store.getState().phase === 'airborne';
+    const ahead = planned.points.slice(progress.next);
+    const missedAt = ahead.findIndex(({ waits }) => waits);
     return {
       start: hasLeft ? null : planned.points[0],
-      points: planned.points.slice(progress.next),
+      points: missedAt < 0 ? ahead : ahead.slice(0, missedAt + 1),
       destination: destinationOf(planned),
     };
   }

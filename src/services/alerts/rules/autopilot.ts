@@ -1,11 +1,14 @@
 import { pointName } from '../../activePoint/pointName';
+import { approachStage } from '../../approaches/approachStage';
 import { steerableFix, type AutopilotService } from '../../autopilot/autopilotService';
 import type { OwnshipService } from '../../ownship/ownshipService';
+import type { RouteService } from '../../route/routeService';
 import type { AlertRule, Hazard } from '../rule';
 
 interface Needs {
   autopilot: Pick<AutopilotService, 'store' | 'acceptProposed'>;
   ownship: Pick<OwnshipService, 'store'>;
+  route: Pick<RouteService, 'store'>;
 }
 
 const NO_FIX: Hazard = {
@@ -16,17 +19,35 @@ const NO_FIX: Hazard = {
   staysInSight: true,
 };
 
-export function autopilotRule({ autopilot, ownship }: Needs): AlertRule {
+const WILL_END: Hazard = {
+  id: 'willEnd',
+  level: 'caution',
+  message: 'Autopilot steering will end where the approach begins',
+};
+
+const ENDED: Hazard = {
+  id: 'ended',
+  level: 'warning',
+  message: 'Autopilot steering has ended. It does not fly an approach',
+  spoken: 'Autopilot steering ended',
+};
+
+export function autopilotRule({ autopilot, ownship, route }: Needs): AlertRule {
+  let steeredUpToApproach = false;
   return {
     kind: 'autopilot',
-    watches: [autopilot.store],
+    watches: [autopilot.store, route.store],
     rearmsAfterMs: 0,
     check({ isAirborne }) {
       const { steeringTo, proposed } = autopilot.store.getState();
+      const stage = approachStage(route.store.getState());
+      if (stage && stage !== 'loaded') return steeredUpToApproach ? [ENDED] : [];
+      steeredUpToApproach = steeringTo !== null;
       if (steeringTo && !steerableFix(ownship.store.getState())) {
         return [isAirborne ? NO_FIX : { ...NO_FIX, spoken: undefined }];
       }
-      if (!proposed) return [];
+      if (!proposed)
+        return steeringTo && stage && route.store.getState().isFollowed ? [WILL_END] : [];
       const meanwhile = steeringTo ? ` It is still steering to ${pointName(steeringTo)}.` : '';
       return [
         {

@@ -3,13 +3,26 @@ import { AERONAUTICAL } from './aeronautical';
 import { AIRSPACE } from './airspace';
 import { ALERTS } from './alerts';
 import { AIRPORTS, PLATES, WEATHER } from './flying';
+import { ENGINE_OUT, RUNWAYS } from './landing';
 import { MAP, MEASURING, TERRAIN } from './map';
 import { DEVICES, SETUP, UPDATES } from './preparing';
 import type { HelpTopic } from './topic';
 
 export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
   'Before you fly': [SETUP, UPDATES, DEVICES],
-  'In flight': [MAP, AERONAUTICAL, ALERTS, AIRSPACE, MEASURING, PLATES, AIRPORTS, WEATHER, TERRAIN],
+  'In flight': [
+    MAP,
+    AERONAUTICAL,
+    ALERTS,
+    ENGINE_OUT,
+    AIRSPACE,
+    MEASURING,
+    PLATES,
+    RUNWAYS,
+    AIRPORTS,
+    WEATHER,
+    TERRAIN,
+  ],
   About: [LIMITS, PRIVACY, CREDITS, LICENSES],
 };
 

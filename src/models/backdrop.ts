@@ -1,7 +1,7 @@
 import type { Point } from './geo';
 
 /** The first two are rings, filled by the even-odd rule. The rest are lines. */
-export const BACKDROP_PARTS = ['land', 'lakes', 'rivers', 'countries', 'states'] as const;
+export const BACKDROP_PARTS = ['seas', 'lakes', 'rivers', 'countries', 'states'] as const;
 export type BackdropPart = (typeof BACKDROP_PARTS)[number];
 
 /** On the Mercator square. */
@@ -11,6 +11,7 @@ export type Backdrop = Record<BackdropPart, Point[][]>;
 export const BACKDROP_STEPS = 4096;
 
 export interface BackdropFile {
+  license: string;
   /** By "z/x/y". Each is JSON: the lines of each part, as each corner's steps from the one before. */
   tiles: Record<string, string>;
   states: [name: string, lat: number, lon: number][];

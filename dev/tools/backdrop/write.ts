@@ -10,21 +10,29 @@ import { growBox } from '@/utils/boxes';
 import { mercatorBox } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import { boxAround } from '@/utils/polygon';
+import { areaOf } from './riverBeds';
 import { readBackdrop, readStates } from './sources';
 
 type Line = [x: number, y: number][];
 
 const WORLD = [{ west: -180, south: -80, east: 180, north: 85 }];
-const WITH_AIRPORTS = [
-  { west: 170, south: 6, east: -50, north: 72 },
+const NORTH_AMERICA = { west: 170, south: 6, east: -50, north: 72 };
+const ALASKA = { west: 170, south: 51, east: -129, north: 72 };
+/** With a wide margin, and the Caribbean. */
+const OTHER_STATES = [
+  { west: -129, south: 16, east: -59, north: 51 },
+  { west: -178, south: 18, east: -154, north: 29 },
   { west: 144, south: 13, east: 147, north: 21 },
   { west: -173, south: -15, east: -169, north: -13 },
 ];
+/** A later one replaces an earlier one's tiles. A step is half as long in Alaska. */
 const LEVELS = [
-  { zoom: 1, scale: '50m', areas: WORLD, toleranceSteps: 1.5 },
-  { zoom: 4, scale: '10m', areas: WITH_AIRPORTS, toleranceSteps: 2 },
-  { zoom: 6, scale: '10m', areas: WITH_AIRPORTS, toleranceSteps: 0.5 },
-] as const;
+  { zoom: 1, areas: WORLD, toleranceSteps: 2 },
+  { zoom: 4, areas: [NORTH_AMERICA], toleranceSteps: 7 },
+  { zoom: 4, areas: OTHER_STATES, toleranceSteps: 3.5 },
+  { zoom: 7, areas: [ALASKA], toleranceSteps: 4 },
+  { zoom: 7, areas: OTHER_STATES, toleranceSteps: 1.5 },
+];
 /** Keeps the cut edges, and the curves that round them, out of a tile's own square. */
 const BLEED = 0.04;
 const NAME_CELL = 1 / 4000;
@@ -51,21 +59,29 @@ function pack(parts: Line[][], { z, x, y }: TileAddress, toleranceSteps: number)
     parts.map((lines, part) =>
       lines
         .map((line) => simplify(line.map(inSteps), toleranceSteps, true))
-        .filter((line) => part > 1 || new Set(line.map((at) => `${at.x} ${at.y}`)).size > 2)
+        .filter((line) => part > 1 || areaOf(line) > (3 * toleranceSteps) ** 2)
         .map(asSteps),
     ),
   );
 }
 
-const file: BackdropFile = { tiles: {}, states: [] };
+const file: BackdropFile = {
+  license:
+    'Contains data © OpenStreetMap contributors. Open Database License 1.0: https://opendatacommons.org/licenses/odbl/1-0/',
+  tiles: {},
+  states: [],
+};
 
-for (const { zoom, scale, areas, toleranceSteps } of LEVELS) {
-  const backdrop = readBackdrop(scale);
-  const worlds = BACKDROP_PARTS.map((part) =>
-    [-1, 0, 1].flatMap((shift) =>
-      backdrop[part].map((line): Line => line.map(({ x, y }) => [x + shift, y])),
-    ),
-  );
+const backdrop = readBackdrop();
+const worlds = BACKDROP_PARTS.map((part) =>
+  [-1, 0, 1].flatMap((shift) =>
+    backdrop[part]
+      .filter((line) => line.some(({ x }) => Math.abs(x + shift - 0.5) < 0.5 + BLEED))
+      .map((line): Line => line.map(({ x, y }) => [x + shift, y])),
+  ),
+);
+
+for (const { zoom, areas, toleranceSteps } of LEVELS) {
   const cut = (outer: Line[][], address: TileAddress): void => {
     if (!areas.some((area) => overlap(mercatorBox(area), tileBox(address)))) return;
     const parts = clip(outer, address);

@@ -77,11 +77,17 @@ function OverlayTile({ name }: { name: keyof typeof SWITCHES }): ReactNode {
 }
 
 export function ChartChoices({ onChosen }: { onChosen: () => void }): ReactNode {
+  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Chart" style={useStyles().grid}>
+    <View role="radiogroup" aria-label="Chart" style={styles.grid}>
       {MAP_LAYERS.map((layer) => (
         <ChartTile key={layer} layer={layer} onChosen={onChosen} />
       ))}
+      <View style={[styles.third, styles.credit]}>
+        <Text variant="label" weight="regular" color="secondary" centered>
+          Shores © OpenStreetMap
+        </Text>
+      </View>
     </View>
   );
 }
@@ -99,6 +105,7 @@ export function OverlaySwitches(): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   third: { width: '33.33%', padding: HALF_GAP },
+  credit: { justifyContent: 'center' },
   tile: {
     flexGrow: 1,
     minHeight: 48,

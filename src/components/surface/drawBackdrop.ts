@@ -6,14 +6,14 @@ import { scaleAtZoom } from '@/utils/mercator';
 import { fillPaint, strokePaint } from './paints';
 import type { TileCanvas } from './tiles/drawnTile';
 
-/** Corners are rounded off over this share of the world's width, which is about 2 km. */
-const ROUNDING = 6e-5;
-// These lines can be a mile or two out, so they are left off where that would mislead.
+/** Corners are rounded off over these shares of the world's width: about 250 m, and 1 km. */
+const ROUNDING = { coast: 8e-6, inland: 3e-5 };
+// These lines can be a mile out, so they are left off where that would mislead.
 const LAST_STATE_ZOOM = 7;
-const RIVER_ZOOMS = { first: 4, last: 9 };
+const RIVER_ZOOMS = { first: 4, last: 10 };
 
-function rounded({ own, zoom }: TileCanvas, paint: SkPaint): SkPaint {
-  const radiusPt = ROUNDING * scaleAtZoom(zoom);
+function rounded({ own, zoom }: TileCanvas, paint: SkPaint, share = ROUNDING.inland): SkPaint {
+  const radiusPt = share * scaleAtZoom(zoom);
   if (radiusPt > 1) paint.setPathEffect(own(Skia.PathEffect.MakeCorner(radiusPt)!));
   return own(paint);
 }
@@ -21,9 +21,9 @@ function rounded({ own, zoom }: TileCanvas, paint: SkPaint): SkPaint {
 export function drawLandAndSea(tile: TileCanvas, isNight: boolean): void {
   const { canvas, pathOf, address } = tile;
   const inks = backdropInk[isNight ? 'night' : 'day'];
-  const shore = pathOf(backdropUnder(address).land, { closed: true, whole: true });
-  canvas.drawColor(Skia.Color(inks.sea));
-  canvas.drawPath(shore, rounded(tile, fillPaint(inks.land)));
+  const shore = pathOf(backdropUnder(address).seas, { closed: true, whole: true });
+  canvas.drawColor(Skia.Color(inks.land));
+  canvas.drawPath(shore, rounded(tile, fillPaint(inks.sea), ROUNDING.coast));
 }
 
 /** Lakes, rivers and borders. */

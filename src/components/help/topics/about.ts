@@ -92,7 +92,7 @@ export const CREDITS: HelpTopic = {
     },
     {
       title: 'Other public data',
-      text: 'Foreign airports from OurAirports. Addresses and state lines from the US Census Bureau. Coasts, lakes, rivers and borders from Natural Earth. The EGM96 geoid from NASA and NGA.',
+      text: 'Foreign airports from OurAirports. Addresses and state lines from the US Census Bureau. Coasts, lakes and river beds © OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright). Rivers and borders from Natural Earth. The EGM96 geoid from NASA and NGA.',
     },
   ],
 };

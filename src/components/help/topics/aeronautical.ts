@@ -32,7 +32,7 @@ export const AERONAUTICAL: HelpTopic = {
     },
     {
       title: 'What it leaves out',
-      text: 'The Aeronautical layer has no towns, roads, small lakes or elevation figures, and its shores and rivers can be a mile or two out. Download terrain for shaded hills and a true coast, and use the sectional for pilotage.',
+      text: 'The Aeronautical layer has no towns, roads, small lakes or elevation figures, and its lakes and rivers can be a mile out. Download terrain for shaded hills, and use the sectional for pilotage.',
     },
   ],
 };

@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { MAP_CONTROL_TEXT_SCALE } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
-import { useNavigator } from '@/hooks/useNavigator';
+import { useFollowLead } from '@/hooks/useFollowLead';
 import { useServices } from '@/hooks/useServices';
 import type { Alert } from '@/services/alerts/rule';
 import { formatCount } from '@/utils/format';
@@ -41,8 +41,8 @@ interface AlertSlotProps {
 /** The most urgent alert, with a count that opens the others. It takes room, and covers nothing. */
 export function AlertSlot(props: AlertSlotProps): ReactNode {
   const { withNotices = false, onLeave, dimsItself, style } = props;
-  const { alerts, alertVoice, map } = useServices();
-  const { openPage, showMap } = useNavigator();
+  const { alerts, alertVoice } = useServices();
+  const followLead = useFollowLead();
   const [showsAll, setShowsAll] = useState(false);
   const isBeside = useContext(AlertsBesideContext);
   const isCovered = useStore(openOverlays, (count) => count > 0) && !onLeave;
@@ -62,10 +62,7 @@ export function AlertSlot(props: AlertSlotProps): ReactNode {
     if (!leadsTo) return;
     setShowsAll(false);
     onLeave?.();
-    if ('page' in leadsTo) return openPage(leadsTo.page, leadsTo.params);
-    showMap();
-    if (leadsTo.card) map.openCard(leadsTo.card);
-    map.focusOn({ ...leadsTo.focus, closeUp: true });
+    followLead(leadsTo, { closeUp: true });
   }
 
   return (

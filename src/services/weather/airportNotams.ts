@@ -1,4 +1,5 @@
 import type { Airport } from '@/models/airports';
+import { formatCount } from '@/utils/format';
 import { isStale } from '@/utils/weather/age';
 import { hasEnded } from '@/utils/weather/schedule';
 import type { SourceCheck } from './coverage';
@@ -22,4 +23,11 @@ export function standingNotams(list: NotamList, now: number): FieldNotams {
     notams: notams.filter((notam) => !hasEnded(notam, now)),
     check: { confirmedAt: checkedAt, stale, failing },
   };
+}
+
+/** "3 NOTAMs", or "3+ NOTAMs" for a list that may not be whole. */
+export function formatNotamCount({ notams, check }: FieldNotams): string {
+  if (check.confirmedAt === null || check.failing)
+    return notams.length > 0 ? `${notams.length}+ NOTAMs` : 'NOTAMs unknown';
+  return `${formatCount(notams.length, 'NOTAM')}${check.stale ? ', stale' : ''}`;
 }

@@ -11,11 +11,20 @@ interface SummaryCardProps {
   tone: Tone;
   title: string;
   detail: string;
+  /** At the right. */
+  accessory?: ReactNode;
   children?: ReactNode;
 }
 
 /** What a list comes to, above it. */
-export function SummaryCard({ icon, tone, title, detail, children }: SummaryCardProps): ReactNode {
+export function SummaryCard({
+  icon,
+  tone,
+  title,
+  detail,
+  accessory,
+  children,
+}: SummaryCardProps): ReactNode {
   return (
     <Card style={styles.summary}>
       <Emblem size={44} icon={icon} tone={tone} />
@@ -28,6 +37,7 @@ export function SummaryCard({ icon, tone, title, detail, children }: SummaryCard
         </Text>
         {children}
       </View>
+      {accessory}
     </Card>
   );
 }

@@ -28,7 +28,7 @@ export function BestFieldCard({ choice, status, isFiltered }: BestFieldCardProps
   const none = isFiltered ? 'No filtered field in glide reach' : 'No field in glide reach';
   const basis = {
     forecastWind: `Glide at ${glideKt} kt. Allows for the turn and the forecast wind.`,
-    stillAir: `Glide at ${glideKt} kt. Wind unknown: these heights are for still air.`,
+    stillAir: `Glide at ${glideKt} kt. Wind unknown: heights are for still air.`,
     noAltitude: 'With no GPS altitude, the glide is unknown.',
   };
   return (

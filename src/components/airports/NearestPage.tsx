@@ -31,7 +31,9 @@ function Rows({ options }: { options: LandingOption[] }): ReactNode {
   const areAnyKnown = options.some(({ areNotamsKnown }) => areNotamsKnown);
   return (
     <View style={styles.rows}>
-      {!areAnyKnown && <ClosuresUnknown />}
+      {!areAnyKnown && (
+        <ClosuresUnknown areSomeShown={options.some(({ closureWords }) => closureWords !== '')} />
+      )}
       <View role="list" aria-label="Nearest airports">
         <ListGroup>
           {options.slice(0, count).map((option) => (

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { radius, shadow, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { Button } from './Button';
+import { NearestButton } from './NearestButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import type { Tone } from './tones';
@@ -38,6 +39,7 @@ export function Dialog({
         {confirm && <Button large {...confirm} />}
         {alternative && <Button large look="tinted" {...alternative} />}
         <Button large look="tinted" label={closeLabel} onPress={onClose} />
+        <NearestButton onLeave={onClose} />
       </ScrollView>
     </Overlay>
   );

@@ -13,10 +13,10 @@ export function ClosureBadge({ closure }: { closure: ClosedRunway }): ReactNode 
   );
 }
 
-export function ClosuresUnknown(): ReactNode {
+export function ClosuresUnknown({ areSomeShown }: { areSomeShown: boolean }): ReactNode {
   return (
     <Text variant="caption" color="secondary" centered>
-      Runway closures are unknown without current NOTAMs.
+      {`${areSomeShown ? 'Other' : 'Runway'} closures are unknown without current NOTAMs.`}
     </Text>
   );
 }

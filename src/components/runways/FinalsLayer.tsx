@@ -24,7 +24,7 @@ import { useFavoredEnds } from './useFavoredEnds';
 // Further out than this, a final is under 60 points long.
 const LEAST_SCALE = 2 ** 17.4;
 const PLAIN = {
-  paints: [strokePaint(ink.casing, 3), strokePaint(ink.nightPrint, 1.2, [7, 7])],
+  paints: [strokePaint(ink.dark, 4.5), strokePaint(ink.light, 2.2, [9, 7])],
   inks: BOLD_INKS,
 };
 const FAVORED = {

@@ -5,7 +5,7 @@ import { isReportStale } from '@/utils/weather/age';
 import type { Wind } from '@/utils/weather/conditions';
 import { decodeMetar } from '@/utils/weather/metar';
 import { runwayWinds, type RunwayWind } from '@/utils/weather/runwayWinds';
-import { openRunways, type ClosedRunway } from './closures';
+import { endIdsOf, openRunways, type ClosedRunway } from './closures';
 import { plainEndId } from './readClosure';
 
 const LEAST_HEADWIND_KT = 3;
@@ -36,5 +36,9 @@ export function favoredEnds(
   if (!wind || wind.fromDeg === null) return [];
   const winds = openEndWinds(field, closed, { ...wind, fromDeg: wind.fromDeg }, now);
   const mostKt = Math.max(...winds.map(({ headKt }) => headKt));
-  return mostKt < LEAST_HEADWIND_KT ? [] : winds.filter(({ headKt }) => headKt > mostKt - SAME_KT);
+  if (mostKt < LEAST_HEADWIND_KT) return [];
+  const best = winds.filter(({ headKt }) => headKt > mostKt - SAME_KT);
+  const doubtful = closed.flatMap(({ runway }) => endIdsOf(runway));
+  const sure = best.filter(({ endId }) => !doubtful.includes(plainEndId(endId)));
+  return sure.length > 0 ? sure : best;
 }

@@ -106,7 +106,7 @@ export function RunwaysTab({ airport }: { airport: AirportDetails }): ReactNode 
   return (
     <>
       <RunwaySketchCard runways={airport.runways} closed={closed} />
-      {!isCurrent(check) && <ClosuresUnknown />}
+      {!isCurrent(check) && <ClosuresUnknown areSomeShown={closed.length > 0} />}
       {airport.runways.map((runway) => (
         <RunwayCard
           key={runway.ids}

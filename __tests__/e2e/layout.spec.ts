@@ -31,6 +31,8 @@ const controlBoxes = (page) =>
     [...document.querySelectorAll('#root *')].flatMap((element) => {
       const isPainted = getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
       if (!isPainted && !element.matches('[role=button], [role=switch]')) return [];
+      // What scrolls in a card is cut off by it, and the card is counted.
+      if (element.matches('[role=region] [tabindex="0"]:not([role]) *')) return [];
       const { left, top, right, bottom } = element.getBoundingClientRect();
       const row = element.closest('[aria-label=Status]')?.getBoundingClientRect();
       const isBackdrop = right - left === innerWidth && bottom - top === innerHeight;
@@ -185,7 +187,7 @@ for (const [device, screens] of Object.entries(DEVICES)) {
 
     await app.button('Show more').click();
     await page.setViewportSize(screens[1]);
-    await expect(app.text('Position')).toBeInViewport();
+    await expect(page.getByRole('group', { name: 'Airspace' })).toBeInViewport();
     await expectInSight(app, [HERE]);
 
     await openCard({ kind: 'station', id: 'BFI' });

@@ -167,10 +167,14 @@ describeOnRealData('airspace alerts', () => {
     ['RNT', '16', false],
     ['RNT', '34', true],
     ['SUS', '26L', false],
-  ])('none come in two circuits at %s %s, next door to the Class B', async (ident, id, isRight) => {
-    expect(await flyAll((await lineUp(ident, id, isRight)).pattern)).toEqual([]);
-    expect(await flyAll((await lineUp(ident, id, isRight)).pattern)).toEqual([]);
-  });
+    ['OKH', '07', false],
+  ])(
+    'none come in two circuits at %s %s, next door to a Class B or C',
+    async (ident, id, isRight) => {
+      expect(await flyAll((await lineUp(ident, id, isRight)).pattern)).toEqual([]);
+      expect(await flyAll((await lineUp(ident, id, isRight)).pattern)).toEqual([]);
+    },
+  );
 
   test('none comes for the Class B that the airplane took off in, until it has left it', async () => {
     const { climbOut } = await lineUp('STL', '30R');

@@ -106,7 +106,7 @@ export function createAirspaceWatch(needs: Needs): AirspaceWatch {
     const now = clock.monotonic();
     const { altitudeFtMsl: altitudeFt } = flight;
     const gauge = String(ownship.store.getState().origin);
-    const climbFpm = trendOf(gauge, altitudeFt, flight.climbFpm, now);
+    const trendFpm = trendOf(gauge, altitudeFt, flight.climbFpm, now);
     const { survey } = store.getState();
     const alongNm = survey ? distanceNm(survey.from, flight) : Infinity;
     const serves = survey && !isOutdated && stillServes(survey, flight, alongNm);
@@ -117,8 +117,7 @@ export function createAirspaceWatch(needs: Needs): AirspaceWatch {
       alongNm,
       nmPerMinute: nmPerMinuteOf(flight),
       altitudeFt,
-      climbFpm,
-      forMinutes: lookAhead(flight, now),
+      ...lookAhead(flight, trendFpm, now),
     };
     met = new Map();
     for (const stretch of survey.stretches) {

@@ -173,7 +173,7 @@ test('the Terrain layer is a map with heights on its strip and cards, and is idl
   const bremerton = await app.screenPointOf({ lat: 47.4902, lon: -122.7648 });
   await expect
     .poll(async () => (await app.pixels()).at(bremerton.x + 4.5, bremerton.y))
-    .toEqual([0x9a, 0x2a, 0x6b]);
+    .toEqual([0x9a, 0x2a, 0x68]);
 
   await app.longPress(await app.screenPointOf(mtConstance));
   await app.button('Show more').click();

@@ -56,5 +56,3 @@ export const softReliefInk: ReliefInks = {
     contrast: 1.7,
   },
 };
-
-export const airfieldInk = { towered: '#0B5CAD', untowered: '#9A2A6B' } as const;

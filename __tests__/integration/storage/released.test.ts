@@ -1,6 +1,8 @@
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { createChartReader } from '@/services/aeronautical/chartReader';
+import { tileBox } from '@/services/charts/wantedTiles';
 import { createServices } from '@/services/createServices';
 import { stationReport } from '@/services/weather/selectors';
 import { nodePorts } from '../../../dev/node/phone';
@@ -61,6 +63,18 @@ describeOnRealData('what release 1.0 stored', () => {
       const tile = await app.charts.readTile(sectional, { z: 9, x: 82, y: 178 });
       expect((await sharp(tile).metadata()).width).toBe(512);
       expect(Math.abs((await app.terrain.elevationFt(BFI)) - 21)).toBeLessThan(30);
+    });
+
+    test('the Aeronautical layer has the airports, runways and navaids, and no airspace', async () => {
+      const onFailure = jest.fn();
+      const reader = createChartReader(app, { hasDatabase: true, showsAirways: true, onFailure });
+      const seattle = tileBox({ z: 8, x: 41, y: 89 });
+      const { volumes, legs, runways, navaids } = await reader.named(seattle, 11);
+      expect((await reader.fields(seattle, 11)).map(({ ident }) => ident)).toContain('BFI');
+      expect(runways.map(({ ends }) => ends[0].id)).toContain('14R');
+      expect(navaids.map(({ ident }) => ident)).toContain('SEA');
+      expect([volumes, legs, onFailure.mock.calls]).toEqual([[], [], []]);
+      expect(app.airspace.store.getState().status).toBe('absent');
     });
 
     test('the ILS is open and pinned, and it and the diagram are drawn', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { AIRSPACE_INKS } from '@/constants/airspace';
 import { ink } from '@/constants/chartInks';
 import {
   AIRFIELD_OUTLINE,
@@ -9,7 +10,6 @@ import {
   PIN_OUTLINE,
   TOWER_OUTLINE,
 } from '@/constants/symbols';
-import { airfieldInk } from '@/constants/terrain';
 import { fontFamily } from '@/constants/typography';
 
 // The map's own symbols, as SVG.
@@ -82,7 +82,7 @@ export const Tower = (spot: Spot): ReactNode => (
 );
 
 export const Airfield = (spot: Spot): ReactNode => (
-  <Glyph d={AIRFIELD_OUTLINE} color={airfieldInk.untowered} {...spot} />
+  <Glyph d={AIRFIELD_OUTLINE} color={AIRSPACE_INKS.day.magenta} {...spot} />
 );
 
 export function Pin(spot: Spot): ReactNode {

@@ -6,6 +6,9 @@ export const PENS = ['red', 'blue', 'highlighter'] as const;
 export const penSchema = z.enum(PENS);
 export type Pen = z.infer<typeof penSchema>;
 
+export const sheetSchema = z.enum(['blank', 'clearance', 'atis']);
+export type NotepadSheet = z.infer<typeof sheetSchema>;
+
 /** On a chart a stroke is stored as places on the ground; on a page, in the page's own units. */
 export const storedStrokeSchema = z.object({
   pen: penSchema,

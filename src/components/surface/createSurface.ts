@@ -65,6 +65,13 @@ interface SurfaceOptions {
   wraps: boolean;
 }
 
+/** For a sheet of paper, whose camera is set once it has been laid out. */
+export const UNSIZED_PAGE: SurfaceOptions = {
+  camera: { x: 0, y: 0, scale: 1, bearingDeg: 0 },
+  limits: { minScale: 1, maxScale: 1, extent: { x: 0, y: 0, width: 0, height: 0 } },
+  wraps: false,
+};
+
 export function createSurface({ camera, limits, wraps }: SurfaceOptions): SurfaceHandle {
   const view = withCamera({ width: 0, height: 0, wraps }, camera);
   const motion = makeMutable<Motion>({

@@ -5,6 +5,7 @@ import { SIDEWAYS_CARD_WIDTH } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
+import { MapApproachControls } from '../approaches/MapApproachControls';
 import { MapPart } from '../common/MapPart';
 import { Through } from '../common/Through';
 import { ToastView } from '../common/ToastView';
@@ -38,7 +39,14 @@ export function LowerControls({ surface, onOpen }: LowerControlsProps): ReactNod
       <MissingChart surface={surface} hidden={card !== null || drawing} />
     </MapPart>
   );
-  const tools = <MapPart name="Drawing tools">{drawing && <DrawTools />}</MapPart>;
+  const tools = (
+    <>
+      <MapPart name="Approach buttons">
+        <MapApproachControls />
+      </MapPart>
+      <MapPart name="Drawing tools">{drawing && <DrawTools />}</MapPart>
+    </>
+  );
   const buttonRow = (
     <Through style={[styles.buttonRow, sideways && styles.atRight]}>
       {cardTakesDock && <Dock nearestOnly />}

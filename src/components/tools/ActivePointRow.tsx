@@ -7,31 +7,44 @@ import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { courseStart, timeToGo } from '@/services/activePoint/course';
+import { approachStage, FULL_SCALE_NM } from '@/services/approaches/approachStage';
+import { describeRole } from '@/services/route/routeWords';
 import { formatBearing, formatDistance } from '@/utils/format';
-import { crossTrackNm } from '@/utils/geodesy';
+import { crossTrackNm, distanceNm } from '@/utils/geodesy';
 import { measureLeg } from '@/utils/legs';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { AltitudeLimits } from './AltitudeLimits';
 import { CourseIndicator } from './CourseIndicator';
 
-/** The strip's row for the active point. A tap opens that point's card. */
-export function ActivePointRow(): ReactNode {
-  const { activePoint, press, clock } = useServices();
+/** The strip's row for the active point. On the map, a tap opens that point's card. */
+export function ActivePointRow({ onPlate }: { onPlate?: boolean }): ReactNode {
+  const { activePoint, press, clock, route } = useServices();
   const { openPage } = useNavigator();
   const course = useStore(activePoint.store);
   const position = usePosition();
   const unit = useSetting('distanceUnit');
+  const stage = useStore(route.store, approachStage);
+  const onApproach = useStore(route.store, (state) =>
+    course.leg?.isApproach ? state.route?.points[course.leg.index] : undefined,
+  );
   const { point } = course;
   if (!point) return null;
 
-  const leg = position && measureLeg(position, point, clock.now());
-  const nm = leg?.nm ?? null;
   const start = courseStart(course, position);
+  const end = course.leg?.to ?? point;
+  // An approach is flown by its courses, not by the bearing to a fix that a hold or an arc leads away from.
+  const from = (onApproach && course.leg?.from) || position;
+  const leg = from && measureLeg(from, end, clock.now());
+  const nm = position && !onApproach?.isEstimate ? distanceNm(position, point) : null;
 
   return (
     <View role="group" aria-label="Active point" style={styles.row}>
-      <Touchable style={styles.guidance} onPress={() => void press.onMap.show(point)}>
+      <Touchable
+        style={styles.guidance}
+        onPress={() => (onPlate ? openPage('Route') : void press.onMap.show(point))}
+      >
         <View style={styles.figures}>
           <Text
             variant="row"
@@ -41,6 +54,9 @@ export function ActivePointRow(): ReactNode {
             style={styles.name}
           >
             {point.label ?? 'Point'}
+            {onApproach && (
+              <Text variant="label" color="stripLabel">{` ${describeRole(onApproach) ?? ''}`}</Text>
+            )}
           </Text>
           <Text variant="row" weight="bold" color="stripText" numeric>
             {formatBearing(leg?.course ?? null)}
@@ -48,14 +64,17 @@ export function ActivePointRow(): ReactNode {
           <Text variant="row" weight="bold" color="stripText" numeric>
             {formatDistance(nm, unit)}
           </Text>
-          <Text variant="detail" weight="semibold" color="stripLabel" numeric>
-            {timeToGo(position, point)}
-          </Text>
+          {onApproach ? (
+            <AltitudeLimits point={onApproach} />
+          ) : (
+            <Text variant="detail" weight="semibold" color="stripLabel" numeric>
+              {timeToGo(position, point)}
+            </Text>
+          )}
         </View>
         <CourseIndicator
-          rightOfCourseNm={
-            position && start && crossTrackNm(start, course.leg?.to ?? point, position)
-          }
+          fullScaleNm={FULL_SCALE_NM[stage ?? 'loaded']}
+          rightOfCourseNm={position && start && crossTrackNm(start, end, position)}
         />
       </Touchable>
       {course.leg ? (

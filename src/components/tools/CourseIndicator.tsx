@@ -6,23 +6,24 @@ import { useSetting } from '@/hooks/useSetting';
 import { clamp } from '@/utils/clamp';
 import { formatDistance } from '@/utils/format';
 
-const DOTS_NM = [-2, -1, 0, 1, 2];
-const FULL_SCALE_NM = 2;
+const DOTS = [-1, -0.5, 0, 0.5, 1];
 const ON_COURSE_NM = 0.05;
 const HEIGHT = 10;
 const NEEDLE_WIDTH = 4;
 
-const percentAcross = (nm: number): number => 50 + 50 * clamp(nm / FULL_SCALE_NM, -1, 1);
+const percentAcross = (share: number): number => 50 + 50 * clamp(share, -1, 1);
 
 /** As on a panel's indicator, the airplane is the middle and the needle is the course: fly to it. */
 export function CourseIndicator({
   rightOfCourseNm,
+  fullScaleNm,
 }: {
   rightOfCourseNm: number | null;
+  fullScaleNm: number;
 }): ReactNode {
   const styles = useStyles();
   const unit = useSetting('distanceUnit');
-  const needle = rightOfCourseNm === null ? null : percentAcross(-rightOfCourseNm);
+  const needle = rightOfCourseNm === null ? null : percentAcross(-rightOfCourseNm / fullScaleNm);
 
   function inWords(): string {
     if (rightOfCourseNm === null) return 'Course deviation unknown';
@@ -34,10 +35,10 @@ export function CourseIndicator({
   return (
     <View accessible role="img" aria-label={inWords()} style={styles.scale}>
       <View style={styles.rail} />
-      {DOTS_NM.map((nm) => (
+      {DOTS.map((share) => (
         <View
-          key={nm}
-          style={[styles.dot, nm === 0 && styles.airplane, { left: `${percentAcross(nm)}%` }]}
+          key={share}
+          style={[styles.dot, share === 0 && styles.airplane, { left: `${percentAcross(share)}%` }]}
         />
       ))}
       {needle !== null && (

@@ -35,7 +35,7 @@ export function describeLegTo(
   const course = to.shape ? null : measureLeg(from, to, now).course;
   const nm = to.isEstimate ? null : pathLengthNm([from, ...lineThrough([to])]);
   return joinKnown(
-    to.path === 'hold' ? 'Hold' : (to.role ?? to.via?.name),
+    describeRole(to) ?? to.via?.name,
     formatBearing(course),
     formatDistance(nm, unit),
     describeLimits(to),
@@ -72,3 +72,7 @@ export function describeLimits({ altitude }: Pick<RoutePoint, 'altitude'>): stri
   if (min && max) return min === max ? `at ${min} ft` : `${min} to ${max} ft`;
   return min ? `at or above ${min} ft` : `at or below ${max} ft`;
 }
+
+/** What an approach's point is, in a word. */
+export const describeRole = ({ path, role }: RoutePoint): string | undefined =>
+  path === 'hold' ? 'Hold' : (role ?? (path === 'arc' ? 'Arc' : undefined));

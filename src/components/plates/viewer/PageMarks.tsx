@@ -3,6 +3,8 @@ import { usePosition } from '@/hooks/usePosition';
 import type { Point } from '@/models/geo';
 import { TAXI_WINGSPAN_PT } from '@/services/plates/pageFit';
 import { isOnPlanView } from '@/utils/platePlacement';
+import { ApproachLayer } from '../../approaches/ApproachLayer';
+import { useIsLoadedFrom } from '../../approaches/useIsLoadedFrom';
 import { OwnshipLayer } from '../../surface/OwnshipLayer';
 import { InkLayer } from '../../tools/ink/InkLayer';
 import { PressLayer } from '../../tools/press/PressLayer';
@@ -21,15 +23,17 @@ function PageOwnship({ plate, page }: ShownPage): ReactNode {
   );
 }
 
-/** What is drawn over the print: notes, measurements and the airplane. */
+/** What is drawn over the print: the approach, notes, measurements and the airplane. */
 export function PageMarks({ shown, modes }: { shown: ShownPage; modes: PageModes }): ReactNode {
   const { placement } = shown.page;
+  const isLoaded = useIsLoadedFrom(shown.plate);
   const isToScale = useCallback(
     (point: Point) => placement !== null && isOnPlanView(placement, point),
     [placement],
   );
   return (
     <>
+      {isLoaded && placement && <ApproachLayer placement={placement} />}
       <InkLayer onPaper drawing={shown.notes.drawing} inking={modes.inking} />
       <PressLayer session={modes.session} isToScale={isToScale} />
       {modes.airplaneOnPage && <PageOwnship {...shown} />}

@@ -25,6 +25,7 @@ interface PlateFrameProps {
   status: ReactNode;
   notam: ReactNode;
   pins: ReactNode;
+  approach: ReactNode;
   toolbar: ReactNode;
   inkTools: ReactNode;
   card: ReactNode;
@@ -41,6 +42,7 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
   const { sideBySide } = useFlightView();
   const isWide = useStore(surface.viewStore, ({ view }) => view.width >= ONE_ROW_MIN_WIDTH);
   const sideways = form === 'sideways';
+  const inOneRow = sideways || isWide;
   const sharesRow = isWide && !sideways;
   // Print is small, so the page also takes the side margins.
   const bleed = { marginLeft: -margin, marginRight: sideways ? 0 : -margin };
@@ -50,8 +52,11 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
     <TextScaleLimit value={MAP_CONTROL_TEXT_SCALE}>
       <ControlLayer style={[styles.fill, styles.row, margins]} onMeasure={props.onMeasure}>
         <Through style={styles.fill}>
-          <PlateHeader mark={mark} plate={plate} inOneRow={sideways || isWide} />
-          <Through style={styles.status}>{status}</Through>
+          <PlateHeader mark={mark} plate={plate} inOneRow={inOneRow} />
+          <Through style={[styles.status, styles.shared]}>
+            <Through style={styles.fill}>{status}</Through>
+            {inOneRow && props.approach}
+          </Through>
           <Through style={styles.fill}>
             <ChartArea style={[styles.fill, bleed]}>{props.children}</ChartArea>
             <Through style={styles.floating}>
@@ -64,7 +69,10 @@ export function PlateFrame(props: PlateFrameProps): ReactNode {
             </Through>
           </Through>
           <Through style={sharesRow && styles.row}>
-            <Through style={sharesRow && styles.fill}>{pins}</Through>
+            <Through style={[styles.shared, sharesRow && styles.fill]}>
+              <Through style={styles.fill}>{pins}</Through>
+              {!inOneRow && props.approach}
+            </Through>
             {!sideways && <Through style={sharesRow && styles.wideToolbar}>{toolbar}</Through>}
           </Through>
         </Through>
@@ -78,6 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: 6 },
   status: { minHeight: TARGET },
+  shared: { flexDirection: 'row', alignItems: 'flex-start' },
   floating: {
     position: 'absolute',
     inset: 0,

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useFlightReadings } from '@/hooks/useFlightReadings';
+import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
-import type { PlateMark } from '@/models/plateBookmarks';
+import { useSetting } from '@/hooks/useSetting';
+import type { AirportMark, PlateMark } from '@/models/plateBookmarks';
 import type { LibraryPlate } from '@/services/plateLibrary/plateLibrary';
-import { DASH } from '@/utils/format';
+import { DASH, formatDistance } from '@/utils/format';
+import { distanceNm } from '@/utils/geodesy';
 import { Glass } from '../../common/Glass';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
+import { ActivePointRow } from '../../tools/ActivePointRow';
 import { PinButton } from '../PinButton';
 import { describeValidity } from '../plateWords';
 
@@ -45,31 +50,64 @@ function Readings({ inOneRow }: Pick<PlateHeaderProps, 'inOneRow'>): ReactNode {
   );
 }
 
+function DistanceToField({ airport }: { airport: AirportMark }): ReactNode {
+  const position = usePosition();
+  const unit = useSetting('distanceUnit');
+  return (
+    position && (
+      <Text variant="caption" weight="bold" color="stripText" numeric>
+        {formatDistance(distanceNm(position, airport), unit)} to {airport.ident}
+      </Text>
+    )
+  );
+}
+
 export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactNode {
   const styles = useStyles();
-  const { plates } = useServices();
+  const { activePoint, drawings, plates, route } = useServices();
+  const hasApproach = useStore(route.store, (state) => state.route?.approach !== undefined);
+  const isGuided = useStore(activePoint.store, ({ point }) => hasApproach && point !== null);
   const title = `${mark.airport.ident} · ${plate?.name ?? mark.name}`;
   return (
-    <Glass fill="strip" style={inOneRow && styles.row}>
-      <View style={[styles.row, inOneRow && styles.fill]}>
-        <Touchable
-          aria-label={`${title}. Choose another plate`}
-          style={[styles.row, styles.fill, styles.title]}
-          onPress={() => plates.showList({ airport: mark.airport })}
-        >
-          <Icon name="list" size={22} color="stripText" />
-          <View style={styles.fill}>
-            <Text variant="detail" weight="bold" color="stripText" numberOfLines={3}>
-              {title}
-            </Text>
-            <Text variant="caption" color="stripLabel">
-              {plate ? describeValidity(plate.edition) : mark.airport.name}
-            </Text>
-          </View>
-        </Touchable>
-        <PinButton mark={mark} onStrip />
+    <Glass fill="strip">
+      <View style={inOneRow && styles.row}>
+        <View style={[styles.row, inOneRow && styles.fill]}>
+          <Touchable
+            aria-label={`${title}. Choose another plate`}
+            style={[styles.row, styles.fill, styles.title]}
+            onPress={() => plates.showList({ airport: mark.airport })}
+          >
+            <Icon name="list" size={22} color="stripText" />
+            <View style={styles.fill}>
+              <Text variant="detail" weight="bold" color="stripText" numberOfLines={3}>
+                {title}
+              </Text>
+              <View style={styles.facts}>
+                <Text variant="caption" color="stripLabel">
+                  {plate ? describeValidity(plate.edition) : mark.airport.name}
+                </Text>
+                {!isGuided && plate?.category === 'approach' && (
+                  <DistanceToField airport={mark.airport} />
+                )}
+              </View>
+            </View>
+          </Touchable>
+          <Touchable
+            aria-label="Notepad"
+            style={styles.centered}
+            onPress={() => drawings.showNotepad(true)}
+          >
+            <Icon name="clipboard-outline" size={21} color="stripText" />
+          </Touchable>
+          <PinButton mark={mark} onStrip />
+        </View>
+        <Readings inOneRow={inOneRow} />
       </View>
-      <Readings inOneRow={inOneRow} />
+      {isGuided && (
+        <View style={styles.guidance}>
+          <ActivePointRow onPlate />
+        </View>
+      )}
     </Glass>
   );
 }
@@ -77,6 +115,9 @@ export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactN
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  guidance: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.stripHairline },
   title: { gap: space.md, paddingLeft: space.lg, paddingVertical: space.xs },
   readings: {
     flexDirection: 'row',

@@ -7,8 +7,9 @@ import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useServices } from '@/hooks/useServices';
 import type { PlateMark } from '@/models/plateBookmarks';
 import { pageProjection } from '@/utils/platePlacement';
+import { PlateApproachControls } from '../../approaches/PlateApproachControls';
 import { ClosureLayer } from '../../runways/ClosureLayer';
-import { createSurface } from '../../surface/createSurface';
+import { createSurface, UNSIZED_PAGE } from '../../surface/createSurface';
 import { Surface } from '../../surface/Surface';
 import { useControlLayout } from '../../surface/useControlLayout';
 import { InkTools } from '../../tools/ink/InkTools';
@@ -26,15 +27,9 @@ import { PlateTrouble } from './PlateTrouble';
 import { printedBox } from './printedBox';
 import { usePageModes } from './usePageModes';
 
-const BEFORE_A_PAGE = {
-  camera: { x: 0, y: 0, scale: 1, bearingDeg: 0 },
-  limits: { minScale: 1, maxScale: 1, extent: { x: 0, y: 0, width: 0, height: 0 } },
-  wraps: false,
-};
-
 export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean }): ReactNode {
   const { views, opened, notes } = useServices().plates;
-  const [surface] = useState(() => createSurface(BEFORE_A_PAGE));
+  const [surface] = useState(() => createSurface(UNSIZED_PAGE));
   const [layout, onMeasure] = useControlLayout(surface);
   const plate = useStore(opened, (held) => held.plate);
   const pageIndex = useStore(views.store, () => (plate ? views.of(plate).pageIndex : 0));
@@ -76,6 +71,9 @@ export function PlateViewer({ mark, onShow }: { mark: PlateMark; onShow: boolean
           status={<PlateStatus mark={mark} shown={shown} />}
           notam={plate && field && <PlateNotamBanner plate={plate} field={field} />}
           pins={<PinRow mark={mark} shown={shown} />}
+          approach={
+            plate && <PlateApproachControls plate={plate} airport={mark.airport} field={field} />
+          }
           toolbar={
             <PlateToolbar
               inOneRow={!sideways}

@@ -1,6 +1,6 @@
 import type { FieldBriefing } from './fields';
-import { STRONG_CROSSWIND_KT } from './findings/fieldFindings';
-import { categoryRank, dangersOf, worstReading } from './outlook';
+import { hardWind } from './fieldWinds';
+import { dangersOf, lownessOf, worstReading } from './outlook';
 
 export interface Alternates {
   /** False where the destination leaves nothing to better, so that these only match it. */
@@ -10,11 +10,11 @@ export interface Alternates {
 
 const MOST_SHOWN = 3;
 
-/** The category, dangerous weather and crosswind. Zero is the best of each. */
+/** The category, dangerous weather and wind. Zero is the best of each. */
 const troublesOf = ({ outlook, winds }: FieldBriefing): number[] => [
-  categoryRank(worstReading(outlook)?.category),
+  lownessOf(worstReading(outlook)),
   Number(outlook.flatMap(dangersOf).length > 0),
-  winds.length === 0 ? 0.5 : Number(winds[0].crossKt >= STRONG_CROSSWIND_KT),
+  winds.length === 0 ? 0.5 : Number(hardWind(winds) !== undefined),
 ];
 
 const isStale = ({ outlook }: FieldBriefing): boolean => outlook.every(({ stale }) => stale);

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@/constants/units';
 import type { Cancel } from '@/models/ports';
 import { errorMessage } from '@/utils/errorMessage';
 import { notamCell } from '../weather/notamFetcher';
@@ -27,26 +28,29 @@ const NOTHING: Survey = {
   stadiums: [],
 };
 
-/** One answer from the server changes several stores. */
-const GATHER_MS = 100;
+const AT_ONCE_MS = 30;
+/** ADS-B changes what is held twice a second. */
+const SOON_MS = 5 * SECOND_MS;
 
 export function createBriefingService(needs: BriefingSources & SurveyNeeds): BriefingService {
-  const { clock, database, navLog, wayAhead, weather } = needs;
-  // The nav log passes on the time, and each change of the way, the choices and the reports.
-  const { sourceStore, notamStore, advisoryStore, tfrStore } = weather;
-  const sources = [navLog.store, database.store, sourceStore, notamStore, advisoryStore, tfrStore];
+  const { aircraft, clock, database, navLog, wayAhead, weather } = needs;
+  const { fetchers, notamStore, advisoryStore, tfrStore } = weather;
+  const requests = Object.values(fetchers).map(({ status }) => status);
+  const prompt = [wayAhead, navLog.choices, aircraft.store, database.store, ...requests];
+  // The nav log passes on the time, the position and the reports.
+  const steady = [navLog.store, notamStore, advisoryStore, tfrStore];
 
   function wantNotams({ departure, destination, alternates }: Survey): Cancel[] {
     // The ends go last, since a full cache drops the lists that came first.
     const airports = [...alternates, departure, destination].flatMap((one) => one?.airport ?? []);
-    const { keepFor, want } = weather.fetchers.notams;
+    const { keepFor, want } = fetchers.notams;
     return [keepFor(airports), want(airports.flatMap((airport) => notamCell(airport) ?? []))];
   }
 
   function watch(listener: (state: BriefingState) => void): Cancel {
     let surveyed: Surveyed | null = null;
     let wishes: Cancel[] = [];
-    let cancelUpdate: Cancel | null = null;
+    const timers = new Map<number, Cancel>();
 
     async function resurvey(key: unknown[], trip: Trip): Promise<void> {
       const asked: Surveyed = (surveyed = { key, problem: null });
@@ -61,8 +65,8 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
     }
 
     function update(): void {
-      cancelUpdate?.();
-      cancelUpdate = null;
+      timers.forEach((cancel) => cancel());
+      timers.clear();
       const way = wayAhead.getState();
       const trip = planTrip(needs);
       if (!trip) return listener(way.points.length > 0 ? 'noPosition' : 'noWay');
@@ -73,14 +77,17 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
         listener(readBriefing(needs, trip, surveyed.survey, surveyed.problem));
     }
 
-    const subscriptions = sources.map((source) =>
-      source.subscribe(() => void (cancelUpdate ??= clock.after(GATHER_MS, update))),
-    );
+    const updateAfter = (ms: number) => (): void => {
+      if (!timers.has(ms)) timers.set(ms, clock.after(ms, update));
+    };
+    const subscriptions = [
+      ...prompt.map((store) => store.subscribe(updateAfter(AT_ONCE_MS))),
+      ...steady.map((store) => store.subscribe(updateAfter(SOON_MS))),
+    ];
     update();
     return () => {
       surveyed = null;
-      cancelUpdate?.();
-      [...subscriptions, ...wishes].forEach((cancel) => cancel());
+      [...subscriptions, ...wishes, ...timers.values()].forEach((cancel) => cancel());
     };
   }
 

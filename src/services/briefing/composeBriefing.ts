@@ -17,13 +17,8 @@ import { tfrFindings } from './findings/tfrFindings';
 import { type Passing, passStations, thinStations } from './strip';
 import type { Survey } from './survey';
 import { arrivalAt, type Trip } from './trip';
-import {
-  doubtedLists,
-  unknownAdvisories,
-  unknownAtEnd,
-  unplacedTfrs,
-  weatherGap,
-} from './unknowns';
+import { doubtedLists, unknownAdvisories, unknownAtEnd, weatherGap } from './unknowns';
+import { unplacedTfrs } from './unplacedTfrs';
 
 /** What the weather service holds. */
 export interface HeldWeather {
@@ -70,6 +65,7 @@ export function composeBriefing(
     ends.every((end) => end.airport.ident !== airport.ident),
   );
   const advisories = briefAdvisories(held.advisories, trip);
+  const unplaced = unplacedTfrs(held.tfrs, survey, trip);
   const findings = once([
     ...tfrFindings(held.tfrs, trip),
     ...advisories.findings,
@@ -77,6 +73,7 @@ export function composeBriefing(
     ...ends.flatMap(skyAtEnd),
     ...skyOnTheWay(stations),
     ...urgentPireps(held.reports, trip),
+    ...unplaced.asides,
   ]).sort(worstFirst);
 
   const spots = points.map((point) => boundsAround(point, 0));
@@ -100,7 +97,7 @@ export function composeBriefing(
         unknownAdvisories(advisories, now),
         ends.flatMap(unknownAtEnd),
         weatherGap(stations, trip, unit),
-        unplacedTfrs(held.tfrs, survey, trip),
+        unplaced.unknowns,
       ].flat(),
     ),
     strip: [departure ?? [], thinStations(stations, last.nm), destination ?? []].flat(),

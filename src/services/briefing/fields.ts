@@ -2,37 +2,25 @@ import { MINUTE_MS } from '@/constants/units';
 import type { Airport, AirportDetails } from '@/models/airports';
 import type { Notam, WeatherReport } from '@/models/weather';
 import { isReportStale } from '@/utils/weather/age';
-import type { Wind } from '@/utils/weather/conditions';
 import { densityAltitudeFt } from '@/utils/weather/densityAltitude';
 import { decodeMetar } from '@/utils/weather/metar';
 import type { Span } from '@/utils/weather/schedule';
 import { type ClosedRunway, closedRunways, closureOf, openRunways } from '../runways/closures';
-import { openEndWinds } from '../runways/favoredEnds';
 import { readClosure } from '../runways/readClosure';
 import { type FieldNotams, notamListOf, standingNotams } from '../weather/airportNotams';
 import { reportingField } from '../weather/fieldStation';
 import type { NotamLists } from '../weather/notamCache';
 import type { Reports } from '../weather/reportCache';
 import { stationReport } from '../weather/selectors';
-import { forecastAt, type Outlook, outlookAt, type Reading } from './outlook';
+import { type FieldWind, windsOn } from './fieldWinds';
+import { forecastAt, outlookAt } from './outlook';
 import type { Passing } from './strip';
 import type { Field } from './survey';
 import { spanAround } from './trip';
 
-export interface FieldWind {
-  wind: Wind;
-  reading: Reading;
-  /** The open end with the most headwind. Null in a calm or variable wind, or with no such end. */
-  endId: string | null;
-  /** In the gusts. With no end, all of the wind. */
-  crossKt: number;
-}
-
 export interface FieldBriefing extends Passing, FieldNotams {
   airport: AirportDetails;
   taf: WeatherReport | undefined;
-  /** Whose reports these are, where they are not the field's own. */
-  lenders: { metar?: Airport; taf?: Airport };
   /** At any moment round that time. */
   closed: ClosedRunway[];
   /** No runway is left at some such moment. */
@@ -63,33 +51,6 @@ function closuresDuring(
   };
 }
 
-function windsOn(
-  airport: AirportDetails,
-  closed: ClosedRunway[],
-  outlook: Outlook,
-  at: number,
-): FieldWind[] {
-  const winds = outlook.flatMap((reading) => {
-    const { wind } = reading.conditions;
-    if (!wind) return [];
-    const { fromDeg, speedKt, gustKt } = wind;
-    const ends =
-      fromDeg === null || speedKt === 0
-        ? []
-        : openEndWinds(airport, closed, { ...wind, fromDeg }, at);
-    // In whole knots across, so that of two parallel runways the longer is named.
-    const [best] = ends
-      .filter(({ headKt }) => headKt > -1)
-      .map(({ endId, crossKt, gustCrossKt }) => ({
-        endId,
-        crossKt: Math.round(gustCrossKt ?? Math.abs(crossKt)),
-      }))
-      .sort((a, b) => a.crossKt - b.crossKt);
-    return { wind, reading, ...(best ?? { endId: null, crossKt: gustKt ?? speedKt }) };
-  });
-  return winds.sort((a, b) => b.crossKt - a.crossKt);
-}
-
 export function briefField(
   { airport, neighbours }: Field,
   { reports, notams }: { reports: Reports; notams: NotamLists },
@@ -108,7 +69,6 @@ export function briefField(
   const standing = standingNotams(notamListOf(notams, airport), now);
   const closures = closuresDuring(airport, standing.notams, spanAround(at, now));
   const { elevationFt } = airport;
-  const ifOther = (station?: Airport) => (station === airport ? undefined : station);
   return {
     ...standing,
     ...closures,
@@ -117,7 +77,6 @@ export function briefField(
     outlook,
     metar,
     taf,
-    lenders: { metar: metar && ifOther(observer), taf: ifOther(forecaster) },
     winds: windsOn(airport, closures.closed, outlook, at),
     densityAltitudeFt:
       metar && elevationFt !== null && !isReportStale(metar, now)

@@ -1,6 +1,7 @@
+import { STALE_AFTER_MS } from '@/constants/weather';
 import { FLIGHT_CATEGORIES, type FlightCategory, type WeatherReport } from '@/models/weather';
 import { isReportStale } from '@/utils/weather/age';
-import type { Conditions } from '@/utils/weather/conditions';
+import { ceilingFt, type Conditions, flightCategory } from '@/utils/weather/conditions';
 import { decodeMetar } from '@/utils/weather/metar';
 import { decodeTaf } from '@/utils/weather/taf';
 import { overlaps, spanAround } from './trip';
@@ -18,11 +19,13 @@ export interface Reading {
 /** All that bears on one place at one time, the prevailing forecast first. Empty is unknown. */
 export type Outlook = Reading[];
 
+const UNLIMITED = { miles: Infinity, bound: null };
 const DANGEROUS = ['TS', 'FZRA', 'FZDZ', 'PL', 'GR', 'FC', 'SQ', 'VA'];
 
-/** Higher is worse. Unknown lies between VFR and the rest, so that it hides neither. */
-export const categoryRank = (category: FlightCategory | null | undefined): number =>
-  category ? FLIGHT_CATEGORIES.indexOf(category) : 0.5;
+/** From 0 for VFR to 3. An unknown category is half a step worse than the best that it can be. */
+export const lownessOf = (reading: Reading | undefined): number =>
+  (reading ? FLIGHT_CATEGORIES.indexOf(categoryAtBest(reading)) : 0) +
+  (reading?.category ? 0 : 0.5);
 
 /** The weather codes that matter whatever the category. */
 export const dangersOf = ({ conditions }: Reading): string[] =>
@@ -33,9 +36,7 @@ export const dangersOf = ({ conditions }: Reading): string[] =>
 /** The lowest category; of two alike, the one with a danger, else the first. */
 export function worstReading(outlook: Outlook): Reading | undefined {
   return [...outlook].sort(
-    (a, b) =>
-      categoryRank(b.category) - categoryRank(a.category) ||
-      dangersOf(b).length - dangersOf(a).length,
+    (a, b) => lownessOf(b) - lownessOf(a) || dangersOf(b).length - dangersOf(a).length,
   )[0];
 }
 
@@ -54,12 +55,32 @@ export function forecastAt(taf: WeatherReport | undefined, at: number, now: numb
     .sort((a, b) => Number(b.kind === 'forecast') - Number(a.kind === 'forecast'));
 }
 
-/** An observation speaks for a time only if it will not be stale by then. */
+/** The best that it can be, where the ceiling or the visibility is missing. */
+export function categoryAtBest({ category, conditions }: Reading): FlightCategory {
+  if (category) return category;
+  const { clouds, visibility } = conditions;
+  const whole = {
+    ...conditions,
+    clouds: ceilingFt(conditions) === null ? [] : clouds,
+    visibility: visibility ?? UNLIMITED,
+  };
+  return flightCategory(whole) ?? 'VFR';
+}
+
+/** Fair weather counts until its report would be stale, and bad weather for as long from now. */
 function observedFor(metar: WeatherReport | undefined, at: number, now: number): Outlook {
-  if (!metar || isReportStale(metar, at) || isReportStale(metar, now)) return [];
+  if (!metar || isReportStale(metar, now) || at - now > STALE_AFTER_MS) return [];
   const { flightCategory: category, raw, stationId } = metar;
-  const conditions = decodeMetar(raw);
-  return [{ kind: 'observed', category, conditions, hasWindShear: false, stationId, stale: false }];
+  const reading: Reading = {
+    kind: 'observed',
+    category,
+    conditions: decodeMetar(raw),
+    hasWindShear: false,
+    stationId,
+    stale: false,
+  };
+  const isFair = categoryAtBest(reading) === 'VFR' && dangersOf(reading).length === 0;
+  return isFair && isReportStale(metar, at) ? [] : [reading];
 }
 
 export const outlookAt = (

@@ -1,6 +1,8 @@
 import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { formatAge } from '@/utils/age';
+import { formatDistance } from '@/utils/format';
+import { pointName } from '../activePoint/pointName';
 import type { AircraftService } from '../aircraft/aircraftService';
 import type { MotionService } from '../motion/motionService';
 import { type NavLogService, timedPath } from '../navLog/navLogService';
@@ -15,6 +17,8 @@ import { describeMeanWind, timingDoubt } from './timing';
 import { ASSUMED_KT, inStillAir, type Trip, tripPoints } from './trip';
 
 export interface TripBriefing extends Briefing {
+  /** "KBFI to KOLM · 41.6 nm". */
+  subject: string;
   /** At the cruise altitude, in words. */
   meanWind: string | null;
 }
@@ -64,15 +68,17 @@ export function readBriefing(
   problem: string | null,
 ): TripBriefing {
   const { aircraft, navLog, ownship, settings, wayAhead, weather } = needs;
+  const way = wayAhead.getState();
   const held = {
     reports: weather.reportStore.getState(),
     sources: weather.sourceStore.getState(),
     notams: weather.notamStore.getState(),
     advisories: weather.advisoryStore.getState(),
     tfrs: weather.tfrStore.getState().tfrs,
-    tfrCheck: weather.tfrsAlong(pathAhead(wayAhead.getState(), trip.points[0])),
+    tfrCheck: weather.tfrsAlong(pathAhead(way, trip.points[0])),
   };
-  const briefing = composeBriefing(trip, survey, held, settings.store.getState().distanceUnit);
+  const unit = settings.store.getState().distanceUnit;
+  const briefing = composeBriefing(trip, survey, held, unit);
   const log = navLog.store.getState();
   const { cruiseKt } = aircraft.store.getState();
   const { lastKnown } = ownship.store.getState();
@@ -84,8 +90,10 @@ export function readBriefing(
     lacks.push({ title: 'Your position', detail: `Timed in still air from the last fix, ${age}` });
   }
   const unknowns = [lacks, briefing.unknowns, timingDoubt(log, cruiseKt)].flat();
+  const [from, to] = [way.start, way.destination].map((end) => (end ? pointName(end) : 'Here'));
   return {
     ...briefing,
+    subject: `${from} to ${to} · ${formatDistance(trip.points[trip.points.length - 1].nm, unit)}`,
     unknowns,
     meanWind: describeMeanWind(log, cruiseKt),
   };

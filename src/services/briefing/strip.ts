@@ -3,7 +3,7 @@ import type { WeatherReport } from '@/models/weather';
 import { groupBy } from '@/utils/groupBy';
 import type { Reports } from '../weather/reportCache';
 import { stationReport } from '../weather/selectors';
-import { categoryRank, dangersOf, type Outlook, outlookAt, worstReading } from './outlook';
+import { dangersOf, lownessOf, type Outlook, outlookAt, worstReading } from './outlook';
 import type { Abeam } from './survey';
 import { timeAlong, type Trip } from './trip';
 
@@ -39,7 +39,7 @@ export function passStations(
 /** Low or dangerous weather outranks a forecast, which outranks an observation alone. */
 function interestOf({ outlook }: Passing): number {
   if (outlook.length === 0) return -1;
-  const lowness = Math.floor(categoryRank(worstReading(outlook)?.category));
+  const lowness = Math.floor(lownessOf(worstReading(outlook)));
   const hasDanger = outlook.flatMap(dangersOf).length > 0;
   return 4 * lowness + 2 * Number(hasDanger) + Number(outlook[0].kind !== 'observed');
 }

@@ -1,13 +1,9 @@
-import type { Notam } from '@/models/weather';
 import type { DistanceUnit } from '@/models/settings';
 import { formatAge } from '@/utils/age';
-import { formatCount, nmToUnit } from '@/utils/format';
+import { nmToUnit } from '@/utils/format';
 import { groupBy } from '@/utils/groupBy';
 import { consecutivePairs } from '@/utils/legs';
 import { advisoryName } from '@/utils/weather/advisoryWording';
-import { nextSpan } from '@/utils/weather/schedule';
-import { groupByWay, isForDronesOnly } from '@/utils/weather/tfrKinds';
-import { tfrTitle } from '@/utils/weather/wording';
 import { describeDoubts } from '../weather/advisories/advisoriesNear';
 import type { AdvisoriesAlong } from '../weather/advisories/advisorySelectors';
 import { isCurrent, type SourceCheck } from '../weather/coverage';
@@ -16,8 +12,7 @@ import { airportLead } from './findings/fieldFindings';
 import type { Note } from './findings/finding';
 import { worstReading } from './outlook';
 import type { Passing, StationPassing } from './strip';
-import type { Survey } from './survey';
-import { SLACK_MS, spanAround, type Trip } from './trip';
+import type { Trip } from './trip';
 import { formatBothTimes, listSome } from './words';
 
 const LONGEST_GAP_NM = 75;
@@ -47,40 +42,6 @@ export function unknownAdvisories(
   return notes
     .filter(({ detail }) => detail)
     .map((note) => ({ ...note, leadsTo: { page: 'Weather', params: { tab: 'advisories' } } }));
-}
-
-/** TFRs that could be on the way, though no outline or no hours can tell. */
-export function unplacedTfrs(tfrs: Notam[], survey: Survey, { points, now }: Trip): Note[] {
-  const { departure, destination, stations, stadiums } = survey;
-  const airports = [
-    departure?.airport,
-    destination?.airport,
-    ...stations.map(({ station }) => station),
-  ];
-  const unplaced = tfrs.filter((tfr) => {
-    if (tfr.shape?.features.every(({ geometry }) => geometry)) return false;
-    const span = nextSpan(tfr, spanAround(points[0].at, now).from);
-    return span && span.from <= points[points.length - 1].at + SLACK_MS && !isForDronesOnly(tfr);
-  });
-  const states = airports.flatMap((airport) => airport?.state ?? []);
-  const { onTheWay, nationwide } = groupByWay(unplaced, states);
-  const notes: Note[] = [];
-  if (onTheWay.length + nationwide.length > 0) {
-    const national = nationwide.length > 0 && formatCount(nationwide.length, 'nationwide notice');
-    notes.push({
-      title: 'TFRs with no outline',
-      detail: [listSome(onTheWay.map(tfrTitle)), national].filter(Boolean).join('. '),
-      leadsTo: { page: 'Weather', params: { tab: 'tfrs' } },
-    });
-  }
-  const [place] = stadiums;
-  if (place)
-    notes.push({
-      title: 'Stadium TFRs, during events',
-      detail: `${listSome(stadiums.map(({ name }) => name))}. Event times are unknown`,
-      leadsTo: { focus: { place }, card: { kind: 'stadium', id: place.id, place } },
-    });
-  return notes;
 }
 
 const isKnown = ({ outlook }: Passing): boolean => Boolean(worstReading(outlook)?.category);

@@ -1,8 +1,13 @@
 import { format } from 'date-fns/format';
-import { formatFeet, formatZulu } from '@/utils/format';
+import { formatAge } from '@/utils/age';
+import { DASH, formatFeet, formatZulu } from '@/utils/format';
+import { agesFrom } from '@/utils/weather/age';
 import { ceilingFt } from '@/utils/weather/conditions';
 import { describeWeather, formatVisibility, formatWind } from '@/utils/weather/wording';
-import type { Reading } from './outlook';
+import type { FieldBriefing } from './fields';
+import { hardWind } from './fieldWinds';
+import { type Reading, worstReading } from './outlook';
+import type { Passing } from './strip';
 
 const READING_NAMES: Record<Reading['kind'], string> = {
   forecast: 'Forecast',
@@ -24,8 +29,8 @@ export const formatBothTimes = (at: number): string =>
 export const readingName = ({ kind, stale }: Reading): string =>
   READING_NAMES[kind] + (stale ? ' (stale)' : '');
 
-/** "At times: ceiling 900 ft, 2 sm, rain, mist". */
-export function describeReading(reading: Reading): string {
+/** "At times: ceiling 900 ft, 2 sm, rain, mist". A neighbour's report is named. */
+export function describeReading(reading: Reading, { airport }: Passing): string {
   const { visibility, weather, wind } = reading.conditions;
   const ceiling = ceilingFt(reading.conditions);
   const parts = [
@@ -34,7 +39,34 @@ export function describeReading(reading: Reading): string {
     weather && describeWeather(weather).toLowerCase(),
   ];
   const told = parts.filter(Boolean).join(', ');
-  return `${readingName(reading)}: ${told || (wind ? `wind ${formatWind(wind)}` : 'sky unknown')}`;
+  const whose = reading.stationId === airport.weatherStationId ? '' : ` at ${reading.stationId}`;
+  return `${readingName(reading)}${whose}: ${told || (wind ? `wind ${formatWind(wind)}` : 'sky unknown')}`;
+}
+
+/** What prevails, and the worst where that is something else. */
+export function describePassing(passing: Passing, now: number): string[] {
+  const { outlook, metar } = passing;
+  const worst = worstReading(outlook);
+  if (worst) return [...new Set([outlook[0], worst])].map((one) => describeReading(one, passing));
+  if (!metar?.flightCategory) return ['No forecast for then'];
+  const age = formatAge(agesFrom(metar), now);
+  return ['No forecast for then', `${metar.stationId} was ${metar.flightCategory} ${age}`];
+}
+
+/** To the nearest hundred, which is all that a whole-degree temperature can tell. */
+export const formatDensityAltitude = (feet: number | null): string =>
+  formatFeet(feet && Math.round(feet / 100) * 100).replace('-', '−');
+
+/** The wind is the hardest of all that are forecast or observed. */
+export function fieldFigures(field: FieldBriefing): [name: string, value: string][] {
+  const worst = hardWind(field.winds) ?? field.winds.at(0);
+  const across =
+    worst && `${worst.endId || worst.crossKt === 0 ? '' : 'Up to '}${worst.crossKt} kt`;
+  return [
+    [worst?.reading.stale ? 'Wind, stale' : 'Wind, true', formatWind(worst?.wind ?? null)],
+    [worst?.endId ? `Across ${worst.endId}` : 'Crosswind', across ?? DASH],
+    ['Density alt. now', formatDensityAltitude(field.densityAltitudeFt)],
+  ];
 }
 
 /** "A, B, C, D and 3 more". */

@@ -3,14 +3,12 @@ import { formatFeet } from '@/utils/format';
 import { formatWind } from '@/utils/weather/wording';
 import type { AlertLead } from '../../alerts/rule';
 import { describeClosures } from '../../runways/closures';
-import type { FieldBriefing, FieldWind } from '../fields';
+import type { FieldBriefing } from '../fields';
+import { type FieldWind, hardWind, STRONG_CROSSWIND_KT } from '../fieldWinds';
 import type { Passing } from '../strip';
-import { formatBothTimes, readingName } from '../words';
+import { formatBothTimes, formatDensityAltitude, readingName } from '../words';
 import type { Finding } from './finding';
 
-/** Most trainers are demonstrated to 15 or 17 kt. */
-export const STRONG_CROSSWIND_KT = 12;
-const STRONG_WIND_KT = 25;
 /** This much thinner air lengthens a take-off by about a quarter. */
 const THIN_AIR_FT = 2500;
 
@@ -33,33 +31,30 @@ function closure(field: FieldBriefing): Finding | [] {
   };
 }
 
-const describeWind = ({ reading, wind }: FieldWind): string =>
-  `${readingName(reading)}: ${formatWind(wind)}`;
-
-function wind(field: FieldBriefing): Finding[] {
-  const { airport, winds, outlook, isClosed } = field;
-  const found = (what: string, detail: string): Finding => ({
-    kind: 'wind',
-    title: `${what} at ${airport.ident}`,
-    detail,
-    leadsTo: airportLead(field, 'weather'),
-  });
-  const across = !isClosed && winds.find(({ crossKt }) => crossKt >= STRONG_CROSSWIND_KT);
-  const strong = winds.find((one) => (one.wind.gustKt ?? one.wind.speedKt) >= STRONG_WIND_KT);
-  const shear = outlook.find(({ hasWindShear }) => hasWindShear);
-  const findings = shear ? [found('Wind shear', `${readingName(shear)}: low-level shear`)] : [];
-  if (across && across.endId) {
-    const detail = `${describeWind(across)}. The best open runway is ${across.endId}`;
-    findings.push(found(`${across.crossKt} kt crosswind`, detail));
-  } else if (across) {
-    findings.push(found(`Up to ${across.crossKt} kt crosswind`, describeWind(across)));
-  } else if (strong) findings.push(found('Strong wind', describeWind(strong)));
-  return findings;
+function describeWind({
+  reading,
+  wind,
+  endId,
+  crossKt,
+}: FieldWind): [name: string, detail: string] {
+  const told = `${readingName(reading)}: ${formatWind(wind)}`;
+  if (crossKt < STRONG_CROSSWIND_KT) return ['Strong wind', told];
+  if (!endId) return [`Up to ${crossKt} kt crosswind`, told];
+  return [`${crossKt} kt crosswind`, `${told}. Least on runway ${endId}`];
 }
 
-/** To the nearest hundred, which is all that a whole-degree temperature can tell. */
-export const formatDensityAltitude = (feet: number | null): string =>
-  formatFeet(feet && Math.round(feet / 100) * 100).replace('-', '−');
+function wind(field: FieldBriefing): Finding[] {
+  const hard = hardWind(field.winds);
+  const shear = field.outlook.find(({ hasWindShear }) => hasWindShear);
+  const found = hard && !field.isClosed ? [describeWind(hard)] : [];
+  if (shear) found.unshift(['Wind shear', `${readingName(shear)}: shear near the ground`]);
+  return found.map(([name, detail]) => ({
+    kind: 'wind',
+    title: `${name} at ${field.airport.ident}`,
+    detail,
+    leadsTo: airportLead(field, 'weather'),
+  }));
+}
 
 function thinAir(field: FieldBriefing): Finding | [] {
   const { airport, densityAltitudeFt: densityFt, outlook } = field;

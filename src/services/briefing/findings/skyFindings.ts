@@ -7,13 +7,13 @@ import { decodePirep } from '@/utils/weather/pirep';
 import { pirepSummary, pirepTitle } from '@/utils/weather/pirepSummary';
 import { describeWeather } from '@/utils/weather/wording';
 import type { Reports } from '../../weather/reportCache';
-import { dangersOf, type Reading, worstReading } from '../outlook';
+import { categoryAtBest, dangersOf, type Reading, worstReading } from '../outlook';
 import type { Passing } from '../strip';
 import { CORRIDOR_NM } from '../survey';
 import type { Trip } from '../trip';
 import { describeReading, listSome } from '../words';
 import { airportLead } from './fieldFindings';
-import type { Finding, FindingKind } from './finding';
+import type { Finding, FindingKind, Note } from './finding';
 
 interface Trouble {
   kind: FindingKind;
@@ -29,8 +29,9 @@ function troublesAt(passing: Passing): Trouble[] {
     }),
   );
   const reading = worstReading(passing.outlook);
-  if (!reading?.category || reading.category === 'VFR') return troubles;
-  return [...troubles, { kind: reading.category, name: reading.category, passing, reading }];
+  const kind = reading ? categoryAtBest(reading) : 'VFR';
+  if (!reading || kind === 'VFR') return troubles;
+  return [...troubles, { kind, name: reading.category ?? `${kind} or worse`, passing, reading }];
 }
 
 const byName = (passings: Passing[]): Trouble[][] => [
@@ -45,7 +46,7 @@ export function skyAtEnd(end: Passing): Finding[] {
     return {
       kind,
       title: `${name} ${isOwn ? 'at' : 'near'} ${ident}`,
-      detail: describeReading(reading) + (isOwn ? '' : `. From ${reading.stationId}`),
+      detail: describeReading(reading, end),
       leadsTo: airportLead(end, 'weather'),
     };
   });
@@ -60,25 +61,38 @@ export function skyOnTheWay(stations: Passing[]): Finding[] {
     return {
       kind,
       title: `${name} on the way`,
-      detail: idents + (idents === passing.airport.ident ? `. ${describeReading(reading)}` : stale),
+      detail:
+        idents +
+        (idents === passing.airport.ident ? `. ${describeReading(reading, passing)}` : stale),
       leadsTo: airportLead(passing, 'weather'),
     };
   });
 }
 
-/** Those that will not be stale at departure. */
+/** One finding for all near the way that will not be stale at departure, which tells the newest. */
 export function urgentPireps(reports: Reports, { points, now }: Trip): Finding[] {
-  return [...reports].flatMap(([id, report]): Finding | [] => {
+  const urgent = [...reports].flatMap(([id, report]) => {
     const { kind, place, raw } = report;
     if (kind !== 'pirep' || !place || isReportStale(report, points[0].at)) return [];
     const pirep = decodePirep(raw);
-    if (!pirep.isUrgent || points.every((point) => distanceNm(point, place) > CORRIDOR_NM))
-      return [];
-    return {
-      kind: 'urgentPirep',
-      title: 'Urgent pilot report',
-      detail: joinKnown(pirepSummary(pirep), pirepTitle(pirep), formatAge(agesFrom(report), now)),
-      leadsTo: { focus: { place }, card: { kind: 'pirep', id, place } },
-    };
+    const counts =
+      pirep.isUrgent && points.some((point) => distanceNm(point, place) <= CORRIDOR_NM);
+    return counts ? { id, place, pirep, at: agesFrom(report) } : [];
   });
+  if (urgent.length === 0) return [];
+  const [{ id, place, pirep, at }] = urgent.sort((a, b) => b.at - a.at);
+  const detail = joinKnown(pirepSummary(pirep), pirepTitle(pirep), formatAge(at, now));
+  const note: Note =
+    urgent.length === 1
+      ? {
+          title: 'Urgent pilot report',
+          detail,
+          leadsTo: { focus: { place }, card: { kind: 'pirep', id, place } },
+        }
+      : {
+          title: `${urgent.length} urgent pilot reports`,
+          detail: `Newest: ${detail}`,
+          leadsTo: { page: 'Weather', params: { tab: 'pireps' } },
+        };
+  return [{ kind: 'urgentPirep', ...note }];
 }

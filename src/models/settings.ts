@@ -34,6 +34,8 @@ export const settingsSchema = z.object({
   showAirways: z.boolean().catch(false),
   showRangeRings: z.boolean().catch(true),
   showGlideRing: z.boolean().catch(false),
+  showBreadcrumb: z.boolean().catch(false),
+  recordsFlights: z.boolean().catch(true),
   fliesWithScreenOff: z.boolean().catch(true),
   noticeAcceptedAt: instantSchema.nullable().catch(null),
 });

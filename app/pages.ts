@@ -8,8 +8,11 @@ import { DevicesPage } from '@/components/devices/DevicesPage';
 import { GpsStatusPage } from '@/components/devices/GpsStatusPage';
 import { CoveragePage } from '@/components/downloads/CoveragePage';
 import { DownloadsPage } from '@/components/downloads/DownloadsPage';
+import { FlightPage } from '@/components/flights/FlightPage';
+import { FlightsPage } from '@/components/flights/FlightsPage';
 import { HelpPage } from '@/components/help/HelpPage';
 import { HelpTopicPage } from '@/components/help/HelpTopicPage';
+import { NavLogPage } from '@/components/navLog/NavLogPage';
 import { RoutePage } from '@/components/route/RoutePage';
 import { SettingsPage } from '@/components/settings/SettingsPage';
 import { WeatherPage } from '@/components/weather/WeatherPage';
@@ -18,6 +21,7 @@ import type { Pages } from '@/models/routes';
 export const PAGES: Record<keyof Pages, ComponentType> = {
   Search: SearchPage,
   Route: RoutePage,
+  NavLog: NavLogPage,
   Nearest: NearestPage,
   AirportInfo: AirportInfoPage,
   Weather: WeatherPage,
@@ -25,6 +29,8 @@ export const PAGES: Record<keyof Pages, ComponentType> = {
   Coverage: CoveragePage,
   Devices: DevicesPage,
   GpsStatus: GpsStatusPage,
+  Flights: FlightsPage,
+  FlightTrack: FlightPage,
   Aircraft: AircraftPage,
   Settings: SettingsPage,
   Alerts: AlertsPage,

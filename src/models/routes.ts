@@ -11,6 +11,7 @@ export type FlightTabs = {
 export type Pages = {
   Search: { text: string } | undefined;
   Route: undefined;
+  NavLog: undefined;
   Nearest: undefined;
   /** With no airport: the active one, else the nearest. */
   AirportInfo: { airportIdent: string; tab?: AirportTab } | undefined;
@@ -19,6 +20,8 @@ export type Pages = {
   Coverage: undefined;
   Devices: undefined;
   GpsStatus: undefined;
+  Flights: undefined;
+  FlightTrack: { id: number };
   Aircraft: undefined;
   Settings: undefined;
   Alerts: undefined;

@@ -16,6 +16,7 @@ import { createDatabaseService } from './database/databaseService';
 import { createDeviceService } from './devices/deviceService';
 import { createReceiverCalls } from './devices/receiverCalls';
 import { createDrawingService } from './drawings/drawingService';
+import { createFlightService } from './flights/flightService';
 import { createGlideService } from './glide/glideService';
 import { createMapService } from './map/mapService';
 import { createMotionService } from './motion/motionService';
@@ -86,6 +87,7 @@ export function createServices(ports: Ports) {
     .add('savedRoutes', createSavedRoutes)
     .add('wayAhead', createWayAhead)
     .add('flightWatch', createFlightWatch)
+    .add('flights', createFlightService)
     .add('airspaceWatch', createAirspaceWatch)
     .add('obstacles', createObstacleService)
     .add('plateLibrary', createPlateLibrary)

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useSavedField, type SavedField } from '@/hooks/useSavedField';
 import { useServices } from '@/hooks/useServices';
 import { MAX_AIRCRAFT_NAME, type Aircraft, type AircraftFigure } from '@/models/aircraft';
 import {
@@ -12,35 +13,18 @@ import {
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
 
-/** Saves as it is typed. While the text cannot be read, the value is what it was before the edit. */
-function useSavedField<Name extends keyof Aircraft>(
+function useAircraftField<Name extends keyof Aircraft>(
   name: Name,
   read: (text: string) => Reading<Aircraft[Name]>,
   write: (value: Aircraft[Name]) => string,
-): TextInputProps & { problem: string | null } {
+): SavedField {
   const { aircraft } = useServices();
   const saved = useStore(aircraft.store, (record) => record[name]);
-  const [edit, setEdit] = useState<Record<'before' | 'saved', Aircraft[Name]> & { text: string }>();
-  // A value that was set from elsewhere ends the edit.
-  const typed = edit?.saved === saved ? edit : undefined;
-  const reading = typed && read(typed.text);
-  const problem = reading && 'problem' in reading ? reading.problem : null;
-  return {
-    value: typed?.text ?? write(saved),
-    problem,
-    onChangeText(text) {
-      const before = typed ? typed.before : saved;
-      const next = read(text);
-      const value = 'value' in next ? next.value : before;
-      aircraft.change({ [name]: value });
-      setEdit({ text, before, saved: value });
-    },
-    onBlur: () => void (problem || setEdit(undefined)),
-  };
+  return useSavedField(saved, (value) => aircraft.change({ [name]: value }), read, write);
 }
 
 export function NameField(): ReactNode {
-  const field = useSavedField(
+  const field = useAircraftField(
     'name',
     (text) => ({ value: text.trim() || null }),
     (name) => name ?? '',
@@ -50,7 +34,7 @@ export function NameField(): ReactNode {
 
 export function FigureField({ name }: { name: AircraftFigure }): ReactNode {
   const { label, unit } = FIGURE_FIELDS[name];
-  const field = useSavedField(
+  const field = useAircraftField(
     name,
     (text) => readFigure(name, text),
     (value) => String(value ?? ''),
@@ -67,7 +51,7 @@ export function FigureField({ name }: { name: AircraftFigure }): ReactNode {
 }
 
 export function IdentityField(): ReactNode {
-  const field = useSavedField('identity', readIdentity, (identity) => identity?.address ?? '');
+  const field = useAircraftField('identity', readIdentity, (identity) => identity?.address ?? '');
   return <TextField label="Mode S code (hex)" autoCapitalize="characters" {...field} />;
 }
 

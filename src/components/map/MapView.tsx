@@ -8,6 +8,7 @@ import { formatAge } from '@/utils/age';
 import { mercator } from '@/utils/mercator';
 import { AeronauticalLayer } from '../aeronautical/AeronauticalLayer';
 import { OutlineLayer } from '../airspace/OutlineLayer';
+import { BreadcrumbLayer } from '../flights/BreadcrumbLayer';
 import { GlideRingLayer } from '../glide/GlideRingLayer';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
 import { PlateLayer } from '../plates/PlateLayer';
@@ -31,6 +32,7 @@ const OVERLAYS = {
   'Airspace outline': OutlineLayer,
   TFRs: WeatherLayers,
   Centerlines: FinalsLayer,
+  Breadcrumb: BreadcrumbLayer,
   'Glide ring': GlideRingLayer,
   'Course and notes': ToolLayers,
   Obstacles: ObstacleLayer,

@@ -23,6 +23,7 @@ const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[
   { to: 'Downloads', label: 'Downloads', icon: 'cloud-download', tone: 'good' },
   { to: 'Devices', label: 'Devices', icon: 'radio', tone: 'good' },
   { to: 'GpsStatus', label: 'GPS Status', icon: 'cellular', tone: 'good' },
+  { to: 'Flights', label: 'Flights', icon: 'footsteps', tone: 'neutral' },
   { to: 'Aircraft', label: 'Aircraft', icon: 'airplane', tone: 'neutral' },
   { to: 'Settings', label: 'Settings', icon: 'settings-sharp', tone: 'neutral' },
   { to: 'Help', label: 'Help', icon: 'help-buoy', tone: 'neutral' },

@@ -14,6 +14,7 @@ import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
 import { StatusRow } from '../common/StatusRow';
 import { DownloadsChip } from '../downloads/DownloadsChip';
+import { TrackChip } from '../flights/TrackChip';
 import { GlideChip } from '../glide/GlideChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
@@ -80,6 +81,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
         <TfrChip surface={surface} />
       </MapPart>
       <RouteChips />
+      <TrackChip />
       <TrafficChip />
       <ObstacleChip />
       <AirspaceChip />

@@ -1,23 +1,20 @@
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
-import type { Viewport } from '@/models/camera';
 import type { RoutePoint } from '@/models/flightRoute';
 import type { RouteState } from '@/services/route/follower';
-import { viewShift } from '@/utils/camera';
 import { BOLD_INKS, pillArt, spotsBeside, squareBox, type Label } from '../surface/labels/art';
 import { useLabelFont } from '../surface/labels/font';
 import { useLabels } from '../surface/labels/useLabels';
-import { usePainterFeed, useSurface, watchView } from '../surface/surfaceHooks';
+import { usePainterFeed, useSurface } from '../surface/surfaceHooks';
+import { watchWideView } from '../surface/wideView';
 import { chooseMarks } from './chooseMarks';
-import { DOT_RADIUS, MARGIN_PT, planeLegs, routePainter, type LegLook } from './routeLines';
+import { DOT_RADIUS, planeLegs, routePainter, type LegLook } from './routeLines';
 
 const NO_POINTS: RoutePoint[] = [];
 const DOT_ROOM = squareBox(DOT_RADIUS + 4);
 const RING_ROOM = squareBox(19);
 const LONGEST_NAME = 16;
-/** A drawing is scaled with the map, lines and all, until the zoom has changed by this much. */
-const MOST_STRETCH = 0.1;
 
 function lookOf(
   point: RoutePoint,
@@ -34,12 +31,6 @@ function lookOf(
   if (point.endsAtAltitudeFt !== undefined) return `${look}Dashed`;
   return look === 'active' && !point.shape ? null : look;
 }
-
-const stillServes = (drawn: Viewport, view: Viewport): boolean =>
-  drawn.width === view.width &&
-  drawn.height === view.height &&
-  viewShift(drawn, view) < MARGIN_PT / 2 &&
-  Math.abs(Math.log(view.scale / drawn.scale)) < MOST_STRETCH;
 
 /** The route's line, with a dot and a name at each point. */
 export function RouteLayer(): null {
@@ -65,12 +56,9 @@ export function RouteLayer(): null {
         if (legs.length === 0) return undefined;
         const looks = points.map((point, index) => lookOf(point, index, state));
         const dots = marks.dotted.filter((index) => index !== ringed);
-        let drawn: Viewport | undefined;
-        return watchView(surface, (view) => {
-          if (drawn && stillServes(drawn, view)) return;
-          drawn = view;
-          show((own) => routePainter(own, view, legs, looks, dots));
-        });
+        return watchWideView(surface, (view) =>
+          show((own) => routePainter(own, view, legs, looks, dots)),
+        );
       },
       [surface, legs, points, state, ringed, marks],
     ),

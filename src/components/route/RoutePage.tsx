@@ -8,8 +8,10 @@ import { Page } from '../common/Page';
 import { StateView } from '../common/StateView';
 import { ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { ReadyCard } from '../downloads/ReadyCard';
+import { NavLogCard } from '../navLog/NavLogCard';
 import { PointList } from './PointList';
 import { PreferredRoutes } from './PreferredRoutes';
+import { RouteFiles } from './RouteFiles';
 import { RouteNotices } from './RouteNotices';
 import { RouteSummary } from './RouteSummary';
 import { SavedRouteList } from './SavedRouteList';
@@ -32,6 +34,7 @@ export function RoutePage(): ReactNode {
         <>
           <RouteNotices text={planned.text} />
           <RouteSummary planned={planned} canUndo={canUndo} />
+          <NavLogCard />
           <PointList planned={planned} />
           <Readiness />
           <PreferredRoutes route={planned} isFolded onChoose={edit} />
@@ -55,6 +58,7 @@ export function RoutePage(): ReactNode {
         </StateView>
       )}
       <SavedRouteList onEdit={edit} />
+      <RouteFiles planned={planned} />
     </Page>
   );
 }

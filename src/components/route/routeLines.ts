@@ -11,10 +11,9 @@ import { greatCircleOnPlane, segmentsOnScreen } from '@/utils/planeLine';
 import type { Own, Painter } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
+import { mayShow, traceSegments } from '../surface/wideView';
 
 export const DOT_RADIUS = 4.5;
-/** How far past the screen the route is drawn, so that the view can move without drawing it again. */
-export const MARGIN_PT = 400;
 
 const DASHES = [4, 10];
 const cased = (color: string, width: number, dashes?: number[]): SkPaint[] => [
@@ -56,19 +55,14 @@ export function planeLegs(ground: GroundProjection, points: RoutePoint[]): Plane
 /** A leg with no look is left to the course line. */
 export function routePainter(
   own: Own,
-  view: Viewport,
+  wide: Viewport,
   legs: PlaneLeg[],
   looks: (LegLook | null)[],
   dots: number[],
 ): Painter {
-  const wide = { ...view, width: view.width + 2 * MARGIN_PT, height: view.height + 2 * MARGIN_PT };
-  const centre = { x: wide.width / 2, y: wide.height / 2 };
   const near = legs
     .map((leg, index) => ({ leg, index, at: planeToScreen(wide, leg.end) }))
-    .filter(
-      ({ leg, at }) =>
-        pointGap(at, centre) <= Math.hypot(centre.x, centre.y) + leg.reach * view.scale,
-    );
+    .filter(({ leg, at }) => mayShow(wide, at, leg.reach));
 
   return recordForView(own, wide, (canvas) => {
     function draw(paints: SkPaint[], trace: (path: SkPathBuilder) => void): void {
@@ -82,13 +76,7 @@ export function routePainter(
         looks[index] === look && index > 0 ? segmentsOnScreen(wide, leg.line) : [],
       );
       if (segments.length === 0) continue;
-      draw(paints, (path) =>
-        segments.forEach(([from, to], index) => {
-          if (index === 0 || pointGap(segments[index - 1][1], from) > 0.5)
-            path.moveTo(from.x, from.y);
-          path.lineTo(to.x, to.y);
-        }),
-      );
+      draw(paints, (path) => traceSegments(path, segments));
     }
     draw(DOT_PAINTS, (path) => {
       for (const { index, at } of near)

@@ -80,6 +80,18 @@ export const SWITCHES = {
     icon: 'trending-down',
     iconTone: 'good',
   },
+  showBreadcrumb: {
+    title: 'Breadcrumb',
+    detail: 'A green line where this flight has been',
+    icon: 'footsteps',
+    iconTone: 'good',
+  },
+  recordsFlights: {
+    title: 'Record flights',
+    detail: 'From takeoff to parking',
+    icon: 'radio-button-on',
+    iconTone: 'danger',
+  },
   fliesWithScreenOff: {
     title: 'Fly with the screen off',
     detail: 'Position, devices and autopilot output go on',
@@ -98,6 +110,7 @@ export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [
   'showSigmets',
   'showAirmets',
   'showPireps',
+  'showBreadcrumb',
   'showGlideRing',
   'showAirways',
 ];

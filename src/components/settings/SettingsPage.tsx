@@ -128,6 +128,7 @@ export function SettingsPage(): ReactNode {
         footer="It starts once you taxi with Isogon on the screen, and stops by itself after you park."
       >
         <SettingSwitch name="fliesWithScreenOff" explained />
+        <SettingSwitch name="recordsFlights" explained />
       </ListGroup>
     </Page>
   );

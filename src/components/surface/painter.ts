@@ -18,6 +18,7 @@ export const PAINT_ORDER = [
   'tfrs',
   'rings',
   'ink',
+  'breadcrumb',
   'route',
   'course',
   'symbols',

@@ -7,7 +7,7 @@ import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { heightToShowFt } from '@/services/airspace/profileShapes';
+import { heightToShowFt, type ProfileScale } from '@/services/airspace/profileShapes';
 import type { ShelfStretch } from '@/services/airspace/stack';
 import type { GroundProfile } from '@/services/terrain/profile';
 import { clamp } from '@/utils/clamp';
@@ -17,6 +17,7 @@ import { Text } from '../common/Text';
 
 const GROUND_HEIGHT = 72;
 const AIRSPACE_HEIGHT = 124;
+const TRIP_HEIGHT = 170;
 const HEADROOM = 20;
 const FOOTING = 5;
 const LEAST_RANGE_FT = 500;
@@ -25,7 +26,15 @@ const ALTITUDE_SHOWN_WITHIN_FT = 3000;
 const HATCH_PITCH = 7;
 const DOT_RADIUS = 4;
 
+/** What a planned trip adds to a measurement. */
+export interface ProfilePlan {
+  altitudeFt: number | null;
+  highestMarkFt: number;
+  marks(scale: ProfileScale): ReactNode;
+}
+
 interface ProfileGraphProps extends GroundProfile {
+  plan?: ProfilePlan;
   shelves: ShelfStretch[];
 }
 
@@ -65,21 +74,30 @@ function useFlyingAltitudeFt(): number | null {
   return useStore(ownship.store, ({ fix }) => (isAloft ? (fix?.altitudeFtMsl ?? null) : null));
 }
 
-/** The ground and the airspace from the side. Ground near the aircraft's altitude is red or amber. */
+/** The ground and the airspace from the side. Ground near the planned or flown altitude is red or amber. */
 export function ProfileGraph({
   columnsFt,
   lengthNm,
   highest,
   shelves,
+  plan,
 }: ProfileGraphProps): ReactNode {
   const styles = useStyles();
   const { colors, isNight } = useTheme();
   const [width, setWidth] = useState(0);
-  const flyingFt = useFlyingAltitudeFt() ?? Infinity;
-  const height = shelves.length > 0 ? AIRSPACE_HEIGHT : GROUND_HEIGHT;
-  const topFt = heightToShowFt(shelves, highest?.elevationFt ?? 0);
+  const liveFt = useFlyingAltitudeFt();
+  const plannedFt = plan?.altitudeFt ?? null;
+  // Of the two, the lower is nearer the ground.
+  const flyingFt = Math.min(liveFt ?? Infinity, plannedFt ?? Infinity);
+  const hasSky = plan !== undefined || shelves.length > 0;
+  const height = plan ? TRIP_HEIGHT : hasSky ? AIRSPACE_HEIGHT : GROUND_HEIGHT;
+  const topFt = Math.max(
+    heightToShowFt(shelves, highest?.elevationFt ?? 0),
+    plan?.highestMarkFt ?? 0,
+    plannedFt ?? 0,
+  );
   const altitudeFt =
-    flyingFt - topFt < (shelves.length > 0 ? Infinity : ALTITUDE_SHOWN_WITHIN_FT) ? flyingFt : null;
+    liveFt !== null && (hasSky || liveFt - topFt < ALTITUDE_SHOWN_WITHIN_FT) ? liveFt : null;
 
   const floorFt = Math.min(0, ...columnsFt.map((feet) => feet ?? 0));
   const rangeFt = Math.max(LEAST_RANGE_FT, Math.max(topFt, altitudeFt ?? 0) - floorFt);
@@ -100,6 +118,11 @@ export function ProfileGraph({
     { top: redY, bottom: amberY, fill: clearanceInk.amber },
     { top: 0, bottom: redY, fill: clearanceInk.red },
   ];
+  const scale = { width, height, lengthNm, columnsFt, yOf };
+  const key = [
+    ...(plannedFt === null ? [] : [`— Planned, ${formatFeet(plannedFt)}`]),
+    ...(altitudeFt === null ? [] : [`- - You, ${formatFeet(altitudeFt)}`]),
+  ];
   const summitShare = (highest?.alongNm ?? 0) / (lengthNm || 1);
 
   return (
@@ -107,11 +130,16 @@ export function ProfileGraph({
       accessible
       role="img"
       aria-label="Terrain profile"
-      style={[styles.graph, { height }, shelves.length > 0 && styles.withAirspace]}
+      style={[
+        styles.graph,
+        { height },
+        hasSky && [styles.withAirspace, { height: height + HEADROOM }],
+      ]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Svg width={width} height={height}>
-        <ProfileShelves stretches={shelves} {...{ width, height, lengthNm, columnsFt, yOf }} />
+        <ProfileShelves stretches={shelves} {...scale} />
+        {plan?.marks(scale)}
         {bands.map(({ top, bottom, fill }) => (
           <Path
             key={fill}
@@ -134,7 +162,7 @@ export function ProfileGraph({
             .map((gap) => hatching(gap, height))
             .join('')}
           stroke={hatchInk(isNight)}
-          strokeOpacity={shelves.length > 0 ? 0.35 : 1}
+          strokeOpacity={hasSky ? 0.35 : 1}
         />
         {altitudeFt !== null && (
           <Path
@@ -143,6 +171,9 @@ export function ProfileGraph({
             strokeWidth={1.5}
             strokeDasharray="5 4"
           />
+        )}
+        {plannedFt !== null && (
+          <Path d={`M0 ${yOf(plannedFt)}H${width}`} stroke={colors.text} strokeWidth={2} />
         )}
         {highest && (
           <Circle
@@ -155,18 +186,18 @@ export function ProfileGraph({
           />
         )}
       </Svg>
-      {altitudeFt !== null && (
+      {key.length > 0 && (
         <Text
           variant="label"
-          color="accent"
+          color={plannedFt === null ? 'accent' : 'text'}
           numeric
           allowFontScaling={false}
           style={[
-            shelves.length > 0 ? styles.altitudeBelow : styles.altitude,
+            hasSky ? styles.altitudeBelow : styles.altitude,
             summitShare < 0.5 ? styles.atRight : styles.atLeft,
           ]}
         >
-          {`- - You, ${formatFeet(altitudeFt)}`}
+          {key.join('    ')}
         </Text>
       )}
     </View>
@@ -180,7 +211,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.accentWash,
   },
   // Shelves fill the sky, so the key goes under the ground.
-  withAirspace: { height: AIRSPACE_HEIGHT + HEADROOM, backgroundColor: colors.neutralWash },
+  withAirspace: { backgroundColor: colors.neutralWash },
   altitudeBelow: { position: 'absolute', bottom: 3 },
   altitude: { position: 'absolute', top: 3 },
   atLeft: { left: space.sm },

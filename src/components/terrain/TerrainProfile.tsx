@@ -14,7 +14,7 @@ import { DASH, formatDistance, formatFeet } from '@/utils/format';
 import { distanceNm } from '@/utils/geodesy';
 import { consecutivePairs } from '@/utils/legs';
 import { Text } from '../common/Text';
-import { ProfileGraph } from './ProfileGraph';
+import { ProfileGraph, type ProfilePlan } from './ProfileGraph';
 import { TerrainFact, whyUnknown } from './TerrainFact';
 
 interface Profile {
@@ -55,7 +55,13 @@ function useProfile(route: LatLon[], installed: InstalledPackage[]): Profile | n
   return shown.status === 'ready' ? shown.value : null;
 }
 
-export function TerrainProfile({ route }: { route: LatLon[] }): ReactNode {
+export function TerrainProfile({
+  route,
+  plan,
+}: {
+  route: LatLon[];
+  plan?: ProfilePlan;
+}): ReactNode {
   const installed = usePackagesInUse('terrain');
   const unit = useSetting('distanceUnit');
   const profile = useProfile(route, installed);
@@ -73,8 +79,8 @@ export function TerrainProfile({ route }: { route: LatLon[] }): ReactNode {
         }
         otherwise={profile ? whyUnknown(profile.isDamaged ? 'failed' : 'ready', installed) : DASH}
       />
-      {profile && (highest || shelves.length > 0) && (
-        <ProfileGraph {...profile.ground} shelves={shelves} />
+      {profile && (plan || highest || shelves.length > 0) && (
+        <ProfileGraph {...profile.ground} shelves={shelves} plan={plan} />
       )}
       {shelves.length > 0 && (
         <Text variant="caption" color="secondary" numberOfLines={3}>

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { TARGET } from '@/constants/layout';
+import { space } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
+import { useServices } from '@/hooks/useServices';
+import { logName } from '@/services/navLog/logWords';
+import { formatFeet } from '@/utils/format';
+import { joinKnown } from '@/utils/legs';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { LogTotals } from './LogTotals';
+
+/** The totals, and the way to the whole log. */
+export function NavLogCard(): ReactNode {
+  const log = useStore(useServices().navLog.store);
+  const { openPage } = useNavigator();
+  if (!log) return null;
+  return (
+    <LogTotals log={log}>
+      <Touchable aria-label="Nav log" style={styles.link} onPress={() => openPage('NavLog')}>
+        <Text weight="semibold" color="accent">
+          Nav log
+        </Text>
+        <Text variant="detail" color="secondary" style={styles.detail}>
+          {joinKnown(log.start ? 'Legs and profile' : logName(log), formatFeet(log.altitudeFt))}
+        </Text>
+        <Icon name="chevron-forward" size={17} color="secondary" />
+      </Touchable>
+    </LogTotals>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TARGET,
+    marginVertical: -space.sm,
+  },
+  detail: { flex: 1, textAlign: 'right' },
+});

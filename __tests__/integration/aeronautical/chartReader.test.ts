@@ -52,7 +52,9 @@ describeOnRealData('the Aeronautical layer on the nationwide database', () => {
       .filter(({ shelves }) => shelves[0].kind === 'classB')
       .map(({ shelves }) => chartFigures(shelves).flat().join('/'));
     const floors = [17, 20, 25, 30, 35, 45, 50, 'SFC'];
-    expect(figures.sort()).toEqual(floors.map((floor) => `80/${floor}`));
+    expect([...new Set(figures)].sort()).toEqual(floors.map((floor) => `80/${floor}`));
+    // One wing lies north-west and one south-east.
+    expect(figures.filter((pair) => pair === '80/45')).toHaveLength(2);
   });
 
   test('airports appear in order of importance', async () => {

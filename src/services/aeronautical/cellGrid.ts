@@ -79,3 +79,29 @@ export function peel({ columns, count }: CellGrid, patch: number[], times: numbe
   }
   return cores;
 }
+
+/** The parts of a patch that do not touch each other. */
+export function piecesOf({ columns, count }: CellGrid, patch: number[]): number[][] {
+  const isLeft = new Uint8Array(count);
+  for (const cell of patch) isLeft[cell] = 1;
+  const pieces: number[][] = [];
+  for (const seed of patch) {
+    if (!isLeft[seed]) continue;
+    const piece: number[] = [];
+    const take = (cell: number): void => {
+      if (!isLeft[cell]) return;
+      isLeft[cell] = 0;
+      piece.push(cell);
+    };
+    take(seed);
+    for (let at = 0; at < piece.length; at++) {
+      const cell = piece[at];
+      if (cell % columns > 0) take(cell - 1);
+      if (cell % columns < columns - 1) take(cell + 1);
+      take(cell - columns);
+      take(cell + columns);
+    }
+    pieces.push(piece);
+  }
+  return pieces;
+}

@@ -3,11 +3,13 @@ import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
 import { boxCentre, pointGap } from '@/utils/camera';
 import { groupBy } from '@/utils/groupBy';
+import { zoomOfScale } from '@/utils/mercator';
 import { stackOf, type Shelf } from '../airspace/stack';
 import { ringsOnPlane } from './airspaceShapes';
-import { createCellGrid, peel, type CellGrid } from './cellGrid';
+import { createCellGrid, peel, piecesOf, type CellGrid } from './cellGrid';
 
-const CELL_PT = 10;
+// Close in, sectors are wide and many fill the screen, so coarser cells do as well for less.
+const cellPt = (scale: number): number => (zoomOfScale(scale) < 10 ? 10 : 18);
 const DEEPEST = 5;
 /** A sector offers one spot in each square of this many cells. */
 const SPOT_CELLS = 5;
@@ -19,7 +21,7 @@ const PT_PER_DEPTH = 60;
 const LEAST_DEPTH: Partial<Record<AirspaceKind, number>> = { classB: 1, classC: 1, classD: 1 };
 const LEAST_DEPTH_FOR_WORDS = 3;
 
-/** The ground over which one airspace has one set of floors and ceilings. */
+/** Unbroken ground over which one airspace has one set of floors and ceilings. */
 export interface Sector {
   id: string;
   /** Lowest first. There are two where a corridor runs through. */
@@ -45,7 +47,7 @@ function patchesOf(grid: CellGrid, volumes: OutlinedVolume[]): Map<OutlinedVolum
 
 /** The sectors in a box that have room for a label at a scale. */
 export function sectorsIn(volumes: OutlinedVolume[], box: Box, scale: number): Sector[] {
-  const grid = createCellGrid(box, CELL_PT / scale);
+  const grid = createCellGrid(box, cellPt(scale) / scale);
   const middle = boxCentre(box);
 
   function spotsIn(cells: number[], leastDepth: number): Point[] {
@@ -72,13 +74,14 @@ export function sectorsIn(volumes: OutlinedVolume[], box: Box, scale: number): S
     const alike = groupBy(patches, ({ shelves }) =>
       JSON.stringify(shelves.map(({ floor, ceiling }) => [floor, ceiling])),
     );
-    return [...alike].flatMap(([limits, same]): Sector | [] => {
+    const leastDepth = LEAST_DEPTH[own[0].kind] ?? LEAST_DEPTH_FOR_WORDS;
+    return [...alike].flatMap(([limits, same]) => {
       const { shelves } = same[0];
       const cells = ([] as number[]).concat(...same.map((patch) => patch.cells));
-      const spots = spotsIn(cells, LEAST_DEPTH[own[0].kind] ?? LEAST_DEPTH_FOR_WORDS);
-      return shelves.length > 0 && spots.length > 0
-        ? { id: `${key} ${limits}`, shelves, spots }
-        : [];
+      return piecesOf(grid, shelves.length > 0 ? cells : [])
+        .map((piece) => spotsIn(piece, leastDepth))
+        .filter((spots) => spots.length > 0)
+        .map((spots, index) => ({ id: `${key} ${limits} ${index}`, shelves, spots }));
     });
   });
 }

@@ -93,6 +93,21 @@ describe('legs advance', () => {
     expect(rig.nextName()).toBe('BEND');
   });
 
+  test('on landing at a stop, even one at the airport that was left', () => {
+    const rig = departing(routeOf(KAAA, BEND, KAAA, KZZZ));
+    rig.flyThrough(KAAA, BEND, at(0, 1));
+    rig.park(at(0, 0.9));
+    rig.park(at(0, 0.8));
+    expect(rig.flownTo).toEqual(['BEND', 'KAAA', 'KZZZ']);
+  });
+
+  test('no longer if the stored route is damaged, which leaves a plain active point', () => {
+    const { keyValues } = departing();
+    keyValues.set('route', '{"version":1,"val');
+    const rig = routeRig({ keyValues });
+    expect([rig.nextName(), legOf(rig)]).toEqual(['BEND', undefined]);
+  });
+
   test('after a restart half-way', () => {
     const first = departing();
     first.flyThrough(KAAA, BEND, at(9, 30));
@@ -121,6 +136,13 @@ describe('the pilot', () => {
     expect(legOf(rig).from).toBeNull();
     rig.flyThrough(at(0, 10), at(0, 13), TURN, at(30, 35));
     expect(rig.flownTo).toEqual(['BEND', 'TURN', 'KZZZ']);
+  });
+
+  test('adds a point on the way of a direct leg, and goes there first', () => {
+    const rig = departing();
+    rig.route.flyFromHere(routeOf(KZZZ));
+    rig.route.insert(BEND);
+    expect([textOf(rig), rig.nextName()]).toEqual(['BEND KZZZ', 'BEND']);
   });
 
   test('diverts, which changes the destination, and resumes', () => {

@@ -48,7 +48,7 @@ export function useRouteActions(): RouteActions {
       const places = point
         ? [{ ...point, name: point.waypoint?.ident ?? point.label }, place]
         : [place];
-      const isOnTheWay = point && origin && cheapestIndex([origin, point], place, 1) === 1;
+      const isOnTheWay = point && origin && cheapestIndex([origin, point], place) === 1;
       withRouteOf(isOnTheWay ? places.reverse() : places, route.flyFromHere);
     },
   };

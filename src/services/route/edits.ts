@@ -57,11 +57,10 @@ export function reversed(route: Route): Route {
   return { text: routeText(points), points, databaseId: route.databaseId };
 }
 
-/** Where a new point adds the least distance, from `first` on. It may be the end. */
-export function cheapestIndex(points: LatLon[], place: LatLon, first: number): number {
+/** Where a new point adds the least distance. It may be the end. */
+export function cheapestIndex(points: LatLon[], place: LatLon): number {
   const addedNm = points.map((from, index) => {
     const to = points[index + 1];
-    if (to && index + 1 < first) return Infinity;
     return distanceNm(from, place) + (to ? distanceNm(place, to) - distanceNm(from, to) : 0);
   });
   return addedNm.indexOf(Math.min(...addedNm)) + 1;

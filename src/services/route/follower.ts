@@ -81,14 +81,29 @@ export function createFollower({
   function progressAfter(route: Route, progress: Progress, fix: Position): Progress {
     const { origin } = activePoint.store.getState();
     if (isAirborne()) return sequence(route.points, progress, origin ?? fix, fix);
+    if ((fix.groundSpeedKt ?? 0) >= FLYING_KT || progress.pick) return progress;
+    const { points } = route;
+    const { next } = progress;
+    const isAt = (index: number): boolean => distanceNm(fix, points[index]) <= AT_FIELD_NM;
+    const isAtStop = (index: number): boolean =>
+      index > 0 &&
+      index < points.length - 1 &&
+      points[index].waypoint?.kind === 'airport' &&
+      isAt(index) &&
+      !isAt(index - 1);
+    if (isAtStop(next)) return progressAt(next + 1);
     // The drive to the airport, or a rehearsal in a simulator, may have used up legs.
     const isWaitingToLeave =
-      motion.store.getState().phase === 'parked' && distanceNm(fix, route.points[0]) <= AT_FIELD_NM;
-    const isMoving = (fix.groundSpeedKt ?? 0) >= FLYING_KT;
-    return isWaitingToLeave && !isMoving && progress.next > 1 && !progress.pick
-      ? startOf(route)
-      : progress;
+      motion.store.getState().phase === 'parked' && isAt(0) && !isAtStop(next - 1);
+    return isWaitingToLeave && next > 1 ? startOf(route) : progress;
   }
+
+  // The two are stored apart, and either may have been lost or written last.
+  const stored = store.getState();
+  const { leg: storedLeg, ...course } = activePoint.store.getState();
+  if (stored.route && stored.isFollowed) {
+    if (storedLeg?.index !== stored.progress.next) carryOn(stored.route, stored.progress);
+  } else if (storedLeg) activePoint.restore(course);
 
   ownship.store.subscribe(({ fix }, before) => {
     const { route, progress, isFollowed } = store.getState();

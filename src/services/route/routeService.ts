@@ -130,6 +130,16 @@ export function createRouteService(needs: Needs): RouteService {
     }),
   );
 
+  function bestIndexFor(route: Route, point: RoutePoint): number {
+    const points = enRoutePoints(route);
+    const { progress } = store.getState();
+    const next = Math.min(progress.next, points.length - 1);
+    const from = (progress.isDirect && activePoint.store.getState().origin) || points[next - 1];
+    return from
+      ? next - 1 + cheapestIndex([from, ...points.slice(next)], point)
+      : cheapestIndex(points, point);
+  }
+
   function edit(route: Route, message: string, arrange: (order: Arrangement) => void): void {
     const order: Arrangement = enRoutePoints(route).map((_, index) => index);
     arrange(order);
@@ -177,8 +187,7 @@ export function createRouteService(needs: Needs): RouteService {
       change('Route resumed', () => choose(route, { ...store.getState().progress, pick: null })),
     ),
     insert: withRoute((route, point, index) => {
-      const at =
-        index ?? cheapestIndex(enRoutePoints(route), point, store.getState().progress.next);
+      const at = index ?? bestIndexFor(route, point);
       const after = enRoutePoints(route)[at - 1];
       const place = after ? `after ${pointName(after)}` : 'at the start';
       edit(route, `Added ${pointName(point)} ${place}`, (order) => order.splice(at, 0, point));

@@ -48,12 +48,13 @@ export function autopilotRule({ autopilot, ownship, route }: Needs): AlertRule {
       }
       if (!proposed)
         return steeringTo && stage && route.store.getState().isFollowed ? [WILL_END] : [];
+      const way = route.store.getState().isFollowed ? 'along the route, first to' : 'to';
       const meanwhile = steeringTo ? ` It is still steering to ${pointName(steeringTo)}.` : '';
       return [
         {
           id: `${proposed.lat},${proposed.lon}`,
           level: 'caution',
-          message: `Steer the autopilot to ${pointName(proposed)}?${meanwhile}`,
+          message: `Steer the autopilot ${way} ${pointName(proposed)}?${meanwhile}`,
           action: { label: 'Steer', onPress: autopilot.acceptProposed },
           // The airplane is flying to one point while the map shows another.
           staysInSight: steeringTo !== null,

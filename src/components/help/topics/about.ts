@@ -30,8 +30,8 @@ export const LIMITS: HelpTopic = {
       keywords: 'mexico international',
     },
     {
-      title: 'One leg at a time',
-      text: 'Isogon guides you direct to one point. It does not store or file flight plans, and its times assume your present ground speed.',
+      title: 'No filing',
+      text: 'Isogon does not file, open or close flight plans. A route stays on your phone, and ATC knows nothing of it.',
       keywords: 'route',
     },
   ],

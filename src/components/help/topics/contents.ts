@@ -6,6 +6,7 @@ import { AIRPORTS, PLATES, WEATHER } from './flying';
 import { ENGINE_OUT, RUNWAYS } from './landing';
 import { MAP, MEASURING, TERRAIN } from './map';
 import { DEVICES, SETUP, UPDATES } from './preparing';
+import { ROUTES } from './routes';
 import type { HelpTopic } from './topic';
 
 export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
@@ -17,6 +18,7 @@ export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
     ENGINE_OUT,
     AIRSPACE,
     MEASURING,
+    ROUTES,
     PLATES,
     RUNWAYS,
     AIRPORTS,

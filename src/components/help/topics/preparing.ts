@@ -26,7 +26,7 @@ export const SETUP: HelpTopic = {
     },
     {
       title: 'Check before you leave',
-      text: 'Set your destination as the active point while you have internet, so that weather and TFRs are fetched along the way. “Ready to fly?” in Downloads then lists anything missing, damaged or out of date, and any TFR on the way.',
+      text: 'Set your route or destination while you have internet, so that weather and TFRs are fetched along the way. “Ready to fly?” in Downloads then lists anything missing, damaged or out of date, and any TFR on the way.',
       keywords: 'preflight',
     },
   ],
@@ -110,7 +110,7 @@ export const DEVICES: HelpTopic = {
     },
     {
       title: 'Autopilot output',
-      text: 'It is off at each launch. It asks before it steers to a new active point, and holds the old one until you tap Steer. It never uses a placed or simulated position, and in flight it goes on with the screen off.',
+      text: 'It is off at each launch. It asks before it steers to a new active point, once for a whole route, and holds the old one until you tap Steer. It never uses a placed or simulated position, and in flight it goes on with the screen off.',
       keywords: 'nmea',
     },
     {

@@ -1,7 +1,8 @@
 import type { AirportNotes, Runway } from '@/models/airports';
 
-const RUNWAY_LIGHTS = /\b(?:[HML]IRLS?|(?:RWY|RY|EDGE|PERIMETER)(?: \S+)? (?:LGTS|LIGHTS))\b/i;
-const BY_RADIO = /\b(?:ACTVT?|ACTIVATE|CLICKS?)\b/i;
+const RUNWAY_LIGHTS =
+  /\b(?:[HML]IRLS?|PCL|(?:RWY|RY|EDGE|PERIMETER|ALL|ARPT|AFLD|AIRFIELD)(?: \S+)? (?:LGTS|LIGHTS))\b/i;
+const BY_RADIO = /\b(?:ACTVT?|ACVT|PCL|ACTIVATE|CLICKS?)\b/i;
 const OUT_OF_SERVICE = /\b(?:OTS|U\/S|INOP|UNAVBL)\b/i;
 const BY_ARRANGEMENT = /\b(?:CALL|CTC|PHONE|REQ|PPR)\b/i;
 

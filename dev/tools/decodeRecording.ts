@@ -1,7 +1,10 @@
 import type { Fix, PositionSource } from '@/models/position';
+import type { RadarBlock } from '@/models/radar';
 import type { MessageCounts } from '@/services/devices/decoding';
+import { RADAR_PRODUCTS } from '@/services/devices/fisb/products';
 import { createStreamDecoder } from '@/services/devices/streamDecoder';
 import { altitudeFtMsl } from '@/services/ownship/seaLevel';
+import { levelsOf } from '@/utils/radar/runs';
 import { toInstant } from '@/utils/weather/reportTime';
 import type { RecordedPart } from './recordingFile';
 
@@ -14,9 +17,19 @@ export interface DecodedRecord {
     | 'notamCancelled'
     | 'advisory'
     | 'advisoryCancelled'
+    | 'radar'
     | 'reportList';
   [field: string]: unknown;
 }
+
+const radarRecord = (block: RadarBlock): DecodedRecord => ({
+  type: 'radar',
+  product: RADAR_PRODUCTS[block.product],
+  observedAt: toInstant(block.observedAt),
+  ...block.bounds,
+  empty: block.isEmpty,
+  levels: levelsOf(block).join(''),
+});
 
 /** Gives each record in order. The clock starts at `recordedAt` and then follows the recording. */
 export function decodeRecording(
@@ -52,6 +65,7 @@ export function decodeRecording(
     onNotamCancelled: (id) => write({ type: 'notamCancelled', id }),
     onAdvisory: (advisory) => write({ type: 'advisory', ...advisory }),
     onAdvisoryCancelled: (id) => write({ type: 'advisoryCancelled', id }),
+    onRadar: (block) => write(radarRecord(block)),
     onReportList: (list) => write({ type: 'reportList', ...list }),
   });
   for (const { bytes, at } of parts) {

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/constants/units';
 import type { Advisory } from '@/models/advisories';
 import type { Fix } from '@/models/position';
+import type { RadarBlock } from '@/models/radar';
 import type { Satellite } from '@/models/sky';
 import type { OwnReport, Traffic } from '@/models/traffic';
 import type { Notam, ReportList, WeatherReport } from '@/models/weather';
@@ -30,6 +31,7 @@ export interface DecoderListener {
   onNotamCancelled?(id: string): void;
   onAdvisory?(advisory: Advisory): void;
   onAdvisoryCancelled?(id: string): void;
+  onRadar?(block: RadarBlock): void;
   /** When a list is heard, and again whenever more of what it names has come. */
   onReportList?(list: ReportList): void;
 }

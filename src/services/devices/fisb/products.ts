@@ -10,6 +10,8 @@ export const PRODUCTS = {
   textWeather: 413,
 } as const;
 
+export const RADAR_PRODUCTS = { regional: 63, national: 64 } as const;
+
 /** 18 and 19 have no published description. They have been seen to carry TFRs in the form of 8. */
 export const NOTICE_PRODUCTS = [PRODUCTS.notams, 18, 19];
 

@@ -5,7 +5,8 @@ import { createAdvisoryBook } from './advisoryBook';
 import { BitReader } from './bits';
 import { END_OF_RECORD, readDlac } from './dlac';
 import { createNoticeBook } from './noticeBook';
-import { ADVISORY_PRODUCTS, NOTICE_PRODUCTS, PRODUCTS } from './products';
+import { ADVISORY_PRODUCTS, NOTICE_PRODUCTS, PRODUCTS, RADAR_PRODUCTS } from './products';
+import { readRadarBlocks } from './radarBlocks';
 import { createListChecker } from './reportLists';
 import { createSegmentJoiner } from './segments';
 import { readTwgo } from './twgo';
@@ -37,13 +38,20 @@ export function createUplinkReader(listener: DecoderListener): (uplink: Uint8Arr
     }
   }
 
+  function readRadar(product: number, time: number, payload: Uint8Array): void {
+    if (!listener.onRadar) return;
+    const kind = product === RADAR_PRODUCTS.regional ? 'regional' : 'national';
+    readRadarBlocks(payload, kind, issueTime(time, listener.now()), listener.onRadar);
+  }
+
   function readApdu(apdu: Uint8Array): void {
     const bits = new BitReader(apdu);
     bits.skip(3);
     const product = bits.unsigned(11);
     const advisories = ADVISORY_PRODUCTS[product];
     const isTwgo = advisories || NOTICE_PRODUCTS.includes(product);
-    if (!isTwgo && product !== PRODUCTS.textWeather) return;
+    const isRadar = product === RADAR_PRODUCTS.regional || product === RADAR_PRODUCTS.national;
+    if (!isTwgo && !isRadar && product !== PRODUCTS.textWeather) return;
     const isSegmented = bits.unsigned(1) === 1;
     const timeOption = bits.unsigned(2);
     const time = bits.unsigned(timeOption & 2 ? 20 : 11);
@@ -58,6 +66,7 @@ export function createUplinkReader(listener: DecoderListener): (uplink: Uint8Arr
       : null;
     const payload = apdu.subarray(bits.bytesRead);
 
+    if (isRadar) return segment ? undefined : readRadar(product, time, payload);
     if (!isTwgo) return segment ? undefined : readWeather(payload);
     const whole = segment ? joinSegment(segment, payload) : payload;
     if (!whole) return;

@@ -33,7 +33,8 @@ export async function feedBackend(
 
   /** Starts every feed, and waits until none is pulling. */
   async function settled() {
-    await Promise.all([get('/wx?station=KSEA'), get('/notams?location=SEA'), get('/advisories')]);
+    const paths = ['/wx?station=KSEA', '/notams?location=SEA', '/advisories', '/radar'];
+    await Promise.all(paths.map((path) => get(path)));
     while (Object.values<{ pulling: boolean }>(await health()).some(({ pulling }) => pulling))
       await sleep(5);
   }

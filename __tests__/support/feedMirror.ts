@@ -11,6 +11,7 @@ import {
   tfrDetail,
   tfrList,
 } from './feedFiles';
+import { mosaicFile } from './mosaics';
 import { realData } from './realData';
 
 export type Served =
@@ -24,6 +25,8 @@ export const PATHS = {
   sigmets: '/aviationweather.gov/api/data/airsigmet',
   cwas: '/aviationweather.gov/api/data/cwa',
   gairmets: '/aviationweather.gov/data/cache/gairmets.cache.xml.gz',
+  radar:
+    '/mrms.ncep.noaa.gov/2D/MergedReflectivityQCComposite/MRMS_MergedReflectivityQCComposite.latest.grib2.gz',
   tfrs: '/tfr.faa.gov/tfrapi/exportTfrList',
   token: '/api-nms.aim.faa.gov/v1/auth/token',
   bulkLink: '/api-nms.aim.faa.gov/nmsapi/v1/notams/il',
@@ -94,6 +97,7 @@ export const madeFeeds = (): Record<string, Served> => ({
     cwaText: 'ZSE1 CWA 071755\nZSE CWA 101 VALID UNTIL 071955\nAREA MOD ICE 050-150.',
   }),
   [PATHS.gairmets]: gairmetFile({ ZULU: '2027-01-07T14:45:00.000Z' }),
+  [PATHS.radar]: mosaicFile('2027-01-07T17:58:00Z'),
   [PATHS.tfrs]: tfrList(['7/1000', '7/2000']),
   [detailPath('7/1000')]: tfrDetail('7/1000'),
   [detailPath('7/2000')]: tfrDetail('7/2000', { shaped: false }),

@@ -3,6 +3,19 @@ import { gunzipSync } from 'node:zlib';
 import { createStreamDecoder } from '@/services/devices/streamDecoder';
 import { realData } from './realData';
 
+export const FISB_CAPTURES = [
+  'tfr-dayton-2020',
+  'tfr-indianapolis-2020',
+  'indiana-2020',
+  'chicago-2018',
+  'michigan-2015-07',
+  'michigan-2015-09',
+  'philadelphia-2015',
+  'copyleft/bayarea-2015',
+  'copyleft/dallas-2012',
+  'copyleft/lancaster-2021',
+];
+
 /** A file of the real device data, whether or not it is kept gzipped. */
 export function deviceFile(name: string) {
   const path = realData('devices', name);
@@ -42,6 +55,7 @@ export function listeningDecoder(startAt = '2027-01-07T18:00:00Z') {
     notams: [],
     cancelled: [],
     advisories: [],
+    radar: [],
     lists: [],
   };
   const clock = { now: Date.parse(startAt) };
@@ -59,6 +73,7 @@ export function listeningDecoder(startAt = '2027-01-07T18:00:00Z') {
     onNotamCancelled: (id) => heard.cancelled.push(id),
     onAdvisory: (advisory) => heard.advisories.push(advisory),
     onAdvisoryCancelled: (id) => heard.cancelled.push(id),
+    onRadar: (block) => heard.radar.push(block),
     onReportList: (list) => heard.lists.push(list),
   });
   return { decoder, heard, clock };

@@ -1,5 +1,6 @@
 import type { AdvisoryApi } from '@/models/advisories';
 import { ApiError } from '@/models/apiError';
+import type { RadarApi } from '@/models/radar';
 import {
   ADVISORY_FEEDS,
   type Answer,
@@ -16,6 +17,7 @@ import type { DevWorld } from '../world';
 import { sampleAdvisories } from './weather/advisories';
 import { sampleNotams } from './weather/notams';
 import { sampleReports } from './weather/reports';
+import { sampleRadarPiece, sampleRadarTimes } from './weather/showers';
 import { sampleTfrs } from './weather/tfrs';
 
 const LATENCY_MS = 150;
@@ -27,7 +29,7 @@ const MOST_STATIONS = 150;
 export function createFakeWeatherApi(
   { clock, controls, scriptMs }: Pick<DevWorld, 'clock' | 'controls' | 'scriptMs'>,
   airports: () => Pick<AirportService, 'details' | 'nearest'>,
-): WeatherApi & AdvisoryApi {
+): WeatherApi & AdvisoryApi & RadarApi {
   async function answer<Item>(
     feeds: readonly FeedName[],
     itemsAt: (now: number) => Item[] | Promise<Item[]>,
@@ -51,6 +53,9 @@ export function createFakeWeatherApi(
           .flatMap((airport) => sampleReports(airport, now, hasFrontCome));
       }),
     fetchAdvisories: () => answer(ADVISORY_FEEDS, sampleAdvisories),
+    fetchRadarTimes: () => answer(['radar'], (now) => sampleRadarTimes(now).map(toInstant)),
+    fetchRadarPiece: async (at, piece) =>
+      (await answer([], () => sampleRadarPiece(Date.parse(at), piece))).items,
     fetchTfrs: (bounds) =>
       answer(['tfrs', 'notams'], (now) => sampleTfrs(now).filter((tfr) => mayTouch(tfr, bounds))),
     fetchNotams: (locations) =>

@@ -19,6 +19,7 @@ export const FEED_LABELS: Record<FeedName, string> = {
   sigmets: 'SIGMETs',
   cwas: 'Center advisories',
   gairmets: 'G-AIRMETs',
+  radar: 'Radar pictures',
   tfrs: 'TFRs',
   notams: 'NOTAMs',
 };

@@ -4,6 +4,7 @@ import type { Documents } from './documents';
 import type { GeocodeApi } from './geocode';
 import type { PackageApi } from './packageApi';
 import type { Fix } from './position';
+import type { RadarApi } from './radar';
 import type { OrientationLock } from './settings';
 import type { FileStore } from './storage';
 import type { WeatherApi } from './weather';
@@ -88,7 +89,7 @@ export interface Speech {
   stop(): void;
 }
 
-export type DataApi = PackageApi & WeatherApi & AdvisoryApi & GeocodeApi;
+export type DataApi = PackageApi & WeatherApi & AdvisoryApi & RadarApi & GeocodeApi;
 
 export interface Ports {
   api: DataApi;

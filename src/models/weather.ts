@@ -111,7 +111,7 @@ export type ReportFeed = (typeof REPORT_FEEDS)[number];
 export const ADVISORY_FEEDS = ['sigmets', 'cwas', 'gairmets'] as const;
 export type AdvisoryFeed = (typeof ADVISORY_FEEDS)[number];
 
-export type FeedName = ReportFeed | AdvisoryFeed | 'tfrs' | 'notams';
+export type FeedName = ReportFeed | AdvisoryFeed | 'radar' | 'tfrs' | 'notams';
 
 /** A ground station's list of what it is sending of one kind, checked against what has arrived. */
 export interface ReportList {

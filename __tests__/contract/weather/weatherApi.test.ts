@@ -8,6 +8,7 @@ import { keyBounds } from '@/services/weather/coarseAreas';
 import { pirepsAlong, stationReport, windsNear } from '@/services/weather/selectors';
 import { boundsContain } from '@/utils/bounds';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
+import { readRuns } from '@/utils/radar/runs';
 import { systemClock } from '@/utils/systemClock';
 import { readReport } from '@/utils/weather/readReport';
 import { createFakeWeatherApi } from '../../../dev/fakes/weatherApi';
@@ -106,6 +107,14 @@ describe.each(['real', 'fake'])('the %s WeatherApi', (name) => {
       new Set(['convective', 'cwa', 'gairmet']),
     );
     expect(confirmedAt).toEqual({ sigmets: NOW, cwas: NOW, gairmets: NOW });
+  });
+
+  test('lists radar frames, whose pieces are whole squares', async () => {
+    const { items, confirmedAt } = await apis[name].fetchRadarTimes();
+    expect([items.at(-1), confirmedAt]).toEqual(['2027-01-07T17:58:00.000Z', { radar: NOW }]);
+    const squares = await apis[name].fetchRadarPiece(items.at(-1), '8/-127/41');
+    expect(squares).toContainEqual(expect.objectContaining({ west: -123, south: 45, side: 200 }));
+    expect(squares.map(({ runs }) => readRuns(runs, 200 * 200))).not.toContain(null);
   });
 
   test('rejects as unreachable when offline', async () => {

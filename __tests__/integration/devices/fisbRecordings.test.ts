@@ -2,20 +2,7 @@ import { distanceNm } from '@/utils/geodesy';
 import { pointsOf } from '@/utils/weather/advisoryShape';
 import { readRecording } from '../../../dev/tools/recordingFile';
 import { describeOnRealData } from '../../support/realData';
-import { deviceFile, jsonLinesOf, listeningDecoder } from '../../support/recordings';
-
-const CAPTURES = [
-  'tfr-dayton-2020',
-  'tfr-indianapolis-2020',
-  'indiana-2020',
-  'chicago-2018',
-  'michigan-2015-07',
-  'michigan-2015-09',
-  'philadelphia-2015',
-  'copyleft/bayarea-2015',
-  'copyleft/dallas-2012',
-  'copyleft/lancaster-2021',
-];
+import { deviceFile, FISB_CAPTURES, jsonLinesOf, listeningDecoder } from '../../support/recordings';
 
 const THEIR_SLIPS = [
   // The segments of two notices that had the same file id, joined into one.
@@ -72,7 +59,7 @@ describeOnRealData('FIS-B captures, against fisb-decode', () => {
     expect(progress).toEqual(['1 of 7', '2 of 7', '3 of 7', '4 of 7']);
   });
 
-  describe.each(CAPTURES)('%s', (name) => {
+  describe.each(FISB_CAPTURES)('%s', (name) => {
     let ours;
     let theirs;
     beforeAll(() => {

@@ -88,7 +88,7 @@ const parseRounded = (json: string) =>
     expect([result.bearing, result.variation].map(Math.round)).toEqual([66, 11]);
     expect(result.records[0].altitudeFtMsl).toBeCloseTo(1110, -1);
     expect(new Set(result.records.map(({ type }) => type))).toEqual(
-      new Set(['position', 'traffic', 'weather', 'notam']),
+      new Set(['position', 'traffic', 'weather', 'notam', 'advisory', 'reportList', 'radar']),
     );
     expect(result).toEqual(parseRounded(JSON.stringify(await phoneWork(input))));
   },

@@ -177,6 +177,7 @@ describe('an upstream fault', () => {
     expect(await confirmed(WX)).toContain('metars=2027-01-07T18:15');
     expect(backend.log).toEqual([
       expect.stringMatching(/^metars: https:.* status 500$/),
+      expect.stringMatching(/^radar: nothing new since/),
       'metars: working again',
     ]);
   });

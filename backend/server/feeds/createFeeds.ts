@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { type Advisory, advisorySchema } from '@/models/advisories';
+import { type RadarFrame, radarFrameSchema } from '@/models/radar';
 import { type WeatherReport, weatherReportSchema } from '@/models/weather';
 import { createUpstream } from '../../upstream/upstream';
 import { advisoryListSource, gairmetSource } from '../advisories/advisorySources';
@@ -7,6 +8,7 @@ import type { ServerContext } from '../context';
 import { type NmsNotice, nmsNoticeSchema } from '../notams/aixm';
 import { nmsSource } from '../notams/nmsSource';
 import { type ListedTfr, listedTfrSchema, tfrSource } from '../notams/tfrSource';
+import { radarSource } from '../radar/radarSource';
 import { bulkReportSource } from '../weather/bulkReportSource';
 import { type GfsFile, gfsFileSchema, gfsSource } from '../weather/gfsSource';
 import { createFeed, type Feed, type FeedContext } from './feed';
@@ -19,6 +21,7 @@ export type Feeds = {
   sigmets: Feed<Advisory>;
   cwas: Feed<Advisory>;
   gairmets: Feed<Advisory>;
+  radar: Feed<RadarFrame>;
   tfrs: Feed<ListedTfr>;
   notams: Feed<NmsNotice>;
 };
@@ -46,6 +49,7 @@ export function createFeeds(server: ServerContext, signal: AbortSignal): Feeds {
     ),
     cwas: createFeed('cwas', advisorySchema, advisoryListSource('cwa', context), context),
     gairmets: createFeed('gairmets', advisorySchema, gairmetSource(context), context),
+    radar: createFeed('radar', radarFrameSchema, radarSource(context), context),
     tfrs: createFeed('tfrs', listedTfrSchema, tfrSource(context), context),
     notams: createFeed('notams', nmsNoticeSchema, nmsSource(context), context),
   };

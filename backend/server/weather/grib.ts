@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 import { wrap360 } from '@/utils/angles';
+import { gribMessages, NO_BITMAP, readSigned, scaling } from '../feeds/gribMessages';
 
-// GRIB2 (WMO FM 92) as NOAA's subsetting service writes it. Offsets count from a section's start.
+// GRIB2 as NOAA's subsetting service writes it. Offsets count from a section's start.
 
 /** By parameter category and number. Metres, kelvins and metres a second. */
 const QUANTITIES = {
@@ -24,30 +25,20 @@ export interface GribField {
 
 const ISOBARIC_SURFACE = 100;
 const LAST_FORECAST_HOUR = 384;
-const NO_BITMAP = 255;
 const WEST_TO_EAST_SOUTH_TO_NORTH = 0x40;
-
-/** GRIB writes a sign bit, not two's complement. */
-function readSigned(section: Buffer, offset: number, bytes: number): number {
-  const value = section.readUIntBE(offset, bytes);
-  const signBit = 2 ** (8 * bytes - 1);
-  return value < signBit ? value : signBit - value;
-}
 
 /** Values stay packed, since only a few of each grid are ever wanted. */
 function unpacker(packing: Buffer, data: Buffer): (index: number) => number {
-  const reference = packing.readFloatBE(11);
-  const step = 2 ** readSigned(packing, 15, 2);
-  const divisor = 10 ** readSigned(packing, 17, 2);
+  const valueOf = scaling(packing);
   const bits = packing[19];
   if ((data.length - 5) * 8 < packing.readUInt32BE(5) * bits) throw new Error('a field is short');
   return (index) => {
-    if (bits === 0) return reference / divisor;
+    if (bits === 0) return valueOf(0);
     const skipped = (index * bits) % 8;
     const bytes = Math.ceil((skipped + bits) / 8);
     const word = data.readUIntBE(5 + Math.floor((index * bits) / 8), bytes);
     const packed = Math.floor(word / 2 ** (8 * bytes - skipped - bits)) % 2 ** bits;
-    return (reference + packed * step) / divisor;
+    return valueOf(packed);
   };
 }
 
@@ -69,13 +60,7 @@ function interpolator(grid: Buffer, valueOf: (index: number) => number): GribFie
   };
 }
 
-function readMessage(message: Buffer): GribField | null {
-  const sections: Buffer[] = [];
-  for (let at = 16; at < message.length - 4;) {
-    const length = message.readUInt32BE(at);
-    if (length < 5) throw new Error('a section has no length');
-    sections[message[at + 4]] = message.subarray(at, (at += length));
-  }
+function readMessage(sections: Buffer[]): GribField | null {
   const [, origin, , grid, product, packing, bitmap, data] = sections;
   const quantity = QUANTITIES[`${product[9]}.${product[10]}` as keyof typeof QUANTITIES];
   if (!quantity || product[22] !== ISOBARIC_SURFACE) return null;
@@ -99,16 +84,7 @@ function readMessage(message: Buffer): GribField | null {
 
 /** The heights, temperatures and winds on pressure levels. Throws unless the file is whole. */
 export function readGrib(file: Buffer): GribField[] {
-  const fields: GribField[] = [];
-  for (let at = 0; at < file.length;) {
-    if (file.toString('latin1', at, at + 4) !== 'GRIB') throw new Error('it is not GRIB');
-    const end = at + file.readUIntBE(at + 10, 6);
-    if (end <= at || file.toString('latin1', end - 4, end) !== '7777')
-      throw new Error('it is cut short');
-    const field = readMessage(file.subarray(at, end));
-    if (field) fields.push(field);
-    at = end;
-  }
+  const fields = gribMessages(file).flatMap((sections) => readMessage(sections) ?? []);
   if (fields.length === 0) throw new Error('it holds no winds');
   return fields;
 }

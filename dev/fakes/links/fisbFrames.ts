@@ -28,8 +28,20 @@ const dlac = (text: string): number[] =>
   packBits([...text].map((letter) => [DLAC_ALPHABET.indexOf(letter), 6]));
 
 /** One product as a frame of an uplink. `segment` is its file id, total and index. */
-export function apdu(product: number, payload: number[], segment: BitField[] = []): number[] {
-  const header = packBits([[product, 14], [segment.length > 0 ? 1 : 0, 1], [0, 13], ...segment]);
+export function apdu(
+  product: number,
+  payload: number[],
+  segment: BitField[] = [],
+  issuedAt = 0,
+): number[] {
+  const [, , hour, minute] = timeBytes(issuedAt);
+  const header = packBits([
+    [product, 14],
+    [segment.length > 0 ? 1 : 0, 1],
+    [hour, 7],
+    [minute, 6],
+    ...segment,
+  ]);
   return [...packBits([[header.length + payload.length, 9]]), ...header, ...payload];
 }
 

@@ -8,6 +8,7 @@ import {
   uplinkOf,
   weatherApdu,
 } from './fisbFrames';
+import { showerUplinks } from './radarFrames';
 
 const CONDITIONS = {
   KSEA: '18009KT 10SM FEW035 BKN060 11/06 A3024',
@@ -67,5 +68,6 @@ export function sampleBroadcast(now: number): Uint8Array[] {
     listUplink(PRODUCTS.sigmet, 375, [SIGMET]),
     ...noticeTextUplinks(SIGMET, stormText(now)),
     ...noticeShapeUplinks(SIGMET, [{ vertices: storm }]),
+    ...showerUplinks(now),
   ];
 }

@@ -1,6 +1,7 @@
 import { z, type ZodType } from 'zod';
 import { type AdvisoryApi, advisorySchema } from '@/models/advisories';
 import type { Bounds } from '@/models/geo';
+import { type RadarApi, radarSquareSchema } from '@/models/radar';
 import { instantSchema } from '@/models/time';
 import {
   type Answer,
@@ -15,10 +16,12 @@ import type { HttpClient } from './httpClient';
 const reportsSchema = z.array(weatherReportSchema);
 const advisoriesSchema = z.array(advisorySchema);
 const notamsSchema = z.array(notamSchema);
+const timesSchema = z.array(instantSchema);
+const pieceSchema = z.array(radarSquareSchema);
 
 const bbox = ({ west, south, east, north }: Bounds): string => [west, south, east, north].join();
 
-export function createWeatherApi(http: HttpClient): WeatherApi & AdvisoryApi {
+export function createWeatherApi(http: HttpClient): WeatherApi & AdvisoryApi & RadarApi {
   async function ask<Item>(
     path: string,
     query: Record<string, string>,
@@ -36,6 +39,8 @@ export function createWeatherApi(http: HttpClient): WeatherApi & AdvisoryApi {
   return {
     fetchWeather: (bounds) => ask('wx', { bbox: bbox(bounds) }, reportsSchema),
     fetchAdvisories: () => ask('advisories', {}, advisoriesSchema),
+    fetchRadarTimes: () => ask('radar', {}, timesSchema),
+    fetchRadarPiece: (at, piece) => http.getJson(`radar/${at}/${piece}`, {}, pieceSchema),
     fetchTfrs: (bounds) => ask('notams', { bbox: bbox(bounds), only: 'tfrs' }, notamsSchema),
     fetchNotams: (locations) => ask('notams', { location: locations.join() }, notamsSchema),
   };

@@ -11,6 +11,7 @@ import { createAlertService } from './alerts/alertService';
 import { createAlertVoice } from './alerts/voice';
 import { createApproachService } from './approaches/approachService';
 import { createAutopilotService } from './autopilot/autopilotService';
+import { createBriefingService } from './briefing/briefingService';
 import { createChartService } from './charts/chartService';
 import { createDatabaseService } from './database/databaseService';
 import { createDeviceService } from './devices/deviceService';
@@ -96,6 +97,7 @@ export function createServices(ports: Ports) {
     .add('timer', createTimerService)
     .add('weather', createWeatherService)
     .add('navLog', createNavLogService)
+    .add('briefing', createBriefingService)
     .add('glide', createGlideService)
     .add('traffic', createTrafficService)
     .add('devices', createDeviceService)

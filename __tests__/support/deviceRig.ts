@@ -63,7 +63,8 @@ export function deviceRig({
   const activePoint = createActivePointService({ ...ports, ownship, toasts });
   const aircraft = createAircraftService(ports);
   const traffic = createTrafficService({ ...ports, aircraft, ownship });
-  const devices = createDeviceService({ ...ports, ownship, traffic, weather });
+  const radar = { receiveBlock() {} };
+  const devices = createDeviceService({ ...ports, ownship, radar, traffic, weather });
   const autopilot = createAutopilotService({ ...ports, activePoint, devices, ownship });
 
   /** Lets time pass in quarter seconds, and calls `eachSecond` as each whole one begins. */

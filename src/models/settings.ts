@@ -24,6 +24,7 @@ export const settingsSchema = z.object({
   runwayAlerts: z.boolean().catch(true),
   showTerrainWarning: z.boolean().catch(false),
   showTfrs: z.boolean().catch(true),
+  showRadar: z.boolean().catch(false),
   showSigmets: z.boolean().catch(true),
   sigmetAlerts: z.boolean().catch(true),
   showAirmets: z.boolean().catch(true),

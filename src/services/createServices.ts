@@ -30,6 +30,7 @@ import { createPackageService } from './packages/packageService';
 import { createPlateLibrary } from './plateLibrary/plateLibrary';
 import { createPlateService } from './plates/plateService';
 import { createPressService } from './press/pressService';
+import { createRadarService } from './radar/radarService';
 import { createRouteService } from './route/routeService';
 import { createWayAhead } from './route/wayAhead';
 import { createRouteFileService } from './routeFiles/routeFileService';
@@ -96,6 +97,7 @@ export function createServices(ports: Ports) {
     .add('approaches', createApproachService)
     .add('timer', createTimerService)
     .add('weather', createWeatherService)
+    .add('radar', createRadarService)
     .add('navLog', createNavLogService)
     .add('briefing', createBriefingService)
     .add('glide', createGlideService)

@@ -10,11 +10,12 @@ import { exitWhenOutputCloses } from '../output';
 import { airport } from './airport';
 import { airspace } from './airspace';
 import { approach } from './approach';
+import { radar } from './radar';
 import { route } from './route';
 import { search } from './search';
 import { readPlace, type AskVerb } from './verb';
 
-const VERBS: AskVerb[] = [search, airport, airspace, route, approach];
+const VERBS: AskVerb[] = [search, airport, airspace, route, approach, radar];
 
 type Options = Partial<Record<'packages' | 'api' | 'at', string>>;
 

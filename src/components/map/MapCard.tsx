@@ -5,6 +5,7 @@ import type { MapCardRef } from '@/services/map/mapService';
 import { Banner } from '../common/Banner';
 import { CrashGuard } from '../common/CrashGuard';
 import { PlateOverlayCard } from '../plates/PlateOverlayCard';
+import { RadarCard } from '../radar/RadarCard';
 import { PressCard } from '../tools/PressCard';
 import { TrafficCard } from '../traffic/TrafficCard';
 import { AdvisoryCard } from '../weather/advisories/AdvisoryCard';
@@ -18,6 +19,7 @@ const CARDS: Record<MapCardRef['kind'], ComponentType<{ id: string }>> = {
   tfr: TfrCard,
   stadium: StadiumCard,
   advisory: AdvisoryCard,
+  radar: RadarCard,
   pirep: PirepCard,
   station: StationCard,
   traffic: TrafficCard,

@@ -12,6 +12,7 @@ export const PAINT_ORDER = [
   'clearing',
   'terrain',
   'plate',
+  'radar',
   'advisories',
   'stadiums',
   'airspaceOutline',

@@ -1,12 +1,14 @@
 import type { DeviceKind } from '@/models/devices';
 import type { Fix } from '@/models/position';
 import type { OwnshipService } from '../ownship/ownshipService';
+import type { RadarService } from '../radar/radarService';
 import type { TrafficService } from '../traffic/trafficService';
 import type { WeatherIntake } from '../weather/adsbIntake';
 import type { Consumers } from './deviceSession';
 
 export interface ConsumingServices {
   ownship: Pick<OwnshipService, 'report' | 'forget'>;
+  radar: Pick<RadarService, 'receiveBlock'>;
   traffic: Omit<TrafficService, 'store'>;
   weather: WeatherIntake;
 }
@@ -14,7 +16,7 @@ export interface ConsumingServices {
 /** What each kind of device is believed about. A simulator's weather is never taken for real. */
 export function consumersOf(
   kind: DeviceKind,
-  { ownship, traffic, weather }: ConsumingServices,
+  { ownship, radar, traffic, weather }: ConsumingServices,
 ): Consumers | null {
   if (kind === 'autopilot') return null;
   const onFix = (fix: Fix): void => ownship.report(kind, fix);
@@ -37,6 +39,7 @@ export function consumersOf(
         onNotamCancelled: weather.cancelNotam,
         onAdvisory: weather.receiveAdvisory,
         onAdvisoryCancelled: weather.cancelAdvisory,
+        onRadar: radar.receiveBlock,
         onReportList: weather.receiveList,
       };
   }

@@ -10,7 +10,8 @@ import { mercator } from '@/utils/mercator';
 
 /** The card that has taken the dock's place. Its owner knows what the id names. */
 export interface MapCardRef {
-  kind: 'press' | 'tfr' | 'stadium' | 'advisory' | 'pirep' | 'station' | 'traffic' | 'plate';
+  kind:
+    'press' | 'tfr' | 'stadium' | 'advisory' | 'radar' | 'pirep' | 'station' | 'traffic' | 'plate';
   id: string;
   /** What was tapped, which the card must not cover. */
   place?: LatLon;

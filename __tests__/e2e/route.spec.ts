@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { destination, initialBearing } from '@/utils/geodesy';
 import { expect, test } from './cockpit';
 
@@ -24,7 +25,19 @@ function flyingOn(from, to) {
   return { held: { ...held, altitudeFt: 6000, groundSpeedKt: 120, trackDeg } };
 }
 
-test('a typed route is flown in two taps, to its end, through a restart and a diversion', async ({
+const rollingAt = (place, groundSpeedKt) => ({
+  held: { ...parkedAt(place).held, groundSpeedKt, trackDeg: 180 },
+});
+
+async function shared(app, button) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.button(button).click(),
+  ]);
+  return { name: download.suggestedFilename(), buffer: readFileSync(await download.path()) };
+}
+
+test('a typed route is flown in two taps, through a restart and a diversion, and is found in Flights', async ({
   app,
 }) => {
   const { page } = app;
@@ -40,8 +53,20 @@ test('a typed route is flown in two taps, to its end, through a restart and a di
   await app.button('Fly this route').dblclick();
   await expect(active).toContainText('SEA');
 
+  await app.set(rollingAt(BFI, 60));
+  await page.waitForFunction(() => isogon.services.motion.store.getState().phase === 'airborne');
   await app.set(flyingOn(SEA, CARRO));
   await expect(active).toContainText('CARRO');
+  // The recorder wants half a minute of flight, and saves every few seconds.
+  await app.set({ clockOffsetMs: 300_000 });
+  const savedBytes = () =>
+    page.evaluate(async () => {
+      const { files, flights } = isogon.services;
+      return (
+        (await files.sizeOf(`flight-${flights.recording.getState().current?.flight.id}.track`)) ?? 0
+      );
+    });
+  await expect.poll(savedBytes, { timeout: 30_000 }).toBeGreaterThan(32);
   await app.restart();
   await expect(active).toContainText('CARRO');
   await expect(active.getByRole('img', { name: 'On course' })).toBeVisible();
@@ -57,6 +82,58 @@ test('a typed route is flown in two taps, to its end, through a restart and a di
   await app.button('Open route').click();
   await app.set(flyingOn(OLM, destination(OLM, 190, 5)));
   await expect(page.getByRole('radio').last()).toBeChecked();
+
+  await app.set(rollingAt(OLM, 10));
+  await app.button('Close').click();
+  await app.openFromMenu('Flights');
+  await expect(app.button(/^BFI to OLM/)).toContainText('Recording', { timeout: 40_000 });
+  await app.set({ ...parkedAt(OLM), gpsSignal: false, clockOffsetMs: 1_200_000 });
+  await app.restart();
+  await app.openFromMenu('Flights');
+  await app.button(/^BFI to OLM/).click();
+  await expect(page.getByRole('img', { name: 'Altitude against time' })).toBeVisible();
+  expect(String((await shared(app, 'Share GPX')).buffer)).toContain(
+    '<trkpt lat="47.530000" lon="-122.302000">',
+  );
+  await app.button('Delete flight').click();
+  await app.button('Delete').dblclick();
+  await expect(app.text('No flights yet')).toBeVisible();
+});
+
+test('a route has a nav log, and goes out as a file that opens again', async ({ app }) => {
+  const { page } = app;
+  const totals = page.getByRole('group', { name: 'Totals' });
+  async function open(file) {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      app.button(/^Open a file/).click(),
+    ]);
+    await chooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
+  }
+  await app.launch({ install: ['database', 'terrain'], controls: parkedAt(BFI) });
+  await app.button('Search').click();
+  await page.getByRole('searchbox').fill('KBFI SEA V27 CARRO KOLM');
+  await app.button('Fly this route').click();
+  await app.button('Open route').click();
+  await app.button(/^Nav log/).click();
+  await expect(totals).toContainText('No cruise speed is set');
+  await page.evaluate(() => isogon.services.aircraft.change({ cruiseKt: 110, fuelGalPerHour: 9 }));
+  await expect(totals).toContainText('still air');
+  await page.getByLabel('Altitude (ft MSL)').fill('4,500');
+  await expect(totals).not.toContainText('still air');
+  await expect(page.getByRole('group', { name: 'Leg to CARRO' })).toContainText(
+    /V27.*°Heading\d+ kt.* gal.*MEA \d.*Ground \d/,
+  );
+  await expect(page.getByRole('group', { name: 'Profile' })).toContainText('Planned, 4,500 ft');
+  await app.button('Close').click();
+
+  const file = await shared(app, 'Share as Garmin .fpl');
+  await app.button('Reverse').click();
+  await open({ ...file, buffer: file.buffer.subarray(0, 900) });
+  await expect(app.text('Nothing was changed. The file is damaged or cut short')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Summary' })).toContainText('OLM to BFI');
+  await open(file);
+  await expect(app.text('Route: BFI to OLM')).toBeVisible();
 });
 
 test('a measurement becomes a route, which is bent, arranged, saved and undone', async ({

@@ -17,6 +17,7 @@ const PAGES = [
   ['Downloads', 'Ready to fly?'],
   ['Devices', 'Autopilot output'],
   ['GPS Status', 'Accuracy'],
+  ['Flights', 'Record flights'],
   ['Aircraft', 'Glide ratio'],
   ['Settings', 'Default layer'],
   ['Help', 'Setting up'],

@@ -2,6 +2,7 @@ import '../../support/phone';
 import { File as NodeFile } from 'node:buffer';
 import { Share } from 'react-native';
 import { phoneDocuments } from '@/native/documents';
+import { readRouteFile } from '@/services/routeFiles/readRouteFile';
 import { createFakeDocuments } from '../../../dev/fakes/documents';
 import { sheets } from '../../support/phone/nativeDocuments';
 
@@ -63,6 +64,13 @@ describe.each([
     await documents.shareText('KBFI KPDX');
     expect(received()).toMatchObject([file, { text: 'KBFI KPDX' }]);
   });
+});
+
+test('a UTF-16 route reads on a phone, whose own decoder knows only UTF-8', () => {
+  expect(() => new TextDecoder('utf-16le')).toThrow();
+  const text = '\uFEFF<gpx><wpt lat="1" lon="2"><name>Café</name></wpt></gpx>';
+  const bytes = Uint8Array.from(Buffer.from(text, 'utf16le'));
+  expect(readRouteFile({ bytes }).places).toEqual([{ name: 'Café', lat: 1, lon: 2 }]);
 });
 
 test('the phone keeps no copy of a picked file, and only the last one shared', async () => {

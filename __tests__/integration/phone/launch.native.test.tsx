@@ -18,6 +18,7 @@ const PAGES = [
   'Downloads',
   'Devices',
   'GPS Status',
+  'Flights',
   'Settings',
   'Help',
 ];

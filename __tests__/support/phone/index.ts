@@ -38,5 +38,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// It takes a global Buffer as a sign of Node's full TextDecoder. A phone has neither.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
 // MMKV keeps its values in memory under Jest, but still imports this.
 jest.mock('react-native-nitro-modules', () => ({}));

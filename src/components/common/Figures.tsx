@@ -13,7 +13,7 @@ interface FiguresProps {
 /** Numbers side by side, each over its name. The row wraps under large text. */
 export function Figures({ figures, large }: FiguresProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, large && styles.roomy]}>
       {Object.entries(figures).map(([name, value]) => (
         <View
           key={name}
@@ -40,5 +40,6 @@ export function Figures({ figures, large }: FiguresProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  roomy: { columnGap: space.lg },
   cell: { minWidth: 50 },
 });

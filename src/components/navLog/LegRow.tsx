@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { LogLeg } from '@/models/navLog';
 import { pointName } from '@/services/activePoint/pointName';
+import { CORRIDOR_NM } from '@/services/navLog/besidePath';
 import { formatGallons, isBelowMea } from '@/services/navLog/logWords';
 import {
   DASH,
@@ -39,14 +40,15 @@ function HighestGround({ leg, altitudeFt }: LegRowProps): ReactNode {
   const { terrain } = useServices();
   const line = JSON.stringify(leg.line);
   const ground = useLoaded(
-    useCallback(() => terrain.profile(JSON.parse(line)), [terrain, line]),
+    useCallback(() => terrain.highestBeside(JSON.parse(line), CORRIDOR_NM), [terrain, line]),
     usePackagesInUse('terrain'),
   );
   if (ground.status === 'loading') return <Note>{`Ground ${DASH}`}</Note>;
-  if (ground.status === 'failed' || !ground.value.highest) return <Note>Ground unknown</Note>;
-  const { highest, columnsFt } = ground.value;
-  const words = `Ground ${formatFeet(highest.elevationFt)}${columnsFt.includes(null) ? ' or more' : ''}`;
-  const clearFt = (altitudeFt ?? Infinity) - highest.elevationFt;
+  if (ground.status === 'failed' || ground.value.elevationFt === null)
+    return <Note>Ground unknown</Note>;
+  const { elevationFt, isWhole } = ground.value;
+  const words = `Ground ${formatFeet(elevationFt)}${isWhole ? '' : ' or more'}`;
+  const clearFt = (altitudeFt ?? Infinity) - elevationFt;
   if (clearFt >= AMBER_WITHIN_FT) return <Note>{words}</Note>;
   return (
     <Note tone={clearFt <= RED_WITHIN_FT ? 'danger' : 'caution'}>

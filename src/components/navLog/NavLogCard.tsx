@@ -9,18 +9,33 @@ import { logName } from '@/services/navLog/logWords';
 import { formatFeet } from '@/utils/format';
 import { joinKnown } from '@/utils/legs';
 import { Icon } from '../common/Icon';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { LogTotals } from './LogTotals';
 
-/** The totals, and the way to the whole log. */
+/** The way to the whole log, with its totals once there are any. */
 export function NavLogCard(): ReactNode {
   const log = useStore(useServices().navLog.store);
   const { openPage } = useNavigator();
   if (!log) return null;
+  const open = (): void => openPage('NavLog');
+  if (log.ms === null) {
+    return (
+      <ListGroup>
+        <ListRow
+          icon="list"
+          title="Nav log"
+          detail="Headings, time, fuel and the profile"
+          onPress={open}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <LogTotals log={log}>
-      <Touchable aria-label="Nav log" style={styles.link} onPress={() => openPage('NavLog')}>
+      <Touchable aria-label="Nav log" style={styles.link} onPress={open}>
         <Text weight="semibold" color="accent">
           Nav log
         </Text>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
+import { CORRIDOR_NM } from '@/services/navLog/besidePath';
 import { formatGallons, logName } from '@/services/navLog/logWords';
 import { formatCount, formatDistance } from '@/utils/format';
 import { joinKnown } from '@/utils/legs';
@@ -52,7 +53,7 @@ export function NavLogPage(): ReactNode {
       <TripChoices />
       <ListGroup
         title="Legs"
-        footer="Courses and headings are magnetic. The ground is the highest right under each leg."
+        footer={`Courses and headings are magnetic. A leg’s ground is the highest within about ${formatDistance(CORRIDOR_NM, unit)} to each side. The profile shows what is right under the line.`}
       >
         {legs.slice(0, count).map((leg, index) => (
           <LegRow key={legs.length - index} leg={leg} altitudeFt={altitudeFt} />

@@ -39,9 +39,10 @@ function Stepper({
   );
 }
 
-/** The cruise altitude and the departure time. */
+/** The cruise altitude and, on the ground, the departure time. */
 export function TripChoices(): ReactNode {
-  const { navLog } = useServices();
+  const { motion, navLog } = useServices();
+  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
   const now = useNow(MINUTE_MS);
   const { altitudeFt, departAt: chosenAt } = useStore(navLog.choices);
   const departAt = chosenAt !== null && chosenAt >= now ? chosenAt : null;
@@ -77,29 +78,33 @@ export function TripChoices(): ReactNode {
           />
         </TextField>
       </View>
-      <View style={styles.field}>
-        <TextField
-          label={`Departure (Zulu)${local}`}
-          aria-label="Departure (Zulu)"
-          placeholder="Now"
-          inputMode="numeric"
-          selectTextOnFocus
-          {...departure}
-        >
-          <Stepper
-            less="Earlier"
-            more="Later"
-            onStep={(step) => setDeparture(stepDeparture(departAt, step, now))}
+      {!isAirborne && (
+        <>
+          <View style={styles.field}>
+            <TextField
+              label={`Departure (Zulu)${local}`}
+              aria-label="Departure (Zulu)"
+              placeholder="Now"
+              inputMode="numeric"
+              selectTextOnFocus
+              {...departure}
+            >
+              <Stepper
+                less="Earlier"
+                more="Later"
+                onStep={(step) => setDeparture(stepDeparture(departAt, step, now))}
+              />
+            </TextField>
+          </View>
+          <Choice<string>
+            label="Day of departure"
+            options={{ 0: 'Today', 1: 'Tomorrow', [furthest]: `In ${furthest} days` }}
+            value={String(daysAhead)}
+            style={styles.days}
+            onChange={(days) => setDeparture(departureOnDay(departAt, Number(days), now))}
           />
-        </TextField>
-      </View>
-      <Choice<string>
-        label="Day of departure"
-        options={{ 0: 'Today', 1: 'Tomorrow', [furthest]: `In ${furthest} days` }}
-        value={String(daysAhead)}
-        style={styles.days}
-        onChange={(days) => setDeparture(departureOnDay(departAt, Number(days), now))}
-      />
+        </>
+      )}
     </Card>
   );
 }

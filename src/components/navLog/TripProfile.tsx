@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import type { NavLog } from '@/models/navLog';
 import {
-  OBSTACLE_REACH_NM,
+  CORRIDOR_NM,
   obstaclesBeside,
   piecesOf,
   tfrsCrossed,
@@ -46,7 +46,7 @@ export function TripProfile({ log }: { log: NavLog }): ReactNode {
     <Card title="Profile" icon="analytics" role="group" aria-label="Profile">
       <View style={styles.parts}>
         <TerrainFact
-          name={`Highest obstacle within ${formatDistance(OBSTACLE_REACH_NM, unit)}`}
+          name={`Highest obstacle within ${formatDistance(CORRIDOR_NM, unit)}`}
           value={tallest ? formatFeet(tallest.mslFt) : null}
           otherwise={hasObstacles ? 'None over 500 ft AGL' : 'Unknown'}
         />

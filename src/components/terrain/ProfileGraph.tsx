@@ -23,6 +23,7 @@ const FOOTING = 5;
 const LEAST_RANGE_FT = 500;
 // Any higher, and the aircraft's line would flatten the ground to nothing.
 const ALTITUDE_SHOWN_WITHIN_FT = 3000;
+const SHOWN_OVER_PLAN_FT = 1000;
 const HATCH_PITCH = 7;
 const DOT_RADIUS = 4;
 
@@ -94,7 +95,7 @@ export function ProfileGraph({
   const topFt = Math.max(
     heightToShowFt(shelves, highest?.elevationFt ?? 0),
     plan?.highestMarkFt ?? 0,
-    plannedFt ?? 0,
+    plannedFt === null ? 0 : plannedFt + SHOWN_OVER_PLAN_FT,
   );
   const altitudeFt =
     liveFt !== null && (hasSky || liveFt - topFt < ALTITUDE_SHOWN_WITHIN_FT) ? liveFt : null;

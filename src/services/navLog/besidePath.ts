@@ -13,7 +13,8 @@ import { ringBounds } from '@/utils/weather/tfrAreas';
 import { isForDronesOnly } from '@/utils/weather/tfrKinds';
 import type { ObstacleService } from '../obstacles/obstacleService';
 
-export const OBSTACLE_REACH_NM = 2;
+/** Ground and obstacles count this far to each side, since nobody flies exactly on the line. */
+export const CORRIDOR_NM = 2;
 
 // The Earth is flat enough for this far.
 const PIECE_NM = 10;
@@ -46,7 +47,7 @@ export function piecesOf(path: LatLon[]): PathPiece[] {
   return consecutivePairs(pointsAlong(path, PIECE_NM)).map(([from, to]) => {
     const [fromNm, nm] = [endNm, distanceNm(from, to)];
     endNm += nm;
-    return { from, to, fromNm, nm, reach: boundsAround(from, nm + OBSTACLE_REACH_NM) };
+    return { from, to, fromNm, nm, reach: boundsAround(from, nm + CORRIDOR_NM) };
   });
 }
 
@@ -57,12 +58,10 @@ export function obstaclesBeside(
 ): ObstacleBeside[] {
   return pieces
     .flatMap(({ from, to, fromNm, nm, reach }) =>
-      within(reach, (obstacle) => offLegNm(from, to, obstacle) <= OBSTACLE_REACH_NM).map(
-        (obstacle) => ({
-          ...obstacle,
-          alongNm: fromNm + nm - alongToGoNm(from, to, obstacle),
-        }),
-      ),
+      within(reach, (obstacle) => offLegNm(from, to, obstacle) <= CORRIDOR_NM).map((obstacle) => ({
+        ...obstacle,
+        alongNm: fromNm + nm - alongToGoNm(from, to, obstacle),
+      })),
     )
     .sort((a, b) => b.mslFt - a.mslFt);
 }

@@ -11,6 +11,7 @@ import { toSheets, type Sheet } from '../charts/sheets';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { PackageService } from '../packages/packageService';
 import { clearanceFor, type Clearance } from './clearance';
+import { corridor, highestOf, type HighestGround } from './corridor';
 import { groundFrom, trackPoints, type GroundAhead } from './groundAhead';
 import { createHeightReader } from './heightReader';
 import { highestFeet, profileOf, traverse, type GroundProfile } from './profile';
@@ -30,6 +31,7 @@ export interface TerrainService {
   /** The height pixel at each point of the Mercator square. What cannot be read is uncovered. */
   heights(points: Point[], zoom: number): Promise<number[]>;
   profile(route: LatLon[]): Promise<GroundProfile>;
+  highestBeside(path: LatLon[], reachNm: number): Promise<HighestGround>;
 }
 
 interface Needs extends Pick<Ports, 'images'> {
@@ -93,6 +95,10 @@ export function createTerrainService({ packages, charts, images, ownship }: Need
     store,
     elevationFt,
     heights,
+    async highestBeside(path, reachNm) {
+      const { points, zoom } = corridor(path, reachNm);
+      return highestOf(await readHeights(sheets, points, zoom));
+    },
     async profile(route) {
       const line = traverse(route);
       return profileOf(line, await readHeights(sheets, line.points, line.zoom));

@@ -61,7 +61,7 @@ export const PRIVACY: HelpTopic = {
     },
     {
       title: 'What stays',
-      text: 'Settings, drawings, notes, recent searches and the active point are kept on the phone, and in an iPhone’s own backup. Isogon records no track.',
+      text: 'Settings, drawings, notes, recent searches, routes and the list of your flights are kept on the phone, and in an iPhone’s own backup. A flight’s track is in no backup, and leaves only when you share it.',
       keywords: 'privacy icloud',
     },
   ],

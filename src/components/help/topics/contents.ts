@@ -8,6 +8,7 @@ import { MAP, MEASURING, TERRAIN } from './map';
 import { DEVICES, SETUP, UPDATES } from './preparing';
 import { ROUTES } from './routes';
 import type { HelpTopic } from './topic';
+import { FLIGHTS, NAV_LOG } from './trips';
 
 export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
   'Before you fly': [SETUP, UPDATES, DEVICES],
@@ -19,12 +20,14 @@ export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
     AIRSPACE,
     MEASURING,
     ROUTES,
+    NAV_LOG,
     PLATES,
     RUNWAYS,
     AIRPORTS,
     WEATHER,
     TERRAIN,
   ],
+  Afterwards: [FLIGHTS],
   About: [LIMITS, PRIVACY, CREDITS, LICENSES],
 };
 

@@ -1,0 +1,46 @@
+import { TILE_PIXELS } from '@/constants/packageKinds';
+import type { LatLon, Point } from '@/models/geo';
+import { distanceNm, initialBearing } from '@/utils/geodesy';
+import { isWhollyKnown } from '@/utils/heightPixel';
+import { consecutivePairs } from '@/utils/legs';
+import { mercator } from '@/utils/mercator';
+import { planeDirection } from '@/utils/planeDirection';
+import { pointsAlong } from '@/utils/pointsAlong';
+import { highestFeet } from './profile';
+
+// A pixel holds the highest ground in it, and a grid of half its size misses none at any angle.
+const LEAST_PIXEL_NM = 0.5;
+const STEP_NM = LEAST_PIXEL_NM / 2;
+const STRAIGHT_NM = 10;
+
+export interface HighestGround {
+  /** Of what is known. */
+  elevationFt: number | null;
+  isWhole: boolean;
+}
+
+/** A grid on the Mercator square that covers a strip on both sides of a path, and the zoom to read it at. */
+export function corridor(path: LatLon[], reachNm: number): { points: Point[]; zoom: number } {
+  const points: Point[] = [];
+  let mostUnitsPerNm = 0;
+  for (const [from, to] of consecutivePairs(pointsAlong(path, STRAIGHT_NM))) {
+    const { x, y } = mercator.toPlane(from);
+    const { perNm, unitsPerNm } = planeDirection(mercator, from, initialBearing(from, to));
+    mostUnitsPerNm = Math.max(mostUnitsPerNm, unitsPerNm);
+    const endNm = distanceNm(from, to) + STEP_NM;
+    for (let along = 0; along < endNm; along += STEP_NM) {
+      for (let aside = -reachNm; aside <= reachNm; aside += STEP_NM) {
+        points.push({
+          x: x + along * perNm.x - aside * perNm.y,
+          y: y + along * perNm.y + aside * perNm.x,
+        });
+      }
+    }
+  }
+  return { points, zoom: Math.floor(-Math.log2(LEAST_PIXEL_NM * mostUnitsPerNm * TILE_PIXELS)) };
+}
+
+export const highestOf = (pixels: number[]): HighestGround => ({
+  elevationFt: highestFeet(pixels.reduce((most, pixel) => (pixel > most ? pixel : most))),
+  isWhole: pixels.every(isWhollyKnown),
+});

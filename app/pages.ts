@@ -4,6 +4,7 @@ import { AirportInfoPage } from '@/components/airports/AirportInfoPage';
 import { NearestPage } from '@/components/airports/NearestPage';
 import { SearchPage } from '@/components/airports/SearchPage';
 import { AlertsPage } from '@/components/alerts/AlertsPage';
+import { BriefingPage } from '@/components/briefing/BriefingPage';
 import { DevicesPage } from '@/components/devices/DevicesPage';
 import { GpsStatusPage } from '@/components/devices/GpsStatusPage';
 import { CoveragePage } from '@/components/downloads/CoveragePage';
@@ -24,6 +25,7 @@ export const PAGES: Record<keyof Pages, ComponentType> = {
   NavLog: NavLogPage,
   Nearest: NearestPage,
   AirportInfo: AirportInfoPage,
+  Briefing: BriefingPage,
   Weather: WeatherPage,
   Downloads: DownloadsPage,
   Coverage: CoveragePage,

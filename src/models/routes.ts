@@ -15,6 +15,7 @@ export type Pages = {
   Nearest: undefined;
   /** With no airport: the active one, else the nearest. */
   AirportInfo: { airportIdent: string; tab?: AirportTab } | undefined;
+  Briefing: undefined;
   Weather: { tab: WeatherTab } | undefined;
   Downloads: { intent: 'firstRun' | 'updateAll' } | undefined;
   Coverage: undefined;

@@ -22,6 +22,7 @@ import { Hairline } from '../common/ListGroup';
 import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { BriefingLink } from './BriefingLink';
 import { useDownloadRequest } from './useDownloadRequest';
 import { useReadiness } from './useReadiness';
 
@@ -200,6 +201,7 @@ export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): R
           <DayStepper days={daysAhead} onChange={setDaysAhead} />
         </>
       )}
+      <BriefingLink />
       {prompt}
     </Card>
   );

@@ -19,6 +19,7 @@ const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[
   { to: 'Nearest', label: 'Nearest', icon: 'navigate', tone: 'accent' },
   { to: 'Plates', label: 'Plates', icon: 'document-text', tone: 'accent' },
   { to: 'AirportInfo', label: 'Airport Info', icon: 'information-circle', tone: 'accent' },
+  { to: 'Briefing', label: 'Briefing', icon: 'reader', tone: 'caution' },
   { to: 'Weather', label: 'Weather', icon: 'partly-sunny', tone: 'caution' },
   { to: 'Downloads', label: 'Downloads', icon: 'cloud-download', tone: 'good' },
   { to: 'Devices', label: 'Devices', icon: 'radio', tone: 'good' },

@@ -1,6 +1,9 @@
+import { format } from 'date-fns/format';
 import { formatAge } from '@/utils/age';
-import { formatCount } from '@/utils/format';
+import { formatCount, formatFeet, formatZulu } from '@/utils/format';
 import type { Briefing } from './composeBriefing';
+import type { Trip } from './trip';
+import { formatLocal } from './words';
 
 export function headlineOf({ attention, unknowns }: Briefing): string {
   if (attention.length > 0)
@@ -10,3 +13,13 @@ export function headlineOf({ attention, unknowns }: Briefing): string {
 
 export const describeAsOf = ({ asOf, trip }: Briefing): string =>
   asOf === null ? 'No whole list has come yet' : `Checked ${formatAge(asOf, trip.now)}`;
+
+/** "Sat 09:00 local, 1700Z · 5,500 ft". */
+export function describeChoices(
+  { points: [{ at }], now }: Trip,
+  altitudeFt: number | null,
+): string {
+  const day = at <= now ? 'Now' : format(at, 'EEE');
+  const altitude = altitudeFt === null ? 'Any altitude' : formatFeet(altitudeFt);
+  return `${day} ${formatLocal(at)} local, ${formatZulu(at)} · ${altitude}`;
+}

@@ -58,15 +58,15 @@ export const formatDensityAltitude = (feet: number | null): string =>
   formatFeet(feet && Math.round(feet / 100) * 100).replace('-', '−');
 
 /** The wind is the hardest of all that are forecast or observed. */
-export function fieldFigures(field: FieldBriefing): [name: string, value: string][] {
+export function fieldFigures(field: FieldBriefing): Record<string, string> {
   const worst = hardWind(field.winds) ?? field.winds.at(0);
   const across =
     worst && `${worst.endId || worst.crossKt === 0 ? '' : 'Up to '}${worst.crossKt} kt`;
-  return [
-    [worst?.reading.stale ? 'Wind, stale' : 'Wind, true', formatWind(worst?.wind ?? null)],
-    [worst?.endId ? `Across ${worst.endId}` : 'Crosswind', across ?? DASH],
-    ['Density alt. now', formatDensityAltitude(field.densityAltitudeFt)],
-  ];
+  return {
+    [worst?.reading.stale ? 'Wind, stale' : 'Wind, true']: formatWind(worst?.wind ?? null),
+    [worst?.endId ? `Across ${worst.endId}` : 'Crosswind']: across ?? DASH,
+    'Density alt. now': formatDensityAltitude(field.densityAltitudeFt),
+  };
 }
 
 /** "A, B, C, D and 3 more". */

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { space } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
+import { useServices } from '@/hooks/useServices';
+import { Icon } from '../common/Icon';
+import { Hairline } from '../common/ListGroup';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+/** Closes "Ready to fly?", which says nothing of the weather. */
+export function BriefingLink(): ReactNode {
+  const { openPage } = useNavigator();
+  const { destination } = useStore(useServices().wayAhead);
+  if (!destination) return null;
+  return (
+    <>
+      <Hairline inset={0} />
+      <Touchable style={styles.row} onPress={() => openPage('Briefing')}>
+        <Text variant="detail" weight="semibold" color="accent" style={styles.fill}>
+          Read the briefing
+        </Text>
+        <Icon name="chevron-forward" size={17} color="secondary" />
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
+  },
+  fill: { flex: 1 },
+});

@@ -56,6 +56,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.round,
   },
   fixed: { minWidth: 58, paddingHorizontal: space.xs },
-  growing: { flexGrow: 1, minWidth: 54 },
+  growing: { flexGrow: 1, flexShrink: 1, width: 54 },
   on: { backgroundColor: colors.accentFill },
 }));

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { useNavigator } from '@/hooks/useNavigator';
-import { useServices } from '@/hooks/useServices';
 import { BarButton } from './BarButton';
 
 /** On whatever hides the map's dock in flight, so that the best field is always two taps away. */
@@ -13,7 +12,7 @@ export function NearestButton({
   grows?: boolean;
 }): ReactNode {
   const { openPage } = useNavigator();
-  const isAirborne = useStore(useServices().motion.store, ({ phase }) => phase === 'airborne');
+  const isAirborne = useIsAirborne();
 
   function open(): void {
     onLeave?.();

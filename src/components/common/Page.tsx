@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { useNavigator } from '@/hooks/useNavigator';
 import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { useWindowTop } from '@/hooks/useWindowTop';
@@ -41,7 +42,9 @@ export function Page({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { back } = useNavigator();
-  const isCompact = usePanelLayout().form === 'sideways' || subtitle !== undefined;
+  // In flight a large title would not fit beside Nearest.
+  const isAirborne = useIsAirborne();
+  const isCompact = usePanelLayout().form === 'sideways' || subtitle !== undefined || isAirborne;
   // The keyboard's place is given in the window, and a tablet's panel starts below the top of it.
   const [top, measured] = useWindowTop();
   const safeArea = {

@@ -32,7 +32,7 @@ test('the sample ILS is 2 taps from its plate, and is flown, missed and left for
   const shows = (name) => expect(bar.getByRole('img', { name })).toBeVisible();
 
   await openIls(app);
-  await expect(app.text(/^12\.\d nm to BFI$/)).toBeVisible();
+  await expect(page.getByRole('img', { name: /^12\.\d nm to BFI$/ })).toBeVisible();
   expect(await count(app, isLegPink)).toBe(0);
   await app.button('Fly approach').click();
   const entries = app.button(/Vectors|PAE|SHILS/);
@@ -47,7 +47,7 @@ test('the sample ILS is 2 taps from its plate, and is flown, missed and left for
   await expect(bar).toContainText(/MAGNO FAF.*2\.1 nm/);
   await shows('at or above 1,600 ft');
   await shows('On course');
-  await expect(app.button('Missed approach')).toBeHidden();
+  await expect(app.button('Go missed')).toBeHidden();
 
   await app.set({ held: onFinal(4.5, 1500) });
   await app.button('Start the timer').click();
@@ -59,7 +59,7 @@ test('the sample ILS is 2 taps from its plate, and is flown, missed and left for
   await expectAccessible(app);
 
   await app.restart();
-  await app.button('Missed approach').dblclick();
+  await app.button('Go missed').dblclick();
   await expect(bar).toContainText('Climb');
   await shows('at or above 2,000 ft');
   await app.set({ held: onFinal(-3, 2050) });
@@ -78,7 +78,7 @@ test('the notepad is one tap from Draw and from a plate, and keeps each sheet un
   await app.launch({ install: ['database', 'plates'], controls: { held: onFinal(12, 2300) } });
   const pad = page.getByRole('dialog', { name: 'Notepad' });
   const tab = (name) => pad.getByRole('tab', { name }).click();
-  /** Whether the red ink, less the sheet's border, lies between the headings Route and Altitude. */
+  /** Whether the red ink lies between the headings Route and Altitude. */
   async function inkPlace() {
     const paper = await pad.getByRole('img', { name: /sheet$/ }).boundingBox();
     const isInside = (at, start, length) => at > start + 8 && at < start + length - 8;

@@ -18,7 +18,7 @@ export function MissedButton(): ReactNode {
   const { route } = useServices();
   return (
     <Glass corner="round" style={styles.rim}>
-      <Button large tone="caution" label="Missed approach" onPress={() => route.missApproach()} />
+      <Button large tone="caution" label="Go missed" onPress={() => route.missApproach()} />
     </Glass>
   );
 }

@@ -50,7 +50,7 @@ export function Paper({ sheet }: { sheet: NotepadSheet }): ReactNode {
         </View>
       ))}
       <Surface surface={surface} label={`${SHEET_NAMES[sheet]} sheet`} ground={null} visible>
-        <InkLayer onPaper inking drawing={drawing} />
+        <InkLayer onPaper inking borderless drawing={drawing} />
       </Surface>
     </View>
   );
@@ -61,7 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     overflow: 'hidden',
     userSelect: 'none',
-    borderRadius: radius.tile,
+    borderRadius: radius.row,
     backgroundColor: colors.card,
   },
   row: { overflow: 'hidden', paddingHorizontal: space.md, paddingTop: 6 },

@@ -26,18 +26,23 @@ export function ActivePointRow({ onPlate }: { onPlate?: boolean }): ReactNode {
   const position = usePosition();
   const unit = useSetting('distanceUnit');
   const stage = useStore(route.store, approachStage);
-  const onApproach = useStore(route.store, (state) =>
-    course.leg?.isApproach ? state.route?.points[course.leg.index] : undefined,
-  );
+  const points = useStore(route.store, (state) => state.route?.points);
   const { point } = course;
   if (!point) return null;
 
+  const { index = 0, isApproach } = course.leg ?? {};
+  const onApproach = isApproach ? points?.[index] : undefined;
+  // A procedure turn must stay within a distance of the fix that it left.
+  const turnFix = onApproach?.path === 'procedureTurn' ? points?.[index - 1] : undefined;
   const start = courseStart(course, position);
   const end = course.leg?.to ?? point;
   // An approach is flown by its courses, not by the bearing to a fix that a hold or an arc leads away from.
   const from = (onApproach && course.leg?.from) || position;
   const leg = from && measureLeg(from, end, clock.now());
-  const nm = position && !onApproach?.isEstimate ? distanceNm(position, point) : null;
+  const nm =
+    position && (turnFix || !onApproach?.isEstimate)
+      ? distanceNm(position, turnFix ?? point)
+      : null;
 
   return (
     <View role="group" aria-label="Active point" style={styles.row}>
@@ -53,7 +58,7 @@ export function ActivePointRow({ onPlate }: { onPlate?: boolean }): ReactNode {
             numberOfLines={1}
             style={styles.name}
           >
-            {point.label ?? 'Point'}
+            {(turnFix ?? point).label ?? 'Point'}
             {onApproach && (
               <Text variant="label" color="stripLabel">{` ${describeRole(onApproach) ?? ''}`}</Text>
             )}

@@ -1,8 +1,8 @@
 import type { RoutePoint } from '@/models/flightRoute';
 import type { Position } from '@/models/position';
-import { distanceNm } from '@/utils/geodesy';
+import { distanceNm, initialBearing } from '@/utils/geodesy';
 import { alongToGoNm } from '@/utils/legs';
-import { fitOf, nearest, ON_LEG_NM, type Fit } from './legFit';
+import { ALONG_DEG, degreesApart, fitOf, nearest, ON_LEG_NM, type Fit } from './legFit';
 import { progressAt, type Progress } from './progress';
 import { lineThrough } from './routePoints';
 
@@ -29,7 +29,12 @@ export function underVectors(
     const { isAlong, offNm } = fitOf(index, points[index - 1], point, fix);
     return isAlong && offNm <= ON_LEG_NM;
   });
-  const next = ahead < 0 ? faf : ahead;
+  // A final may turn at that fix.
+  const hasJustCrossed =
+    fix.trackDeg !== null &&
+    distanceNm(fix, points[faf]) <= ON_LEG_NM &&
+    degreesApart(fix.trackDeg, initialBearing(points[start], points[faf])) <= ALONG_DEG;
+  const next = ahead >= 0 ? ahead : faf + Number(hasJustCrossed);
   return next === progress.next ? progress : progressAt(next);
 }
 

@@ -4,7 +4,7 @@ import { wrap180 } from '@/utils/angles';
 import { initialBearing } from '@/utils/geodesy';
 import { alongToGoNm, offLegNm } from '@/utils/legs';
 
-const ALONG_DEG = 30;
+export const ALONG_DEG = 30;
 export const ON_LEG_NM = 1;
 
 export const degreesApart = (bearing: number, other: number): number =>

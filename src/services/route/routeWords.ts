@@ -73,6 +73,12 @@ export function describeLimits({ altitude }: Pick<RoutePoint, 'altitude'>): stri
   return min ? `at or above ${min} ft` : `at or below ${max} ft`;
 }
 
+const PATH_NAMES: Partial<Record<string, string>> = {
+  hold: 'Hold',
+  arc: 'Arc',
+  procedureTurn: 'PT',
+};
+
 /** What an approach's point is, in a word. */
 export const describeRole = ({ path, role }: RoutePoint): string | undefined =>
-  path === 'hold' ? 'Hold' : (role ?? (path === 'arc' ? 'Arc' : undefined));
+  role ?? (path && PATH_NAMES[path]);

@@ -53,12 +53,16 @@ function Readings({ inOneRow }: Pick<PlateHeaderProps, 'inOneRow'>): ReactNode {
 function DistanceToField({ airport }: { airport: AirportMark }): ReactNode {
   const position = usePosition();
   const unit = useSetting('distanceUnit');
+  const styles = useStyles();
+  if (!position) return null;
+  const distance = formatDistance(distanceNm(position, airport), unit);
   return (
-    position && (
+    <View accessible role="img" aria-label={`${distance} to ${airport.ident}`} style={styles.row}>
+      <Icon name="location" size={12} color="stripText" />
       <Text variant="caption" weight="bold" color="stripText" numeric>
-        {formatDistance(distanceNm(position, airport), unit)} to {airport.ident}
+        {distance}
       </Text>
-    )
+    </View>
   );
 }
 

@@ -25,9 +25,11 @@ interface InkLayerProps {
   /** While on, one finger draws, and the surface has a border in the pen's colour. */
   inking: boolean;
   onPaper?: boolean;
+  /** For a surface that is always drawn on, and so needs no sign of it. */
+  borderless?: boolean;
 }
 
-export function InkLayer({ drawing, inking, onPaper }: InkLayerProps): null {
+export function InkLayer({ drawing, inking, onPaper, borderless }: InkLayerProps): null {
   const { surface } = useSurface();
   const { isNight } = useTheme();
   const pen = useStore(useServices().drawings.store, (state) => state.pen);
@@ -55,12 +57,13 @@ export function InkLayer({ drawing, inking, onPaper }: InkLayerProps): null {
       const border = own(strokePaint(color, 2 * BORDER_PT));
       return (canvas, frame) => {
         'worklet';
-        canvas.drawRect({ x: 0, y: 0, width: frame.width, height: frame.height }, border);
+        if (!borderless)
+          canvas.drawRect({ x: 0, y: 0, width: frame.width, height: frame.height }, border);
         const points = frame.wetStroke.map((point) => planeToScreen(frame, point));
         if (points.length > 0) drawStrokes(canvas, [{ points, paints }]);
       };
     },
-    [inking, color, paints],
+    [inking, borderless, color, paints],
   );
   usePainter('ink', makeWetPainter);
 

@@ -1,6 +1,7 @@
 import type { ApproachLegs, ApproachRow } from '@/models/approaches';
 import type { RoutePoint } from '@/models/flightRoute';
 import type { LatLon } from '@/models/geo';
+import type { InstalledPackage } from '@/models/packages';
 import { distanceNm } from '@/utils/geodesy';
 import { isSamePlace } from '@/utils/legs';
 import { unpackLegs } from '@/utils/packedLegs';
@@ -79,6 +80,7 @@ function offerOf(named: NamedProcedure[], rows: ApproachRow[]): ApproachOffer {
 
 export function createApproachService(needs: Needs): ApproachService {
   const { database, motion, ownship, plateLibrary, route } = needs;
+  const cycles = new WeakMap<InstalledPackage, string>();
   const isAirborne = (): boolean => motion.store.getState().phase === 'airborne';
 
   async function find(
@@ -87,10 +89,12 @@ export function createApproachService(needs: Needs): ApproachService {
     plateCycle?: string,
   ): Promise<ApproachOffer> {
     if (named.length === 0) return NOT_CODED;
-    if (!database.store.getState().edition) return NOT_INSTALLED;
+    const { edition } = database.store.getState();
+    if (!edition) return NOT_INSTALLED;
     return database.read(async (query) => {
-      const cycle = await codedCycle(query);
+      const cycle = cycles.get(edition) ?? (await codedCycle(query));
       if (!cycle) return NOT_INSTALLED;
+      cycles.set(edition, cycle);
       if (plateCycle && cycle !== plateCycle) {
         const reason = `This plate is of cycle ${plateCycle} and the coded approaches of ${cycle}, so their legs may differ. Update both in Downloads.`;
         return { lack: 'otherCycle', reason };
@@ -112,7 +116,7 @@ export function createApproachService(needs: Needs): ApproachService {
   }
 
   // Legs left loaded from an earlier cycle go, but only once a fix shows the airplane parked.
-  let checkedEdition: unknown;
+  let checkedEdition: InstalledPackage | undefined;
   async function dropOutdated(): Promise<void> {
     const { edition } = database.store.getState();
     const loaded = route.store.getState().route?.approach;

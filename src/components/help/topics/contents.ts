@@ -2,6 +2,7 @@ import { CREDITS, LICENSES, LIMITS, PRIVACY } from './about';
 import { AERONAUTICAL } from './aeronautical';
 import { AIRSPACE } from './airspace';
 import { ALERTS } from './alerts';
+import { APPROACHES } from './approaches';
 import { AIRPORTS, PLATES, WEATHER } from './flying';
 import { ENGINE_OUT, RUNWAYS } from './landing';
 import { MAP, MEASURING, TERRAIN } from './map';
@@ -22,6 +23,7 @@ export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
     ROUTES,
     NAV_LOG,
     PLATES,
+    APPROACHES,
     RUNWAYS,
     AIRPORTS,
     WEATHER,

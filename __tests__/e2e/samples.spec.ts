@@ -1,5 +1,5 @@
-import { KIND_NAMES } from '@/constants/packageKinds';
-import { CHART_LAYERS, PACKAGE_KINDS } from '@/models/packages';
+import { LAYER_NAMES } from '@/constants/packageKinds';
+import { MAP_LAYERS, PACKAGE_KINDS } from '@/models/packages';
 import { SCRIPT_MS, scriptedFlight } from '../../dev/flight/scriptedFlight';
 import { expect, fixAt, SIZES, test, type Cockpit } from './cockpit';
 
@@ -38,20 +38,20 @@ test('every kind of sample is made, in effect today and readable', async ({ app,
   expect(found.clearancesFt.at(-1)).toBeLessThan(20);
 
   const looks = new Set<string>();
-  for (const layer of CHART_LAYERS) {
+  for (const layer of MAP_LAYERS) {
     await page.evaluate((choice) => isogon.services.settings.change(choice), { layer });
     await expect(async () => {
       const { at } = await app.pixels();
       const colors = Array.from({ length: 4900 }, (_, spot) =>
         at(20 + 4 * (spot % 70), 250 + 4 * Math.floor(spot / 70)).join(),
       );
-      expect(new Set(colors).size, KIND_NAMES[layer]).toBeGreaterThan(150);
-      expect(looks.has(colors.join()), KIND_NAMES[layer]).toBe(false);
+      expect(new Set(colors).size, LAYER_NAMES[layer]).toBeGreaterThan(150);
+      expect(looks.has(colors.join()), LAYER_NAMES[layer]).toBe(false);
       looks.add(colors.join());
     }).toPass({ timeout: 30_000 });
     await expect(app.text(/damaged|failed/)).toHaveCount(0);
+    if (layer === 'canadaTopo') await expect(app.text('Not an aeronautical chart')).toBeVisible();
   }
-  await expect(app.text('Not an aeronautical chart')).toBeVisible();
 });
 
 /** Scrolling can bring any control to the tab's height, so all that reach its column count. */

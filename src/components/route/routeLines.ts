@@ -1,4 +1,4 @@
-import { Skia, type SkPaint, type SkPathBuilder } from '@shopify/react-native-skia';
+import { Skia, type SkPaint } from '@shopify/react-native-skia';
 import { ink } from '@/constants/chartInks';
 import { routeInk } from '@/constants/routeInks';
 import type { Viewport } from '@/models/camera';
@@ -11,7 +11,7 @@ import { greatCircleOnPlane, segmentsOnScreen } from '@/utils/planeLine';
 import type { Own, Painter } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
-import { mayShow, traceSegments } from '../surface/wideView';
+import { drawSolidLine, mayShow, traceSegments } from '../surface/wideView';
 
 export const DOT_RADIUS = 4.5;
 
@@ -65,22 +65,20 @@ export function routePainter(
     .filter(({ leg, at }) => mayShow(wide, at, leg.reach));
 
   return recordForView(own, wide, (canvas) => {
-    function draw(paints: SkPaint[], trace: (path: SkPathBuilder) => void): void {
-      const builder = own(Skia.PathBuilder.Make());
-      trace(builder);
-      const path = own(builder.build());
-      for (const paint of paints) canvas.drawPath(path, paint);
-    }
     for (const [look, paints] of Object.entries(LEG_PAINTS)) {
       const segments = near.flatMap(({ leg, index }) =>
         looks[index] === look && index > 0 ? segmentsOnScreen(wide, leg.line) : [],
       );
-      if (segments.length === 0) continue;
-      draw(paints, (path) => traceSegments(path, segments));
+      if (!look.endsWith('Dashed')) drawSolidLine(canvas, segments, paints);
+      else if (segments.length > 0) {
+        const builder = own(Skia.PathBuilder.Make());
+        traceSegments(builder, segments);
+        const path = own(builder.build());
+        for (const paint of paints) canvas.drawPath(path, paint);
+      }
     }
-    draw(DOT_PAINTS, (path) => {
-      for (const { index, at } of near)
-        if (dots.includes(index)) path.addCircle(at.x, at.y, DOT_RADIUS);
-    });
+    for (const { at } of near.filter(({ index }) => dots.includes(index))) {
+      for (const paint of DOT_PAINTS) canvas.drawCircle(at.x, at.y, DOT_RADIUS, paint);
+    }
   });
 }

@@ -9,7 +9,7 @@ import { planeToScreen } from '@/utils/camera';
 import { strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
 import { useSurface, useViewPainter } from '../surface/surfaceHooks';
-import { drawSegments } from '../tools/lines';
+import { drawSegments } from '../surface/lines';
 
 const CLOSED = [strokePaint(ink.light, 6), strokePaint(ink.obstacle, 3.5)];
 const IN_DOUBT = [strokePaint(ink.dark, 6), strokePaint(ink.caution, 3.5, [1, 5])];

@@ -17,7 +17,7 @@ import { useLabels } from '../surface/labels/useLabels';
 import { strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
 import { useSurface, useViewPainter } from '../surface/surfaceHooks';
-import { drawSegments } from '../tools/lines';
+import { drawSegments } from '../surface/lines';
 import { ClosureLayer } from './ClosureLayer';
 import { useFavoredEnds } from './useFavoredEnds';
 

@@ -10,7 +10,7 @@ import { useLabelFeed } from '../surface/labels/useLabels';
 import { usePainterFeed, useSurface, useSurfaceTouch } from '../surface/surfaceHooks';
 import type { SurfaceTouch } from '../surface/touch';
 import { LEG_PAINTS } from '../route/routeLines';
-import { drawSegments } from './lines';
+import { drawSegments } from '../surface/lines';
 
 const REACH_PT = 20;
 const ABOVE_FINGER = [{ x: 0, y: -56 }];

@@ -10,7 +10,7 @@ import { greatCircleOnPlane, pointAlong, segmentsOnScreen } from '@/utils/planeL
 import type { Painter } from '../surface/painter';
 import { strokePaint } from '../surface/paints';
 import { usePainter } from '../surface/surfaceHooks';
-import { drawSegments } from './lines';
+import { drawSegments } from '../surface/lines';
 
 const RING_RADIUS = 14;
 const PAINTS = [strokePaint(ink.dark, 7.5), strokePaint(ink.course, 5)];

@@ -10,7 +10,7 @@ import { greatCircleOnPlane, segmentsOnScreen } from '@/utils/planeLine';
 import { BASELINE_BELOW_MIDDLE, textWidth } from '../../surface/labels/font';
 import type { Painter } from '../../surface/painter';
 import { fillPaint, strokePaint } from '../../surface/paints';
-import { drawSegments } from '../lines';
+import { drawSegments } from '../../surface/lines';
 
 export const HANDLE_RADIUS = 14;
 

@@ -13,6 +13,7 @@ import { GlideRingLayer } from '../glide/GlideRingLayer';
 import { ObstacleLayer } from '../obstacles/ObstacleLayer';
 import { PlateLayer } from '../plates/PlateLayer';
 import { FinalsLayer } from '../runways/FinalsLayer';
+import { RadarLayer } from '../radar/RadarLayer';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { OwnshipLayer } from '../surface/OwnshipLayer';
 import { Surface } from '../surface/Surface';
@@ -75,6 +76,9 @@ export const MapView = memo(function MapView({
       </MapPart>
       <MapPart name="Chart">
         {layer !== 'terrain' && <ChartTiles kind={layer} onUnreadable={onUnreadable} />}
+      </MapPart>
+      <MapPart name="Radar">
+        <RadarLayer onShow={onShow} />
       </MapPart>
       {Object.entries(OVERLAYS).map(([name, Layer]) => (
         <MapPart key={name} name={name}>

@@ -18,6 +18,7 @@ import { TrackChip } from '../flights/TrackChip';
 import { GlideChip } from '../glide/GlideChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
+import { RadarChip } from '../radar/RadarChip';
 import { RouteChips } from '../route/RouteNotices';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
@@ -48,7 +49,14 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
   const modelIsOld = useStore(time, ({ now }) => isMagneticModelOld(now));
   const layer = useSetting('layer');
   return (
-    <StatusRow lead={<SimulatedChip overChart />}>
+    <StatusRow
+      lead={
+        <>
+          <SimulatedChip overChart />
+          <RadarChip />
+        </>
+      }
+    >
       <StaleChartChip surface={surface} />
       <ExpiredChip subject="Database" editions={usePackagesInUse('database')} overChart />
       <MapPart name="Plate dates">

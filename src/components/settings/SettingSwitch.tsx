@@ -44,6 +44,12 @@ export const SWITCHES = {
     icon: 'partly-sunny',
     iconTone: 'good',
   },
+  showRadar: {
+    title: 'Radar',
+    detail: 'Rain and storms, from the internet or ADS-B',
+    icon: 'rainy',
+    iconTone: 'good',
+  },
   showSigmets: {
     title: 'SIGMETs',
     detail: 'With convective SIGMETs and center advisories',
@@ -103,6 +109,7 @@ export const SWITCHES = {
 export const MAP_OVERLAYS: (keyof typeof SWITCHES)[] = [
   'showTfrs',
   'showTraffic',
+  'showRadar',
   'showObstacles',
   'showTerrainWarning',
   'showCategoryDots',

@@ -25,7 +25,7 @@ const WEIGHTS: Record<AirspaceKind, Weight> = {
   prohibited: { linePt: 1.4, wash: 0.16 },
   restricted: { linePt: 1.1, wash: 0.06 },
   specialRules: { linePt: 1.1, wash: 0.02 },
-  classB: { linePt: 1.7, wash: 0.05 },
+  classB: { linePt: 1.7, wash: 0.045 },
   classC: { linePt: 1.7, wash: 0.06 },
   classD: { linePt: 1.3, wash: 0.02, dashes: [6, 3.5] },
   moa: { linePt: 0.9, wash: 0.025 },
@@ -72,17 +72,27 @@ export function drawAirspace(
     if (paths.length === 0) continue;
 
     const opacity = Math.max(0, wash - FADING.perZoom * Math.max(0, zoom - FADING.fromZoom));
-    const tint = faded(fillPaint(color), opacity);
-    const band = faded(strokePaint(color, 2 * BAND_PT * boldness), 0.65);
-    if (edge === 'hatched') band.setShader(own(hatching(color)));
-    for (const { path, isPocket } of paths) {
-      if (isPocket) continue;
-      if (opacity > 0) canvas.drawPath(path, tint);
-      if (edge !== 'hatched' || zoom < BAND_ZOOM) continue;
+    const areas = paths.filter(({ isPocket }) => !isPocket).map(({ path }) => path);
+    if (opacity > 0) {
+      const tint = faded(fillPaint(color), opacity);
       canvas.save();
-      canvas.clipPath(path, ClipOp.Intersect, false);
-      canvas.drawPath(path, band);
+      for (const area of areas) {
+        canvas.drawPath(area, tint);
+        // Or overlapping shelves would add up until land looked like water.
+        canvas.clipPath(area, ClipOp.Difference, false);
+      }
       canvas.restore();
+    }
+
+    if (edge === 'hatched' && zoom >= BAND_ZOOM) {
+      const band = faded(strokePaint(color, 2 * BAND_PT * boldness), 0.65);
+      band.setShader(own(hatching(color)));
+      for (const area of areas) {
+        canvas.save();
+        canvas.clipPath(area, ClipOp.Intersect, false);
+        canvas.drawPath(area, band);
+        canvas.restore();
+      }
     }
 
     const line = own(strokePaint(color, linePt * boldness, dashes));

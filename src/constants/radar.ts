@@ -9,16 +9,17 @@ export const FIRST_ECHO = 2;
 /** The levels from `FIRST_ECHO` up. They are the steps of ADS-B, with the words that ATC uses. */
 export const ECHOES = [
   { minDbz: 20, strength: 'Light', color: '#12B33F' },
-  { minDbz: 30, strength: 'Moderate', color: '#FFD900' },
-  { minDbz: 40, strength: 'Heavy', color: '#FF7A00' },
+  { minDbz: 30, strength: 'Moderate', color: '#FFC400' },
+  { minDbz: 40, strength: 'Heavy', color: '#FF6A00' },
   { minDbz: 45, strength: 'Heavy', color: '#EB1414' },
   { minDbz: 50, strength: 'Extreme', color: '#F019D2' },
   { minDbz: 55, strength: 'Extreme', color: '#8A2BF0' },
 ] as const;
 
+/** A fill's opacity runs from the lightest echo's to the strongest's. */
 export const RADAR_INKS = {
-  day: { fillOpacity: 0.5, brightness: 1, hatch: 'rgba(70,74,92,0.42)' },
-  night: { fillOpacity: 0.48, brightness: 0.8, hatch: 'rgba(175,180,195,0.34)' },
+  day: { fillOpacities: [0.4, 0.64], edgeBrightness: 0.86, hatch: 'rgba(70,74,92,0.42)' },
+  night: { fillOpacities: [0.27, 0.58], edgeBrightness: 0.8, hatch: 'rgba(175,180,195,0.34)' },
 } as const;
 
 export const RADAR_OLD_MS = 10 * MINUTE_MS;

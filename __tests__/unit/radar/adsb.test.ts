@@ -42,11 +42,16 @@ test('an old regional block does not hide a storm in a newer national one', asyn
   expect(rig.levelAt(IN_BOTH)).toBe(6);
 });
 
-test('level 0 is clear in the regional product but no data in the national one', async () => {
-  send('regional', REGIONAL, 0, 1);
-  send('national', NATIONAL, 0, 1);
+test('where the national product has no data, a regional block shows its echoes but never clear sky', async () => {
+  send('regional', REGIONAL, 0, 3);
   await rig.look(IN_BOTH);
   expect(levels()).toEqual([CLEAR, UNKNOWN, UNKNOWN]);
+  send('national', NATIONAL, 0, 1);
+  await rig.look(IN_BOTH);
+  expect(levels()).toEqual([UNKNOWN, UNKNOWN, UNKNOWN]);
+  send('regional', REGIONAL, 3, 1);
+  await rig.look(IN_BOTH);
+  expect(levels()).toEqual([3, UNKNOWN, UNKNOWN]);
 });
 
 test('the age counts from the observation however often a block is repeated, across 0000Z', async () => {

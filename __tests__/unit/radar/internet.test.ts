@@ -88,6 +88,21 @@ test.each([
   expect(rig.standing()).toMatchObject({ words: '2 min', isCurrent: true, advice: null });
 });
 
+test.each([-60, 60])(
+  'a phone whose clock is out by %i minutes draws nothing, and says why',
+  async (minutes) => {
+    const rig = sampleRig();
+    rig.api.fetchRadarTimes.mockResolvedValue(await rig.api.fetchRadarTimes());
+    rig.clock.setWall(toInstant(rig.clock.now() + minutes * 60_000));
+    await rig.look(DRY);
+    expect(rig.levelAt(DRY)).toBe(UNKNOWN);
+    expect(rig.standing()).toMatchObject({
+      isCurrent: false,
+      advice: expect.stringMatching('clock'),
+    });
+  },
+);
+
 test('ADS-B takes over once the internet’s picture falls behind, with the same showers in their SIGMET', async () => {
   const rig = sampleRig();
   rig.hear(...showerUplinks(rig.clock.now()));

@@ -24,7 +24,7 @@ function Step({ name, children }: { name: string; children: ReactNode }): ReactN
 
 export function RadarKey(): ReactNode {
   const { colors, isNight } = useTheme();
-  const opacity = RADAR_INKS[isNight ? 'night' : 'day'].brightness;
+  const opacity = isNight ? RADAR_INKS.night.edgeBrightness : 1;
   return (
     <View
       accessible

@@ -26,8 +26,8 @@ uniform shader levels;
 uniform float2 corner;
 uniform float texelsPerPt;
 uniform float hatchPhase;
-uniform float fillOpacity;
-uniform float brightness;
+uniform float2 fillOpacities;
+uniform float edgeBrightness;
 uniform float4 hatch;
 uniform float4 inks[${ECHOES.length}];
 
@@ -50,7 +50,9 @@ half4 main(float2 at) {
   float least = min(
     min(levelAt(at + float2(1, 1)), levelAt(at + float2(1, -1))),
     min(levelAt(at + float2(-1, 1)), levelAt(at + float2(-1, -1))));
-  return half4(float4(ink * brightness, 1.0) * (least < level ? 0.9 : fillOpacity));
+  if (least < level) return half4(float4(ink * edgeBrightness, 1.0) * 0.9);
+  float strength = (level - ${FIRST_ECHO}.0) / ${ECHOES.length - 1}.0;
+  return half4(float4(ink, 1.0) * mix(fillOpacities.x, fillOpacities.y, strength));
 }`;
 
 /** The level of each texel of a box of the Mercator square. */
@@ -83,15 +85,15 @@ export function radarPainter(
   { image, box }: RadarImage,
   isNight: boolean,
 ): Painter {
-  const { fillOpacity, brightness, hatch } = RADAR_INKS[isNight ? 'night' : 'day'];
+  const { fillOpacities, edgeBrightness, hatch } = RADAR_INKS[isNight ? 'night' : 'day'];
   const { x, y, width } = fromMiddle(view, box);
   const uniforms = [
     x,
     y,
     RASTER_SIDE / width,
     ((view.x - view.y) * view.scale) % HATCH_PITCH_PT,
-    fillOpacity,
-    brightness,
+    ...fillOpacities,
+    edgeBrightness,
     ...[hatch, ...ECHOES.map(({ color }) => color)].flatMap((color) => [...Skia.Color(color)]),
   ];
   const levels = own(

@@ -1,6 +1,6 @@
-import { RADAR_OLD_MS } from '@/constants/radar';
+import { CLEAR, RADAR_OLD_MS, UNKNOWN } from '@/constants/radar';
 import type { RadarPatch } from '@/models/radar';
-import { levelsOf, runsOf } from '@/utils/radar/runs';
+import { levelOf, levelsOf, runsOf } from '@/utils/radar/runs';
 import { placeKey } from './heldPatches';
 
 /** A national block, of 4° by 20', covers exactly this many regional ones each way. */
@@ -31,6 +31,24 @@ function split(block: RadarPatch): RadarPatch[] {
   });
 }
 
+const withGapsByBlock = new WeakMap<RadarPatch, { part: RadarPatch; patch: RadarPatch }>();
+
+/** The regional product has no level for "no coverage", so it borrows the national one's gaps. */
+function withGapsOf(part: RadarPatch, block: RadarPatch): RadarPatch {
+  const known = withGapsByBlock.get(block);
+  if (known?.part === part) return known.patch;
+  let patch = block;
+  if (Array.from(part.runs, levelOf).includes(UNKNOWN)) {
+    const beneath = levelsOf(part);
+    const levels = levelsOf(block).map((level, at) =>
+      level === CLEAR && beneath[at] === UNKNOWN ? UNKNOWN : level,
+    );
+    patch = { ...block, runs: runsOf(levels) };
+  }
+  withGapsByBlock.set(block, { part, patch });
+  return patch;
+}
+
 /**
  * Joins the two products into patches that do not overlap. A regional block gives way only once it
  * is old and the national one is newer, as happens behind an airplane that has left its station.
@@ -51,8 +69,10 @@ export function regionalOverNational(
     if (!partsByBlock.has(block)) partsByBlock.set(block, split(block));
     for (const part of partsByBlock.get(block)!) {
       const key = placeKey(part.bounds);
-      const overAt = fine.get(key)?.observedAt ?? -Infinity;
-      if (at - overAt >= RADAR_OLD_MS && part.observedAt > overAt) fine.set(key, part);
+      const over = fine.get(key);
+      const stands =
+        over && (at - over.observedAt < RADAR_OLD_MS || over.observedAt >= part.observedAt);
+      fine.set(key, stands ? withGapsOf(part, over) : part);
     }
   }
   return [...whole, ...fine.values()];

@@ -1,4 +1,4 @@
-import { MOSAIC_BOUNDS, RADAR_OLD_MS } from '@/constants/radar';
+import { MOSAIC_BOUNDS, RADAR_EXPIRED_MS, RADAR_OLD_MS } from '@/constants/radar';
 import { MINUTE_MS } from '@/constants/units';
 import { formatAge } from '@/utils/age';
 import { boundsCentre, boundsContain } from '@/utils/bounds';
@@ -40,10 +40,15 @@ function adviceOf({ lastAt, box }: Picture, mosaic: MosaicStatus, now: number): 
     return 'Internet radar covers only the lower 48. Elsewhere it needs an ADS-B receiver.';
   if (!mosaic.online) return 'Offline. Newer radar needs the internet or an ADS-B ground station.';
   if (mosaic.problem) return `${mosaic.problem}.`;
-  if (!mosaic.failing) return null;
+  if (!mosaic.failing) {
+    const looksExpired = !mosaic.isFetching && now - (listedAt ?? now) >= RADAR_EXPIRED_MS;
+    return looksExpired
+      ? 'Even the newest radar is too old by this phone’s clock. Check it.'
+      : null;
+  }
   return listedAt === undefined
     ? 'Radar is unavailable from the server.'
-    : `Its source is failing. The newest picture was taken ${formatAge(listedAt, now)}.`;
+    : `Its source is failing. Last picture ${formatAge(listedAt, now)}.`;
 }
 
 /** What the map says of the radar on it. The oldest part on the screen decides. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { advisoryInk, backdropInk, ink } from '@/constants/chartInks';
 import { PIREP_SYMBOLS } from '@/constants/pirepSymbols';
+import { ECHOES } from '@/constants/radar';
 import { radius } from '@/constants/theme';
 import { trafficInk } from '@/constants/traffic';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,6 +10,14 @@ import { FieldMarks, HeightMarks, NavaidMarks } from './aeronauticalMarks';
 import { Airplane, CasedLine, Course, ring, Target, Tfr, ThinLine, Tower } from './marks';
 
 const SIDE = 56;
+
+/** Outermost first. */
+const ECHO_OUTLINES = [
+  'M-20 18V4h4v-10h6v-8h8v-6h18v4h4v16h-4v8h-8v6h-10v4Z',
+  'M-13 11V0h6v-8h8v-6h13v12h-4v6h-8v7Z',
+  'M-7 6V0h4v-5h6v-4h7v7h-4v4h-6v4Z',
+  'M0 0v-4h6v4Z',
+];
 
 const SYMBOLS = {
   ownship: <Airplane y={-2} />,
@@ -29,6 +38,7 @@ const SYMBOLS = {
       <Tfr x={-8} y={-8} r={13} />
     </>
   ),
+  radar: ECHO_OUTLINES.map((d, level) => <Path key={d} d={d} fill={ECHOES[level].color} />),
   advisory: (
     <>
       <Path

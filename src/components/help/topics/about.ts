@@ -11,8 +11,8 @@ export const LIMITS: HelpTopic = {
     { title: NOTICE_TITLE, text: NOTICE_TEXT, keywords: 'certification notice legal disclaimer' },
     {
       title: 'Not a briefing',
-      text: 'There is no radar and no center NOTAM. SIGMETs and AIRMETs cover only the lower 48. Some TFRs cannot be drawn. Get an official briefing before you fly.',
-      keywords: 'weather nexrad',
+      text: 'Radar is always minutes old, and there is no center NOTAM. Internet radar, SIGMETs and AIRMETs cover only the lower 48. Some TFRs cannot be drawn. Get an official briefing before you fly.',
+      keywords: 'weather',
     },
     {
       title: 'Not collision or terrain avoidance',
@@ -46,7 +46,7 @@ export const PRIVACY: HelpTopic = {
   entries: [
     {
       title: 'To Isogon’s server',
-      text: 'Requests for the packages that you download, and for weather, NOTAMs and TFRs by large areas. An address goes too, when you search for one. The phone also checks that the server can be reached.',
+      text: 'Requests for the packages that you download, and for weather, radar, NOTAMs and TFRs by large areas. An address goes too, when you search for one. The phone also checks that the server can be reached.',
       keywords: 'privacy data internet',
     },
     {
@@ -80,7 +80,7 @@ export const CREDITS: HelpTopic = {
     },
     {
       title: 'NOAA',
-      text: 'Weather from the National Weather Service. The World Magnetic Model 2025, made with the British Geological Survey.',
+      text: 'Weather and radar from the National Weather Service. The World Magnetic Model 2025, made with the British Geological Survey.',
     },
     {
       title: 'Terrain',

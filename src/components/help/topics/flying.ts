@@ -76,7 +76,7 @@ export const AIRPORTS: HelpTopic = {
 export const WEATHER: HelpTopic = {
   id: 'weather',
   title: 'Weather',
-  summary: 'Reports, advisories, NOTAMs and TFRs',
+  summary: 'Reports, radar, advisories, NOTAMs and TFRs',
   icon: 'partly-sunny',
   tone: 'caution',
   picture: 'weather',
@@ -91,6 +91,17 @@ export const WEATHER: HelpTopic = {
       title: 'Flight categories',
       text: 'VFR is a ceiling over 3,000 ft with over 5 sm. MVFR goes down to 1,000 ft and 3 sm, and IFR to 500 ft and 1 sm. LIFR is below that. “?” means that the report does not say.',
       keywords: 'colors dots visibility',
+    },
+    {
+      legend: 'radar',
+      title: 'Radar',
+      text: 'Switch it on in the layer picker. Green is light, yellow moderate, orange and red heavy, magenta and purple extreme. Hatching is unknown, never clear: no radar covers it, or nothing has come.',
+      keywords: 'nexrad rain precipitation storm showers dbz',
+    },
+    {
+      title: 'Radar’s age and loop',
+      text: 'Its chip turns amber at 10 minutes, and at 30 the picture is no longer drawn. Tap the chip to play a loop. A storm can be 15 minutes older than the chip says, so never pick a way between cells by it.',
+      keywords: 'nexrad animation motion delay',
     },
     {
       legend: 'advisory',

@@ -20,10 +20,12 @@ function lookOf(
   point: RoutePoint,
   index: number,
   { progress, isFollowed }: RouteState,
+  waitsAt: number,
 ): LegLook | null {
   const { next, isDirect } = progress;
+  const isUntakenMiss = next <= waitsAt && index > waitsAt;
   const look =
-    !isFollowed || index < next || (index === next && isDirect)
+    !isFollowed || isUntakenMiss || index < next || (index === next && isDirect)
       ? 'idle'
       : index > next
         ? 'ahead'
@@ -54,7 +56,8 @@ export function RouteLayer(): null {
     useCallback(
       (show) => {
         if (legs.length === 0) return undefined;
-        const looks = points.map((point, index) => lookOf(point, index, state));
+        const waitsAt = points.findIndex(({ waits }) => waits);
+        const looks = points.map((point, index) => lookOf(point, index, state, waitsAt));
         const dots = marks.dotted.filter((index) => index !== ringed);
         return watchWideView(surface, (view) =>
           show((own) => routePainter(own, view, legs, looks, dots)),

@@ -81,4 +81,4 @@ const PATH_NAMES: Partial<Record<string, string>> = {
 
 /** What an approach's point is, in a word. */
 export const describeRole = ({ path, role }: RoutePoint): string | undefined =>
-  role ?? (path && PATH_NAMES[path]);
+  path === 'hold' || !role ? path && PATH_NAMES[path] : role;

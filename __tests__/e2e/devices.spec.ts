@@ -95,7 +95,7 @@ test('a receiver needs only its switch, and its traffic is drawn, can be tapped 
   await expect(page.getByRole('alert')).toContainText("Traffic 2 o'clock, 1.5 nm, 300 above");
 });
 
-test('case F (third): the autopilot asks first and gets nautical miles, and a simulator never steers it', async ({
+test('the autopilot asks first and gets nautical miles, and a simulator never steers it', async ({
   app,
   page,
 }) => {

@@ -132,9 +132,7 @@ test('Update all is three taps from the map, and the next cycle takes over offli
   await expect(app.text(/expired/)).toBeHidden();
 });
 
-test('case A (third): an expired chart that is no longer offered stays listed until deleted', async ({
-  app,
-}) => {
+test('an expired chart that is no longer offered stays listed until deleted', async ({ app }) => {
   await launch(app, { install: ['sectional'] });
   const manifest = readManifest(folder.path);
   const packages = manifest.packages.filter(({ region }) => region !== 'Seattle');
@@ -151,7 +149,7 @@ test('case A (third): an expired chart that is no longer offered stays listed un
   await expect(app.text(/^0 kB used/)).toBeVisible();
 });
 
-test('case B (third): a blank map names the missing package, with its size and a Download button', async ({
+test('a blank map names the missing package, with its size and a Download button', async ({
   app,
 }) => {
   await launch(app, {

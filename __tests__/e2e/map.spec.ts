@@ -58,9 +58,7 @@ test('acceptance 12: at a ground speed of 0, Track Up stays North Up', async ({ 
   await expect(app.button(/^Compass/)).toBeHidden();
 });
 
-test('case E (first): when fixes stop the airplane turns gray and the strip shows dashes', async ({
-  app,
-}) => {
+test('when fixes stop the airplane turns gray and the strip shows dashes', async ({ app }) => {
   await app.launch({ controls: { held: flying({ groundSpeedKt: 110 }) } });
   // Seattle's variation is about 15° east.
   await expect(reading(app, 'Magnetic track')).toContainText('075°');

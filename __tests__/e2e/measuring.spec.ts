@@ -69,7 +69,7 @@ test('acceptance 6: a point 10 nm due east reads to 090°, from 270°, corrected
     await expect(card).toContainText('8 miles northeast');
   });
 
-  await test.step('case A (fourth): in 2031 bearings carry an old-magnetic-model notice', async () => {
+  await test.step('in 2031 bearings carry an old-magnetic-model notice', async () => {
     await expect(card).not.toContainText('old magnetic model');
     await app.setTime('2031-06-01T18:00:00Z');
     await expect(card).toContainText('Bearings use an old magnetic model');
@@ -111,9 +111,7 @@ test('acceptance 7: a long-press on A, then on B, shows the distance, with no po
   });
 });
 
-test('case K (first): a wobbling press 20 pt off an airport gives its card, with weather', async ({
-  app,
-}) => {
+test('a wobbling press 20 pt off an airport gives its card, with weather', async ({ app }) => {
   const start = travel(BOEING_FIELD, 330, 8);
   await app.launch({
     install: ['database', 'sectional'],

@@ -84,7 +84,7 @@ test('acceptance 5: at 3,000 ft, of towers at 2,900 and 2,700 ft only the first 
     await expectTowers(app, ['5000/501', '4800/600', '5200/600']);
   });
 
-  await test.step('case F (first): 882.4 m over the ellipsoid is 3,000 ft, and one tower', async () => {
+  await test.step('882.4 m over the ellipsoid is 3,000 ft, and shows one tower', async () => {
     await app.set(flying({ altitudeFt: 882.4 / 0.3048 }));
     await expectTowers(app, ['2900/600', '2700/600']);
     await app.set(flying({ altitudeFt: 882.4 / 0.3048, altitudeDatum: 'ellipsoid' }));
@@ -106,7 +106,7 @@ test('acceptance 5: at 3,000 ft, of towers at 2,900 and 2,700 ft only the first 
     await expectTowers(app, []);
   });
 
-  await test.step('case E (first): when fixes stop there are no obstacles', async () => {
+  await test.step('when fixes stop there are no obstacles', async () => {
     await app.set(flying());
     await expectTowers(app, ['2900/600']);
     await app.set({ gpsSignal: false });

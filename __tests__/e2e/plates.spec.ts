@@ -30,7 +30,7 @@ async function switchTo(app, name) {
   await openFromList(app, name);
 }
 
-test("case I: the destination's approach is 2 taps away, and the plate stays as it was left", async ({
+test("the destination's approach is 2 taps away, and the plate stays as it was left", async ({
   app,
   page,
 }) => {
@@ -67,7 +67,7 @@ test("case I: the destination's approach is 2 taps away, and the plate stays as 
   await app.button('Rotate').click();
   await expect.poll(async () => (await app.view(PLATE)).bearingDeg).toBe(-90);
 
-  await test.step('case I (second): no plates, or a damaged file, is said', async () => {
+  await test.step('the page says when there are no plates, or a file is damaged', async () => {
     await page.setViewportSize(SIZES.upright);
     await app.button(/Choose another plate/).click();
     await app.button('Find airport').click();
@@ -151,7 +151,7 @@ test('after landing a chip offers the diagram, and on a tablet it stands beside 
   await expect.poll(halvesWithAirplane).toBe(2);
 });
 
-test('cases J (first) and K (second): a cold start offline brings all back, with no bright frame at night', async ({
+test('a cold start offline brings all back, with no bright frame at night', async ({
   app,
   page,
 }) => {

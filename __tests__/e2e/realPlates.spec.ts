@@ -52,7 +52,10 @@ async function installSus(app) {
   await app.set({ online: false });
 }
 
-test('real plates of SUS, offline', async ({ app, page }) => {
+test('the real plates of SUS place the airplane, offline, until they expire', async ({
+  app,
+  page,
+}) => {
   test.slow();
   await installSus(app);
   await page.evaluate((airport) => isogon.services.plates.showList({ airport }), SUS);
@@ -106,7 +109,7 @@ test('real plates of SUS, offline', async ({ app, page }) => {
     }
   });
 
-  await test.step('case D (second): each runway end of the sideways diagram', async () => {
+  await test.step('the airplane stands on each runway end of the sideways diagram', async () => {
     await app.button(/Choose another plate/).click();
     await app.button(/^AIRPORT DIAGRAM/).click();
     await expect(app.button('Rotate')).toBeEnabled();
@@ -128,7 +131,7 @@ test('real plates of SUS, offline', async ({ app, page }) => {
     }
   });
 
-  await test.step('case A (first): the red badge comes at 0901Z, in Hawaii too, with no restart', async () => {
+  await test.step('the red badge comes at 0901Z, in Hawaii too, with no restart', async () => {
     await app.setTime('2022-04-21T09:00:00Z');
     await page.waitForFunction(
       () => isogon.services.time.getState().now >= Date.parse('2022-04-21T09:00:00Z'),

@@ -51,7 +51,7 @@ test('acceptance 9: a METAR shows with its category and age, and again from the 
   await tab(app, 'PIREPs');
   await expect(app.text(/^Icing MOD-SEV RIME/)).toBeVisible();
 
-  await test.step('case G (second): a day later it is stale and muted, and one never received is absent', async () => {
+  await test.step('a day later it is stale and muted, and one never received is absent', async () => {
     await app.set({ clockOffsetMs: 24 * HOUR_MS });
     await tab(app, 'Airports');
     await expect(card.getByRole('img', { name: 'VFR, stale' })).not.toHaveCSS(
@@ -229,7 +229,7 @@ test('TFRs are drawn by their state, tell their limits on a tap, and are unknown
     .poll(async () => Math.round((await app.screenPointOf(UPCOMING_TFR_CENTRE)).x))
     .toBe(195);
 
-  await test.step('case H (first): the chip gives the cache’s age, or says unknown', async () => {
+  await test.step('the chip gives the cache’s age, or says unknown', async () => {
     await app.set({ online: false, clockOffsetMs: 3 * HOUR_MS });
     await expect(app.button(/^TFRs stale, 3 h/)).toBeVisible();
     await app.page.evaluate(() =>

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { createFileStore, packageFolder } from '@/native/files';
 import { systemClock } from '@/utils/systemClock';
 import { createBrowserFileStore } from '../../../dev/fakes/files';
+import { nodeFileStore } from '../../../dev/node/storage';
 import { scratchFolder } from '../../support/commands';
-import { nodeFileStore } from '../../support/nodeStorage';
 import { browserStorage } from './browserStorage';
 
 const folder = scratchFolder();

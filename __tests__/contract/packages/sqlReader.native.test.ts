@@ -4,8 +4,8 @@ import { createFileStore } from '@/native/files';
 import { createSqlReader } from '@/native/sql';
 import { systemClock } from '@/utils/systemClock';
 import { createBrowserSqlReader } from '../../../dev/fakes/sql';
+import { nodeFileStore, nodeSqlReader } from '../../../dev/node/storage';
 import { scratchFolder } from '../../support/commands';
-import { nodeFileStore, nodeSqlReader } from '../../support/nodeStorage';
 
 const folder = scratchFolder();
 afterAll(folder.remove);

@@ -129,7 +129,7 @@ test.each([
   ['LIH', 'PHLI'],
   ['ANC', 'PANC'],
   ['42J', 'K42J'],
-])('case C (first): %s gets its weather from %s', async (ident, station) => {
+])('%s gets its weather from %s', async (ident, station) => {
   const { weather } = weatherRig({ api: apis.real, database, airports });
   const airport = await airports.details(ident);
   await weather.refreshAlong([airport]);

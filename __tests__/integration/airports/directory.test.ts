@@ -94,7 +94,7 @@ describeOnRealData('the nationwide directory', () => {
     expect(await firstFound(text)).toBe(first);
   });
 
-  test('case C (third): CYN is the VOR before it is CYND, and 1E2 is an identifier', async () => {
+  test('CYN is the VOR before it is CYND, and 1E2 is an identifier', async () => {
     const ottawa = { lat: 45.52, lon: -75.56 };
     expect(await firstFound('CYN', ottawa)).toBe('navaid CYN');
     expect((await found('CYN', ottawa)).map(({ point }) => point.label)).toContain('CYND');

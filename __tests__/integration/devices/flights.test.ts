@@ -76,7 +76,7 @@ describe('the sample devices, through the real decoders', () => {
   });
 });
 
-test('case G (first): over the air, 312355Z heard on 1 January stays when 312255Z is repeated', async () => {
+test('over the air, 312355Z heard on 1 January stays when 312255Z is repeated', async () => {
   const { weather, clock } = weatherRig({ at: '2027-01-01T00:05:00Z' });
   const { devices, udp, pass } = deviceRig({ clock, weather });
   devices.connectTo('adsb', DEFAULT_ENDPOINTS.adsb);

@@ -121,7 +121,7 @@ describe('a damaged package', () => {
   });
 });
 
-test('case B (first): killed at 60%, then sent a sign-in page, an update later resumes from 60%', async () => {
+test('killed at 60%, then sent a sign-in page, an update later resumes from 60%', async () => {
   const rig = packageRig();
   await rig.install(database, oldSeattle);
   await rig.offer(database, seattle);

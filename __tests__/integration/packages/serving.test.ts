@@ -9,8 +9,8 @@ import { editionInEffect } from '@/utils/cycles';
 import { systemClock } from '@/utils/systemClock';
 import { publishPackage } from '../../../backend/pipeline/publish';
 import { takeTurns } from '../../../backend/server/takeTurns';
+import { nodeFileStore } from '../../../dev/node/storage';
 import { scratchFolder, startBackend } from '../../support/commands';
-import { nodeFileStore } from '../../support/nodeStorage';
 
 const scratch = scratchFolder();
 const folder = join(scratch.path, 'packages');

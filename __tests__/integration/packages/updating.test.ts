@@ -17,7 +17,7 @@ async function updateAll(rig: ReturnType<typeof packageRig>) {
   return rig.server.requests.map(({ id }) => id);
 }
 
-test('case B (second): with two packages installed and one outdated, Update all fetches only that one', async () => {
+test('with two packages installed and one outdated, Update all fetches only that one', async () => {
   const rig = rigToday();
   await rig.install(database, oldChart);
   const [untouched] = rig.inUse();
@@ -28,7 +28,7 @@ test('case B (second): with two packages installed and one outdated, Update all 
   expect(allUpdates(rig.entries())).toEqual([]);
 });
 
-test('case A (third): an expired region that leaves the manifest stays, until the pilot deletes it', async () => {
+test('an expired region that leaves the manifest stays, until the pilot deletes it', async () => {
   const rig = rigToday();
   await rig.install(oldChart);
   await rig.offer(database);

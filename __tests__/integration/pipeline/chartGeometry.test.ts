@@ -168,7 +168,7 @@ test('the sheet that crosses 180° is drawn on both sides and nowhere else', asy
   expect(covered).toEqual([true, true, false, false]);
 });
 
-test('case D (third): an inset is not drawn as the ground that it is printed over', async () => {
+test('an inset is not drawn as the ground that it is printed over', async () => {
   // The Jacksonville sheet at a tenth of its resolution, with its insets of Tampa and Jacksonville.
   const isInset = (x, y) => (x > 225 && x < 465 && y > 780 && y < 1064) || (x > 1361 && y < 348);
   const chart = await cutDrawn('Jacksonville SEC.tif', {

@@ -168,7 +168,7 @@ test('a phone lists both packages as one, with continuations joined and deletion
   phone.remove();
 });
 
-test("case C (second): takeoff minimums for KAUN open at California's page with PAUN installed", async () => {
+test("takeoff minimums for KAUN open at California's page with PAUN installed", async () => {
   const [auburn, lincoln, unalakleet] = await Promise.all(
     [AUBURN, LINCOLN, UNALAKLEET].map((airport) => plateAt(airport, 'TAKEOFF MINIMUMS')),
   );
@@ -177,7 +177,7 @@ test("case C (second): takeoff minimums for KAUN open at California's page with 
   expect(lincoln).toMatchObject({ openAt: 1, pages: auburn.pages });
 });
 
-test('case A (second): the new cycle lists exactly Y and Z, and a renumbered SID keeps its id', async () => {
+test('the new cycle lists exactly Y and Z, and a renumbered SID keeps its id', async () => {
   const charts = [
     ['IAP', 'RNAV (GPS) Y RWY 28', 'SID.PDF'],
     ['IAP', 'RNAV (GPS) Z RWY 28', 'SID.PDF'],

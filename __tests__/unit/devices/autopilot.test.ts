@@ -86,7 +86,7 @@ test('an outside parser reads back the position, once a second and within 4,800 
   expect(tcp.written[1].length).toBeLessThan(480);
 });
 
-test('case F (third): a point 10 nm away is 11.5 sm on the screen and 10.0 in the output', async () => {
+test('a point 10 nm away is 11.5 sm on the screen and 10.0 in the output', async () => {
   const { steerTo, secondAt } = withAutopilot();
   await steerTo(NORTH);
   expect(formatDistance(distanceNm({ lat: 47, lon: -122 }, NORTH), 'sm')).toBe('11.5 sm');

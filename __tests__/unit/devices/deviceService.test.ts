@@ -46,7 +46,7 @@ describe('sources', () => {
     expect(devices.store.getState().gps).toMatchObject({ hasFix: false, messagesPerSecond: 2 });
   });
 
-  test('case E (second): a garbled sentence and an ownship at 0,0 are ignored, and the internal GPS is used', async () => {
+  test('a garbled sentence and an ownship at 0,0 are ignored, and the internal GPS is used', async () => {
     const { devices, ble, udp, fly, status, ownship } = withInternalGps();
     devices.connectTo('gps', PUCK);
     devices.setEnabled('adsb', true);

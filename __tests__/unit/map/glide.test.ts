@@ -20,33 +20,30 @@ function flown({ lat, lon }, courseDeg, seconds) {
 test.each([
   ['from St. Louis', { lat: 38.7487, lon: -90.37 }, 65],
   ['from Adak across 180°', { lat: 51.88, lon: -176.65 }, 280],
-])(
-  'case D (first): two hours at 150 kt %s stay within a pixel of the chart',
-  (_, start, course) => {
-    const spot = { x: 195, y: 600 };
-    let motion = {
-      ...motionAt(
-        withCamera(PHONE, { ...mercator.toPlane(start), scale: READING_SCALE, bearingDeg: 0 }),
-      ),
-      anchor: { subject: 'ownship', to: spot, at: spot },
-      bearingGoal: 'track',
-    };
-    let worstPt = 0;
-    for (let second = 0; second < 7200; second++) {
-      motion.glide = glideTo(motion.glide, toPlaneFix(mercator, flown(start, course, second)));
-      for (const since of [0.5, 1]) {
-        motion = advance(motion, 500);
-        const truly = planeToScreen(
-          motion.view,
-          mercator.toPlane(flown(start, course, second + since)),
-        );
-        const drawn = planeToScreen(motion.view, glidePose(motion.glide));
-        worstPt = Math.max(worstPt, pointGap(drawn, truly), pointGap(drawn, spot));
-      }
+])('two hours at 150 kt %s stay within a pixel of the chart', (_, start, course) => {
+  const spot = { x: 195, y: 600 };
+  let motion = {
+    ...motionAt(
+      withCamera(PHONE, { ...mercator.toPlane(start), scale: READING_SCALE, bearingDeg: 0 }),
+    ),
+    anchor: { subject: 'ownship', to: spot, at: spot },
+    bearingGoal: 'track',
+  };
+  let worstPt = 0;
+  for (let second = 0; second < 7200; second++) {
+    motion.glide = glideTo(motion.glide, toPlaneFix(mercator, flown(start, course, second)));
+    for (const since of [0.5, 1]) {
+      motion = advance(motion, 500);
+      const truly = planeToScreen(
+        motion.view,
+        mercator.toPlane(flown(start, course, second + since)),
+      );
+      const drawn = planeToScreen(motion.view, glidePose(motion.glide));
+      worstPt = Math.max(worstPt, pointGap(drawn, truly), pointGap(drawn, spot));
     }
-    expect(worstPt).toBeLessThan(1 / 3);
-  },
-);
+  }
+  expect(worstPt).toBeLessThan(1 / 3);
+});
 
 describe('between fixes', () => {
   const start = { lat: 47, lon: -122 };

@@ -39,7 +39,7 @@ describe('the symbols', () => {
     expect(marked()).toEqual(['3200/600', '3000/501', '2900/600', '2800/600']);
   });
 
-  test('case F (first): an ellipsoid height of 882.4 m shows one tower, not both', async () => {
+  test('an ellipsoid height of 882.4 m shows one tower, not both', async () => {
     const { fly, marked, state } = await start(CHECK_5);
     fly({ altitudeFt: 882.4 / 0.3048, altitudeDatum: 'ellipsoid' });
     expect(state().markingFt).toBeCloseTo(3000, -1);
@@ -48,7 +48,7 @@ describe('the symbols', () => {
     expect(marked()).toEqual(['2900/600', '2700/600']);
   });
 
-  test('case E (first): go when fixes stop for 6 s', async () => {
+  test('go when fixes stop for 6 s', async () => {
     const { fly, marked, clock } = await start([tower(3100, 600)]);
     fly({ groundSpeedKt: 120, trackDeg: 90 });
     expect(marked()).toEqual(['3100/600']);

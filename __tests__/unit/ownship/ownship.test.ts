@@ -9,7 +9,7 @@ function start() {
 }
 
 describe('the position', () => {
-  test('case E (first): is unknown after 5 s without a fix, and the last one is kept apart', () => {
+  test('is unknown after 5 s without a fix, and the last one is kept apart', () => {
     const { ownship, clock, state } = start();
     const fixedAt = clock.now();
     ownship.report('internal', fixAt(40, -93));

@@ -100,7 +100,7 @@ test.each(['departure', 'arrival'])(
 
 describe('a diagram', () => {
   test.each([false, true])(
-    'case D (second): each runway end is on its threshold (sideways: %s)',
+    'each runway end is on its threshold (sideways: %s)',
     async (sideways) => {
       const { placement } = await render(diagramPage({ sideways }), 'diagram');
       for (const end of RUNWAY_ENDS)

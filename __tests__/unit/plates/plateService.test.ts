@@ -110,7 +110,7 @@ describe('the open plate', () => {
     expect(held()).toMatchObject({ superseded: false, plate: { pages: AMENDED.pages } });
   });
 
-  test('case A (second): is gone, and not swapped for a namesake, once an update cancels it', async () => {
+  test('is gone, and not swapped for a namesake, once an update cancels it', async () => {
     const { held, takeOver } = await withOpen(RNAV);
     const successors = ['RNAV (GPS) Y RWY 28', 'RNAV (GPS) Z RWY 28'];
     await takeOver(

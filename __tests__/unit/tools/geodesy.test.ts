@@ -119,7 +119,7 @@ describe('magnetic bearings', () => {
     expect(describeLeg(from, from, at(null))).toEqual(['0.0 nm', '— / —']);
   });
 
-  test('case A (fourth): in 2031 bearings still compute, and the model is known to be old', () => {
+  test('in 2031 bearings still compute, and the model is known to be old', () => {
     const later = Date.parse('2031-06-01T00:00:00Z');
     expect(variationDeg({ lat: 37.619, lon: -122.375 }, later)).toBeCloseTo(12.5, 0);
     expect([isMagneticModelOld(NOW), isMagneticModelOld(later)]).toEqual([false, true]);

@@ -21,7 +21,7 @@ function flying(own: FixValues = {}, pressureAltitudeFt: number | null = 3000, i
 }
 
 describe('relative altitude', () => {
-  test('case F (second): own GPS 5,300, own pressure 5,000 and a target at 5,200 give +200', () => {
+  test('own GPS 5,300, own pressure 5,000 and a target at 5,200 give +200', () => {
     const [target] = flying({ altitudeFt: 5300 }, 5000).second(at(5, 5, { altitudeFt: 5200 }));
     expect(target.height).toEqual({ aboveFt: 200, approximate: false });
     expect(heightTag(target)).toBe('+02');

@@ -10,7 +10,7 @@ test.each([
   expect(cycleId(Date.parse(time))).toBe(cycle);
 });
 
-test('case A (fourth): 2020 has a fourteenth cycle, and 2031 still has cycles', () => {
+test('2020 has a fourteenth cycle, and 2031 still has cycles', () => {
   expect(cycleId(Date.parse('2020-12-31T09:01:00Z'))).toBe('2014');
   expect(cycleId(Date.parse('2031-01-16T09:01:00Z'))).toBe('3101');
 });

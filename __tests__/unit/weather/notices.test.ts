@@ -25,7 +25,7 @@ const scheduled = (schedule) =>
     }),
   ]);
 
-test('case H (second): active 14-16Z and 20-22Z is upcoming at 17Z and active at 21Z', () => {
+test('a TFR active 14-16Z and 20-22Z is upcoming at 17Z and active at 21Z', () => {
   const tfr = scheduled(
     [
       [14, 16],

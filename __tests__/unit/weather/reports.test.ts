@@ -27,7 +27,7 @@ describe('METAR', () => {
     ['1 1/2SM OVC020', 'IFR'],
     ['M1/4SM VV002', 'LIFR'],
     ['18010KT 11/06 A2994', null],
-  ])('case G (third): %s is %s', (groups, category) => expect(categoryOf(groups)).toBe(category));
+  ])('%s is %s', (groups, category) => expect(categoryOf(groups)).toBe(category));
 
   test.each([
     ['10SM OVC000', 'LIFR'],
@@ -113,7 +113,7 @@ describe('TAF', () => {
 });
 
 describe('winds aloft', () => {
-  test('case G (fourth): 731960 at 34,000 ft is 230° true, 119 kt, −60 °C', () => {
+  test('731960 at 34,000 ft is 230° true, 119 kt, −60 °C', () => {
     expect(
       decodeWinds('WINDS DEN 071800Z  FT 3000 9000 12000 34000  \n   9900 2714+03 731960'),
     ).toEqual([

@@ -45,7 +45,7 @@ async function fetchReports(...texts: string[]) {
 }
 
 describe('reports', () => {
-  test('case G (first): 312355Z arrives on 1 January, and a repeat of 312255Z does not replace it', async () => {
+  test('312355Z arrives on 1 January, and a repeat of 312255Z does not replace it', async () => {
     rig = weatherRig({ at: '2027-01-01T00:05:00Z' });
     await fetchReports('METAR KSEA 312355Z 10SM CLR');
     await hear('METAR KSEA 312255Z 1SM OVC002');
@@ -53,7 +53,7 @@ describe('reports', () => {
     expect(formatAge(agesFrom(held()), rig.clock.now())).toBe('10 min ago');
   });
 
-  test('case G (second): a day later the saved report is stale, and one never received is absent', async () => {
+  test('a day later the saved report is stale, and one never received is absent', async () => {
     await fetchReports('METAR KSEA 071753Z 10SM CLR');
     rig = weatherRig({ at: '2027-01-08T18:00:00Z', keyValues: rig.keyValues });
     expect(isReportStale(held(), rig.clock.now())).toBe(true);
@@ -203,7 +203,7 @@ describe('TFRs and NOTAMs', () => {
     await rig.weather.refreshAlong([SEATTLE]);
   });
 
-  test('case H (first): after a failure the cache has its age, and beyond its area TFRs are unknown', async () => {
+  test('after a failure the cache has its age, and beyond its area TFRs are unknown', async () => {
     const fetchedAt = rig.clock.now();
     rig.server.failure = new ApiError('refused', 500);
     await rig.wait(3 * 3600);

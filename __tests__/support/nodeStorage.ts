@@ -1,1 +1,0 @@
-export { nodeFileStore, nodeSqlReader } from '../../dev/node/storage';

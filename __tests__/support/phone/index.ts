@@ -46,5 +46,12 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   globalThis.Buffer = nodeBuffer;
   return library;
 });
+// Skia's Jest environment would resolve these two to their Node builds.
+jest.mock('@exodus/bytes/utf16.js', () =>
+  jest.requireActual('../../../node_modules/@exodus/bytes/utf16.native.js'),
+);
+jest.mock('@exodus/bytes/utf8.js', () =>
+  jest.requireActual('../../../node_modules/@exodus/bytes/utf8.js'),
+);
 // MMKV keeps its values in memory under Jest, but still imports this.
 jest.mock('react-native-nitro-modules', () => ({}));

@@ -177,6 +177,15 @@ describe('a kill', () => {
   });
 });
 
+test('a phone that slept through the landing and wakes in a car adds nothing to the flight', async () => {
+  const rig = await rigOf();
+  await rig.climb();
+  rig.clock.setWall('2027-01-07T21:00:00Z');
+  Object.assign(rig, { nm: 40, overFt: 0 });
+  await rig.go(60, 60);
+  expect([rig.current(), Math.round(rig.listed()[0].distanceNm)]).toEqual([null, 5]);
+});
+
 test('a full disk is told of once, and loses nothing if room is made', async () => {
   const rig = await rigOf();
   rig.files.isFull = true;

@@ -3,11 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { TARGET } from '@/constants/layout';
 import { space } from '@/constants/theme';
+import { MINUTE_MS } from '@/constants/units';
 import { useNavigator } from '@/hooks/useNavigator';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { logName } from '@/services/navLog/logWords';
 import { formatFeet } from '@/utils/format';
 import { joinKnown } from '@/utils/legs';
+import { formatWhen } from '@/utils/weather/wording';
 import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -19,7 +22,9 @@ import { LogTotals } from './LogTotals';
 export function NavLogCard(): ReactNode {
   const log = useStore(useServices().navLog.store);
   const { openPage } = useNavigator();
+  const now = useNow(MINUTE_MS);
   if (!log) return null;
+  const leaving = log.departAt > now + MINUTE_MS ? formatWhen(log.departAt, now) : 'now';
   const open = (): void => openPage('NavLog');
   if (log.ms === null) {
     return (
@@ -40,7 +45,7 @@ export function NavLogCard(): ReactNode {
           Nav log
         </Text>
         <Text variant="detail" color="secondary" style={styles.detail}>
-          {joinKnown(log.start ? 'Legs and profile' : logName(log), formatFeet(log.altitudeFt))}
+          {joinKnown(log.start ? `Leaving ${leaving}` : logName(log), formatFeet(log.altitudeFt))}
         </Text>
         <Icon name="chevron-forward" size={17} color="secondary" />
       </Touchable>

@@ -114,6 +114,7 @@ export function createRecorder(
     const { phase } = motion.store.getState();
     const isSimulated = fix.source === 'simulator';
     const point = pointOf(fix, clock.now());
+    if (open && hasLapsed(open.flight, point.at)) close();
     if (open && open.flight.isSimulated !== isSimulated) {
       // The phone's own GPS takes over while a simulator is paused.
       if (!isFlying(fix, null)) return;

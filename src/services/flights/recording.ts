@@ -10,7 +10,7 @@ const STEP_MS = 2 * SECOND_MS;
 // A GPS that stands still wanders, which would add miles.
 const MOVING_KT = 3;
 
-/** After a restart, a recording goes on if its last point is no older than this. */
+/** After a restart or a silence, a recording goes on if its last point is no older than this. */
 const RESUMES_WITHIN_MS = { inTheAir: 30 * MINUTE_MS, landed: 5 * MINUTE_MS };
 
 export const RECORDING_FORMAT = {

@@ -25,6 +25,8 @@ export function windsForecastAt(reports: Reports, place: LatLon, at: number): We
   let bestNm = WINDS_REACH_NM;
   for (const report of reports.values()) {
     if (report.kind !== 'winds' || !report.place || !report.valid) continue;
+    // A degree of latitude is a little over 60 nm, which rules most stations out cheaply.
+    if (Math.abs(report.place.lat - place.lat) * 60 > bestNm) continue;
     const nm = distanceNm(place, report.place);
     if (nm > bestNm || (best && nm === bestNm && best.observedAt >= report.observedAt)) continue;
     if (at < Date.parse(report.valid.from) || at >= Date.parse(report.valid.to)) continue;

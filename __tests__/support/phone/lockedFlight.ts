@@ -33,7 +33,7 @@ export function testLockedFlight(os: 'ios' | 'android') {
   test(`on ${os} the release flies ten minutes locked, and stops by itself once parked`, async () => {
     gps.tasks.set('flight', { leftBy: 'an app that was killed in flight' });
     const { services, complaints } = await launchRelease(os);
-    const { activePoint, autopilot, devices, ownship, settings } = services;
+    const { activePoint, autopilot, devices, files, flights, ownship, settings } = services;
     await act(async () => {
       devices.setEnabled('adsb', true);
       const address = `127.0.0.1:${AUTOPILOT_PORT}`;
@@ -62,6 +62,9 @@ export function testLockedFlight(os: 'ios' | 'android') {
     expect(steering.filter((text) => !/RMC,[\d.]+,A,.*RMB,A,/s.test(text))).toEqual([]);
     expect(textsTo(63093)).toHaveLength(120);
     expect(ownship.store.getState().fix.altitudeFtMsl).toBeCloseTo(3000, 0);
+    const { id } = flights.recording.getState().current.flight;
+    // 16 bytes each 2 s, for all but the last ten.
+    expect(await files.sizeOf(`flight-${id}.track`)).toBeGreaterThanOrEqual(16 * 295);
 
     await become('active');
     expect(screen.getByText(/3,000/)).toBeOnTheScreen();
@@ -73,6 +76,7 @@ export function testLockedFlight(os: 'ios' | 'android') {
     system.sent.length = 0;
     await pass(120, PARKED);
     expect([gps.tasks.size, system.sent]).toEqual([0, []]);
+    expect(flights.store.getState().flights).toMatchObject([{ id, landedAt: expect.any(Number) }]);
     expect(Date.now() - devices.store.getState().adsb.lastMessageAt).toBeGreaterThan(60_000);
 
     await become('active');

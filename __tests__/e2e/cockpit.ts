@@ -1,6 +1,7 @@
 import { test as base, expect, type JSHandle, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { SurfaceHandle } from '@/components/surface/createSurface';
+import { DAY_MS } from '@/constants/units';
 import type { LatLon, Point } from '@/models/geo';
 import type { PackageKind } from '@/models/packages';
 import type { Settings } from '@/models/settings';
@@ -24,7 +25,7 @@ export interface Launch {
   install?: PackageKind[];
   controls?: Partial<DevControls>;
   settings?: Partial<Settings>;
-  /** The app's wall time at launch. */
+  /** The app's wall time at launch. The default is 1800Z half-way through the samples' cycle. */
   at?: string;
   /** Opens the map here, not following. The world is 2 ** zoom times 512 pt across. */
   view?: LatLon & { zoom: number };
@@ -51,13 +52,14 @@ export class Cockpit {
   constructor(readonly page: Page) {}
 
   async launch({ firstRun, install = [], controls, settings, at, view, api }: Launch = {}) {
+    const now = at ? Date.parse(at) : await this.middleOfSamplesCycle();
     const state = {
       locationPermission: firstRun ? 'undetermined' : 'granted',
-      clockOffsetMs: at ? Date.parse(at) - Date.now() : 0,
+      clockOffsetMs: now - Date.now(),
       ...controls,
     };
     const saved = Object.entries({
-      noticeAcceptedAt: firstRun ? null : new Date().toISOString(),
+      noticeAcceptedAt: firstRun ? null : new Date(now).toISOString(),
       ...settings,
     }).map(([name, value]): [string, unknown] => [`settings.${name}`, value]);
     if (view) {
@@ -78,6 +80,12 @@ export class Cockpit {
     await this.page.goto(api ? `/?api=${encodeURIComponent(api)}` : '/');
     await this.started();
     if (install.length > 0) await this.page.evaluate((kinds) => isogon.install(kinds), install);
+  }
+
+  private async middleOfSamplesCycle() {
+    const { packages } = await (await this.page.request.get('/samples/manifest.json')).json();
+    const { effectiveAt } = packages.find(({ kind }) => kind === 'database');
+    return new Date(effectiveAt).setUTCHours(18, 0) + 14 * DAY_MS;
   }
 
   private async started() {
@@ -104,6 +112,12 @@ export class Cockpit {
 
   setTime(time: string) {
     return this.set({ clockOffsetMs: Date.parse(time) - Date.now() });
+  }
+
+  /** Moves the app's wall time on, in one step with any other changes. */
+  async skipTime(ms: number, controls?: Partial<DevControls>) {
+    const { clockOffsetMs } = await this.page.evaluate(() => isogon.world.controls.getState());
+    await this.set({ ...controls, clockOffsetMs: clockOffsetMs + ms });
   }
 
   button(name: string | RegExp) {

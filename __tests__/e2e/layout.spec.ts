@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/constants/units';
 import { planeToScreen } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
 import { UPCOMING_TFR_CENTRE } from '../../dev/fakes/weather/tfrs';
@@ -120,7 +121,7 @@ test('in flight the controls cover at most 20% of a phone, and 25% on its side',
 
   await test.step('under an alert the chips keep to one row, with the stale badge in sight', async () => {
     await page.setViewportSize(SIZES.small);
-    await app.set({ clockOffsetMs: 60 * 86_400_000, online: false, locationPermission: 'denied' });
+    await app.skipTime(60 * DAY_MS, { online: false, locationPermission: 'denied' });
     await expect(page.getByRole('alert')).toContainText('No ownship position: allow precise');
     await expect(app.button(/^Chart expired/)).toBeInViewport({ ratio: 0.99 });
     expect((await page.getByRole('group', { name: 'Status' }).boundingBox()).height).toBe(44);

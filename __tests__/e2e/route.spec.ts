@@ -58,7 +58,7 @@ test('a typed route is flown in two taps, through a restart and a diversion, and
   await app.set(flyingOn(SEA, CARRO));
   await expect(active).toContainText('CARRO');
   // The recorder wants half a minute of flight, and saves every few seconds.
-  await app.set({ clockOffsetMs: 300_000 });
+  await app.skipTime(300_000);
   const savedBytes = () =>
     page.evaluate(async () => {
       const { files, flights } = isogon.services;
@@ -87,7 +87,8 @@ test('a typed route is flown in two taps, through a restart and a diversion, and
   await app.button('Close').click();
   await app.openFromMenu('Flights');
   await expect(app.button(/^BFI to OLM/)).toContainText('Recording', { timeout: 40_000 });
-  await app.set({ ...parkedAt(OLM), gpsSignal: false, clockOffsetMs: 1_200_000 });
+  await app.set({ ...parkedAt(OLM), gpsSignal: false });
+  await app.skipTime(900_000);
   await app.restart();
   await app.openFromMenu('Flights');
   await app.button(/^BFI to OLM/).click();

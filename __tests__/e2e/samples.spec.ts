@@ -5,7 +5,7 @@ import { expect, fixAt, SIZES, test, type Cockpit } from './cockpit';
 
 const ELLIOTT_BAY = { lat: 47.6, lon: -122.38 };
 
-test('every kind of sample is made, in effect today and readable', async ({ app, page }) => {
+test('every kind of sample is made, in effect and readable', async ({ app, page }) => {
   await app.launch({
     install: [...PACKAGE_KINDS],
     controls: { held: fixAt(47.9, -122.3) },
@@ -86,16 +86,19 @@ test('the dev panel sets the pretend world, and when collapsed covers no control
   for (const [label, value] of Object.entries(typed)) await panel.getByLabel(label).fill(value);
   await app.button('Hold here').click();
   await expect(strip).toContainText('4,500');
+  const launchedAt = await page.evaluate(() => new Date(isogon.world.clock.now()).toISOString());
   await app.button('+28 days').click();
   await expect(app.text(/Database expired/i)).toBeVisible();
   for (const name of ['Real time', 'Offline', 'Denied', '1 MB']) await app.button(name).click();
   expect(await page.evaluate(() => isogon.world.controls.getState())).toMatchObject({
     held: { lat: 40, lon: -93 },
+    clockOffsetMs: 0,
     online: false,
     locationPermission: 'denied',
     freeBytes: 1e6,
   });
   await app.button('Hide').click();
+  await app.setTime(launchedAt);
 
   for (const screen of [null, 'Settings']) {
     if (screen) await app.openFromMenu(screen);

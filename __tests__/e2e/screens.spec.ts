@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/constants/units';
 import { expectAccessible } from './access';
 import { expect, fixAt, SIZES, test } from './cockpit';
 
@@ -97,7 +98,7 @@ for (const [size, appearance] of [
     await inspect('a plate');
 
     await app.toggle('Show on map').click();
-    await app.set({ clockOffsetMs: 60 * 86_400_000, online: false, locationPermission: 'denied' });
+    await app.skipTime(60 * DAY_MS, { online: false, locationPermission: 'denied' });
     await expect(app.button(/^Chart expired/)).toBeVisible();
     await inspect('the map with a card, an alert and everything expired');
     await app.button('Close').click();

@@ -52,7 +52,7 @@ test('acceptance 9: a METAR shows with its category and age, and again from the 
   await expect(app.text(/^Icing MOD-SEV RIME/)).toBeVisible();
 
   await test.step('a day later it is stale and muted, and one never received is absent', async () => {
-    await app.set({ clockOffsetMs: 24 * HOUR_MS });
+    await app.skipTime(24 * HOUR_MS);
     await tab(app, 'Airports');
     await expect(card.getByRole('img', { name: 'VFR, stale' })).not.toHaveCSS(
       'background-color',
@@ -179,7 +179,7 @@ test('advisories, PIREPs and a stadium answer a tap, and an old list is not show
   await app.button(/Wind shear/).click();
   await expect(region(app, 'Pilot report')).toContainText(/Urgent.*Wind shear \+\/-15KT/);
 
-  await app.set({ online: false, clockOffsetMs: 3 * HOUR_MS });
+  await app.skipTime(3 * HOUR_MS, { online: false });
   await app.button('PIREP list').click();
   await tab(app, 'Advisories');
   await expect(app.text(/^SIGMETs, center advisories, G-AIRMETs: stale/)).toBeVisible();
@@ -230,7 +230,7 @@ test('TFRs are drawn by their state, tell their limits on a tap, and are unknown
     .toBe(195);
 
   await test.step('the chip gives the cache’s age, or says unknown', async () => {
-    await app.set({ online: false, clockOffsetMs: 3 * HOUR_MS });
+    await app.skipTime(3 * HOUR_MS, { online: false });
     await expect(app.button(/^TFRs stale, 3 h/)).toBeVisible();
     await app.page.evaluate(() =>
       isogon.services.map.focusOn({ place: { lat: 43.6, lon: -116.2 } }),

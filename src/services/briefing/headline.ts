@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { formatAge } from '@/utils/age';
 import { formatCount, formatFeet, formatZulu } from '@/utils/format';
+import { isStale } from '@/utils/weather/age';
 import type { Briefing } from './composeBriefing';
 import type { Trip } from './trip';
 import { formatLocal } from './words';
@@ -11,8 +12,16 @@ export function headlineOf({ attention, unknowns }: Briefing): string {
   return unknowns.length > 0 ? `${unknowns.length} unknown or stale` : 'Nothing flagged';
 }
 
-export const describeAsOf = ({ asOf, trip }: Briefing): string =>
-  asOf === null ? 'No whole list has come yet' : `Checked ${formatAge(asOf, trip.now)}`;
+/** Under the headline: what it leaves out, and the age of the oldest list. */
+export function describeAsOf({ attention, unknowns, asOf, trip }: Briefing): string {
+  const age =
+    asOf === null
+      ? 'No whole list has come yet'
+      : `${isStale(asOf, trip.now) ? 'Oldest check' : 'Checked'} ${formatAge(asOf, trip.now)}`;
+  return attention.length > 0 && unknowns.length > 0
+    ? `${unknowns.length} unknown or stale\n${age}`
+    : age;
+}
 
 /** "Sat 09:00 local, 1700Z · 5,500 ft". */
 export function describeChoices(

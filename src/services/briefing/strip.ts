@@ -36,12 +36,16 @@ export function passStations(
   });
 }
 
-/** Low or dangerous weather outranks a forecast, which outranks an observation alone. */
+/** Low weather first, then dangerous weather, then a known category, then a forecast. */
 function interestOf({ outlook }: Passing): number {
-  if (outlook.length === 0) return -1;
-  const lowness = Math.floor(lownessOf(worstReading(outlook)));
-  const hasDanger = outlook.flatMap(dangersOf).length > 0;
-  return 4 * lowness + 2 * Number(hasDanger) + Number(outlook[0].kind !== 'observed');
+  const worst = worstReading(outlook);
+  if (!worst) return -1;
+  const marks = [
+    outlook.flatMap(dangersOf).length > 0,
+    worst.category !== null,
+    outlook[0].kind !== 'observed',
+  ];
+  return marks.reduce((rank, mark) => 2 * rank + Number(mark), Math.floor(lownessOf(worst)));
 }
 
 /** One station for each stretch of the way: its worst, and of several alike the nearest. */

@@ -42,6 +42,8 @@ export interface Survey {
 }
 
 export const CORRIDOR_NM = 20;
+/** A station further behind the start, or past the end, is not on the way. */
+const BEYOND_END_NM = 10;
 export const ALTERNATE_REACH_NM = 60;
 const MOST_ALTERNATES = 40;
 const ALTERNATE_RUNWAY_FT = 3000;
@@ -57,8 +59,11 @@ async function stationsAlong({ airports }: SurveyNeeds, points: TripPoint[]): Pr
         points[index] ? distanceNm(points[index], station) : Infinity;
       return indexes.flatMap((index) => {
         const offNm = offAt(index);
+        const isEnd = index === 0 || index === points.length - 1;
         const isAbeam =
-          offNm <= CORRIDOR_NM && offNm < offAt(index - 1) && offNm <= offAt(index + 1);
+          offNm <= (isEnd ? BEYOND_END_NM : CORRIDOR_NM) &&
+          offNm < offAt(index - 1) &&
+          offNm <= offAt(index + 1);
         return isAbeam ? { station, offNm, alongNm: points[index].nm } : [];
       });
     });

@@ -54,9 +54,16 @@ export const inStillAir = (path: LatLon[], departAt: number, speedKt: number): T
 export const tripPoints = (path: TimedPlace[]): TripPoint[] =>
   withDistances(timedPointsAlong(path, STEP_NM));
 
-/** When the point nearest to a distance along the way is passed. */
-export const timeAlong = (points: TripPoint[], nm: number): number =>
-  points.reduce((a, b) => (Math.abs(b.nm - nm) < Math.abs(a.nm - nm) ? b : a)).at;
+/** When a distance along the way is reached. */
+export function timeAlong(points: TripPoint[], nm: number): number {
+  let [low, high] = [0, points.length - 1];
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if (points[middle].nm < nm) low = middle;
+    else high = middle;
+  }
+  return points[nm - points[low].nm < points[high].nm - nm ? low : high].at;
+}
 
 /** Nearer to either end than a climb from sea level takes, the airplane may be at any height. */
 export function isCruising({ nm }: TripPoint, { points, altitudeFt }: Trip): boolean {

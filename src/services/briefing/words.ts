@@ -26,21 +26,25 @@ export const formatLocal = (at: number): string => format(at, 'HH:mm');
 export const formatBothTimes = (at: number): string =>
   `${formatZulu(at)} (${formatLocal(at)} local)`;
 
-export const readingName = ({ kind, stale }: Reading): string =>
-  READING_NAMES[kind] + (stale ? ' (stale)' : '');
+/** "Forecast at KNUW (stale)". The station is named when it is a neighbour's. */
+export function readingName({ kind, stale, stationId }: Reading, { airport }: Passing): string {
+  const whose = stationId === airport.weatherStationId ? '' : ` at ${stationId}`;
+  return READING_NAMES[kind] + whose + (stale ? ' (stale)' : '');
+}
 
-/** "At times: ceiling 900 ft, 2 sm, rain, mist". A neighbour's report is named. */
-export function describeReading(reading: Reading, { airport }: Passing): string {
+/** "At times: ceiling 900 ft, 2 sm, rain, mist". */
+export function describeReading(reading: Reading, passing: Passing): string {
   const { visibility, weather, wind } = reading.conditions;
   const ceiling = ceilingFt(reading.conditions);
   const parts = [
     ceiling !== null && (ceiling === Infinity ? 'no ceiling' : `ceiling ${formatFeet(ceiling)}`),
     visibility && formatVisibility(visibility),
     weather && describeWeather(weather).toLowerCase(),
+    !reading.category && ceiling === null && 'ceiling unknown',
+    !reading.category && !visibility && 'visibility unknown',
   ];
   const told = parts.filter(Boolean).join(', ');
-  const whose = reading.stationId === airport.weatherStationId ? '' : ` at ${reading.stationId}`;
-  return `${readingName(reading)}${whose}: ${told || (wind ? `wind ${formatWind(wind)}` : 'sky unknown')}`;
+  return `${readingName(reading, passing)}: ${told || (wind ? `wind ${formatWind(wind)}` : 'see the text')}`;
 }
 
 /** What prevails, and the worst where that is something else. */

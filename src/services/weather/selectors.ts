@@ -82,9 +82,7 @@ export function pirepsAlong(
 }
 
 export function checkTfrs({ tfrs, areas }: TfrState, boxes: Bounds[], now: number): TfrCheck {
-  const near = tfrs.filter(
-    (tfr) => tfr.shape && nextSpan(tfr, now) && boxes.some((box) => mayTouch(tfr, box)),
-  );
+  const near = tfrs.filter((tfr) => tfr.shape && nextSpan(tfr, now) && mayTouch(tfr, ...boxes));
   return { ...checkAreas(areas, boxes, now), count: near.length };
 }
 

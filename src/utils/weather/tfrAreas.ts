@@ -55,6 +55,11 @@ export function ringBounds(ring: LonLatRing): Bounds {
 }
 
 /** A TFR with no shape could be anywhere. */
-export function mayTouch(tfr: Notam, bounds: Bounds): boolean {
-  return !tfr.shape || ringsOf(tfr).some((ring) => boundsOverlap(ringBounds(ring), bounds));
+export function mayTouch(tfr: Notam, ...boxes: Bounds[]): boolean {
+  return (
+    !tfr.shape ||
+    ringsOf(tfr)
+      .map(ringBounds)
+      .some((own) => boxes.some((box) => boundsOverlap(own, box)))
+  );
 }

@@ -9,6 +9,7 @@ import type { AdvisoryState } from '../../weather/advisories/advisoryCache';
 import {
   advisoriesAlong,
   type AdvisoriesAlong,
+  advisoriesMet,
   entersAdvisory,
   gravestFirst,
   reachesAltitude,
@@ -57,7 +58,7 @@ function findingOf(crossings: Crossing[], now: number): Finding {
       advisoryName(advisory) + (advisory.kind === 'gairmet' ? '' : until),
       ...heights,
       `Reached at ${formatBothTimes(at)}`,
-    ].join('. '),
+    ].join('\n'),
     leadsTo: {
       focus: { bounds: ringBounds(pointsOf(advisory)) },
       card: { kind: 'advisory', id: advisory.id },
@@ -74,7 +75,7 @@ export function briefAdvisories(
   const { crossed, ...known } = advisoriesAlong(state, points, null, now);
   const offTime = (['from', 'to'] as const).flatMap((edge) => {
     const path = points.map((point) => ({ ...point, at: spanAround(point.at, now)[edge] }));
-    return advisoriesAlong(state, path, null, now).crossed;
+    return advisoriesMet(state, path, null).crossed;
   });
   const crossings = [...new Set([...crossed, ...offTime])]
     .sort(gravestFirst)

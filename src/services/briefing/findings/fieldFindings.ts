@@ -31,13 +31,11 @@ function closure(field: FieldBriefing): Finding | [] {
   };
 }
 
-function describeWind({
-  reading,
-  wind,
-  endId,
-  crossKt,
-}: FieldWind): [name: string, detail: string] {
-  const told = `${readingName(reading)}: ${formatWind(wind)}`;
+function describeWind(
+  { reading, wind, endId, crossKt }: FieldWind,
+  field: Passing,
+): [name: string, detail: string] {
+  const told = `${readingName(reading, field)}: ${formatWind(wind)}`;
   if (crossKt < STRONG_CROSSWIND_KT) return ['Strong wind', told];
   if (!endId) return [`Up to ${crossKt} kt crosswind`, told];
   return [`${crossKt} kt crosswind`, `${told}. Least on runway ${endId}`];
@@ -46,8 +44,8 @@ function describeWind({
 function wind(field: FieldBriefing): Finding[] {
   const hard = hardWind(field.winds);
   const shear = field.outlook.find(({ hasWindShear }) => hasWindShear);
-  const found = hard && !field.isClosed ? [describeWind(hard)] : [];
-  if (shear) found.unshift(['Wind shear', `${readingName(shear)}: shear near the ground`]);
+  const found = hard && !field.isClosed ? [describeWind(hard, field)] : [];
+  if (shear) found.unshift(['Wind shear', `${readingName(shear, field)}: shear near the ground`]);
   return found.map(([name, detail]) => ({
     kind: 'wind',
     title: `${name} at ${field.airport.ident}`,

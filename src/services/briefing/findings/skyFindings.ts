@@ -34,14 +34,16 @@ function troublesAt(passing: Passing): Trouble[] {
   return [...troubles, { kind, name: reading.category ?? `${kind} or worse`, passing, reading }];
 }
 
-const byName = (passings: Passing[]): Trouble[][] => [
-  ...groupBy(passings.flatMap(troublesAt), ({ name }) => name).values(),
+const byKind = (passings: Passing[]): Trouble[][] => [
+  ...groupBy(passings.flatMap(troublesAt), ({ kind, name }) =>
+    kind === 'dangerousWeather' ? name : kind,
+  ).values(),
 ];
 
 /** A low category or dangerous weather at the departure or the destination. */
 export function skyAtEnd(end: Passing): Finding[] {
   const { ident, weatherStationId } = end.airport;
-  return byName([end]).map(([{ kind, name, reading }]) => {
+  return byKind([end]).map(([{ kind, name, reading }]) => {
     const isOwn = reading.stationId === weatherStationId;
     return {
       kind,
@@ -54,7 +56,7 @@ export function skyAtEnd(end: Passing): Finding[] {
 
 /** The same between the ends, with one finding for each kind however many stations have it. */
 export function skyOnTheWay(stations: Passing[]): Finding[] {
-  return byName(stations).map((troubles) => {
+  return byKind(stations).map((troubles) => {
     const [{ kind, name, passing, reading }] = troubles;
     const idents = listSome(troubles.map((trouble) => trouble.passing.airport.ident));
     const stale = troubles.some((trouble) => trouble.reading.stale) ? ' (stale)' : '';

@@ -86,10 +86,9 @@ export function tfrFindings(tfrs: Notam[], trip: Trip): Finding[] {
       title,
       detail: [
         tfrTitle(tfr),
-        formatLimits(worst.area.properties),
-        formatStatus(worst.span, trip.now),
+        `${formatLimits(worst.area.properties)}. ${formatStatus(worst.span, trip.now)}`,
         `Reached at ${formatBothTimes(worst.at)}`,
-      ].join('. '),
+      ].join('\n'),
       leadsTo: {
         focus: { bounds: ringBounds(ringsOf(tfr).flat()) },
         card: { kind: 'tfr', id: tfr.id },

@@ -92,16 +92,14 @@ export function checkAdvisories(
 }
 
 /**
- * `path` gives when each of its points is passed. Between two G-AIRMET snapshots both count.
+ * `points` are a few miles apart. Between two G-AIRMET snapshots both count.
  * With a null altitude every layer counts, as it should for a climb or a descent.
  */
-export function advisoriesAlong(
+export function advisoriesMet(
   state: AdvisoryState,
-  path: TimedPlace[],
+  points: TimedPlace[],
   altitudeFt: number | null,
-  now: number,
-): AdvisoriesAlong {
-  const points = timedPointsAlong(path, STEP_NM);
+): Omit<AdvisoriesAlong, 'checks'> {
   /** With the point before and the one after, since a step may straddle the start or the end. */
   function pointsDuring(advisory: Advisory): TimedPlace[] {
     const { from, to } = spanOf(advisory, SNAPSHOT_STEP_MS);
@@ -116,6 +114,19 @@ export function advisoriesAlong(
   return {
     crossed: hazards.filter((advisory) => entersAdvisory(pointsDuring(advisory), advisory)),
     notDrawn: hazards.filter((advisory) => !advisory.shape && pointsDuring(advisory).length > 0),
+  };
+}
+
+/** The same for a path with legs of any length, and how well it is known. */
+export function advisoriesAlong(
+  state: AdvisoryState,
+  path: TimedPlace[],
+  altitudeFt: number | null,
+  now: number,
+): AdvisoriesAlong {
+  const points = timedPointsAlong(path, STEP_NM);
+  return {
+    ...advisoriesMet(state, points, altitudeFt),
     checks: checkAdvisories(state, points, now, path[path.length - 1]?.at),
   };
 }

@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { ink } from '@/constants/chartInks';
@@ -12,16 +11,17 @@ import { planeTrack } from '@/services/flights/planeTrack';
 import { planeToScreen, pointGap } from '@/utils/camera';
 import { mercator } from '@/utils/mercator';
 import { segmentsOnScreen } from '@/utils/planeLine';
+import { drawSolidLine } from '../surface/longLines';
 import type { Own, Painter } from '../surface/painter';
 import { strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
 import { usePainterFeed, useSurface } from '../surface/surfaceHooks';
-import { mayShow, traceSegments, watchWideView } from '../surface/wideView';
+import { mayShow, watchWideView } from '../surface/wideView';
 
 const GAP_PT = 8;
 /** The airplane's symbol covers this much, so the line need not be drawn again sooner. */
 const LAG_PT = 10;
-const PAINTS = [strokePaint(ink.casing, 5), strokePaint(routeInk.flown, 2.5)];
+const PAINTS = [strokePaint(ink.dark, 5), strokePaint(routeInk.flown, 2.5)];
 
 function trackPainter(own: Own, view: Viewport, tracks: TrackPoint[][]): Painter | null {
   const segments = tracks
@@ -29,12 +29,7 @@ function trackPainter(own: Own, view: Viewport, tracks: TrackPoint[][]): Painter
     .filter(({ line, reach }) => mayShow(view, planeToScreen(view, line[0]), reach))
     .flatMap(({ line }) => segmentsOnScreen(view, line));
   if (segments.length === 0) return null;
-  const builder = own(Skia.PathBuilder.Make());
-  traceSegments(builder, segments);
-  const path = own(builder.build());
-  return recordForView(own, view, (canvas) =>
-    PAINTS.forEach((paint) => canvas.drawPath(path, paint)),
-  );
+  return recordForView(own, view, (canvas) => drawSolidLine(canvas, segments, PAINTS));
 }
 
 /** Where this flight has been, and any past flight that the pilot asked to see. */

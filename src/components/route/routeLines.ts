@@ -8,10 +8,11 @@ import { lineThrough } from '@/services/route/routePoints';
 import { planeToScreen, pointGap } from '@/utils/camera';
 import { consecutivePairs } from '@/utils/legs';
 import { greatCircleOnPlane, segmentsOnScreen } from '@/utils/planeLine';
+import { drawSolidLine, traceSegments } from '../surface/longLines';
 import type { Own, Painter } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
-import { drawSolidLine, mayShow, traceSegments } from '../surface/wideView';
+import { mayShow } from '../surface/wideView';
 
 export const DOT_RADIUS = 4.5;
 

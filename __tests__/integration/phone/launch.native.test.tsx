@@ -14,6 +14,7 @@ const PAGES = [
   'Search',
   'Nearest',
   'Airport Info',
+  'Briefing',
   'Weather',
   'Downloads',
   'Devices',

@@ -3,6 +3,7 @@ import { AERONAUTICAL } from './aeronautical';
 import { AIRSPACE } from './airspace';
 import { ALERTS } from './alerts';
 import { APPROACHES } from './approaches';
+import { BRIEFING } from './briefing';
 import { AIRPORTS, PLATES, WEATHER } from './flying';
 import { ENGINE_OUT, RUNWAYS } from './landing';
 import { MAP, MEASURING, TERRAIN } from './map';
@@ -12,7 +13,7 @@ import type { HelpTopic } from './topic';
 import { FLIGHTS, NAV_LOG } from './trips';
 
 export const HELP_CONTENTS: Record<string, HelpTopic[]> = {
-  'Before you fly': [SETUP, UPDATES, DEVICES],
+  'Before you fly': [SETUP, UPDATES, BRIEFING, DEVICES],
   'In flight': [
     MAP,
     AERONAUTICAL,

@@ -1,6 +1,7 @@
 import { EARTH_RADIUS_NM, RADIANS_PER_DEGREE as RAD } from '@/constants/units';
 import type { Bounds, LatLon, LonLatRing } from '@/models/geo';
 import { wrap180, wrap360 } from './angles';
+import { flatRing } from './flatRing';
 import { polygonContains } from './polygon';
 
 export function lonSpan({ west, east }: Bounds): number {
@@ -38,9 +39,8 @@ export function boundsAround({ lat, lon }: LatLon, radiusNm: number): Bounds {
 /** For rings less than 180° wide, which may cross 180°. */
 export function ringContains(ring: LonLatRing, { lat, lon }: LatLon): boolean {
   if (ring.length < 3) return false;
-  const origin = ring[0][0];
-  const corners = ring.map(([cornerLon, y]) => ({ x: wrap180(cornerLon - origin), y }));
-  return polygonContains(corners, { x: wrap180(lon - origin), y: lat });
+  const { originLon, corners } = flatRing(ring);
+  return polygonContains(corners, { x: wrap180(lon - originLon), y: lat });
 }
 
 /** Whether a package has data for a place. One with no bounds is not tied to any. */

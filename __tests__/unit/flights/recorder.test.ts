@@ -219,7 +219,9 @@ test('a simulated flight is marked, and the phone’s own position stays out of 
   await rig.go(320, 0, 0);
   const [flight] = rig.listed();
   expect([flight.isSimulated, Math.round(flight.distanceNm)]).toEqual([true, 1]);
-  expect(exportTrack({ flight, track: [] }, 'gpx').name).toBe('2027-01-07-From-AAA-simulated.gpx');
+  expect((await exportTrack({ flight, track: [] }, 'gpx')).name).toBe(
+    '2027-01-07-From-AAA-simulated.gpx',
+  );
 });
 
 test('a track of version 1 reads as its format says', async () => {
@@ -244,13 +246,13 @@ describe('a track across 180°, with one altitude missing', () => {
     altitudeFt: index === 50 ? null : 1000,
   }));
   const flight = { takeoffAt: 1.8e12, endedAt: 1.8e12, from: '<A&', to: null };
-  const parsed = (format) =>
+  const parsed = async (format) =>
     new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' }).parse(
-      exportTrack({ flight, track }, format).text,
+      (await exportTrack({ flight, track }, format)).text,
     );
 
-  test('is shared in metres and UTC, and the missing altitude is never zero', () => {
-    const { name, trkseg } = parsed('gpx').gpx.trk;
+  test('is shared in metres and UTC, and the missing altitude is never zero', async () => {
+    const { name, trkseg } = (await parsed('gpx')).gpx.trk;
     expect(name).toBe('2027-01-15 From <A&');
     expect(trkseg.trkpt[0]).toEqual({
       lat: '52.000000',
@@ -259,7 +261,7 @@ describe('a track across 180°, with one altitude missing', () => {
       time: '2027-01-15T08:00:00Z',
     });
     expect(trkseg.trkpt[50]).not.toHaveProperty('ele');
-    const places = parsed('kml').kml.Placemark.LineString.coordinates.split(' ');
+    const places = (await parsed('kml')).kml.Placemark.LineString.coordinates.split(' ');
     expect([places.length, places[0]]).toEqual([199, '179.000000,52.000000,304.8']);
   });
 

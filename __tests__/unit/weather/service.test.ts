@@ -116,6 +116,7 @@ describe('reports', () => {
     await hear(...Array.from({ length: 3000 }, (_, index) => `METAR K${index} 071753Z 10SM CLR`));
     rig.handset.setForeground(false);
     rig = weatherRig({ keyValues: rig.keyValues });
+    rig.clock.advance(0);
     expect(rig.weather.reportStore.getState().size).toBe(MAX_REPORTS.metar + 1);
     expect(held()).toBeDefined();
   });

@@ -41,11 +41,16 @@ function veilLabel(print: Print, veil: OutlinedVolume, middle: Point): Label {
 
 const rankOf = ({ shelves }: Sector): number => AIRSPACE_KINDS.indexOf(shelves[0].kind);
 
-export function airspaceLabels(print: Print, volumes: OutlinedVolume[], box: Box): Label[] {
+export async function airspaceLabels(
+  print: Print,
+  volumes: OutlinedVolume[],
+  box: Box,
+): Promise<Label[]> {
   const veils = volumes.filter(({ kind }) => kind === 'modeC');
   const others = volumes.filter(({ kind }) => kind !== 'modeC');
+  const sectors = await sectorsIn(others, box, scaleAtZoom(print.zoom));
   return [
-    ...sectorsIn(others, box, scaleAtZoom(print.zoom))
+    ...sectors
       .sort((a, b) => rankOf(a) - rankOf(b))
       .map((sector) => floatingLabel(sector.id, heightsArt(print, sector), sector.spots)),
     ...veils.map((veil) => veilLabel(print, veil, boxCentre(box))),

@@ -83,9 +83,10 @@ export async function chartLabels(
     runways.some(
       ({ ends }) => pointGap(nearestOnOutline(ends, at), at) * scale < RUNWAY_CLEARANCE_PT,
     );
+  const heights = await airspaceLabels(print, named.volumes, box);
   const rest = [
     ...runways.flatMap((runway) => runwayLabels(print, runway)),
-    ...keepOff(airspaceLabels(print, named.volumes, box), isOnRunway),
+    ...keepOff(heights, isOnRunway),
     ...navaids,
     ...airwayLabels(print, named.legs, claim),
     ...fields.filter(isMinor).flatMap(labelOf),

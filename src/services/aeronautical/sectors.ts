@@ -4,6 +4,7 @@ import type { Point } from '@/models/geo';
 import { boxCentre, pointGap } from '@/utils/camera';
 import { groupBy } from '@/utils/groupBy';
 import { zoomOfScale } from '@/utils/mercator';
+import { paced } from '@/utils/paced';
 import { stackOf, type Shelf } from '../airspace/stack';
 import { ringsOnPlane } from './airspaceShapes';
 import { createCellGrid, peel, piecesOf, type CellGrid } from './cellGrid';
@@ -46,7 +47,11 @@ function patchesOf(grid: CellGrid, volumes: OutlinedVolume[]): Map<OutlinedVolum
 }
 
 /** The sectors in a box that have room for a label at a scale. */
-export function sectorsIn(volumes: OutlinedVolume[], box: Box, scale: number): Sector[] {
+export async function sectorsIn(
+  volumes: OutlinedVolume[],
+  box: Box,
+  scale: number,
+): Promise<Sector[]> {
   const grid = createCellGrid(box, cellPt(scale) / scale);
   const middle = boxCentre(box);
 
@@ -66,7 +71,7 @@ export function sectorsIn(volumes: OutlinedVolume[], box: Box, scale: number): S
     return best.slice(0, MOST_SPOTS).map(({ at }) => at);
   }
 
-  return [...groupBy(volumes, ({ airspaceKey }) => airspaceKey)].flatMap(([key, own]) => {
+  function sectorsOf(key: string, own: OutlinedVolume[]): Sector[] {
     const patches = [...patchesOf(grid, own)].map(([over, cells]) => ({
       shelves: stackOf(over),
       cells,
@@ -83,5 +88,10 @@ export function sectorsIn(volumes: OutlinedVolume[], box: Box, scale: number): S
         .filter((spots) => spots.length > 0)
         .map((spots, index) => ({ id: `${key} ${limits} ${index}`, shelves, spots }));
     });
-  });
+  }
+
+  const airspaces = [...groupBy(volumes, ({ airspaceKey }) => airspaceKey)];
+  return (
+    await Promise.all(airspaces.map(([key, own]) => paced(() => sectorsOf(key, own))))
+  ).flat();
 }

@@ -59,7 +59,7 @@ export function createFlightService(needs: Needs): FlightService {
       const kept = store.getState().flights.find((flight) => flight.id === id);
       return (await tracks.read(id)).slice(0, kept?.pointCount);
     },
-    share: (tracked, format) => documents.shareFile(exportTrack(tracked, format)),
+    share: async (tracked, format) => documents.shareFile(await exportTrack(tracked, format)),
     async remove(id) {
       await tracks.remove(id);
       store.setState({ flights: allBut(id) });

@@ -16,11 +16,10 @@ import { gridSpanning, type ReadHeights } from './groundGrid';
 const SPOKES = 72;
 const SPOKES_PER_RADIAN = SPOKES / (2 * Math.PI);
 const GRID = { mostPixels: 44, finestZoom: 10 };
-/** Shares of the farthest reach. Near ground is read finely, or a valley's sides would close it. */
-const BANDS = [
-  [0, 0.25],
-  [0.25, 1],
-];
+/** Of the farthest reach. Near ground is read finely, or a valley's sides would close it. */
+const NEAR_SHARE = 0.25;
+const GLANCE_GRID = { ...GRID, mostPixels: NEAR_SHARE * GRID.mostPixels };
+const HEIGHT_STEP_FT = 250;
 // A survey's post stands for the ground this far round it.
 const POST_REACH_NM = 0.03;
 
@@ -39,6 +38,17 @@ interface Spoke extends Pick<Descent, 'rangeNm'> {
 
 const farthestNm = (spokes: Spoke[]): number => Math.max(...spokes.map(({ reachNm }) => reachNm));
 
+/** The lowest altitude that clears a pixel. None clears unknown ground. */
+const clearingFt = (pixel: number): number =>
+  (isWhollyKnown(pixel) ? highestMetres(pixel)! / METRES_PER_FOOT : Infinity) + GLIDE_CLEARANCE_FT;
+
+/** How far the glide is above an altitude, whichever way it goes. */
+const surelyAboveNm = (spokes: Spoke[], altitudeFt: number): number =>
+  Math.min(...spokes.map(({ rangeNm }) => rangeNm(altitudeFt)));
+
+/** How far from its middle a pixel's ground may lie, in pixels. */
+const reachOfPixel = (pixelNm: number): number => Math.SQRT1_2 + POST_REACH_NM / pixelNm;
+
 /** The middles of the pixels between two distances from a point, which are in pixels too. */
 function pixelsBetween(centre: Point, inner: number, outer: number, side: number): Point[] {
   const [centreX, centreY] = [centre.x * side, centre.y * side];
@@ -53,6 +63,19 @@ function pixelsBetween(centre: Point, inner: number, outer: number, side: number
   return points;
 }
 
+/** Whether a few coarse pixels are enough to show that nothing this near can shorten a spoke. */
+async function isClearWithin(
+  spokes: Spoke[],
+  from: LatLon,
+  nm: number,
+  readHeights: ReadHeights,
+): Promise<boolean> {
+  const { zoom, side, pixelNm } = gridSpanning(from, nm, GLANCE_GRID);
+  const outer = nm / pixelNm + 2 * reachOfPixel(pixelNm);
+  const pixels = await readHeights(pixelsBetween(mercator.toPlane(from), 0, outer, side), zoom);
+  return surelyAboveNm(spokes, Math.max(...pixels.map(clearingFt))) >= outer * pixelNm;
+}
+
 /** Each pixel shortens the spokes on both sides of it, so that no summit can hide between two. */
 async function shortenInBand(
   spokes: Spoke[],
@@ -62,29 +85,31 @@ async function shortenInBand(
 ): Promise<void> {
   const { x, y } = mercator.toPlane(from);
   const { zoom, side, pixelNm } = gridSpanning(from, outerNm, GRID);
-  const pixelReach = Math.SQRT1_2 + POST_REACH_NM / pixelNm;
+  const pixelReach = reachOfPixel(pixelNm);
   const outer = Math.min(outerNm, farthestNm(spokes)) / pixelNm + pixelReach;
   const points = pixelsBetween({ x, y }, innerNm / pixelNm - pixelReach, outer, side);
   const pixels = await readHeights(points, zoom);
+  const clearNmByStep: number[] = [];
 
   for (let index = 0; index < points.length; index++) {
     const east = (points[index].x - x) * side;
     const north = (y - points[index].y) * side;
     const away = Math.sqrt(east * east + north * north);
-    const nearNm = Math.max(innerNm, (away - pixelReach) * pixelNm);
     const farNm = (away + pixelReach) * pixelNm;
+    const leastFt = clearingFt(pixels[index]);
+    const step = leastFt > 0 ? Math.ceil(leastFt / HEIGHT_STEP_FT) : 0;
+    if (farNm <= (clearNmByStep[step] ??= surelyAboveNm(spokes, step * HEIGHT_STEP_FT))) continue;
+
+    const nearNm = Math.max(innerNm, (away - pixelReach) * pixelNm);
     const middle = Math.atan2(east, north) * SPOKES_PER_RADIAN + 2 * SPOKES;
     const spread = (away > pixelReach ? Math.asin(pixelReach / away) : Math.PI) * SPOKES_PER_RADIAN;
-    const metres = isWhollyKnown(pixels[index]) ? highestMetres(pixels[index]) : null;
-    const leastFt = metres === null ? Infinity : metres / METRES_PER_FOOT + GLIDE_CLEARANCE_FT;
-
     for (let turn = Math.floor(middle - spread); turn < middle + spread + 1; turn++) {
       const spoke = spokes[turn % SPOKES];
       if (nearNm >= spoke.reachNm) continue;
       const tooLowFromNm = spoke.rangeNm(leastFt);
       if (tooLowFromNm >= farNm || tooLowFromNm >= spoke.reachNm) continue;
       spoke.reachNm = Math.max(nearNm, tooLowFromNm);
-      spoke.endsAtUnknown = metres === null;
+      spoke.endsAtUnknown = leastFt === Infinity;
     }
   }
 }
@@ -96,8 +121,11 @@ export async function glideRing(glider: Glider, readHeights: ReadHeights): Promi
     const reachNm = rangeNm(LOWEST_GROUND_FT + GLIDE_CLEARANCE_FT);
     return { course, rangeNm, reachNm, endsAtUnknown: false };
   });
-  const bands = BANDS.map((shares) => shares.map((share) => share * farthestNm(spokes)));
-  for (const band of bands) await shortenInBand(spokes, glider, band, readHeights);
+  const farNm = farthestNm(spokes);
+  const nearNm = NEAR_SHARE * farNm;
+  if (!(await isClearWithin(spokes, glider, nearNm, readHeights)))
+    await shortenInBand(spokes, glider, [0, nearNm], readHeights);
+  await shortenInBand(spokes, glider, [nearNm, farNm], readHeights);
   const outline = spokes.map(({ course, reachNm }) => destination(glider, course, reachNm));
   return {
     outline: farthestNm(spokes) > 0 ? outline : [],

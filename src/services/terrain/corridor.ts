@@ -1,9 +1,10 @@
 import { TILE_PIXELS } from '@/constants/packageKinds';
 import type { LatLon, Point } from '@/models/geo';
 import { distanceNm, initialBearing } from '@/utils/geodesy';
-import { isWhollyKnown } from '@/utils/heightPixel';
+import { isWhollyKnown, UNCOVERED } from '@/utils/heightPixel';
 import { consecutivePairs } from '@/utils/legs';
 import { mercator } from '@/utils/mercator';
+import { paced } from '@/utils/paced';
 import { planeDirection } from '@/utils/planeDirection';
 import { pointsAlong } from '@/utils/pointsAlong';
 import { highestFeet } from './profile';
@@ -12,6 +13,7 @@ import { highestFeet } from './profile';
 const LEAST_PIXEL_NM = 0.5;
 const STEP_NM = LEAST_PIXEL_NM / 2;
 const STRAIGHT_NM = 10;
+const READ_AT_ONCE_NM = 100;
 
 export interface HighestGround {
   /** Of what is known. */
@@ -40,7 +42,18 @@ export function corridor(path: LatLon[], reachNm: number): { points: Point[]; zo
   return { points, zoom: Math.floor(-Math.log2(LEAST_PIXEL_NM * mostUnitsPerNm * TILE_PIXELS)) };
 }
 
-export const highestOf = (pixels: number[]): HighestGround => ({
-  elevationFt: highestFeet(pixels.reduce((most, pixel) => (pixel > most ? pixel : most))),
-  isWhole: pixels.every(isWhollyKnown),
-});
+export async function highestBeside(
+  path: LatLon[],
+  reachNm: number,
+  readHeights: (points: Point[], zoom: number) => Promise<number[]>,
+): Promise<HighestGround> {
+  let highest = UNCOVERED;
+  let isWhole = path.length > 1;
+  for (const stretch of consecutivePairs(pointsAlong(path, READ_AT_ONCE_NM))) {
+    const { points, zoom } = await paced(() => corridor(stretch, reachNm));
+    const pixels = [...new Set(await readHeights(points, zoom))];
+    highest = Math.max(highest, ...pixels);
+    isWhole &&= pixels.every(isWhollyKnown);
+  }
+  return { elevationFt: highestFeet(highest), isWhole };
+}

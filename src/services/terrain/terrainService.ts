@@ -11,7 +11,7 @@ import { toSheets, type Sheet } from '../charts/sheets';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { PackageService } from '../packages/packageService';
 import { clearanceFor, type Clearance } from './clearance';
-import { corridor, highestOf, type HighestGround } from './corridor';
+import { highestBeside, type HighestGround } from './corridor';
 import { groundFrom, trackPoints, type GroundAhead } from './groundAhead';
 import { createHeightReader } from './heightReader';
 import { highestFeet, profileOf, traverse, type GroundProfile } from './profile';
@@ -95,10 +95,8 @@ export function createTerrainService({ packages, charts, images, ownship }: Need
     store,
     elevationFt,
     heights,
-    async highestBeside(path, reachNm) {
-      const { points, zoom } = corridor(path, reachNm);
-      return highestOf(await readHeights(sheets, points, zoom));
-    },
+    highestBeside: (path, reachNm) =>
+      highestBeside(path, reachNm, (points, zoom) => readHeights(sheets, points, zoom)),
     async profile(route) {
       const line = traverse(route);
       return profileOf(line, await readHeights(sheets, line.points, line.zoom));

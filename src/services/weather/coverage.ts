@@ -46,6 +46,7 @@ function middles(length: number, cuts: number[]): number[] {
 /** Cuts a box along the edges of the areas, and lists those that lie over each piece. */
 function areasOverPieces(all: CheckedArea[], box: Bounds): CheckedArea[][] {
   const areas = all.filter(({ bounds }) => boundsOverlap(bounds, box));
+  if (box.south === box.north && box.west === box.east) return [areas];
   const norths = middles(
     box.north - box.south,
     areas.flatMap(({ bounds }) => [bounds.south - box.south, bounds.north - box.south]),

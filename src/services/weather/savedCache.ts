@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { MINUTE_MS, SECOND_MS } from '@/constants/units';
 import type { Cancel, Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
-import { readStored, type StoredFormat, writeStored } from '@/stores/storedStore';
+import { readInSteps } from '@/stores/readInSteps';
+import { type StoredFormat, writeStored } from '@/stores/storedStore';
 
 export type CacheNeeds = Pick<Ports, 'clock' | 'handset' | 'keyValues'>;
 
@@ -28,11 +29,28 @@ export function createSavedCache<State, Saved, Heard>(
   { clock, handset, keyValues }: CacheNeeds,
   { format, restore, toSaved, addHeard }: CacheShape<State, Saved, Heard>,
 ): SavedCache<State, Heard> {
-  const store = createStore<State>(() => restore(readStored(keyValues, format)));
+  const store = createStore<State>(() => restore(undefined));
+  const reading = readInSteps(keyValues, format);
+  let isRestored = false;
   let heard: Heard[] = [];
   let cancelSave: Cancel | null = null;
 
+  function readStep(): void {
+    const step = reading.next();
+    if (!step.done) return;
+    isRestored = true;
+    store.setState(restore(step.value), true);
+  }
+
+  /** A full cache would hold up the launch, so it stays empty for the few tasks that this takes. */
+  function readBetweenTasks(): void {
+    if (!isRestored) readStep();
+    if (!isRestored) clock.after(0, readBetweenTasks);
+  }
+
+  /** Every change starts here, so that none is made to a cache that is still being read. */
   function applyHeard(): void {
+    while (!isRestored) readStep();
     if (heard.length === 0) return;
     const items = heard;
     heard = [];
@@ -46,6 +64,7 @@ export function createSavedCache<State, Saved, Heard>(
     writeStored(keyValues, format, toSaved(store.getState()));
   }
 
+  readBetweenTasks();
   handset.onForegroundChange(() => {
     applyHeard();
     if (cancelSave) save();

@@ -15,6 +15,8 @@ const MOST_WAYPOINTS = 5;
 const MOST_WORDS = 8;
 const MOST_READINGS = 32;
 const BESIDE_NM = 10;
+// A fix's `type` lists the charts that print it.
+const NAVAID_TYPE = "iif(kind = 'navaid', coalesce(type, ''), '')";
 
 const waypointTypeOf = ({ kind }: Reading): string | null =>
   kind && 'waypoints' in kind ? kind.waypoints : null;
@@ -72,7 +74,7 @@ async function waypointsOf(
   const by = (column: string): Promise<WaypointListing[]> =>
     selectWaypoints(
       query,
-      `${column} >= ? AND ${column} < ? AND coalesce(type, '') LIKE ? ORDER BY ${column} LIMIT ?`,
+      `${column} >= ? AND ${column} < ? AND ${NAVAID_TYPE} LIKE ? ORDER BY ${column} LIMIT ?`,
       values,
     );
   const found = await Promise.all([

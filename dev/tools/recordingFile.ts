@@ -1,3 +1,4 @@
+import { fromHex } from '@exodus/bytes/hex.js';
 import { ungzip } from 'pako';
 import { SECOND_MS } from '@/constants/units';
 import { uplinkFrame } from '../fakes/links/gdl90Frames';
@@ -18,7 +19,7 @@ export function readRecording(file: Uint8Array): RecordedPart[] {
   const bytes = file[0] === 0x1f && file[1] === 0x8b ? ungzip(file) : file;
   if (asText(bytes.subarray(0, SNIFF_BYTES)).search(UPLINK_LINE) < 0) return [{ bytes, at: null }];
   return [...asText(bytes).matchAll(UPLINK_LINE)].map(([, hex, seconds]) => ({
-    bytes: uplinkFrame(hex.match(/../g)!.map((pair) => parseInt(pair, 16))),
+    bytes: uplinkFrame([...fromHex(hex)]),
     at: seconds ? Math.round(Number(seconds) * SECOND_MS) : null,
   }));
 }

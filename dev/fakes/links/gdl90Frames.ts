@@ -12,9 +12,11 @@ const NO_RECEPTION_TIME = [0xff, 0xff, 0xff];
 
 export function frame(message: number[]): Uint8Array {
   const crc = frameCrc(new Uint8Array(message), message.length);
-  const escaped = [...message, crc & 0xff, crc >> 8].flatMap((byte) =>
-    byte === FLAG || byte === ESCAPE ? [ESCAPE, byte ^ ESCAPE_MASK] : byte,
-  );
+  const escaped: number[] = [];
+  for (const byte of [...message, crc & 0xff, crc >> 8]) {
+    if (byte === FLAG || byte === ESCAPE) escaped.push(ESCAPE, byte ^ ESCAPE_MASK);
+    else escaped.push(byte);
+  }
   return new Uint8Array([FLAG, ...escaped, FLAG]);
 }
 

@@ -15,6 +15,10 @@ test.each([
   ['expired charts', 'When data expires'],
   ['direct-to', 'Direct to'],
   ['certified', 'Not for primary navigation'],
+  ['rotation', 'Screen rotation'],
+  ['landscape', 'Screen rotation'],
+  ['units', 'Units'],
+  ['dark mode', 'Night and the dimmer'],
   ['autop', 'Autopilot output'],
 ])('“%s” finds “%s” first', (query, title) => {
   expect(titlesFor(query)[0]).toBe(title);

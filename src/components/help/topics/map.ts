@@ -25,8 +25,23 @@ export const MAP: HelpTopic = {
     },
     {
       title: 'Layers',
-      text: 'The layers button chooses the chart and switches what is drawn over it. Night and its dimmer are there too. Units are in Settings.',
-      keywords: 'sectional tac ifr wac topo dark statute miles',
+      text: 'The layers button chooses the chart and switches what is drawn over it.',
+      keywords: 'sectional tac ifr wac topo',
+    },
+    {
+      title: 'Night and the dimmer',
+      text: 'Under the layers button, Night shows charts and plates as light print on dark. The dimmer makes the whole screen darker still.',
+      keywords: 'dark mode brightness theme',
+    },
+    {
+      title: 'Screen rotation',
+      text: 'Every screen turns with the phone. To keep turbulence from turning it, lock it to portrait or landscape in Settings.',
+      keywords: 'landscape portrait sideways orientation lock',
+    },
+    {
+      title: 'Units',
+      text: 'Settings chooses nautical miles and knots, or statute miles and mph. Heights are always in feet.',
+      keywords: 'nm sm kt',
     },
     {
       legend: 'ownship',

@@ -51,9 +51,9 @@ export async function cutSheets(label: string, sheets: Sheet[], addTile: AddTile
   await withProgress(label, countDeepest({ z: 0, x: 0, y: 0 }), (advance) =>
     growPyramid({
       reaches,
-      async make(address, fromBelow) {
+      async make(address, fromBelow, blank) {
         const isDeepest = address.z === zoom;
-        const pixels = isDeepest ? await warpTile(sheetsIn(address), address) : fromBelow;
+        const pixels = isDeepest ? warpTile(sheetsIn(address), address, blank()) : fromBelow;
         if (pixels) await addTile(address, await encodeTile(pixels));
         if (isDeepest) advance();
         return pixels;

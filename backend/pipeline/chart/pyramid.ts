@@ -9,7 +9,7 @@ const OPAQUE = 0xff << 24;
 const RED_BLUE = 0x00ff00ff;
 
 // Effort 2 takes 40% less time than the default of 4, for files that are 4% larger.
-const WEBP = { quality: 80, effort: 2 };
+export const CHART_WEBP = { quality: 80, effort: 2 };
 
 export const MIN_ZOOM = 2;
 
@@ -19,14 +19,21 @@ const TILES_AT_ONCE = 8;
 export interface PyramidPlan {
   /** Whether there may be anything in this tile or below it. */
   reaches(address: TileAddress): boolean;
-  /** Stores a tile and gives its pixels. `fromBelow` is its children at half size, if it has any. */
-  make(address: TileAddress, fromBelow: Int32Array | null): Promise<Int32Array | null>;
+  /**
+   * Stores a tile and gives up its pixels. `fromBelow` is its children at half size, if it has any,
+   * and `blank` gives a transparent tile to draw on.
+   */
+  make(
+    address: TileAddress,
+    fromBelow: Int32Array | null,
+    blank: () => Int32Array,
+  ): Promise<Int32Array | null>;
 }
 
 export function encodeTile(pixels: Int32Array): Promise<Buffer> {
   const rgba = new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
   return sharp(rgba, { raw: { width: SIDE, height: SIDE, channels: 4 } })
-    .webp(WEBP)
+    .webp(CHART_WEBP)
     .toBuffer();
 }
 
@@ -65,6 +72,9 @@ export const quartersOf = ({ z, x, y }: TileAddress): TileAddress[] =>
  */
 export async function growPyramid(plan: PyramidPlan): Promise<void> {
   const failures: unknown[] = [];
+  // A new megabyte for every tile would keep the garbage collector busy.
+  const spare: Int32Array[] = [];
+  const blank = (): Int32Array => spare.pop()?.fill(0) ?? new Int32Array(SIDE * SIDE);
 
   async function grow(address: TileAddress): Promise<Int32Array | null> {
     if (!plan.reaches(address)) return null;
@@ -72,13 +82,15 @@ export async function growPyramid(plan: PyramidPlan): Promise<void> {
     await Promise.all(
       quartersOf(address).map(async (quarter, corner) => {
         const child = await grow(quarter);
-        if (child) shrinkInto((fromBelow ??= new Int32Array(SIDE * SIDE)), corner, child);
+        if (!child) return;
+        shrinkInto((fromBelow ??= blank()), corner, child);
+        if (spare.length < TILES_AT_ONCE) spare.push(child);
       }),
     );
     if (address.z < MIN_ZOOM) return null;
     const make = async (): Promise<Int32Array | null> => {
       try {
-        return failures.length > 0 ? null : await plan.make(address, fromBelow);
+        return failures.length > 0 ? null : await plan.make(address, fromBelow, blank);
       } catch (error) {
         failures.push(error);
         return null;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { closeSync, openSync, readSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Point } from '@/models/geo';
@@ -7,10 +8,13 @@ import { errorMessage } from '@/utils/errorMessage';
 import type { SheetLayout } from '../catalog/catalog';
 import { layOut, type Face } from './face';
 import { readGeoreference, type Georeference } from './georeference';
-import { asPixels, type Patch, type PixelBox } from './pixelBox';
+import type { Patch, PixelBox } from './pixelBox';
 
 // Twice the FAA's largest sheet.
 const MOST_PIXELS = 600e6;
+
+// In libvips's own format, plain rows of pixels follow a header of this size.
+const HEADER_BYTES = 64;
 
 // sharp's cache would keep deleted scratch files open, and so keep their disk space.
 sharp.cache(false);
@@ -25,8 +29,11 @@ export interface SheetFile {
 export interface Sheet {
   image: Georeference;
   face: Face;
-  /** As much of the box as is on the paper, transparent off the face. Null if none of it is. */
-  read(box: PixelBox): Promise<Patch | null>;
+  /**
+   * As much of the box as is on the paper, transparent off the face. Null if none of it is. The
+   * next read overwrites its pixels.
+   */
+  read(box: PixelBox): Patch | null;
 }
 
 /** The columns of a box at which one of its rows enters and leaves a polygon, in order. */
@@ -55,6 +62,24 @@ function clearOffFace(patch: Patch, { edge, insets }: Face): void {
   }
 }
 
+function readRows(
+  copy: string,
+  paperWidth: number,
+  { left, top, width, height, pixels }: Patch,
+): void {
+  const file = openSync(copy, 'r');
+  try {
+    for (let row = 0, bytes = 4 * width; row < height; row++) {
+      const position = HEADER_BYTES + 4 * ((top + row) * paperWidth + left);
+      if (readSync(file, pixels, row * bytes, bytes, position) < bytes) {
+        throw new Error(`${copy} is cut short`);
+      }
+    }
+  } finally {
+    closeSync(file);
+  }
+}
+
 async function unpack({ path, layout }: SheetFile, scratch: string): Promise<Sheet> {
   const paper = await readGeoreference(path);
   if (!paper) throw new Error('it has no georeferencing');
@@ -71,17 +96,16 @@ async function unpack({ path, layout }: SheetFile, scratch: string): Promise<She
   const copy = join(scratch, `${randomUUID()}.v`);
   await picture.ensureAlpha().toFile(copy);
 
-  const read: Sheet['read'] = async (box) => {
+  let pixels = new Int32Array(0);
+  const read: Sheet['read'] = (box) => {
     const left = Math.max(0, box.left);
     const top = Math.max(0, box.top);
     const width = Math.min(image.width, box.left + box.width) - left;
     const height = Math.min(image.height, box.top + box.height) - top;
     if (!(width > 0 && height > 0)) return null;
-    const rgba = await sharp(copy, { limitInputPixels: false, sequentialRead: false })
-      .extract({ left, top, width, height })
-      .raw()
-      .toBuffer();
-    const patch = { left, top, width, height, pixels: asPixels(rgba) };
+    if (pixels.length < width * height) pixels = new Int32Array(width * height);
+    const patch = { left, top, width, height, pixels };
+    readRows(copy, image.width, patch);
     clearOffFace(patch, face);
     return patch;
   };

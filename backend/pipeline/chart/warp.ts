@@ -14,12 +14,34 @@ const CELLS = SIDE / CELL_PX;
 // Positions on a patch are counted in 65,536ths of a pixel, which keeps the inner loop in integers.
 const ONE = 0x10000;
 
-/** Mixes two colours in 256ths, with red and blue sharing one multiplication. */
-function mix(from: number, to: number, share: number): number {
-  const rest = 256 - share;
-  const redBlue = Math.imul(from & 0xff00ff, rest) + Math.imul(to & 0xff00ff, share) + 0x800080;
-  const green = Math.imul(from & 0xff00, rest) + Math.imul(to & 0xff00, share) + 0x8000;
-  return ((redBlue >> 8) & 0xff00ff) | ((green >> 8) & 0xff00);
+/** Mixes two pairs of channels, each held as 0x00AA00BB, in 256ths with one multiplication. */
+const mix = (from: number, to: number, share: number): number =>
+  (from + ((Math.imul(to - from, share) + 0x800080) >> 8)) & 0xff00ff;
+
+/** The colour between four pixels, of which `first` is the top left. 0 unless all are opaque. */
+function blend(
+  pixels: Int32Array,
+  first: number,
+  width: number,
+  across: number,
+  down: number,
+): number {
+  const below = (first + width) | 0;
+  const topLeft = pixels[first];
+  const topRight = pixels[(first + 1) | 0];
+  const bottomLeft = pixels[below];
+  const bottomRight = pixels[(below + 1) | 0];
+  if ((topLeft & topRight & bottomLeft & bottomRight) >= 0) return 0;
+  if (((topLeft ^ topRight) | (topLeft ^ bottomLeft) | (topLeft ^ bottomRight)) === 0)
+    return topLeft;
+
+  const top = mix(topLeft & 0xff00ff, topRight & 0xff00ff, across);
+  const bottom = mix(bottomLeft & 0xff00ff, bottomRight & 0xff00ff, across);
+  // As red pairs with blue, the top's green pairs with the bottom's.
+  const leftGreens = ((topLeft >> 8) & 0xff) | ((bottomLeft << 8) & 0xff0000);
+  const rightGreens = ((topRight >> 8) & 0xff) | ((bottomRight << 8) & 0xff0000);
+  const greens = mix(leftGreens, rightGreens, across);
+  return mix(top, bottom, down) | (mix(greens & 0xff, greens >> 16, down) << 8) | 0xff000000;
 }
 
 /**
@@ -35,23 +57,13 @@ function paintSpan(tile: Int32Array, start: number, patch: Patch, from: Point, t
   let x = Math.round((from.x - patch.left - 0.5) * ONE + stepX / 2) | 0;
   let y = Math.round((from.y - patch.top - 0.5) * ONE + stepY / 2) | 0;
 
-  for (let at = start, end = start + CELL_PX; at < end; at++) {
+  for (let at = start | 0, end = (start + CELL_PX) | 0; at < end; at++) {
     const column = x >> 16;
     const row = y >> 16;
-    let colour = 0;
-    if (column >= 0 && row >= 0 && column < width - 1 && row < height - 1) {
-      const first = (Math.imul(row, width) + column) | 0;
-      const topLeft = pixels[first];
-      const topRight = pixels[first + 1];
-      const bottomLeft = pixels[first + width];
-      const bottomRight = pixels[first + width + 1];
-      if ((topLeft & topRight & bottomLeft & bottomRight) < 0) {
-        const top = mix(topLeft, topRight, (x >> 8) & 255);
-        const bottom = mix(bottomLeft, bottomRight, (x >> 8) & 255);
-        colour = mix(top, bottom, (y >> 8) & 255) | 0xff000000;
-      }
-    }
-    if (colour === 0) colour = pixelAt(patch, (x + ONE / 2) >> 16, (y + ONE / 2) >> 16);
+    const isInside = (column | row | (width - 2 - column) | (height - 2 - row)) >= 0;
+    const first = (Math.imul(row, width) + column) | 0;
+    let colour = isInside ? blend(pixels, first, width, (x >> 8) & 255, (y >> 8) & 255) : 0;
+    if (colour === 0) colour = pixelAt(patch, (x + ONE / 2) >> 16, (y + ONE / 2) >> 16) | 0;
     if (colour < 0) tile[at] = colour | 0xff000000;
     x = (x + stepX) | 0;
     y = (y + stepY) | 0;
@@ -88,15 +100,17 @@ function gridOn({ image }: Sheet, { z, x, y }: TileAddress): Point[] {
   );
 }
 
-/** One Web Mercator tile of the sheets' faces, the last on top. Null where they show nothing. */
-export async function warpTile(sheets: Sheet[], address: TileAddress): Promise<Int32Array | null> {
-  let tile: Int32Array | undefined;
+/** Paints the sheets' faces on a blank Web Mercator tile, the last on top. Null if none shows. */
+export function warpTile(
+  sheets: Sheet[],
+  address: TileAddress,
+  tile: Int32Array,
+): Int32Array | null {
   for (const sheet of sheets) {
     const grid = gridOn(sheet, address);
-    const patch = await sheet.read(pixelBox(grid, 1));
-    if (!patch) continue;
-    tile ??= new Int32Array(SIDE * SIDE);
-    for (let row = 0; row < SIDE; row++) paintRow(tile, row, grid, patch);
+    const patch = sheet.read(pixelBox(grid, 1));
+    if (patch) for (let row = 0; row < SIDE; row++) paintRow(tile, row, grid, patch);
   }
-  return tile?.some((pixel) => pixel !== 0) ? tile : null;
+  for (let at = 0; at < tile.length; at++) if (tile[at] !== 0) return tile;
+  return null;
 }

@@ -4,7 +4,6 @@ import type { PackageListing } from '@/models/packages';
 import { lonSpan } from '@/utils/bounds';
 import { errorMessage } from '@/utils/errorMessage';
 import { packageId } from '../publish';
-import { openElevationTiff } from './elevationTiff';
 import { footprintOf } from './footprint';
 import { openHgt } from './hgt';
 import { publishTerrain, type TerrainEdition } from './publishTerrain';
@@ -18,10 +17,11 @@ export interface TerrainRequest extends TerrainEdition {
   seaCells?: Bounds[];
 }
 
-function openByExtension(path: string): Promise<Survey> {
+async function openByExtension(path: string): Promise<Survey> {
   if (!existsSync(path)) throw new Error('it does not exist');
   if (/\.(hgt|hgt\.gz|zip)$/i.test(path)) return openHgt(path);
-  if (/\.tiff?$/i.test(path)) return openElevationTiff(path);
+  // The TIFF and projection libraries are slow to load.
+  if (/\.tiff?$/i.test(path)) return (await import('./elevationTiff')).openElevationTiff(path);
   throw new Error('it is not a .hgt, .hgt.gz, .zip or .tif file');
 }
 

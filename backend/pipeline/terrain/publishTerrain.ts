@@ -20,6 +20,10 @@ const CACHED_POSTS = 200_000_000;
 const LEAST_CACHED_SURVEYS = 4;
 const PARALLEL_ENCODES = 4;
 
+// Lossless, so these set only how hard it tries. Effort 0 is 2.6 times the size; more gains 1%.
+// `exact` skips the search for transparent pixels to tidy, which is half of the time.
+export const TERRAIN_WEBP = { lossless: true, effort: 1, quality: 1, exact: true };
+
 export interface TerrainEdition {
   region: string;
   credit?: string;
@@ -65,17 +69,12 @@ function recentPosts(): (survey: Survey) => Promise<Int16Array> {
 }
 
 function encode(tile: HeightTile): Promise<Buffer> {
-  const rgb = new Uint8Array(tile.length * 3);
-  for (let at = 0; at < tile.length; at++) {
-    rgb[3 * at] = tile[at] >> 16;
-    rgb[3 * at + 1] = tile[at] >> 8;
-    rgb[3 * at + 2] = tile[at];
-  }
+  // Each pixel is written as four bytes, of which the next pixel overwrites the last.
+  const rgb = new DataView(new ArrayBuffer(3 * tile.length + 1));
+  for (let at = 0; at < tile.length; at++) rgb.setInt32(3 * at, tile[at] << 8);
   const raw = { width: TILE_PIXELS, height: TILE_PIXELS, channels: 3 } as const;
-  // Lossless, so these set only how hard it tries. Effort 0 is 2.6 times the size; more gains 1%.
-  // `exact` skips the search for transparent pixels to tidy, which is half of the time.
-  return sharp(rgb, { raw })
-    .webp({ lossless: true, effort: 1, quality: 1, exact: true })
+  return sharp(new Uint8Array(rgb.buffer, 0, 3 * tile.length), { raw })
+    .webp(TERRAIN_WEBP)
     .toBuffer();
 }
 

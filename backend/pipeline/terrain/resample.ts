@@ -4,8 +4,10 @@ import { mercator } from '@/utils/mercator';
 import type { TileAddress } from '../tileArchive';
 import { VOID_POST, type Survey } from './survey';
 
-// Bound once: through tsx, each use of an import is a getter's call, and these run per pixel.
+// Bound once: through tsx, each use of an import is a getter's call, as each use of a global is
+// in Jest, and these run per pixel.
 const { heightPixel, overlaid, UNCOVERED, VOID } = pixel;
+const { ceil, floor, max, min } = Math;
 const [SIDE, UNSURVEYED] = [TILE_PIXELS, VOID_POST];
 
 // Across this many pixels a projection is straight to within a small part of a post.
@@ -23,8 +25,8 @@ export const emptyTile = (): HeightTile => new Uint32Array(SIDE * SIDE);
 function knotsOf(survey: Survey, { z, x, y }: TileAddress): { x: number; y: number }[] {
   return Array.from({ length: KNOTS * KNOTS }, (_, at) => {
     // Just short of the edge, so that 180° east does not become 180° west.
-    const across = Math.min((at % KNOTS) / (KNOTS - 1), 1 - 1e-9);
-    const down = Math.floor(at / KNOTS) / (KNOTS - 1);
+    const across = min((at % KNOTS) / (KNOTS - 1), 1 - 1e-9);
+    const down = floor(at / KNOTS) / (KNOTS - 1);
     return survey.toPlane(mercator.toGround({ x: (x + across) / 2 ** z, y: (y + down) / 2 ** z }));
   });
 }
@@ -33,41 +35,92 @@ function knotsOf(survey: Survey, { z, x, y }: TileAddress): { x: number; y: numb
 interface Spans {
   first: Int32Array;
   last: Int32Array;
+  /** From one line's spans to the next: 0 on a grid of degrees, where all are alike. */
+  step: number;
 }
 
 const emptySpans = (): Spans => ({
   first: new Int32Array(PATCH * PATCH),
   last: new Int32Array(PATCH * PATCH),
+  step: 0,
 });
 
-/**
- * The patch's first line of pixels runs from `a` to `b` on the axis, and its last from `c` to `d`.
- * Returns the step from one line's spans to the next: 0 on a grid of degrees, where all are alike.
- */
-function fillSpans({ first, last }: Spans, [a, b, c, d]: number[], postCount: number): number {
-  const place = (along: number, line: number): number =>
-    (a + ((b - a) * along) / PATCH) * (1 - line / PATCH) +
-    (c + ((d - c) * along) / PATCH) * (line / PATCH);
+const placeOn = (a: number, b: number, c: number, d: number, along: number, line: number): number =>
+  (a + ((b - a) * along) / PATCH) * (1 - line / PATCH) +
+  (c + ((d - c) * along) / PATCH) * (line / PATCH);
+
+/** The patch's first line of pixels runs from `a` to `b` on the axis, and its last from `c` to `d`. */
+function fillSpans(spans: Spans, [a, b, c, d]: number[], postCount: number): void {
+  const { first, last } = spans;
   const lines = a === c && b === d ? 1 : PATCH;
   for (let line = 0, at = 0; line < lines; line++) {
-    let [nearStart, farStart] = [place(0, line), place(0, line + 1)];
+    let nearStart = placeOn(a, b, c, d, 0, line);
+    let farStart = placeOn(a, b, c, d, 0, line + 1);
     for (let along = 1; along <= PATCH; along++, at++) {
-      const nearEnd = place(along, line);
-      const farEnd = place(along, line + 1);
-      const low = Math.min(nearStart, farStart, nearEnd, farEnd);
-      const high = Math.max(nearStart, farStart, nearEnd, farEnd);
-      const nearest = Math.floor((low + high) / 2);
-      first[at] = Math.max(0, Math.min(nearest, Math.ceil(low - 0.5 - ON_EDGE)));
-      last[at] = Math.min(postCount - 1, Math.max(nearest, Math.floor(high - 0.5 + ON_EDGE)));
+      const nearEnd = placeOn(a, b, c, d, along, line);
+      const farEnd = placeOn(a, b, c, d, along, line + 1);
+      const low = min(nearStart, farStart, nearEnd, farEnd);
+      const high = max(nearStart, farStart, nearEnd, farEnd);
+      const nearest = floor((low + high) / 2);
+      first[at] = max(0, min(nearest, ceil(low - 0.5 - ON_EDGE)));
+      last[at] = min(postCount - 1, max(nearest, floor(high - 0.5 + ON_EDGE)));
       nearStart = nearEnd;
       farStart = farEnd;
     }
   }
-  return lines === 1 ? 0 : PATCH;
+  spans.step = lines === 1 ? 0 : PATCH;
 }
 
 const reaches = (corners: number[], postCount: number): boolean =>
-  Math.max(...corners) >= 0 && Math.min(...corners) <= postCount;
+  max(...corners) >= 0 && min(...corners) <= postCount;
+
+/** The height pixel for a block of posts, given by its first and last column and row. */
+function highestIn(
+  posts: Int16Array,
+  width: number,
+  left: number,
+  right: number,
+  top: number,
+  bottom: number,
+): number {
+  let highest = UNCOVERED;
+  let voids = 0;
+  for (let row = top; row <= bottom; row++) {
+    for (let column = left; column <= right; column++) {
+      const metres = posts[row * width + column];
+      if (metres === UNSURVEYED) voids = VOID;
+      else highest = max(highest, heightPixel(metres));
+    }
+  }
+  return highest | voids;
+}
+
+function drawPatch(
+  tile: HeightTile,
+  corner: number,
+  posts: Int16Array,
+  width: number,
+  columns: Spans,
+  rows: Spans,
+): void {
+  const { first: lefts, last: rights, step: columnStep } = columns;
+  const { first: tops, last: bottoms, step: rowStep } = rows;
+  for (let y = 0; y < PATCH; y++) {
+    for (let x = 0, at = corner + y * SIDE; x < PATCH; x++, at++) {
+      const column = y * columnStep + x;
+      const row = x * rowStep + y;
+      const highest = highestIn(
+        posts,
+        width,
+        lefts[column],
+        rights[column],
+        tops[row],
+        bottoms[row],
+      );
+      tile[at] = tile[at] === UNCOVERED ? highest : overlaid(tile[at], highest);
+    }
+  }
+}
 
 /** Gives each pixel the highest post that stands in it or, if none does, the nearest post. */
 export function drawSurvey(
@@ -80,38 +133,17 @@ export function drawSurvey(
   const knots = knotsOf(survey, address);
   const [columns, rows] = [emptySpans(), emptySpans()];
 
-  function highestUnder(columnSpan: number, rowSpan: number): number {
-    let highest = UNCOVERED;
-    let voids = 0;
-    for (let row = rows.first[rowSpan]; row <= rows.last[rowSpan]; row++) {
-      for (let column = columns.first[columnSpan]; column <= columns.last[columnSpan]; column++) {
-        const metres = posts[row * width + column];
-        if (metres === UNSURVEYED) voids = VOID;
-        else highest = Math.max(highest, heightPixel(metres));
-      }
-    }
-    return highest | voids;
-  }
-
-  function drawPatch(patchX: number, patchY: number): void {
-    const [a, b, c, d] = [0, 1, KNOTS, KNOTS + 1].map(
-      (step) => knots[patchY * KNOTS + patchX + step],
-    );
-    const xs = [a.x, b.x, c.x, d.x];
-    const ys = [a.y, c.y, b.y, d.y];
-    if (!reaches(xs, width) || !reaches(ys, height)) return;
-    const columnStep = fillSpans(columns, xs, width);
-    const rowStep = fillSpans(rows, ys, height);
-    for (let y = 0; y < PATCH; y++) {
-      const start = (patchY * PATCH + y) * SIDE + patchX * PATCH;
-      for (let x = 0; x < PATCH; x++) {
-        const highest = highestUnder(y * columnStep + x, x * rowStep + y);
-        tile[start + x] = overlaid(tile[start + x], highest);
-      }
+  for (let y = 0; y < KNOTS - 1; y++) {
+    for (let x = 0; x < KNOTS - 1; x++) {
+      const [a, b, c, d] = [0, 1, KNOTS, KNOTS + 1].map((step) => knots[y * KNOTS + x + step]);
+      const xs = [a.x, b.x, c.x, d.x];
+      const ys = [a.y, c.y, b.y, d.y];
+      if (!reaches(xs, width) || !reaches(ys, height)) continue;
+      fillSpans(columns, xs, width);
+      fillSpans(rows, ys, height);
+      drawPatch(tile, (y * SIDE + x) * PATCH, posts, width | 0, columns, rows);
     }
   }
-
-  for (let y = 0; y < KNOTS - 1; y++) for (let x = 0; x < KNOTS - 1; x++) drawPatch(x, y);
 }
 
 /** Halves a child into its quarter of the parent, keeping the highest of each four, and any void. */
@@ -123,7 +155,7 @@ export function reduceInto(parent: HeightTile, child: HeightTile, { x, y }: Tile
       const below = at + SIDE;
       const voids = (child[at] | child[at + 1] | child[below] | child[below + 1]) & VOID;
       parent[start + column] =
-        Math.max(child[at], child[at + 1], child[below], child[below + 1]) | voids;
+        max(child[at], child[at + 1], child[below], child[below + 1]) | voids;
     }
   }
 }

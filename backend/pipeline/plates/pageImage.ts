@@ -8,6 +8,8 @@ export interface PageImage {
 }
 
 interface Shade {
+  /** Counted from 0, in the order that the page first shows them. */
+  id: number;
   colour: number;
   /** How many pixels of it lie in flat areas, as opposed to the edges of things. */
   flatPixels: number;
@@ -22,6 +24,9 @@ const EDGE_TOLERANCE = 26;
 const FLAT_RUN_PIXELS = 12;
 const FLAT_AREA_PIXELS = 4000;
 const PALETTE_LIMIT = 256;
+
+/** White, as a signed word. */
+const PAPER = -1;
 
 // The dates and page numbers printed here change every cycle.
 const SIDE_MARGIN_PT = 16;
@@ -43,21 +48,62 @@ const difference = (a: number, b: number): number =>
     Math.abs(((a >> 16) & 255) - ((b >> 16) & 255)),
   );
 
-/** A plate is mostly long runs of one colour, so the work is done by the run and not by the pixel. */
-function findRuns(colours: Int32Array): { ends: number[]; runs: Shade[]; shades: Shade[] } {
-  const shades = new Map<number, Shade>();
-  const ends: number[] = [];
-  const runs: Shade[] = [];
-  for (let start = 0, end = 0; start < colours.length; start = end) {
-    const colour = colours[start];
-    while (end < colours.length && colours[end] === colour) end++;
-    let shade = shades.get(colour);
-    if (!shade) shades.set(colour, (shade = { colour, flatPixels: 0, paletteIndex: 0 }));
-    if (end - start >= FLAT_RUN_PIXELS) shade.flatPixels += end - start;
-    ends.push(end);
-    runs.push(shade);
+/** All that is not paper, as runs of one colour. */
+interface Ink {
+  shades: Map<number, Shade>;
+  /** By a colour's lowest byte. It spares most look-ups in `shades`. */
+  recent: (Shade | undefined)[];
+  /** Two words a run, up to `length`: its first column and its end in 16 bits each, then its shade. */
+  runs: Int32Array;
+  length: number;
+}
+
+function shadeOf({ shades, recent }: Ink, colour: number): Shade {
+  let shade = recent[colour & 255];
+  if (shade !== undefined && shade.colour === colour) return shade;
+  shade = shades.get(colour);
+  if (!shade)
+    shades.set(colour, (shade = { id: shades.size, colour, flatPixels: 0, paletteIndex: 0 }));
+  return (recent[colour & 255] = shade);
+}
+
+function addRow(ink: Ink, colours: Int32Array, first: number, width: number): void {
+  if (ink.runs.length < ink.length + 2 * width) {
+    const full = ink.runs;
+    (ink.runs = new Int32Array(2 * (full.length + width))).set(full);
   }
-  return { ends, runs, shades: [...shades.values()] };
+  const { runs } = ink;
+  const end = first + width;
+  for (let at = first; at < end;) {
+    const start = at;
+    const colour = colours[at++];
+    // A plate is mostly paper, so that is crossed in strides.
+    if (colour === PAPER) {
+      while (
+        at + 4 <= end &&
+        (colours[at] & colours[at + 1] & colours[at + 2] & colours[at + 3]) === PAPER
+      )
+        at += 4;
+      while (at < end && colours[at] === PAPER) at++;
+      continue;
+    }
+    while (at < end && colours[at] === colour) at++;
+    const shade = shadeOf(ink, colour);
+    if (at - start >= FLAT_RUN_PIXELS) shade.flatPixels += at - start;
+    runs[ink.length++] = ((start - first) << 16) | (at - first);
+    runs[ink.length++] = shade.id;
+  }
+}
+
+/** White is index 0, so paper needs no writing. */
+function writeRow(runs: Int32Array, indices: Uint8Array, bits: number, line: Uint8Array): void {
+  for (let run = 0; run < runs.length; run += 2) {
+    const index = indices[runs[run + 1]];
+    for (let x = runs[run] >> 16, end = runs[run] & 0xffff; x < end; x++) {
+      if (bits === 8) line[x] = index;
+      else line[x >> 1] |= index << (4 * (~x & 1));
+    }
+  }
 }
 
 function choosePalette(shades: Shade[]): number[] {
@@ -87,28 +133,24 @@ function pngChunk(type: string, data: Uint8Array): Buffer {
 
 // sharp takes no ready-made palette, and finding its own costs more than drawing the page.
 function indexedPng({ pixels, width, height }: Raster): Buffer {
-  const { ends, runs, shades } = findRuns(
-    new Int32Array(pixels.buffer, pixels.byteOffset, width * height),
-  );
-  const palette = choosePalette(shades);
+  const colours = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
+  const recent = Array.from<Shade | undefined>({ length: 256 });
+  const ink: Ink = { shades: new Map(), recent, runs: new Int32Array(0), length: 0 };
+  const rowStarts = [0];
+  for (let y = 0; y < height; y++) {
+    addRow(ink, colours, y * width, width);
+    rowStarts.push(ink.length);
+  }
+  const palette = choosePalette([...ink.shades.values()]);
+  const indices = Uint8Array.from(ink.shades.values(), ({ paletteIndex }) => paletteIndex);
   const bits = palette.length > 16 ? 8 : 4;
 
-  // Each row starts with its filter, none. White is index 0, so paper needs no writing.
-  const rowBytes = 1 + Math.ceil((width * bits) / 8);
-  const rows = new Uint8Array(rowBytes * height);
-  for (let run = 0; run < runs.length; run++) {
-    const index = runs[run].paletteIndex;
-    if (index === 0) continue;
-    const start = run === 0 ? 0 : ends[run - 1];
-    let row = 1 + Math.floor(start / width) * rowBytes;
-    for (let pixel = start, x = start % width; pixel < ends[run]; pixel++, x++) {
-      if (x === width) {
-        x = 0;
-        row += rowBytes;
-      }
-      if (bits === 8) rows[row + x] = index;
-      else rows[row + (x >> 1)] |= x & 1 ? index : index << 4;
-    }
+  // Each line starts with its filter, none.
+  const lineBytes = 1 + Math.ceil((width * bits) / 8);
+  const lines = new Uint8Array(lineBytes * height);
+  for (let y = 0; y < height; y++) {
+    const runs = ink.runs.subarray(rowStarts[y], rowStarts[y + 1]);
+    writeRow(runs, indices, bits, lines.subarray(y * lineBytes + 1));
   }
 
   const header = Buffer.alloc(13);
@@ -119,7 +161,7 @@ function indexedPng({ pixels, width, height }: Raster): Buffer {
     PNG_SIGNATURE,
     pngChunk('IHDR', header),
     pngChunk('PLTE', Buffer.from(palette.flatMap(channels))),
-    pngChunk('IDAT', deflateSync(rows, { memLevel: 9 })),
+    pngChunk('IDAT', deflateSync(lines, { memLevel: 9 })),
     pngChunk('IEND', Buffer.alloc(0)),
   ]);
 }

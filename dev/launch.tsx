@@ -5,7 +5,7 @@ import { skiaImageReader } from '@/native/images';
 import { createKeyValueStore } from '@/native/keyValues';
 import { createServices, type Services } from '@/services/createServices';
 import { AppRoot } from '../app/AppRoot';
-import { browserDesk, createFakeDocuments } from './fakes/documents';
+import { browserFileDialogs, createFakeDocuments } from './fakes/documents';
 import { createBrowserFileStore } from './fakes/files';
 import { createFakeGeocodeApi } from './fakes/geocodeApi';
 import { createBrowserImageDecoder } from './fakes/imageDecoder';
@@ -39,7 +39,7 @@ const services: Services = createServices({
         ...createFakeGeocodeApi(world),
       },
   clock: world.clock,
-  documents: createFakeDocuments(browserDesk),
+  documents: createFakeDocuments(browserFileDialogs),
   files,
   handset: createFakeHandset(world),
   images: skiaImageReader,

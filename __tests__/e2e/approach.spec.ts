@@ -71,7 +71,7 @@ test('the sample ILS is 2 taps from its plate, and is flown, missed and left for
   await expect(app.button('Start the timer')).toBeHidden();
 });
 
-test('the notepad is one tap from Draw and from a plate, and keeps each sheet until it is cleared', async ({
+test('the notepad is one tap from Draw and from a plate, and keeps each page until it is cleared', async ({
   app,
   page,
 }) => {
@@ -80,7 +80,7 @@ test('the notepad is one tap from Draw and from a plate, and keeps each sheet un
   const tab = (name) => pad.getByRole('tab', { name }).click();
   /** Whether the red ink lies between the headings Route and Altitude. */
   async function inkPlace() {
-    const paper = await pad.getByRole('img', { name: /sheet$/ }).boundingBox();
+    const paper = await pad.getByRole('img', { name: /page$/ }).boundingBox();
     const isInside = (at, start, length) => at > start + 8 && at < start + length - 8;
     const ink = (await app.pixels())
       .where(isRedInk)
@@ -95,7 +95,7 @@ test('the notepad is one tap from Draw and from a plate, and keeps each sheet un
 
   await app.toggle('Draw').click();
   await app.button('Notepad').click();
-  await app.restingView('Clearance sheet');
+  await app.restingView('Clearance page');
   const { y } = await pad.getByText('Route', { exact: true }).boundingBox();
   await app.drag({ x: 60, y: y + 50 }, { x: 200, y: y + 120 }, { x: 340, y: y + 60 });
   await page.mouse.wheel(0, -480);

@@ -12,7 +12,7 @@ const inUse = new Set<string>();
 const remove = (path: string): void => rmSync(path, { recursive: true, force: true });
 
 /** Removes the path when the work ends, however it ends. */
-export async function removingAfter<Outcome>(
+async function removingAfter<Outcome>(
   path: string,
   work: () => Promise<Outcome>,
 ): Promise<Outcome> {

@@ -1,12 +1,12 @@
 import type { Documents, SharedFile } from '@/models/documents';
 
-interface Desk {
+interface FileDialogs {
   choose(): Promise<Pick<File, 'name' | 'size' | 'arrayBuffer'> | null>;
   save(file: SharedFile): void;
 }
 
 /** Picks with the browser's file dialog, and shares by downloading. */
-export const browserDesk: Desk = {
+export const browserFileDialogs: FileDialogs = {
   choose: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -20,9 +20,9 @@ export const browserDesk: Desk = {
   },
 };
 
-const EMPTY_DESK: Desk = { choose: async () => null, save() {} };
+const NO_DIALOGS: FileDialogs = { choose: async () => null, save() {} };
 
-export function createFakeDocuments({ choose, save } = EMPTY_DESK): Documents {
+export function createFakeDocuments({ choose, save } = NO_DIALOGS): Documents {
   return {
     async pick(mostBytes) {
       const file = await choose();

@@ -6,8 +6,8 @@ export const PENS = ['red', 'blue', 'highlighter'] as const;
 export const penSchema = z.enum(PENS);
 export type Pen = z.infer<typeof penSchema>;
 
-export const sheetSchema = z.enum(['blank', 'clearance', 'atis']);
-export type NotepadSheet = z.infer<typeof sheetSchema>;
+export const notepadPageSchema = z.enum(['blank', 'clearance', 'atis']);
+export type NotepadPage = z.infer<typeof notepadPageSchema>;
 
 /** On a chart a stroke is stored as places on the ground; on a page, in the page's own units. */
 export const storedStrokeSchema = z.object({

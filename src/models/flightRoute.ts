@@ -6,7 +6,7 @@ import { latLonSchema, type LatLon } from './geo';
 export const MAX_ROUTE_POINTS = 300;
 
 /** A point, and the leg that leads to it. */
-export const routePointSchema = activePointSchema.extend({
+const routePointSchema = activePointSchema.extend({
   /** How it is written in a route: KSEA, SEA, SEA250010 or 473012N1221830W. */
   word: z.string(),
   /** Absent on a direct leg. */

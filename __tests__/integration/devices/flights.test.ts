@@ -95,28 +95,28 @@ test('over the air, 312355Z heard on 1 January stays when 312255Z is repeated', 
 
 describeOnRealData('recorded flights, replayed at their own pace', () => {
   /** Each half second in which the target was shown. */
-  async function sightingsOf(address: string, name: string, seconds: number) {
+  async function historyOf(address: string, name: string, seconds: number) {
     const { devices, traffic, clock } = devCockpit();
-    const sightings = [];
+    const history = [];
     const others = new Set();
     traffic.store.subscribe(({ targets }) => {
-      for (const target of targets) if (target.report.address === address) sightings.push(target);
+      for (const target of targets) if (target.report.address === address) history.push(target);
       others.add(targets[0]?.id);
     });
     await playRecording(new File([deviceFile(`gdl90/${name}.gdl90`)], name), devices);
     await settle();
     clock.advance(seconds * 1000);
     expect(others.size).toBeGreaterThan(5);
-    return sightings;
+    return history;
   }
 
   test('Chicago’s ghost, which shadows the airplane for 17 minutes, is never shown', async () => {
-    const seen = await sightingsOf('2709B2', 'stratux-chicago-flight', 2200);
+    const seen = await historyOf('2709B2', 'stratux-chicago-flight', 2200);
     expect(seen.slice(0, 2)).toEqual([]);
   });
 
   test('Lancaster’s A1763B is shown as the airplane climbs out over it, and raises no alert while it taxis', async () => {
-    const close = (await sightingsOf('A1763B', 'copyleft/stratux-lancaster-flight', 1800)).filter(
+    const close = (await historyOf('A1763B', 'copyleft/stratux-lancaster-flight', 1800)).filter(
       ({ distanceNm, height }) => distanceNm < 0.25 && Math.abs(height?.aboveFt) <= 500,
     );
     expect(close.length).toBeGreaterThanOrEqual(3);

@@ -138,7 +138,7 @@ describe('reports', () => {
 });
 
 describe('fetching', () => {
-  test('wishes share a request, are refreshed while wanted, and wait while offline', async () => {
+  test('a key has one request, is refreshed while wanted, and waits while offline', async () => {
     const { want } = rig.weather.fetchers.stations;
     const letGo = want([CELL, '1,1,5,5']);
     want([CELL]);

@@ -23,7 +23,7 @@ export function databaseStep({ out, now, edition, sources, nationalCounts, fail 
     const { contents, absentTables } = await trying([nasr], () =>
       readDatabase(nasr, {
         edition,
-        yardsticks: [nationalCounts, ...earlier],
+        usualCounts: [nationalCounts, ...earlier],
         async supply({ name, source }, add) {
           try {
             const path = source ? await source.fetch(sources, edition, now) : nasr;

@@ -12,7 +12,7 @@ interface Reading {
   /** Calls `add` with the path of a part's source, or leaves the part out. A failed `add` adds nothing. */
   supply(part: DatabasePart, add: (path: string) => Promise<void>): Promise<void>;
   /** Counts that no table may fall far below. */
-  yardsticks?: PartCounts[];
+  usualCounts?: PartCounts[];
   /** The cycle that the tables must be of. */
   edition?: Edition;
 }
@@ -30,7 +30,7 @@ function countRows({ tables, airports }: PartContents): RowCounts {
 /** Reads the essentials from NASR, then each part that is supplied. */
 export function readDatabase(
   nasrPath: string,
-  { supply, yardsticks = [], edition }: Reading,
+  { supply, usualCounts = [], edition }: Reading,
 ): Promise<{ contents: Required<DatabaseContents>; absentTables: string[] }> {
   return withNasr(nasrPath, async (nasr, { rowCounts, absent }) => {
     const essentials = await readNasr(nasr);
@@ -38,7 +38,7 @@ export function readDatabase(
     if (edition && edition.cycle !== cycle) {
       throw new Error(`${basename(nasrPath)} holds cycle ${cycle}, not ${edition.cycle}`);
     }
-    for (const usual of yardsticks) checkNotCutShort(basename(nasrPath), rowCounts, usual[NASR]);
+    for (const usual of usualCounts) checkNotCutShort(basename(nasrPath), rowCounts, usual[NASR]);
     const counts: PartCounts = { [NASR]: { ...rowCounts } };
     const contents = { ...essentials, credit: 'FAA', tables: {}, counts };
 
@@ -46,7 +46,7 @@ export function readDatabase(
       await supply(part, async (path) => {
         const read = await part.read(path, { ...essentials, nasr });
         const own = countRows(read);
-        for (const usual of yardsticks) checkNotCutShort(basename(path), own, usual[part.name]);
+        for (const usual of usualCounts) checkNotCutShort(basename(path), own, usual[part.name]);
         counts[part.name] = own;
         Object.assign(contents.tables, read.tables);
         if (read.airports) contents.airports = addForeignAirports(contents.airports, read.airports);

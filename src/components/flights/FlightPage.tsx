@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useErrand } from '@/hooks/useErrand';
+import { useFileAction } from '@/hooks/useFileAction';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useParams } from '@/hooks/useParams';
@@ -32,7 +32,7 @@ function FlightDetails({
   const { flights, map } = useServices();
   const { back, showMap } = useNavigator();
   const unit = useSetting('distanceUnit');
-  const { problem, run } = useErrand();
+  const { problem, run } = useFileAction();
   const [isAsking, setIsAsking] = useState(false);
   const { id, takeoffAt, landedAt } = flight;
   const loaded = useLoaded(

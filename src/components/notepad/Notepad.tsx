@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAP_CONTROL_TEXT_SCALE, READING_WIDTH } from '@/constants/layout';
-import { SHEET_NAMES } from '@/constants/notepadSheets';
+import { PAGE_NAMES } from '@/constants/notepadPages';
 import { radius, shadow, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useFloatingMargins, usePanelLayout } from '@/hooks/usePanelLayout';
@@ -21,7 +21,7 @@ const SIDE_WIDTH = 236;
 export function Notepad(): ReactNode {
   const styles = useStyles();
   const { drawings } = useServices();
-  const { sheet } = useStore(drawings.store);
+  const { page } = useStore(drawings.store);
   const { isOpen } = useStore(drawings.notepad);
   const { paddingTop, ...margins } = useFloatingMargins();
   const sideways = usePanelLayout().form === 'sideways';
@@ -29,7 +29,7 @@ export function Notepad(): ReactNode {
   const close = (): void => drawings.showNotepad(false);
   const tools = (
     <View style={styles.tools}>
-      <InkTools drawing={drawings.onSheet(sheet)} />
+      <InkTools drawing={drawings.onNotepad(page)} />
     </View>
   );
 
@@ -54,14 +54,14 @@ export function Notepad(): ReactNode {
             </View>
             <Choice
               asTabs
-              label="Sheet"
-              options={SHEET_NAMES}
-              value={sheet}
-              onChange={drawings.chooseSheet}
+              label="Page"
+              options={PAGE_NAMES}
+              value={page}
+              onChange={drawings.chooseNotepadPage}
             />
             {sideways && tools}
           </View>
-          <Paper sheet={sheet} />
+          <Paper page={page} />
           {!sideways && tools}
         </View>
       </TextScaleLimit>

@@ -1,28 +1,28 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { SHEET_NAMES, SHEET_ROWS } from '@/constants/notepadSheets';
+import { PAGE_NAMES, PAGE_ROWS } from '@/constants/notepadPages';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useServices } from '@/hooks/useServices';
-import type { NotepadSheet } from '@/models/drawings';
-import { sheetScale } from '@/services/drawings/sheetScale';
+import type { NotepadPage } from '@/models/drawings';
+import { notepadScale } from '@/services/drawings/notepadScale';
 import { Text } from '../common/Text';
 import { createSurface, UNSIZED_PAGE } from '../surface/createSurface';
 import { Surface } from '../surface/Surface';
 import { InkLayer } from '../tools/ink/InkLayer';
 
-/** A sheet that neither pans nor zooms, so that a resting hand cannot move it. */
-export function Paper({ sheet }: { sheet: NotepadSheet }): ReactNode {
+/** A page that neither pans nor zooms, so that a resting hand cannot move it. */
+export function Paper({ page }: { page: NotepadPage }): ReactNode {
   const styles = useStyles();
-  const drawing = useServices().drawings.onSheet(sheet);
+  const drawing = useServices().drawings.onNotepad(page);
   const [surface] = useState(() => createSurface(UNSIZED_PAGE));
   const width = useStore(surface.viewStore, ({ view }) => view.width);
   const height = useStore(surface.viewStore, ({ view }) => view.height);
   const clears = useStore(drawing.store, ({ cleared }) => cleared);
   // Fitted again after Clear and its Undo, but never while the pilot writes.
   const scale = useMemo(
-    () => clears && sheetScale(drawing.store.getState().strokes, width, height),
+    () => clears && notepadScale(drawing.store.getState().strokes, width, height),
     [drawing, clears, width, height],
   );
 
@@ -39,7 +39,7 @@ export function Paper({ sheet }: { sheet: NotepadSheet }): ReactNode {
 
   return (
     <View style={styles.paper}>
-      {SHEET_ROWS[sheet].map(([heading, units], index) => (
+      {PAGE_ROWS[page].map(([heading, units], index) => (
         <View
           key={heading}
           style={[styles.row, index > 0 && styles.ruled, { height: units * scale }]}
@@ -49,7 +49,7 @@ export function Paper({ sheet }: { sheet: NotepadSheet }): ReactNode {
           </Text>
         </View>
       ))}
-      <Surface surface={surface} label={`${SHEET_NAMES[sheet]} sheet`} ground={null} visible>
+      <Surface surface={surface} label={`${PAGE_NAMES[page]} page`} ground={null} visible>
         <InkLayer onPaper inking borderless drawing={drawing} />
       </Surface>
     </View>

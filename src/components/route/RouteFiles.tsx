@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useErrand } from '@/hooks/useErrand';
+import { useFileAction } from '@/hooks/useFileAction';
 import { useServices } from '@/hooks/useServices';
 import type { Route } from '@/models/flightRoute';
 import { routeName } from '@/services/route/routePoints';
@@ -20,7 +20,7 @@ const FORMATS: [RouteFormat, string][] = [
 export function RouteFiles({ planned }: { planned: Route | null }): ReactNode {
   const { navLog, routeFiles } = useServices();
   const { fly } = useRouteActions();
-  const { problem, run } = useErrand();
+  const { problem, run } = useFileAction();
 
   async function open(): Promise<void> {
     const opened = await routeFiles.pick();

@@ -36,7 +36,7 @@ const LABEL_SHARES = [1, 0.85, 0.7, 0.55, 0.4, 0.28, 0.14, 0.07];
 function Finals({ field }: { field: AirportDetails }): null {
   const font = useLabelFont();
   const { closed } = useClosedRunways(field);
-  const { favored, lender } = useFavoredEnds(field, closed);
+  const { favored, windStation } = useFavoredEnds(field, closed);
   const finals = useMemo(() => finalsOf(field, closed, favored), [field, closed, favored]);
 
   useViewPainter(
@@ -64,7 +64,7 @@ function Finals({ field }: { field: AirportDetails }): null {
         finals.flatMap(({ endId, line, words, isFavored }): Label[] => {
           if (!font) return [];
           const [from, to] = line.map(mercator.toPlane);
-          const lines = isFavored && lender ? [...words, `at ${lender}`] : words;
+          const lines = isFavored && windStation ? [...words, `at ${windStation}`] : words;
           const text = pillArt(font, lines, (isFavored ? FAVORED : PLAIN).inks);
           const spots = LABEL_SHARES.map((share) => ({
             x: 0,
@@ -73,7 +73,7 @@ function Finals({ field }: { field: AirportDetails }): null {
           }));
           return [{ id: `final ${endId}`, priority: 'obstacle', at: from, text, spots }];
         }),
-      [finals, font, lender],
+      [finals, font, windStation],
     ),
   );
   return null;

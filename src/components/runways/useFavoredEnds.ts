@@ -6,11 +6,11 @@ import { favoredEnds } from '@/services/runways/favoredEnds';
 import type { RunwayWind } from '@/utils/weather/runwayWinds';
 import { useFieldStation } from '../weather/useFieldStation';
 
-/** `lender` is the station whose wind it is, when that is not the field's own. */
+/** `windStation` is the station whose wind it is, when that is not the field's own. */
 export function useFavoredEnds(
   field: AirportDetails,
   closed: ClosedRunway[],
-): { favored: RunwayWind[]; lender: string | null } {
+): { favored: RunwayWind[]; windStation: string | null } {
   const { stationId, borrowedFrom } = useFieldStation(field);
   const metar = useStationReport(stationId, 'metar');
   const now = useWeatherNow();
@@ -18,5 +18,5 @@ export function useFavoredEnds(
     () => favoredEnds(field, closed, metar, now),
     [field, closed, metar, now],
   );
-  return { favored, lender: borrowedFrom && stationId };
+  return { favored, windStation: borrowedFrom && stationId };
 }

@@ -27,12 +27,12 @@ export function useFieldStation(airport: Airport): FieldStation {
   );
   const neighbours = lookup.status === 'ready' ? lookup.value : [];
   useWeatherAt([airport, ...neighbours]);
-  const lender = useStore(weather.reportStore, (reports) =>
+  const reporter = useStore(weather.reportStore, (reports) =>
     reportingField(airport, neighbours, (id) => stationReport(reports, id, 'metar'), now),
   );
 
-  if (!lender || lender === airport)
+  if (!reporter || reporter === airport)
     return { stationId: own, isLoading: !own && lookup.status === 'loading', borrowedFrom: null };
-  const borrowedFrom = `${lender.weatherStationId} ${lender.name}, ${formatAway(airport, lender, unit)}`;
-  return { stationId: lender.weatherStationId, isLoading: false, borrowedFrom };
+  const borrowedFrom = `${reporter.weatherStationId} ${reporter.name}, ${formatAway(airport, reporter, unit)}`;
+  return { stationId: reporter.weatherStationId, isLoading: false, borrowedFrom };
 }

@@ -4,7 +4,7 @@ import { mercator } from '@/utils/mercator';
 import type { AirspaceService } from '../airspace/airspaceService';
 
 /** The zooms from which a kind is outlined, and labelled. */
-export const AIRSPACE_ZOOMS: Record<AirspaceKind, { outline: number; label: number }> = {
+const AIRSPACE_ZOOMS: Record<AirspaceKind, { outline: number; label: number }> = {
   prohibited: { outline: 5, label: 7 },
   restricted: { outline: 5, label: 7 },
   specialRules: { outline: 5, label: 7 },

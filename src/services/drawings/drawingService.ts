@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { penSchema, sheetSchema, type NotepadSheet, type Pen } from '@/models/drawings';
+import { penSchema, notepadPageSchema, type NotepadPage, type Pen } from '@/models/drawings';
 import type { GroundProjection } from '@/models/geo';
 import type { MapLayer } from '@/models/packages';
 import type { Readable } from '@/stores/readable';
@@ -13,16 +13,16 @@ export interface DrawingService {
   store: Readable<Choices>;
   notepad: Readable<{ isOpen: boolean }>;
   choosePen(pen: Pen): void;
-  chooseSheet(sheet: NotepadSheet): void;
+  chooseNotepadPage(page: NotepadPage): void;
   showNotepad(isOpen: boolean): void;
   /** Pinned to the ground, and shared by every region and edition of that chart. */
   onChart(layer: MapLayer): Drawing;
   /** Pinned to a page, under any key. */
   onPage(key: string): Drawing;
-  onSheet(sheet: NotepadSheet): Drawing;
+  onNotepad(page: NotepadPage): Drawing;
 }
 
-const choicesSchema = z.object({ pen: penSchema, sheet: sheetSchema.default('clearance') });
+const choicesSchema = z.object({ pen: penSchema, page: notepadPageSchema.default('clearance') });
 type Choices = z.infer<typeof choicesSchema>;
 
 const FORMAT = { key: 'drawing.pen', version: 1, schema: choicesSchema };
@@ -30,7 +30,7 @@ const FORMAT = { key: 'drawing.pen', version: 1, schema: choicesSchema };
 export function createDrawingService(needs: DrawingNeeds): DrawingService {
   const store = createStoredStore<Choices>(needs.keyValues, FORMAT, {
     pen: 'red',
-    sheet: 'clearance',
+    page: 'clearance',
   });
   const notepad = createStore(() => ({ isOpen: false }));
   const opened = new Map<string, Drawing>();
@@ -45,10 +45,10 @@ export function createDrawingService(needs: DrawingNeeds): DrawingService {
     store,
     notepad,
     choosePen: (pen) => store.setState({ pen }),
-    chooseSheet: (sheet) => store.setState({ sheet }),
+    chooseNotepadPage: (page) => store.setState({ page }),
     showNotepad: (isOpen) => notepad.setState({ isOpen }),
     onChart: (layer) => drawingNamed(`chart.${layer}`, mercator),
     onPage: (key) => drawingNamed(`page.${key}`, null),
-    onSheet: (sheet) => drawingNamed(`notepad.${sheet}`, null),
+    onNotepad: (page) => drawingNamed(`notepad.${page}`, null),
   };
 }

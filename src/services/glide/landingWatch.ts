@@ -46,7 +46,7 @@ export function createLandingWatch(
     status: 'loading',
   }));
   let fields = new Map<string, [AirportListing, Promise<AirportDetails | null>]>();
-  let wishes: Cancel[] = [];
+  let subscriptions: Cancel[] = [];
   let asked = 0;
   let answered = 0;
 
@@ -99,9 +99,9 @@ export function createLandingWatch(
     const { notams } = weather.fetchers;
     const publicFields = listed.filter(({ isPublic }) => isPublic);
     const cells = new Set(publicFields.flatMap((airport) => notamCell(airport) ?? []));
-    const earlier = wishes;
-    wishes = [notams.keepFor(publicFields), notams.want([...cells])];
-    earlier.forEach((letGo) => letGo());
+    const earlier = subscriptions;
+    subscriptions = [notams.keepFor(publicFields), notams.want([...cells])];
+    earlier.forEach((cancel) => cancel());
     void judge();
   }
 
@@ -113,7 +113,7 @@ export function createLandingWatch(
         ...[glide.store, weather.notamStore].map((source) => source.subscribe(() => void judge())),
       ];
       follow();
-      return () => [...stops, ...wishes.splice(0)].forEach((stop) => stop());
+      return () => [...stops, ...subscriptions.splice(0)].forEach((stop) => stop());
     },
   };
 }

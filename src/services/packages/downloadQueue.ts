@@ -77,7 +77,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
     progress.setState(({ bytes }) => ({ bytes: { ...bytes, [name]: count } }));
   }
 
-  /** The last of each edition is kept, in the place of the first. */
+  /** An edition that is listed twice keeps its first place in the queue, with its latest state. */
   function setList(wanted: Download[]): void {
     const missing = wanted.filter(({ listing }) => !library.holdsSound(listing));
     const unique = [...new Map(missing.map((item) => [item.listing.id, item])).values()];
@@ -144,7 +144,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
   }
 
   /** Changes the list, and brings the transfers and the partial files into line with it. */
-  function pursue(wanted: Download[]): Promise<void> {
+  function applyList(wanted: Download[]): Promise<void> {
     const before = all();
     setList(wanted);
     if (active && !runnable().map(nameOf).includes(active.name)) {
@@ -162,7 +162,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
   function retryFailed(): void {
     const { online } = network.current();
     const isStuck = ({ state }: Download): boolean => state === 'failed' || state === 'held';
-    void pursue(online ? changed(isStuck, { state: 'queued' }) : all());
+    void applyList(online ? changed(isStuck, { state: 'queued' }) : all());
   }
 
   retryFailed();
@@ -181,7 +181,7 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
         problem: null,
         mayUseMobileData,
       }));
-      return pursue([...all(), ...added]);
+      return applyList([...all(), ...added]);
     },
 
     relist(latestOf) {
@@ -195,11 +195,11 @@ export function createDownloadQueue(parts: QueueParts): DownloadQueue {
           state: item.state === 'paused' ? 'paused' : 'queued',
         };
       };
-      void pursue(all().map(relisted));
+      void applyList(all().map(relisted));
     },
 
     pause: (ids) =>
-      void pursue(changed(({ listing }) => ids.includes(listing.id), { state: 'paused' })),
-    cancel: (ids) => pursue(all().filter(({ listing }) => !ids.includes(listing.id))),
+      void applyList(changed(({ listing }) => ids.includes(listing.id), { state: 'paused' })),
+    cancel: (ids) => applyList(all().filter(({ listing }) => !ids.includes(listing.id))),
   };
 }

@@ -16,7 +16,7 @@ export interface PageNotes {
 }
 
 export interface PlateNotes {
-  store: Readable<Vouched>;
+  store: Readable<CheckedStrokes>;
   on(plate: Plate, pageIndex: number): PageNotes;
 }
 
@@ -25,18 +25,18 @@ export interface NoteNeeds extends Pick<Ports, 'keyValues'> {
 }
 
 /** For each page, the strokes that were drawn on or checked against one revision of it. */
-const vouchedSchema = z.record(
+const checkedSchema = z.record(
   z.string(),
   z.object({ revision: z.string(), strokes: z.array(z.string()) }),
 );
-type Vouched = z.infer<typeof vouchedSchema>;
+type CheckedStrokes = z.infer<typeof checkedSchema>;
 
-const FORMAT = { key: 'plates.notes', version: 1, schema: vouchedSchema };
+const FORMAT = { key: 'plates.notes', version: 1, schema: checkedSchema };
 
 const nameOf = ({ id, createdAt }: Stroke): string => `${id} ${createdAt}`;
 
 export function createPlateNotes({ keyValues, drawings }: NoteNeeds): PlateNotes {
-  const store = createStoredStore<Vouched>(keyValues, FORMAT, {});
+  const store = createStoredStore<CheckedStrokes>(keyValues, FORMAT, {});
 
   function on(plate: Plate, pageIndex: number): PageNotes {
     // Counted from the airport's own page, which moves within a shared file from cycle to cycle.
@@ -44,10 +44,11 @@ export function createPlateNotes({ keyValues, drawings }: NoteNeeds): PlateNotes
     const { revision } = plate.pages[pageIndex];
     const drawing = drawings.onPage(key);
     const drawn = (): string[] => drawing.store.getState().strokes.map(nameOf);
-    const vouchFor = (strokes: string[]): void => store.setState({ [key]: { revision, strokes } });
+    const markChecked = (strokes: string[]): void =>
+      store.setState({ [key]: { revision, strokes } });
 
-    function unvouched(): Set<string> {
-      const record: Vouched[string] | undefined = store.getState()[key];
+    function unchecked(): Set<string> {
+      const record: CheckedStrokes[string] | undefined = store.getState()[key];
       const rest = new Set(drawn());
       if (record?.revision === revision) for (const stroke of record.strokes) rest.delete(stroke);
       return rest;
@@ -57,13 +58,13 @@ export function createPlateNotes({ keyValues, drawings }: NoteNeeds): PlateNotes
       drawing: {
         ...drawing,
         add(pen, points) {
-          const older = unvouched();
+          const older = unchecked();
           drawing.add(pen, points);
-          vouchFor(drawn().filter((stroke) => !older.has(stroke)));
+          markChecked(drawn().filter((stroke) => !older.has(stroke)));
         },
       },
-      predateThePage: () => unvouched().size > 0,
-      confirm: () => vouchFor(drawn()),
+      predateThePage: () => unchecked().size > 0,
+      confirm: () => markChecked(drawn()),
     };
   }
 

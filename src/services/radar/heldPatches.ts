@@ -8,8 +8,8 @@ import { boundsFrom } from '@/utils/radar/pieces';
 import { countOf, levelOf, readRuns, toRun } from '@/utils/radar/runs';
 
 /** By place, the patches of one source that have come for it: newest first, then sharpest. */
-export type Shelf = Map<string, RadarPatch[]>;
-export type HeldPatches = Record<'mosaic' | RadarBlock['product'], Shelf>;
+export type PatchesByPlace = Map<string, RadarPatch[]>;
+export type HeldPatches = Record<'mosaic' | RadarBlock['product'], PatchesByPlace>;
 
 /** The national product has about 3,000 blocks, and one station's regional product 1,000. */
 const MOST_PLACES = 6000;
@@ -23,20 +23,20 @@ export const placeKey = ({ north, west }: Bounds): string =>
   `${Math.round(north * 60)},${Math.round(west * 60)}`;
 
 /** Returns whether it was news. Those for its place that can no longer be drawn are let go. */
-export function shelve(shelf: Shelf, patch: RadarPatch, now: number): boolean {
+export function addPatch(byPlace: PatchesByPlace, patch: RadarPatch, now: number): boolean {
   const key = placeKey(patch.bounds);
-  const held = shelf.get(key) ?? [];
+  const held = byPlace.get(key) ?? [];
   const twin = held.find(({ observedAt }) => observedAt === patch.observedAt);
   if (twin && twin.columns >= patch.columns) return false;
   const kept = held.filter((other) => other !== twin && isDrawable(other.observedAt, now));
   const newestFirst = [patch, ...kept].sort((a, b) => b.observedAt - a.observedAt);
-  keepRecent(shelf, key, newestFirst, MOST_PLACES);
+  keepRecent(byPlace, key, newestFirst, MOST_PLACES);
   return true;
 }
 
 /** What is held for each place in an area. */
-export const historiesIn = (shelf: Shelf, area: Bounds): RadarPatch[][] =>
-  [...shelf.values()].filter((history) => boundsOverlap(history[0].bounds, area));
+export const historiesIn = (byPlace: PatchesByPlace, area: Bounds): RadarPatch[][] =>
+  [...byPlace.values()].filter((history) => boundsOverlap(history[0].bounds, area));
 
 /** Brings a product's own levels to the one scale. They differ only below the first echo. */
 export function patchOfBlock(block: RadarBlock): RadarPatch {

@@ -66,7 +66,7 @@ export function createMosaicFeed(
   }));
   let saved: Map<string, Piece> | null = null;
   let wanted = { pieces: [] as string[], withLoop: false };
-  let wishes: Cancel[] = [];
+  let subscriptions: Cancel[] = [];
   let listedAt = -Infinity;
 
   /** Read on first use, so that a launch with radar off pays nothing. */
@@ -97,7 +97,7 @@ export function createMosaicFeed(
     keep([[, answer]]) {
       if (answer.items.length > 0) listedAt = clock.now();
       store.setState({ times: answer.items, failing: feedState(answer, 'radar').failing });
-      renewWishes();
+      resubscribe();
     },
     isWhole: (answer) => !feedState(answer, 'radar').failing,
   });
@@ -124,15 +124,16 @@ export function createMosaicFeed(
     });
   }
 
-  function renewWishes(): void {
+  function resubscribe(): void {
     const { pieces, withLoop } = wanted;
     const listed = store.getState().times.filter((at) => isDrawable(Date.parse(at), clock.now()));
     const looped = loopTimes(listed.map(Date.parse)).slice(withLoop ? 0 : -1);
     const keys = listed
       .filter((at) => looped.includes(Date.parse(at)))
       .flatMap((at) => pieces.map((name) => `${at} ${name}`));
-    wishes.forEach((letGo) => letGo());
-    wishes = pieces.length > 0 ? [timeFetcher.want([TIMES_KEY]), pieceFetcher.want(keys)] : [];
+    subscriptions.forEach((cancel) => cancel());
+    subscriptions =
+      pieces.length > 0 ? [timeFetcher.want([TIMES_KEY]), pieceFetcher.want(keys)] : [];
   }
 
   return {
@@ -141,7 +142,7 @@ export function createMosaicFeed(
       if (pieces.join() === wanted.pieces.join() && withLoop === wanted.withLoop) return;
       wanted = { pieces, withLoop };
       restore();
-      renewWishes();
+      resubscribe();
     },
     retry() {
       const hadFailed = pieceFetcher.status.getState().problem !== null;

@@ -43,8 +43,8 @@ export function pictureOf(
   now: number,
   loopStep: number | null,
 ): RadarPicture {
-  const [mosaic, regional, national] = [held.mosaic, held.regional, held.national].map((shelf) =>
-    historiesIn(shelf, area),
+  const [mosaic, regional, national] = [held.mosaic, held.regional, held.national].map((byPlace) =>
+    historiesIn(byPlace, area),
   );
   const timesOnScreen = (patches: RadarPatch[]): number[] =>
     timesOf(patches.filter(({ bounds }) => boundsOverlap(bounds, onScreen)));

@@ -13,7 +13,7 @@ import { groundBounds, visibleBounds } from '@/utils/groundView';
 import { mercator } from '@/utils/mercator';
 import { pieceName } from '@/utils/radar/pieces';
 import { levelAt } from '@/utils/radar/runs';
-import { type HeldPatches, isDrawable, patchOfBlock, shelve } from './heldPatches';
+import { type HeldPatches, isDrawable, patchOfBlock, addPatch } from './heldPatches';
 import { createMosaicFeed, type MosaicNeeds, type MosaicStatus } from './mosaicFeed';
 import { pictureOf, type RadarPicture, timesOf } from './picture';
 import { rasterBox } from './raster';
@@ -57,7 +57,7 @@ export function createRadarService(needs: MosaicNeeds & { time: TimeStore }): Ra
   let shownTimes: number[] = [];
 
   const mosaic = createMosaicFeed(needs, (patches) => {
-    for (const patch of patches) shelve(held.mosaic, patch, clock.now());
+    for (const patch of patches) addPatch(held.mosaic, patch, clock.now());
     publish();
   });
 
@@ -115,7 +115,7 @@ export function createRadarService(needs: MosaicNeeds & { time: TimeStore }): Ra
       store.setState({ picture: null });
     },
     receiveBlock(block) {
-      const isNews = shelve(held[block.product], patchOfBlock(block), clock.now());
+      const isNews = addPatch(held[block.product], patchOfBlock(block), clock.now());
       if (!isNews || !shown || isBatching) return;
       isBatching = true;
       clock.after(BATCH_MS, () => {

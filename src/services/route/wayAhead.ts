@@ -23,7 +23,7 @@ interface Needs {
   route: Pick<RouteService, 'store'>;
 }
 
-export const NOWHERE: WayAhead = { start: null, points: [], destination: null };
+const NOWHERE: WayAhead = { start: null, points: [], destination: null };
 
 /** The way as one path. It is `here` alone with nowhere to go, and empty with neither. */
 export function pathAhead({ start, points }: WayAhead, here: LatLon | null): LatLon[] {

@@ -43,7 +43,7 @@ interface Needs {
 }
 
 /** Room for every point as a position. */
-export const LONGEST_ROUTE_TEXT = 8000;
+const LONGEST_ROUTE_TEXT = 8000;
 /** Programs differ on where a large airport is. */
 const SAME_POINT_NM = 1;
 

@@ -19,7 +19,7 @@ export interface Final {
   isFavored: boolean;
 }
 
-export const FINAL_NM = 5;
+const FINAL_NM = 5;
 const PATTERN_NM = { base: 1, abeam: 0.8, downwind: 0.6 };
 
 /** For each surveyed end that is not closed, the favored first. */

@@ -48,14 +48,14 @@ export function createFetcher<Result>(
     problem: null,
     online: network.current().online,
   }));
-  const wishes = new Set<{ keys: string[] }>();
+  const subscriptions = new Set<{ keys: string[] }>();
   // Wall time, since the monotonic clock stops while the phone sleeps.
   const attempts = new Map<string, { at: number; failures: number }>();
   const inFlight = new Map<string, Promise<string | null>>();
   let isGathering = false;
   let inForeground = true;
 
-  const wanted = (): string[] => [...wishes].flatMap(({ keys }) => keys);
+  const wanted = (): string[] => [...subscriptions].flatMap(({ keys }) => keys);
 
   function noteAttempt(key: string, succeeded: boolean): void {
     const failures = succeeded ? 0 : (attempts.get(key)?.failures ?? 0) + 1;
@@ -124,11 +124,11 @@ export function createFetcher<Result>(
     refresh,
     expire: (keys) => keys.forEach((key) => attempts.delete(key)),
     want(keys) {
-      const wish = { keys };
-      wishes.add(wish);
+      const subscription = { keys };
+      subscriptions.add(subscription);
       if (!isGathering) clock.after(GATHER_MS, fetchDue);
       isGathering = true;
-      return () => void wishes.delete(wish);
+      return () => void subscriptions.delete(subscription);
     },
   };
 }

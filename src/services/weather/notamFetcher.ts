@@ -41,7 +41,7 @@ export function notamCell(airport: Airport): string | null {
 
 export function createNotamFetcher(needs: Needs, cache: NotamCache): NotamFetcher {
   const { api, database } = needs;
-  const wishes = new Set<Airport[]>();
+  const subscriptions = new Set<Airport[]>();
   const cells = new Map<string, AnsweredLists[]>();
 
   async function locationsIn(key: string): Promise<string[]> {
@@ -78,7 +78,7 @@ export function createNotamFetcher(needs: Needs, cache: NotamCache): NotamFetche
     keep(answers) {
       for (const [key, lists] of answers) keepRecent(cells, key, lists, CELLS_IN_MEMORY);
       store(
-        [...wishes].flat(),
+        [...subscriptions].flat(),
         answers.flatMap(([, lists]) => lists),
       );
     },
@@ -88,8 +88,8 @@ export function createNotamFetcher(needs: Needs, cache: NotamCache): NotamFetche
   return {
     ...fetcher,
     keepFor(airports) {
-      const wish = [...airports];
-      wishes.add(wish);
+      const subscription = [...airports];
+      subscriptions.add(subscription);
       const keys = [...new Set(airports.flatMap((airport) => notamCell(airport) ?? []))];
       store(
         airports,
@@ -100,7 +100,7 @@ export function createNotamFetcher(needs: Needs, cache: NotamCache): NotamFetche
       fetcher.expire(
         unlisted.flatMap((airport) => notamCell(airport) ?? []).filter((key) => !cells.has(key)),
       );
-      return () => void wishes.delete(wish);
+      return () => void subscriptions.delete(subscription);
     },
   };
 }

@@ -97,9 +97,9 @@ export function createWeatherService(needs: Needs): WeatherService {
   ];
 
   followFlight(needs, (route, found) => {
-    const wishes = keysAlong(route, found).map(([fetcher, keys]) => fetcher.want(keys));
-    wishes.push(fetchers.notams.keepFor(found));
-    return () => wishes.forEach((letGo) => letGo());
+    const subscriptions = keysAlong(route, found).map(([fetcher, keys]) => fetcher.want(keys));
+    subscriptions.push(fetchers.notams.keepFor(found));
+    return () => subscriptions.forEach((cancel) => cancel());
   });
 
   return {

@@ -90,8 +90,8 @@ function RunwayCard({ runway, closure, favors }: RunwayCardProps): ReactNode {
 
 export function RunwaysTab({ airport }: { airport: AirportDetails }): ReactNode {
   const { closed, check } = useClosedRunways(airport);
-  const { favored, lender } = useFavoredEnds(airport, closed);
-  const favor = lender ? `Favored by the wind at ${lender}` : 'Favored by the wind';
+  const { favored, windStation } = useFavoredEnds(airport, closed);
+  const favor = windStation ? `Favored by the wind at ${windStation}` : 'Favored by the wind';
   const favors = new Map(favored.map(({ endId }) => [endId, favor]));
   if (airport.runways.length === 0) {
     return (

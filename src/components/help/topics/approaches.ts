@@ -43,7 +43,7 @@ export const APPROACHES: HelpTopic = {
     },
     {
       title: 'The notepad',
-      text: 'Tap the clipboard on a plate’s bar, or in Draw on the map. The blank, clearance and ATIS sheets stay put, and each keeps its ink until you clear it.',
+      text: 'Tap the clipboard on a plate’s bar, or in Draw on the map. The blank, clearance and ATIS pages stay put, and each keeps its ink until you clear it.',
       keywords: 'scratchpad craft write copy',
     },
   ],

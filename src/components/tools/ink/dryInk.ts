@@ -24,9 +24,9 @@ const TILE_PAINT = imagePaint();
 
 function rasterise(tile: InkTile, scale: number, wraps: boolean, pens: PenSet): SkImage {
   const side = Math.round(INK_TILE_PT * Math.min(PixelRatio.get(), MAX_DENSITY));
-  const sheet = Skia.Surface.Make(side, side);
-  if (!sheet) throw new Error('There is no memory left for the drawing');
-  const canvas = sheet.getCanvas();
+  const offscreen = Skia.Surface.Make(side, side);
+  if (!offscreen) throw new Error('There is no memory left for the drawing');
+  const canvas = offscreen.getCanvas();
   canvas.scale(side / INK_TILE_PT, side / INK_TILE_PT);
   drawStrokes(
     canvas,
@@ -38,8 +38,8 @@ function rasterise(tile: InkTile, scale: number, wraps: boolean, pens: PenSet): 
       })),
     })),
   );
-  const image = sheet.makeImageSnapshot();
-  sheet.dispose();
+  const image = offscreen.makeImageSnapshot();
+  offscreen.dispose();
   return image;
 }
 

@@ -24,7 +24,7 @@ const MAX_ENTRIES = 1000;
 const NOT_DRAWN: Extent = { shape: null, floorFt: null, ceilingFt: null };
 
 /** By a G-AIRMET's element number. */
-export const GAIRMET_ELEMENTS: (Hazard | null)[] = [
+const GAIRMET_ELEMENTS: (Hazard | null)[] = [
   null,
   'turbulence',
   'windShear',

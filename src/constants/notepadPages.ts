@@ -1,16 +1,16 @@
-import type { NotepadSheet } from '@/models/drawings';
+import type { NotepadPage } from '@/models/drawings';
 
-/** In a sheet's own units, which its ink is stored in. A wider screen shows more paper at the right. */
-export const SHEET = { height: 560, leastWidth: 290 };
+/** In a page's own units, which its ink is stored in. A wider screen shows more paper at the right. */
+export const PAGE_SIZE = { height: 560, leastWidth: 290 };
 
-export const SHEET_NAMES: Record<NotepadSheet, string> = {
+export const PAGE_NAMES: Record<NotepadPage, string> = {
   blank: 'Blank',
   clearance: 'Clearance',
   atis: 'ATIS',
 };
 
 /** In the order in which each is read out. Stored ink lies on these rows, so they cannot move. */
-export const SHEET_ROWS: Record<NotepadSheet, [heading: string, height: number][]> = {
+export const PAGE_ROWS: Record<NotepadPage, [heading: string, height: number][]> = {
   blank: [],
   clearance: [
     ['Cleared to', 85],

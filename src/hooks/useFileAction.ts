@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { errorMessage } from '@/utils/errorMessage';
 
-interface Errand {
+interface FileAction {
   /** Why the last one failed. */
   problem: string | null;
   /** Does nothing while another is under way, since a phone shows one picker or share sheet at a time. */
   run(ifItFails: string, work: () => Promise<void>): void;
 }
 
-export function useErrand(): Errand {
+export function useFileAction(): FileAction {
   const isBusy = useRef(false);
   const [problem, setProblem] = useState<string | null>(null);
   return {

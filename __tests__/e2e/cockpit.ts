@@ -31,6 +31,8 @@ export interface Launch {
   view?: LatLon & { zoom: number };
   /** A real backend to use in place of the samples. */
   api?: string;
+  /** For a long test that reads no pixels: all is drawn, but the map and plates stay blank. */
+  unpainted?: boolean;
 }
 
 /**
@@ -47,11 +49,22 @@ function paceClicks() {
   addEventListener('click', date, { capture: true });
 }
 
+/** With no GPU, filling WebGL's triangles is most of what a moving map costs. */
+function skipPainting() {
+  const gl = WebGL2RenderingContext.prototype;
+  for (const name of Object.keys(gl)) {
+    if (/^draw(Arrays|Elements|RangeElements)/.test(name)) gl[name] = () => {};
+  }
+}
+
 /** Drives the app as a pilot does, and its surroundings as the dev panel does. */
 export class Cockpit {
+  private unpainted = false;
+
   constructor(readonly page: Page) {}
 
-  async launch({ firstRun, install = [], controls, settings, at, view, api }: Launch = {}) {
+  async launch(options: Launch = {}) {
+    const { firstRun, install = [], controls, settings, at, view, api, unpainted } = options;
     const now = at ? Date.parse(at) : await this.middleOfSamplesCycle();
     const state = {
       locationPermission: firstRun ? 'undetermined' : 'granted',
@@ -77,6 +90,8 @@ export class Cockpit {
       { state, saved },
     );
     await this.page.addInitScript(paceClicks);
+    this.unpainted = Boolean(unpainted);
+    if (unpainted) await this.page.addInitScript(skipPainting);
     await this.page.goto(api ? `/?api=${encodeURIComponent(api)}` : '/');
     await this.started();
     if (install.length > 0) await this.page.evaluate((kinds) => isogon.install(kinds), install);
@@ -135,7 +150,8 @@ export class Cockpit {
 
   async openFromMenu(name: string) {
     await this.button('Menu').click();
-    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    const inMenu = this.page.locator('[role=dialog] button:not([role=alert] *)');
+    await this.button(name).and(inMenu).click();
   }
 
   /** The handle behind the map or the plate on show, found by its label. */
@@ -204,6 +220,7 @@ export class Cockpit {
 
   /** What is on the screen, as red, green and blue at each point. */
   async pixels() {
+    if (this.unpainted) throw new Error('To read pixels, launch without `unpainted`');
     const { data, info } = await sharp(await this.page.screenshot({ scale: 'css' }))
       .removeAlpha()
       .raw()

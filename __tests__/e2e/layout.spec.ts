@@ -148,6 +148,7 @@ for (const [device, screens] of Object.entries(DEVICES)) {
     test.slow();
     await page.setViewportSize(screens.at(-1));
     await app.launch({
+      unpainted: true,
       install: ['database', 'plates'],
       controls: { held: flying(4) },
       settings: { orientation: 'trackUp', showRangeRings: false },

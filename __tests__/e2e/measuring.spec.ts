@@ -148,7 +148,10 @@ test('a wobbling press 20 pt off an airport gives its card, with weather', async
     await app.set(heldAt(travel(start, 240, 1), CRUISING));
     await app.restart();
     await expect(row.getByRole('img', { name: 'Course is 1.0 nm to the left' })).toBeVisible();
-    const onCourse = await app.screenPointOf(travel(BOEING_FIELD, 330, 5));
+    // The opened card moved the map, and left the course under the flight data.
+    const moved = await app.screenPointOf(BOEING_FIELD);
+    await app.drag(field, { x: 2 * field.x - moved.x, y: 2 * field.y - moved.y });
+    const onCourse = await app.screenPointOf(travel(BOEING_FIELD, 330, 6.3));
     await expect.poll(() => showsAt(app, onCourse, isMagenta)).toBe(true);
 
     await app.button('Clear active point').click();

@@ -46,6 +46,11 @@ export async function shadesWithin(app, { x, y, width, height }) {
   return shades.size;
 }
 
+async function meanGreen(picture) {
+  const levels = await sharp(picture).extractChannel('green').raw().toBuffer();
+  return levels.reduce((sum, level) => sum + level, 0) / levels.length;
+}
+
 /** Films the screen. Stopping gives each frame's mean brightness, from 0 to 255. */
 export async function filmBrightness(page) {
   const session = await page.context().newCDPSession(page);
@@ -57,7 +62,7 @@ export async function filmBrightness(page) {
   await session.send('Page.startScreencast', { format: 'jpeg', maxWidth: 48, maxHeight: 96 });
   return async () => {
     await session.send('Page.stopScreencast');
-    return Promise.all(frames.map(async (frame) => (await sharp(frame).stats()).channels[1].mean));
+    return Promise.all(frames.map(meanGreen));
   };
 }
 

@@ -1,8 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Cockpit } from './cockpit';
 
 export async function expectAccessible({ page }: Cockpit) {
-  const { violations } = await new AxeBuilder({ page }).include('body').analyze();
+  // Loading axe costs more than running it, so a page keeps its copy.
+  if (!(await page.evaluate(() => 'axe' in globalThis))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(
+    async () => (await globalThis.axe.run('body', { resultTypes: ['violations'] })).violations,
+  );
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

@@ -1,38 +1,22 @@
-import { createStore } from 'zustand/vanilla';
-import type { ActiveCourse } from '@/models/activePoint';
-import {
-  MAX_ROUTE_POINTS,
-  type LoadedApproach,
-  type Route,
-  type RoutePoint,
-} from '@/models/flightRoute';
+import { MAX_ROUTE_POINTS, type Route, type RoutePoint } from '@/models/flightRoute';
 import type { Readable } from '@/stores/readable';
-import { isSamePlace } from '@/utils/legs';
 import { pointName } from '../activePoint/pointName';
-import type { ToastService } from '../toasts/toastService';
+import { createApproachActions, type ApproachActions } from './approachActions';
 import {
   cheapestIndex,
   isProcedurePoint,
   progressAfterEdit,
   rearranged,
   reversed,
-  withApproach,
   type Arrangement,
 } from './edits';
-import { createFollower, NO_ROUTE, type FollowerNeeds, type RouteState } from './follower';
-import { fitOf } from './legFit';
-import { directTo, onwardTo, pickedLeg, progressAt, type Progress } from './progress';
-import {
-  destinationOf,
-  enRoutePoints,
-  isApproachPoint,
-  routeName,
-  withoutApproach,
-  withWaiting,
-} from './routePoints';
+import { NO_ROUTE, type RouteState } from './follower';
+import { directTo, pickedLeg } from './progress';
+import { createRouteEditor, type EditorNeeds, type Step } from './routeEditor';
+import { enRoutePoints, isApproachPoint, routeName } from './routePoints';
 
 /** Every change offers Undo in a toast. An index is that of a point, and of the leg that ends there. */
-export interface RouteService {
+export interface RouteService extends ApproachActions {
   store: Readable<RouteState>;
   history: Readable<{ steps: Step[] }>;
   /** Replaces the route. In flight it is joined on the leg that the airplane is on. */
@@ -52,75 +36,12 @@ export interface RouteService {
   undo(): void;
   /** Records that the route reads the same against another database. */
   confirm(databaseId: string): void;
-  /**
-   * Puts the legs in place of the airport at the route's end, or of its approach. A route to
-   * anywhere else gives way to them. They begin at once if asked, or with no other point to fly.
-   */
-  loadApproach(approach: LoadedApproach, legs: RoutePoint[], atOnce?: boolean): void;
-  startApproach(): void;
-  /** Lets the legs go on past the missed approach point, which is still flown to if it lies ahead. */
-  missApproach(): void;
-  removeApproach(message?: string): void;
 }
 
-interface Step {
-  state: RouteState;
-  course: ActiveCourse;
-}
-
-interface Needs extends FollowerNeeds {
-  toasts: Pick<ToastService, 'show' | 'dismiss'>;
-}
-
-const UNDO_STEPS = 30;
-
-/** Direct to the airport or to its approach's first fix. Vectors have a course to join instead. */
-function startOfEnd(route: Route): Progress {
-  const end = enRoutePoints(route).length - 1;
-  return route.points[end].path === 'vectors' ? progressAt(end + 1) : directTo(end);
-}
-
-export function createRouteService(needs: Needs): RouteService {
+export function createRouteService(needs: EditorNeeds): RouteService {
   const { activePoint, toasts } = needs;
-  const { store, choose, carryOn } = createFollower(needs);
-  const history = createStore<{ steps: Step[] }>(() => ({ steps: [] }));
-  let isChanging = false;
-
-  function quietly(work: () => void): void {
-    isChanging = true;
-    work();
-    isChanging = false;
-  }
-
-  // Undoing an older edit must not also call off a diversion that was begun since.
-  activePoint.store.subscribe(({ point, leg }, before) => {
-    if (!isChanging && !leg && point !== before.point) history.setState({ steps: [] });
-  });
-
-  function undo(): void {
-    const [step, ...steps] = history.getState().steps;
-    if (!step) return;
-    history.setState({ steps });
-    toasts.dismiss();
-    quietly(() => {
-      store.setState(step.state);
-      activePoint.restore(step.course);
-    });
-  }
-
-  function change(message: string, work: () => void): void {
-    const step = { state: store.getState(), course: activePoint.store.getState() };
-    history.setState(({ steps }) => ({ steps: [step, ...steps].slice(0, UNDO_STEPS) }));
-    quietly(work);
-    toasts.show({ message, action: { label: 'Undo', onPress: undo } });
-  }
-
-  const withRoute =
-    <Args extends unknown[]>(act: (route: Route, ...args: Args) => void) =>
-    (...args: Args): void => {
-      const { route } = store.getState();
-      if (route) act(route, ...args);
-    };
+  const editor = createRouteEditor(needs);
+  const { store, history, undo, change, withRoute, choose, carryOn } = editor;
 
   const clear = withRoute(() =>
     change('Route cleared', () => {
@@ -156,15 +77,8 @@ export function createRouteService(needs: Needs): RouteService {
     });
   }
 
-  /** Changes what follows the en route points, and keeps to the present leg if it is one of them. */
-  function replaceEnd(route: Route): void {
-    const { progress, isFollowed } = store.getState();
-    const end = enRoutePoints(route).length - 1;
-    if (isFollowed && progress.next < end) carryOn(route, progress);
-    else choose(route, startOfEnd(route));
-  }
-
   return {
+    ...createApproachActions(editor, needs),
     store,
     history,
     undo,
@@ -208,37 +122,6 @@ export function createRouteService(needs: Needs): RouteService {
       );
       const message = hasProcedures ? 'Route reversed, without its procedures' : 'Route reversed';
       change(message, () => choose(reversed(route)));
-    }),
-    loadApproach(approach, legs, atOnce) {
-      const { route } = store.getState();
-      const { airport } = approach;
-      const leadIn =
-        route && isSamePlace(destinationOf(route), airport)
-          ? route
-          : { text: airport.word, points: [airport], databaseId: null };
-      const loaded = withApproach(leadIn, approach, legs);
-      change(`${approach.name} loaded`, () =>
-        atOnce ? choose(loaded, startOfEnd(loaded)) : replaceEnd(loaded),
-      );
-    },
-    startApproach: withRoute((route) =>
-      change('Approach started', () => choose(route, startOfEnd(route))),
-    ),
-    missApproach: withRoute((route) => {
-      const at = route.points.findIndex(({ waits }) => waits);
-      if (at < 1 || at === route.points.length - 1) return;
-      const { points } = route;
-      const { progress } = store.getState();
-      const { fix } = needs.ownship.store.getState();
-      const isAhead =
-        progress.next < at || (fix && fitOf(at, points[at - 1], points[at], fix).isAlong);
-      change(isAhead ? `Missed approach, from ${pointName(points[at])}` : 'Missed approach', () =>
-        carryOn(withWaiting(route, false), isAhead ? progress : onwardTo(points, at + 1)),
-      );
-    }),
-    removeApproach: withRoute((route, message) => {
-      if (!route.approach) return;
-      change(message ?? `${route.approach.name} removed`, () => replaceEnd(withoutApproach(route)));
     }),
   };
 }

@@ -10,7 +10,7 @@ import {
   withCamera,
 } from './camera';
 import { clamp } from './clamp';
-import { glidePose, isGliding, type Glide } from './glide';
+import { smoothedPose, isSmoothing, type SmoothedFix } from './smoothedFix';
 
 // Time constants: each motion closes 63% of what is left in this long.
 const FLING_MS = 280;
@@ -48,7 +48,7 @@ export interface Motion {
   scaleGoal: number | null;
   /** Null holds the present bearing. */
   bearingGoal: number | 'track' | null;
-  glide: Glide | null;
+  smoothedFix: SmoothedFix | null;
   /** False once another frame would change nothing. */
   moving: boolean;
 }
@@ -104,9 +104,9 @@ function pull(from: Point, to: Point, elapsedMs: number): Point {
 }
 
 /** Whether a fling, zoom or slide is under way. Following, or waiting for a fix to follow, is not. */
-export function isTravelling({ fling, scaleGoal, anchor, glide }: Motion): boolean {
+export function isTravelling({ fling, scaleGoal, anchor, smoothedFix }: Motion): boolean {
   'worklet';
-  const hasSubject = anchor !== null && (anchor.subject !== 'ownship' || glide !== null);
+  const hasSubject = anchor !== null && (anchor.subject !== 'ownship' || smoothedFix !== null);
   return fling !== null || scaleGoal !== null || (hasSubject && anchor.at !== anchor.to);
 }
 
@@ -115,8 +115,11 @@ export function advance(motion: Motion, elapsedMs: number): Motion {
   'worklet';
   const { limits, bearingGoal } = motion;
   let { view, fling, anchor, scaleGoal } = motion;
-  const glide = motion.glide && { ...motion.glide, ageMs: motion.glide.ageMs + elapsedMs };
-  const pose = glide && glidePose(glide);
+  const smoothedFix = motion.smoothedFix && {
+    ...motion.smoothedFix,
+    ageMs: motion.smoothedFix.ageMs + elapsedMs,
+  };
+  const pose = smoothedFix && smoothedPose(smoothedFix);
 
   if (fling) {
     const kept = Math.exp(-elapsedMs / FLING_MS);
@@ -151,6 +154,6 @@ export function advance(motion: Motion, elapsedMs: number): Motion {
   }
 
   if (limits.window) view = confine(view, limits);
-  const moving = !settled || (glide !== null && isGliding(glide));
-  return { view, limits, fling, anchor, scaleGoal, bearingGoal, glide, moving };
+  const moving = !settled || (smoothedFix !== null && isSmoothing(smoothedFix));
+  return { view, limits, fling, anchor, scaleGoal, bearingGoal, smoothedFix, moving };
 }

@@ -14,6 +14,10 @@ import { wrap360 } from './angles';
 /** What an unknown value reads as, everywhere. */
 export const DASH = '—';
 
+/** Joins the parts that are there: "KSEA · Seattle, WA". */
+export const dotted = (...parts: (string | null | false | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 export function nmToUnit(nm: number, unit: DistanceUnit): number {
   return unit === 'nm' ? nm : (nm * METRES_PER_NM) / METRES_PER_SM;
 }

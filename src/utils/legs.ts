@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_NM, RADIANS_PER_DEGREE } from '@/constants/units';
 import type { LatLon, MagneticDeg } from '@/models/geo';
 import type { DistanceUnit } from '@/models/settings';
-import { DASH, formatBearing, formatDistance, formatTimeEnRoute } from './format';
+import { DASH, dotted, formatBearing, formatDistance, formatTimeEnRoute } from './format';
 import { crossTrackNm, distanceNm, initialBearing } from './geodesy';
 import { toMagnetic } from './magnetic';
 
@@ -54,9 +54,9 @@ export interface LegTerms {
   speedKt: number | null;
 }
 
-/** Joins what is known with dots. */
+/** As `dotted`, and also leaves out the figures that are unknown. */
 export function joinKnown(...parts: (string | undefined)[]): string {
-  return parts.filter((part) => part && part !== DASH).join(' · ');
+  return dotted(...parts.filter((part) => part !== DASH));
 }
 
 /** "12.4 nm · 6 min" and "087° / 267°". Over a long leg the course back is not the reciprocal. */

@@ -24,6 +24,6 @@ export const motionAt = (view) => ({
   anchor: null,
   scaleGoal: null,
   bearingGoal: null,
-  glide: null,
+  smoothedFix: null,
   moving: true,
 });

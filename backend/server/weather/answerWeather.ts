@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NM_PER_DEGREE_OF_LATITUDE } from '@/constants/units';
 import { PIREP_RADIUS_NM } from '@/constants/weather';
 import type { Bounds, LatLon } from '@/models/geo';
 import type { WeatherReport } from '@/models/weather';
@@ -25,8 +26,6 @@ interface Station {
 
 /** NOAA places a station up to 11 nm from its airport, which may lie across the edge of a box. */
 const STATION_SLACK_NM = 15;
-
-const NM_PER_DEGREE_OF_LATITUDE = 60;
 
 const isNear = (a: LatLon, b: LatLon): boolean =>
   Math.abs(a.lat - b.lat) * NM_PER_DEGREE_OF_LATITUDE <= PIREP_RADIUS_NM &&

@@ -9,7 +9,7 @@ import type { LatLon } from '@/models/geo';
 import { contactOf } from '@/services/airspace/contact';
 import type { Shelf } from '@/services/airspace/stack';
 import { hoursWords, otherName, shelfWords } from '@/services/airspace/words';
-import { formatMhz } from '@/utils/format';
+import { dotted, formatMhz } from '@/utils/format';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { ShelfBlock } from './ShelfBlock';
@@ -57,7 +57,7 @@ export function ShelfRow({
           </Text>
         )}
         <Text variant="caption" color="secondary">
-          {[otherName(shelf), hoursWords(shelf), shelf.remarks].filter(Boolean).join(' · ')}
+          {dotted(otherName(shelf), hoursWords(shelf), shelf.remarks)}
         </Text>
       </View>
     </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, space } from '@/constants/theme';
 import { useFollowLead } from '@/hooks/useFollowLead';
 import type { Note } from '@/services/briefing/findings/finding';
+import { Chevron } from '../common/Chevron';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -32,7 +33,7 @@ export function NoteRow({ note, mark }: { note: Note; mark: keyof typeof MARKS }
   return (
     <Touchable style={styles.row} onPress={() => follow(leadsTo)}>
       {content}
-      <Icon name="chevron-forward" size={17} color="secondary" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius, shadow, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
 import { useTheme } from '@/hooks/useTheme';
+import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -69,7 +70,7 @@ export function ListRow({ accessory, onPress, ...label }: ListRowProps): ReactNo
   const content = (
     <>
       <RowLabel {...label} />
-      {accessory ?? (onPress && <Icon name="chevron-forward" size={17} color="secondary" />)}
+      {accessory ?? (onPress && <Chevron />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

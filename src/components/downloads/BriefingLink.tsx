@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
-import { Icon } from '../common/Icon';
+import { Chevron } from '../common/Chevron';
 import { Hairline } from '../common/ListGroup';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -21,7 +21,7 @@ export function BriefingLink(): ReactNode {
         <Text variant="detail" weight="semibold" color="accent" style={styles.fill}>
           Read the briefing
         </Text>
-        <Icon name="chevron-forward" size={17} color="secondary" />
+        <Chevron />
       </Touchable>
     </>
   );

@@ -6,7 +6,7 @@ import { useSetting } from '@/hooks/useSetting';
 import type { Flight } from '@/models/flights';
 import { describeTimes, flightMs, flightName } from '@/services/flights/flightWords';
 import { formatDistance, formatDuration } from '@/utils/format';
-import { Icon } from '../common/Icon';
+import { Chevron } from '../common/Chevron';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { FlightBadges } from './FlightBadges';
@@ -39,7 +39,7 @@ export function FlightRow({
           {formatDistance(flight.distanceNm, unit)}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={17} color="secondary" />
+      <Chevron />
     </Touchable>
   );
 }

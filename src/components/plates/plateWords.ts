@@ -1,6 +1,6 @@
 import type { Plate } from '@/models/plates';
 import type { Validity } from '@/models/time';
-import { formatCount, formatUtcDay } from '@/utils/format';
+import { dotted, formatCount, formatUtcDay } from '@/utils/format';
 
 /** "24 Dec to 21 Jan 2027". */
 export function describeValidity({ effectiveAt, expiresAt }: Validity): string {
@@ -14,5 +14,5 @@ export function describeValidity({ effectiveAt, expiresAt }: Validity): string {
 export function describePlate({ category, procType, amendment, pages }: Plate): string {
   const numbered = category === 'approach' && amendment?.replace(/^(?=\d)/, 'Amdt ');
   const hasOwnPages = pages.length > 1 && (procType !== 'other' || category === 'supplement');
-  return [numbered, hasOwnPages && formatCount(pages.length, 'page')].filter(Boolean).join(' · ');
+  return dotted(numbered, hasOwnPages && formatCount(pages.length, 'page'));
 }

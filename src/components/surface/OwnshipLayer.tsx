@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import type { Position } from '@/models/position';
-import { toPlaneFix } from '@/utils/glide';
+import { toPlaneFix } from '@/utils/smoothedFix';
 import type { Region } from './clipToRegion';
 import { BOLD_INKS, pillArt, spotsBeside, squareBox, type Label } from './labels/art';
 import { useLabelFont } from './labels/font';
@@ -29,7 +29,7 @@ interface OwnshipLayerProps {
   size?: number;
 }
 
-/** The airplane, gliding between fixes, on the map or on a georeferenced plate. */
+/** The airplane, moving smoothly between fixes, on the map or on a georeferenced plate. */
 export function OwnshipLayer({
   position,
   staleNote = null,

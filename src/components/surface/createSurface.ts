@@ -6,7 +6,7 @@ import type { Point } from '@/models/geo';
 import type { Cancel } from '@/models/ports';
 import { withCamera } from '@/utils/camera';
 import type { CameraLimits, Motion } from '@/utils/cameraMotion';
-import { glideTo, type PlaneFix } from '@/utils/glide';
+import { smoothTo, type PlaneFix } from '@/utils/smoothedFix';
 import type { Scene, SceneLayer } from './scene';
 import type { TouchHandlers } from './touch';
 
@@ -81,7 +81,7 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
     anchor: null,
     scaleGoal: null,
     bearingGoal: null,
-    glide: null,
+    smoothedFix: null,
     moving: true,
   });
   const scene = makeMutable<Scene>({ layers: [], wetStroke: [] });
@@ -109,7 +109,7 @@ export function createSurface({ camera, limits, wraps }: SurfaceOptions): Surfac
 
   function setFix(fix: PlaneFix | null): void {
     'worklet';
-    steer({ glide: fix && glideTo(motion.get().glide, fix) });
+    steer({ smoothedFix: fix && smoothTo(motion.get().smoothedFix, fix) });
   }
 
   function insertLayer(layer: SceneLayer): void {

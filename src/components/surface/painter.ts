@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Viewport } from '@/models/camera';
 import type { Point } from '@/models/geo';
-import type { Pose } from '@/utils/glide';
+import type { Pose } from '@/utils/smoothedFix';
 
 /** Bottom first. */
 export const PAINT_ORDER = [

@@ -10,7 +10,7 @@ import {
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { viewShift } from '@/utils/camera';
 import { advance, isTravelling } from '@/utils/cameraMotion';
-import { glidePose } from '@/utils/glide';
+import { smoothedPose } from '@/utils/smoothedFix';
 import type { ViewReport, SurfaceHandle } from './createSurface';
 import type { Frame } from './painter';
 import { frameShift, recordFrame, type Scene } from './scene';
@@ -63,10 +63,10 @@ function createFrameLoop({ shared, viewStore }: SurfaceHandle): FrameLoop {
     const next = advance(motion.get(), Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS));
     motion.set(next);
 
-    const { view, glide, anchor, moving } = next;
+    const { view, smoothedFix, anchor, moving } = next;
     drawIfChanged({
       ...view,
-      ownship: glide && glidePose(glide),
+      ownship: smoothedFix && smoothedPose(smoothedFix),
       wetStroke: scene.get().wetStroke,
     });
     const atRest = !touching.get() && !isTravelling(next);

@@ -10,7 +10,7 @@ import type { DistanceUnit } from '@/models/settings';
 import type { Target, Traffic, TrafficSource } from '@/models/traffic';
 import { whereToLook } from '@/services/traffic/trafficWords';
 import { formatAge } from '@/utils/age';
-import { DASH, formatBearing, formatWhole, nmToUnit } from '@/utils/format';
+import { DASH, dotted, formatBearing, formatWhole, nmToUnit } from '@/utils/format';
 import { toMagnetic } from '@/utils/magnetic';
 import { Badge } from '../common/Badge';
 import { Glass } from '../common/Glass';
@@ -115,7 +115,7 @@ function TargetDetails({ target }: { target: Target }): ReactNode {
 
 function describe({ emitter, source, address }: Traffic): string {
   const icaoAddress = (source === 'adsb' || source === 'tisb') && address;
-  return [EMITTER_NAMES[emitter], SOURCE_NAMES[source], icaoAddress].filter(Boolean).join(' · ');
+  return dotted(EMITTER_NAMES[emitter], SOURCE_NAMES[source], icaoAddress);
 }
 
 export function TrafficCard({ id }: { id: string }): ReactNode {

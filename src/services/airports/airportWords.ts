@@ -2,11 +2,8 @@ import { FACILITY_NAMES } from '@/constants/facilityTypes';
 import type { ActivePoint } from '@/models/activePoint';
 import type { Airport, AirportListing } from '@/models/airports';
 import type { SearchResult } from '@/models/search';
-import { formatFeet, formatMhz } from '@/utils/format';
+import { dotted, formatFeet, formatMhz } from '@/utils/format';
 import type { Call } from './calling';
-
-export const dotted = (...parts: (string | null | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** Ties each dot to the words on both sides, so that no line ends or starts with one. */
 export const withDotsTied = (text: string): string => text.replaceAll(' · ', '\u00A0·\u00A0');

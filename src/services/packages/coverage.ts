@@ -1,5 +1,5 @@
 import { AREA_RADIUS_NM } from '@/constants/downloads';
-import { RADIANS_PER_DEGREE } from '@/constants/units';
+import { NM_PER_DEGREE_OF_LATITUDE, RADIANS_PER_DEGREE } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
 import type { PackageKind } from '@/models/packages';
 import { PLATE_PACKAGE_KINDS } from '@/models/plates';
@@ -9,8 +9,6 @@ import { distanceNm } from '@/utils/geodesy';
 import { nearestOnOutline } from '@/utils/polygon';
 import { stateContains } from '@/utils/states';
 import type { PackageEntry } from './overview';
-
-const NM_PER_DEGREE = 60;
 
 /** The packages of a kind that are tied to a place, the one centred nearest first. */
 export function packagesByDistance(
@@ -58,10 +56,10 @@ function reachesNear({ edition }: PackageEntry, place: LatLon): boolean {
     [east, north],
     [west, north],
   ];
-  const nmPerLon = NM_PER_DEGREE * Math.cos(place.lat * RADIANS_PER_DEGREE);
+  const nmPerLon = NM_PER_DEGREE_OF_LATITUDE * Math.cos(place.lat * RADIANS_PER_DEGREE);
   const corners = ring.map(([lon, lat]) => ({
     x: wrap180(lon - place.lon) * nmPerLon,
-    y: (lat - place.lat) * NM_PER_DEGREE,
+    y: (lat - place.lat) * NM_PER_DEGREE_OF_LATITUDE,
   }));
   const { x, y } = nearestOnOutline(corners, { x: 0, y: 0 });
   return covers(edition, place) || Math.hypot(x, y) <= AREA_RADIUS_NM;

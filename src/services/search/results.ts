@@ -1,8 +1,8 @@
 import type { AirportListing, WaypointListing } from '@/models/airports';
 import type { LatLon } from '@/models/geo';
 import type { SearchResult } from '@/models/search';
-import { formatMhz } from '@/utils/format';
-import { describePlace, dotted, pointOfAirport, restrictionOf } from '../airports/airportWords';
+import { dotted, formatMhz } from '@/utils/format';
+import { describePlace, pointOfAirport, restrictionOf } from '../airports/airportWords';
 
 // No VOR is tuned this high in MHz, and no NDB this low in kHz.
 const LOWEST_NDB_KHZ = 150;

@@ -1,9 +1,8 @@
-import { RADIANS_PER_DEGREE as RAD, SECOND_MS } from '@/constants/units';
+import { NM_PER_DEGREE_OF_LATITUDE, RADIANS_PER_DEGREE as RAD, SECOND_MS } from '@/constants/units';
 import type { Position } from '@/models/position';
 import type { RelativeHeight, Threat, Traffic } from '@/models/traffic';
 import { wrap180 } from '@/utils/angles';
 
-const NM_PER_DEGREE = 60;
 const SECONDS_PER_HOUR = 3600;
 
 // Receivers say "airborne" while parked, so speed decides. A slow airplane in a headwind does 35.
@@ -70,8 +69,9 @@ export function assessThreat(report: Traffic, ageMs: number, own: OwnState): Thr
   const theirs = velocity(report.trackDeg, report.speedKt);
   const ours = velocity(fix.trackDeg, fix.groundSpeedKt);
   const gap = [
-    wrap180(report.lon - fix.lon) * NM_PER_DEGREE * Math.cos(fix.lat * RAD) + theirs[0] * ageS,
-    (report.lat - fix.lat) * NM_PER_DEGREE + theirs[1] * ageS,
+    wrap180(report.lon - fix.lon) * NM_PER_DEGREE_OF_LATITUDE * Math.cos(fix.lat * RAD) +
+      theirs[0] * ageS,
+    (report.lat - fix.lat) * NM_PER_DEGREE_OF_LATITUDE + theirs[1] * ageS,
   ];
   const drift = [theirs[0] - ours[0], theirs[1] - ours[1]];
   const height = relativeHeight(report, own);

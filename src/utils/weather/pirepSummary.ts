@@ -1,4 +1,4 @@
-import { formatFeet } from '../format';
+import { dotted, formatFeet } from '../format';
 import type { Pirep } from './pirep';
 
 /** What a PIREP's symbol shows. Severity runs from 0, for none found, to 3 for severe. */
@@ -42,7 +42,7 @@ export function pirepTitle(pirep: Pirep): string {
   const feet = pirepAltitudeFt(pirep);
   const where =
     feet === null ? (PHASES[pirep.fields.FL ?? ''] ?? 'Pilot report') : formatFeet(feet);
-  return [where, pirep.fields.TP].filter(Boolean).join(' · ');
+  return dotted(where, pirep.fields.TP);
 }
 
 /** A hazard in the remarks comes first. An urgent report's remarks are given whatever they say. */

@@ -8,7 +8,7 @@ import { useStationReport } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import { formatAway } from '@/utils/weather/wording';
 import { Card } from '../../common/Card';
-import { Icon } from '../../common/Icon';
+import { Chevron } from '../../common/Chevron';
 import { Hairline, SectionTitle } from '../../common/ListGroup';
 import { LoadingView, StateView } from '../../common/StateView';
 import { Text } from '../../common/Text';
@@ -57,7 +57,7 @@ function AirportCard({ airport, away }: { airport: Airport; away: string }): Rea
           </Text>
         </View>
         <StationCategory stationId={stationId} />
-        <Icon name="chevron-forward" size={17} color="secondary" />
+        <Chevron />
       </Touchable>
       {borrowedFrom && (
         <Text variant="detail" weight="medium" color="caution">{`From ${borrowedFrom}`}</Text>

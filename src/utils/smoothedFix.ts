@@ -25,7 +25,7 @@ export interface PlaneFix extends Omit<Pose, 'isOverdue'> {
 }
 
 /** The airplane carried on from its last fix, while the jump that the fix made fades out. */
-export interface Glide {
+export interface SmoothedFix {
   fix: PlaneFix;
   ageMs: number;
   jump: { x: number; y: number; angleDeg: number };
@@ -45,7 +45,7 @@ export function toPlaneFix(ground: GroundProjection, position: Position): PlaneF
   };
 }
 
-export function glidePose({ fix, ageMs, jump }: Glide): Pose {
+export function smoothedPose({ fix, ageMs, jump }: SmoothedFix): Pose {
   'worklet';
   const coastMs = Math.min(ageMs, MAX_COAST_MS);
   const share = Math.max(0, 1 - ageMs / BLEND_MS);
@@ -60,14 +60,14 @@ export function glidePose({ fix, ageMs, jump }: Glide): Pose {
 }
 
 /** False once the pose will change no more. */
-export function isGliding({ ageMs }: Glide): boolean {
+export function isSmoothing({ ageMs }: SmoothedFix): boolean {
   'worklet';
   return ageMs < FIX_LIFETIME_MS;
 }
 
-export function glideTo(previous: Glide | null, fix: PlaneFix): Glide {
+export function smoothTo(previous: SmoothedFix | null, fix: PlaneFix): SmoothedFix {
   'worklet';
-  const from = previous ? glidePose(previous) : fix;
+  const from = previous ? smoothedPose(previous) : fix;
   const x = from.x - fix.x;
   const y = from.y - fix.y;
   const angleDeg =

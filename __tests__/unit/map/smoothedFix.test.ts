@@ -1,7 +1,7 @@
 import { Geodesic } from 'geographiclib-geodesic';
 import { planeToScreen, pointGap, withCamera } from '@/utils/camera';
 import { advance } from '@/utils/cameraMotion';
-import { glidePose, glideTo, toPlaneFix } from '@/utils/glide';
+import { smoothedPose, smoothTo, toPlaneFix } from '@/utils/smoothedFix';
 import { mercator } from '@/utils/mercator';
 import { motionAt, PHONE } from './views';
 
@@ -31,14 +31,17 @@ test.each([
   };
   let worstPt = 0;
   for (let second = 0; second < 7200; second++) {
-    motion.glide = glideTo(motion.glide, toPlaneFix(mercator, flown(start, course, second)));
+    motion.smoothedFix = smoothTo(
+      motion.smoothedFix,
+      toPlaneFix(mercator, flown(start, course, second)),
+    );
     for (const since of [0.5, 1]) {
       motion = advance(motion, 500);
       const truly = planeToScreen(
         motion.view,
         mercator.toPlane(flown(start, course, second + since)),
       );
-      const drawn = planeToScreen(motion.view, glidePose(motion.glide));
+      const drawn = planeToScreen(motion.view, smoothedPose(motion.smoothedFix));
       worstPt = Math.max(worstPt, pointGap(drawn, truly), pointGap(drawn, spot));
     }
   }
@@ -51,30 +54,34 @@ describe('between fixes', () => {
   const gapPt = (a, b) => pointGap(a, b) * READING_SCALE;
 
   test('a late fix does not make the airplane jump', () => {
-    const before = { ...glideTo(null, fixAfter(0)), ageMs: 1400 };
-    expect(gapPt(glidePose(glideTo(before, fixAfter(1))), glidePose(before))).toBeLessThan(1e-6);
+    const before = { ...smoothTo(null, fixAfter(0)), ageMs: 1400 };
+    expect(gapPt(smoothedPose(smoothTo(before, fixAfter(1))), smoothedPose(before))).toBeLessThan(
+      1e-6,
+    );
   });
 
   test('the airplane does not fly on by itself when fixes stop', () => {
-    const silent = { ...glideTo(null, fixAfter(0)), ageMs: 60_000 };
-    expect(gapPt(glidePose(silent), fixAfter(1.5))).toBeLessThan(0.05);
+    const silent = { ...smoothTo(null, fixAfter(0)), ageMs: 60_000 };
+    expect(gapPt(smoothedPose(silent), fixAfter(1.5))).toBeLessThan(0.05);
   });
 
   test('a fix from somewhere else is shown at once, not slid to', () => {
     const elsewhere = fixAfter(600);
-    expect(gapPt(glidePose(glideTo(glideTo(null, fixAfter(0)), elsewhere)), elsewhere)).toBe(0);
+    expect(gapPt(smoothedPose(smoothTo(smoothTo(null, fixAfter(0)), elsewhere)), elsewhere)).toBe(
+      0,
+    );
   });
 });
 
 test('with no word from JavaScript, the frame loop runs on until the airplane is overdue at 5 s', () => {
   const fix = toPlaneFix(mercator, flown({ lat: 47.6, lon: -122.4 }, 90, 0));
   const view = withCamera(PHONE, { ...fix, scale: READING_SCALE, bearingDeg: 0 });
-  let motion = { ...motionAt(view), glide: glideTo(null, fix) };
+  let motion = { ...motionAt(view), smoothedFix: smoothTo(null, fix) };
   const overdue = [];
   while (motion.moving) {
     motion = advance(motion, 100);
-    overdue.push(glidePose(motion.glide).isOverdue);
+    overdue.push(smoothedPose(motion.smoothedFix).isOverdue);
   }
   expect(overdue).toEqual([...Array(49).fill(false), true]);
-  expect(glidePose(glideTo(motion.glide, fix)).isOverdue).toBe(false);
+  expect(smoothedPose(smoothTo(motion.smoothedFix, fix)).isOverdue).toBe(false);
 });

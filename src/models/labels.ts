@@ -14,6 +14,7 @@ export const LABEL_PRIORITIES = [
   'outline',
   'callsign',
   'place',
+  'distantObstacle',
 ] as const;
 
 /** Screen points from the label's own point, or from another point of the plane, as along a line. */
@@ -40,6 +41,8 @@ export interface LabelOf<Art> {
   /** What the symbol keeps clear, if not its own box. Without one, what its layer draws there. */
   room?: Box;
   text?: Art;
+  /** The identifier, if the text says little more. What the route has named is not named again. */
+  ident?: string;
   /** Where the text may go, the best first. Without any, it is on the point. */
   spots?: LabelSpot[];
   onTap?: () => void;

@@ -141,3 +141,11 @@ test('a last resort is taken only while the other spots are blocked', () => {
     SIDES[0],
   ]);
 });
+
+test('a place keeps its symbol but not its name where the route has named it', () => {
+  const field = label('field', 'place', 100, 100, { ident: 'TIW' });
+  const onRoute = label('route', 'route', 100, 100, { ident: 'TIW' });
+  const { symbols, texts } = place([field, onRoute]);
+  expect([ids(symbols), ids(texts)]).toEqual([['route', 'field'], ['route']]);
+  expect(ids(place([field, { ...onRoute, text: undefined }]).texts)).toEqual(['field']);
+});

@@ -120,12 +120,21 @@ describe('by place', () => {
 
 describe('Ready to fly?', () => {
   const local = { path: [SEA], regions: ['Washington'], layer: 'tac', now: NOW, daysAhead: 0 };
-  const check = (entries, { regions, ...trip }) =>
+  const check = (entries, { regions, lacksAirspace = null, ...trip }) =>
     checkReadiness(entries, trip, {
       ends: regions?.map((region) => ({ ident: 'CYVR', region, leftOut: [] })),
       hasAllHeights: true,
+      lacksAirspace,
     });
   const states = (readiness: object) => Object.values(readiness).map(({ state }) => state);
+
+  test.each([
+    ['all', 'This edition holds no airspace'],
+    ['some', 'This edition holds only part of the airspace'],
+  ])('gives no tick to a database that lacks %s of the airspace', (lacksAirspace, detail) => {
+    const { database } = check(entriesOf(OFFERED, HOME), { ...local, lacksAirspace });
+    expect(database).toEqual({ state: 'warning', detail, fix: [] });
+  });
 
   test('says yes for a local flight with everything for the area', () => {
     const readiness = check(entriesOf(OFFERED, HOME), local);

@@ -90,7 +90,8 @@ export function fieldLabel(
   }
   const symbol = symbolOf(print, field);
   const spots = spotsBeside(symbol.box, text, ['below', 'above', 'right', 'left']);
-  return { id, priority: 'place', at, symbol, text, spots };
+  const ident = zoom < FROM_ZOOM.figures ? field.ident : undefined;
+  return { id, priority: 'place', at, symbol, text, ident, spots };
 }
 
 export function runwayLabels(print: Print, runway: ChartedRunway): Label[] {

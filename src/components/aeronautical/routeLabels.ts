@@ -25,6 +25,7 @@ function pointLabel(print: Print, place: LatLon, symbol: Art, line: Line): Label
     at: mercator.toPlane(place),
     symbol,
     text,
+    ident: line[0],
     spots: spotsBeside(symbol.box, text),
   };
 }

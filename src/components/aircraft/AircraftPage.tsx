@@ -40,7 +40,7 @@ export function AircraftPage(): ReactNode {
           <FigureField name="glideRatio" />
           <FigureField name="glideKt" />
         </View>
-        <SettingSwitch name="showGlideRing" explained />
+        <SettingSwitch name="showGlideRing" />
       </ListGroup>
       <ListGroup title="Own ADS-B" footer={identityNote}>
         <View style={styles.whole}>

@@ -20,7 +20,10 @@ interface ActionTilesProps {
   slim?: boolean;
 }
 
-/** A place's actions in a row of equal tiles. The first is the main one. */
+// With more tiles than this, each is as wide as its label needs, so that none wraps.
+const MOST_EQUAL = 3;
+
+/** A place's actions in a row of tiles. The first is the main one. */
 export function ActionTiles({ actions, slim }: ActionTilesProps): ReactNode {
   const styles = useStyles();
   return (
@@ -32,7 +35,12 @@ export function ActionTiles({ actions, slim }: ActionTilesProps): ReactNode {
             key={label}
             aria-label={label}
             hitSlop={4}
-            style={[styles.tile, slim && styles.slim, index === 0 && styles.main]}
+            style={[
+              styles.tile,
+              actions.length > MOST_EQUAL ? styles.fitted : styles.equal,
+              slim && styles.slim,
+              index === 0 && styles.main,
+            ]}
             {...press}
           >
             {!slim && <Icon name={icon} color={color} />}
@@ -49,7 +57,6 @@ export function ActionTiles({ actions, slim }: ActionTilesProps): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: space.sm },
   tile: {
-    flex: 1,
     minHeight: CHART_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
@@ -61,6 +68,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.accentWash,
     backgroundColor: colors.accentWash,
   },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   slim: { minHeight: TARGET, paddingHorizontal: space.xs },
   main: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

@@ -24,7 +24,7 @@ interface PageProps {
   scrolls?: boolean;
   /** For a page that is not a screen of its own. */
   onClose?: () => void;
-  /** False on Nearest itself. */
+  /** False on Nearest itself. A large display never needs it, as its dock stays in sight. */
   offersNearest?: boolean;
   children: ReactNode;
 }
@@ -42,9 +42,10 @@ export function Page({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { back } = useNavigator();
+  const { form } = usePanelLayout();
   // In flight a large title would not fit beside Nearest.
   const isAirborne = useIsAirborne();
-  const isCompact = usePanelLayout().form === 'sideways' || subtitle !== undefined || isAirborne;
+  const isCompact = form === 'sideways' || subtitle !== undefined || isAirborne;
   // The keyboard's place is given in the window, and a tablet's panel starts below the top of it.
   const [top, measured] = useWindowTop();
   const safeArea = {
@@ -73,7 +74,7 @@ export function Page({
             )}
           </View>
           <SimulatedChip />
-          {offersNearest && <NearestButton />}
+          {offersNearest && form !== 'large' && <NearestButton />}
           <RoundButton label="Close" onPress={onClose ?? back} />
         </View>
         <AlertSlot style={styles.alerts} />

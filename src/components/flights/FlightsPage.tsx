@@ -54,8 +54,8 @@ export function FlightsPage(): ReactNode {
         </ListGroup>
       )}
       <ListGroup footer="A track leaves this phone only when you share it.">
-        <SettingSwitch name="recordsFlights" explained />
-        <SettingSwitch name="showBreadcrumb" explained />
+        <SettingSwitch name="recordsFlights" />
+        <SettingSwitch name="showBreadcrumb" />
       </ListGroup>
     </Page>
   );

@@ -11,37 +11,56 @@ import { Overlay } from '../common/Overlay';
 import { Text, TextScaleLimit } from '../common/Text';
 import { AppearanceChoice, DimmerChoice } from '../settings/NightChoices';
 import { ChartChoices, OverlaySwitches } from './LayerTiles';
+import { OVERLAYS } from './overlays';
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={useStyles().section}>
+      <Text variant="caption" weight="semibold" color="secondary" role="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 /** Night comes first, so that it never needs a scroll. */
 export function LayerPicker({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const { form, margin } = usePanelLayout();
   const sideways = form === 'sideways';
-  const sections = {
-    Appearance: (
-      <View style={styles.firstRow}>
-        <AppearanceChoice style={[styles.choice, styles.fill]} />
-        <NearestButton onLeave={onClose} />
-      </View>
-    ),
-    'Night dimmer': <DimmerChoice style={styles.choice} />,
-    Chart: <ChartChoices onChosen={onClose} />,
-    'Show on the chart': <OverlaySwitches />,
-  };
+  const half = sideways && styles.half;
   return (
     <Overlay label="Layers" clear onClose={onClose}>
       <SafeAreaView style={[styles.anchor, { padding: margin }]}>
         <Glass fill="card" style={[styles.card, sideways && styles.wideCard]}>
           <TextScaleLimit value={1.2}>
             <ScrollView contentContainerStyle={[styles.sections, sideways && styles.columns]}>
-              {Object.entries(sections).map(([title, controls]) => (
-                <View key={title} style={[styles.section, sideways && styles.half]}>
-                  <Text variant="caption" weight="semibold" color="secondary" role="heading">
-                    {title}
-                  </Text>
-                  {controls}
-                </View>
-              ))}
+              <View style={half}>
+                <Section title="Appearance">
+                  <View style={styles.firstRow}>
+                    <AppearanceChoice style={[styles.choice, styles.fill]} />
+                    <NearestButton onLeave={onClose} />
+                  </View>
+                </Section>
+              </View>
+              <View style={half}>
+                <Section title="Night dimmer">
+                  <DimmerChoice style={styles.choice} />
+                </Section>
+              </View>
+              <View style={half}>
+                <Section title="Chart">
+                  <ChartChoices onChosen={onClose} />
+                </Section>
+              </View>
+              <View style={half}>
+                {Object.entries(OVERLAYS).map(([title, group]) => (
+                  <Section key={title} title={title}>
+                    <OverlaySwitches group={group} />
+                  </Section>
+                ))}
+              </View>
             </ScrollView>
           </TextScaleLimit>
           <Dimmer corner="panel" />
@@ -62,7 +81,7 @@ const useStyles = makeStyles(({ colors }) => ({
   wideCard: { width: 720 },
   sections: { padding: space.sm },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  section: { gap: space.xs, padding: 6 },
+  section: { gap: space.xs, paddingHorizontal: 6, paddingVertical: space.xs },
   firstRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   half: { width: '50%' },

@@ -7,10 +7,11 @@ import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { MAP_LAYERS, type MapLayer } from '@/models/packages';
+import type { SwitchSetting } from '@/models/settings';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { MAP_OVERLAYS, SWITCHES } from '../settings/SettingSwitch';
+import type { OverlayGroup, OverlayLabel } from './overlays';
 
 const HALF_GAP = 3;
 
@@ -52,14 +53,13 @@ function ChartTile({ layer, onChosen }: { layer: MapLayer; onChosen: () => void 
   );
 }
 
-function OverlayTile({ name }: { name: keyof typeof SWITCHES }): ReactNode {
+function OverlayTile({ name, title, icon }: OverlayLabel & { name: SwitchSetting }): ReactNode {
   const styles = useStyles();
   const { settings } = useServices();
-  const { title, icon } = SWITCHES[name];
   const on = useSetting(name);
   const color = on ? 'accent' : 'secondary';
   return (
-    <View style={styles.third}>
+    <View style={styles.cell}>
       <Touchable
         role="switch"
         aria-label={title}
@@ -68,7 +68,7 @@ function OverlayTile({ name }: { name: keyof typeof SWITCHES }): ReactNode {
         onPress={() => settings.change({ [name]: !on })}
       >
         <Icon name={icon} size={18} color={color} />
-        <Text variant="caption" weight="semibold" color={color} centered>
+        <Text variant="label" color={color} centered>
           {title}
         </Text>
       </Touchable>
@@ -92,11 +92,11 @@ export function ChartChoices({ onChosen }: { onChosen: () => void }): ReactNode 
   );
 }
 
-export function OverlaySwitches(): ReactNode {
+export function OverlaySwitches({ group }: { group: OverlayGroup }): ReactNode {
   return (
     <View style={useStyles().grid}>
-      {MAP_OVERLAYS.map((name) => (
-        <OverlayTile key={name} name={name} />
+      {Object.entries(group).map(([name, label]) => (
+        <OverlayTile key={name} name={name as SwitchSetting} {...label} />
       ))}
     </View>
   );
@@ -105,6 +105,7 @@ export function OverlaySwitches(): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   third: { width: '33.33%', padding: HALF_GAP },
+  cell: { flexGrow: 1, padding: HALF_GAP },
   credit: { justifyContent: 'center' },
   tile: {
     flexGrow: 1,

@@ -9,6 +9,7 @@ import { toSheets } from '@/services/charts/sheets';
 import { sourcesInView } from '@/services/charts/wantedTiles';
 import { isMagneticModelOld } from '@/utils/magnetic';
 import { AirspaceChip } from '../airspace/AirspaceChip';
+import { AlertsOffChip } from '../alerts/AlertsOffChip';
 import { Chip } from '../common/Chip';
 import { ExpiredChip } from '../common/ExpiredChip';
 import { SimulatedChip } from '../common/SimulatedChip';
@@ -96,6 +97,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <MapPart name="Plate shortcuts">
         <PlateChips />
       </MapPart>
+      <AlertsOffChip />
       <GlideChip />
       <DownloadsChip />
       <TerrainChip />

@@ -8,9 +8,10 @@ import { letteringArt, plainInks, spotsBeside, type Art, type Label } from '../s
 import { fillPaint, strokePaint } from '../surface/paints';
 
 // Zooming out, towers shrink, stand further apart, and at last go without their heights.
+// From there on they give way to the names of airports.
 const ZOOM_STEPS = [
   { fromPtPerNm: 12, size: 1, gapPt: -2, hasHeights: true },
-  { fromPtPerNm: 3, size: 0.8, gapPt: 3, hasHeights: true },
+  { fromPtPerNm: 7, size: 0.8, gapPt: 3, hasHeights: true },
   { fromPtPerNm: 0, size: 0.6, gapPt: 9, hasHeights: false },
 ];
 
@@ -73,6 +74,7 @@ export function obstacleLabels(
   const symbol = towerArt(ALONE, size, isNight);
   const groupSymbol = towerArt(IN_A_GROUP, size, isNight);
   const room = growBox(symbol.box, gapPt);
+  const priority = hasHeights ? 'obstacle' : 'distantObstacle';
 
   const drawn = ahead ? [ahead, ...obstacles.filter((other) => other !== ahead)] : obstacles;
 
@@ -86,7 +88,7 @@ export function obstacleLabels(
         : undefined;
     return {
       id: `obstacle ${lat} ${lon}`,
-      priority: named ? 'threat' : 'obstacle',
+      priority: named ? 'threat' : priority,
       at: mercator.toPlane(obstacle),
       isVital,
       ...(named ? { symbol: named } : { symbol, groupSymbol, room }),

@@ -71,11 +71,19 @@ export function RouteLayer(): null {
     useMemo(() => {
       if (!font) return [];
       return marks.dotted.map((index): Label => {
-        const name = marks.named.has(index) && points[index].label;
-        const text = name ? pillArt(font, [name.slice(0, LONGEST_NAME)], BOLD_INKS) : undefined;
+        const ident = (marks.named.has(index) && points[index].label) || undefined;
+        const text = ident ? pillArt(font, [ident.slice(0, LONGEST_NAME)], BOLD_INKS) : undefined;
         const room = index === ringed ? RING_ROOM : DOT_ROOM;
         const spots = text && spotsBeside(room, text);
-        return { id: `route ${index}`, priority: 'route', at: legs[index].end, room, text, spots };
+        return {
+          id: `route ${index}`,
+          priority: 'route',
+          at: legs[index].end,
+          room,
+          text,
+          ident,
+          spots,
+        };
       });
     }, [font, legs, points, ringed, marks]),
   );

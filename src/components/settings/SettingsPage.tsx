@@ -12,7 +12,7 @@ import { Page } from '../common/Page';
 import { Drawer } from '../common/Drawer';
 import { AlertsRow } from './AlertsRow';
 import { AppearanceChoice, DimmerChoice } from './NightChoices';
-import { MAP_OVERLAYS, SettingSwitch } from './SettingSwitch';
+import { SettingSwitch } from './SettingSwitch';
 
 type ChoiceSetting = 'distanceUnit' | 'orientation' | 'orientationLock';
 
@@ -117,18 +117,19 @@ export function SettingsPage(): ReactNode {
         footer={isTablet ? TABLET_ROTATION_NOTE : undefined}
         options={{ free: 'Automatic', portrait: 'Portrait', landscape: 'Landscape' }}
       />
-      <ListGroup title="Map">
+      <ListGroup
+        title="Map"
+        footer="The map’s layers button switches all else that is drawn on it."
+      >
         <DefaultLayerRow />
-        {MAP_OVERLAYS.map((name) => (
-          <SettingSwitch key={name} name={name} explained />
-        ))}
+        <SettingSwitch name="showObstacles" />
       </ListGroup>
       <ListGroup
         title="In flight"
         footer="It starts once you taxi with Isogon on the screen, and stops by itself after you park."
       >
-        <SettingSwitch name="fliesWithScreenOff" explained />
-        <SettingSwitch name="recordsFlights" explained />
+        <SettingSwitch name="fliesWithScreenOff" />
+        <SettingSwitch name="recordsFlights" />
       </ListGroup>
     </Page>
   );

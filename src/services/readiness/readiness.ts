@@ -5,7 +5,7 @@ import { formatCount } from '@/utils/format';
 import { covers } from '@/utils/bounds';
 import { distanceNm } from '@/utils/geodesy';
 import { pointsAlong } from '@/utils/pointsAlong';
-import { seriesOf } from '../packages/editions';
+import { isValidAt, seriesOf } from '../packages/editions';
 import type { PackageEntry } from '../packages/overview';
 import { judgePackages } from './judgePackages';
 import type { EndAirport, Survey } from './surveyPath';
@@ -50,6 +50,24 @@ function judgePlates(entries: PackageEntry[], trip: Trip, survey: Survey | null)
   return abroad ? verdict('unknown', `The FAA publishes none for ${abroad.ident}`) : packages;
 }
 
+function judgeAirspace(
+  database: Verdict,
+  entries: PackageEntry[],
+  { now }: Trip,
+  survey: Survey | null,
+): Verdict {
+  if (database.state !== 'ready') return database;
+  if (!survey) return CHECKING;
+  if (!survey.lacksAirspace) return database;
+  const fix = entries.flatMap(({ wanted }) => wanted).filter((listing) => isValidAt(listing, now));
+  const lack = survey.lacksAirspace === 'all' ? 'no airspace' : 'only part of the airspace';
+  return {
+    state: fix.length > 0 ? 'lacking' : 'warning',
+    detail: `This edition holds ${lack}`,
+    fix,
+  };
+}
+
 function judgeTerrain(packages: Verdict, survey: Survey | null): Verdict {
   if (packages.state !== 'ready' || survey?.hasAllHeights) return packages;
   return survey ? verdict('warning', 'No heights for part of the way') : CHECKING;
@@ -74,7 +92,7 @@ export function checkReadiness(
       trip,
     );
   return {
-    database,
+    database: judgeAirspace(database, ofKind('database'), trip, survey),
     charts: alongTheWay(ofKind(enRouteLayer(trip.layer))),
     plates: judgePlates(entries, trip, survey),
     terrain: judgeTerrain(alongTheWay(ofKind('terrain')), survey),

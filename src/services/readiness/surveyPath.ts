@@ -2,6 +2,7 @@ import type { LatLon } from '@/models/geo';
 import type { InstalledPackage } from '@/models/packages';
 import { plateRegion } from '@/utils/plateRegion';
 import type { AirportService } from '../airports/airportService';
+import type { AirspaceService } from '../airspace/airspaceService';
 import type { PlateLibrary } from '../plateLibrary/plateLibrary';
 import type { TerrainService } from '../terrain/terrainService';
 
@@ -18,10 +19,13 @@ export interface Survey {
   /** Those nearest the two ends of the path, and its stops. Null when no database can say. */
   ends: EndAirport[] | null;
   hasAllHeights: boolean;
+  /** How much airspace the database in use was built without. Those of release 1.0 have none. */
+  lacksAirspace: 'all' | 'some' | null;
 }
 
 interface Needs {
   airports: Pick<AirportService, 'nearest'>;
+  airspace: Pick<AirspaceService, 'at' | 'store'>;
   plateLibrary: Pick<PlateLibrary, 'platesOf'>;
   terrain: Pick<TerrainService, 'profile'>;
 }
@@ -42,8 +46,16 @@ async function findEnds(
   );
 }
 
+async function findAirspaceLack(
+  { airspace }: Needs,
+  place: LatLon,
+): Promise<Survey['lacksAirspace']> {
+  if ((await airspace.at(place)) === null) return 'all';
+  return airspace.store.getState().missing.length > 0 ? 'some' : null;
+}
+
 /**
- * Reads the ground, and the plates of the day's editions, for a path of one point or more.
+ * Reads the ground, the airspace and the plates of the day's editions, for a path of one point or more.
  * It never rejects: a package that fails is marked as damaged by its reader.
  */
 export async function surveyPath(
@@ -59,5 +71,6 @@ export async function surveyPath(
   return {
     ends: ends.status === 'fulfilled' ? ends.value : null,
     hasAllHeights: ground.status === 'fulfilled' && !ground.value.columnsFt.includes(null),
+    lacksAirspace: await findAirspaceLack(needs, path[0]),
   };
 }

@@ -7,7 +7,17 @@ import { radius } from '@/constants/theme';
 import { trafficInk } from '@/constants/traffic';
 import { useTheme } from '@/hooks/useTheme';
 import { FieldMarks, HeightMarks, NavaidMarks } from './aeronauticalMarks';
-import { Airplane, CasedLine, Course, ring, Target, Tfr, ThinLine, Tower } from './marks';
+import {
+  Airplane,
+  CasedLine,
+  Course,
+  LastKnownAirplane,
+  ring,
+  Target,
+  Tfr,
+  ThinLine,
+  Tower,
+} from './marks';
 
 const SIDE = 56;
 
@@ -20,8 +30,8 @@ const ECHO_OUTLINES = [
 ];
 
 const SYMBOLS = {
-  ownship: <Airplane y={-2} />,
-  lastKnown: <Airplane y={-2} color={ink.ownshipStale} />,
+  ownship: <Airplane />,
+  lastKnown: <LastKnownAirplane y={-2} />,
   placed: (
     <CasedLine
       d={`${ring(0, 0, 13)}M6 0H20M-6 0H-20M0 6V20M0-6V-20`}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { AIRSPACE_INKS } from '@/constants/airspace';
-import { ink } from '@/constants/chartInks';
+import { ink, ownshipDiscInk } from '@/constants/chartInks';
 import {
   AIRFIELD_OUTLINE,
   AIRPLANE_OUTLINE,
@@ -11,6 +11,7 @@ import {
   TOWER_OUTLINE,
 } from '@/constants/symbols';
 import { fontFamily } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
 
 // The map's own symbols, as SVG.
 
@@ -21,6 +22,8 @@ interface Spot {
 }
 
 const LETTER_WIDTH = 7;
+// A little tighter than on the map, to fit a legend's square.
+const DISC_RADIUS = 24;
 
 function At({ x = 0, y = 0, turnDeg = 0, children }: Spot & { children: ReactNode }): ReactNode {
   return <G transform={`translate(${x} ${y}) rotate(${turnDeg})`}>{children}</G>;
@@ -69,9 +72,22 @@ export const Course = ({ d }: { d: string }): ReactNode => (
   <CasedLine d={d} color={ink.course} width={4.5} />
 );
 
-export function Airplane({ color = ink.ownship, ...spot }: Spot & { color?: string }): ReactNode {
-  return <Glyph d={AIRPLANE_OUTLINE} color={color} {...spot} />;
+export function Airplane(spot: Spot): ReactNode {
+  const { clearing, rim, edge } = ownshipDiscInk[useTheme().isNight ? 'night' : 'day'];
+  return (
+    <At {...spot}>
+      <Circle r={DISC_RADIUS} fill={clearing} />
+      <CasedLine d={ring(0, 0, DISC_RADIUS)} color={rim} casing={edge} width={3.5} />
+      <G transform="scale(0.85)">
+        <Glyph d={AIRPLANE_OUTLINE} color={ink.ownship} />
+      </G>
+    </At>
+  );
 }
+
+export const LastKnownAirplane = (spot: Spot): ReactNode => (
+  <Glyph d={AIRPLANE_OUTLINE} color={ink.ownshipStale} {...spot} />
+);
 
 export const Target = (props: Spot & { color: string }): ReactNode => (
   <Glyph d={ARROWHEAD_OUTLINE} edge={ink.dark} {...props} />

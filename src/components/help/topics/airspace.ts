@@ -19,7 +19,7 @@ export const AIRSPACE: HelpTopic = {
     },
     {
       title: 'Once you are cleared',
-      text: 'Tap × on the alert. That covers every shelf of that airspace until you have left it. For an IFR flight, switch off “Class B, C and D” in Settings, Alerts, and switch it on again afterwards.',
+      text: 'Tap × on the alert. That covers every shelf of that airspace until you have left it. For an IFR flight, switch off “Class B, C and D” in Settings, Alerts. A chip on the map reminds you until it is on again.',
       keywords: 'acknowledge silence clearance',
     },
     {

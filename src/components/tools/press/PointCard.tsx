@@ -39,7 +39,6 @@ import { FigureLine } from './FigureLine';
 import { RadioCall } from './RadioCall';
 import { usePointActions } from './usePointActions';
 
-const TILES_AT_REST = 3;
 // Below this the time en route would take a line of its own, so only the pin carries it.
 const NARROW_PT = 360;
 
@@ -168,7 +167,7 @@ export function PointCard({
         {!airport && <GroundElevation place={place} />}
         {route && <TerrainProfile route={route} />}
       </MapPart>
-      {actions.slice(TILES_AT_REST).map((action) => (
+      {actions.more.map((action) => (
         <Button key={action.label} large look="tinted" {...action} />
       ))}
     </>
@@ -180,7 +179,7 @@ export function PointCard({
       title={waypoint?.ident ?? point.label ?? 'Point'}
       subtitle={waypoint?.name ?? formatLatLon(place)}
       badge={badge()}
-      actions={actions.slice(0, TILES_AT_REST)}
+      actions={actions.atRest}
       more={more}
       onClose={session.clear}
     >

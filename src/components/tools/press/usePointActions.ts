@@ -5,12 +5,18 @@ import { namedPlaceOf, placeOf, type PressedPoint } from '@/services/press/press
 import type { TileAction } from '../../common/ActionTiles';
 import { useRouteActions } from '../../route/useRouteActions';
 
-/** What can be done with a pressed point, the most useful first. */
-export function usePointActions(point: PressedPoint, onDone: () => void): TileAction[] {
-  const { activePoint, ownship, route } = useServices();
+interface PointActions {
+  /** The main one first. */
+  atRest: TileAction[];
+  /** Behind a drag up. */
+  more: TileAction[];
+}
+
+/** What can be done with a pressed point. */
+export function usePointActions(point: PressedPoint, onDone: () => void): PointActions {
+  const { activePoint, ownship } = useServices();
   const { openPage, showPlates } = useNavigator();
   const { add } = useRouteActions();
-  const hasRoute = useStore(route.store, (state) => state.route !== null);
   const { waypoint } = point;
   const { lat, lon } = placeOf(point);
   const hasPosition = useStore(ownship.store, ({ position }) => position !== null);
@@ -61,9 +67,12 @@ export function usePointActions(point: PressedPoint, onDone: () => void): TileAc
     },
   ];
   const pages = waypoint?.kind === 'airport' ? pagesOf(waypoint.ident) : [];
-  const others = isActive ? pages : hasRoute ? [addToRoute, ...pages] : [...pages, addToRoute];
+  const others = isActive ? pages : [addToRoute, ...pages];
 
-  return hasPosition
-    ? [setActive, ...others, trackFromHere]
-    : [trackFromHere, setActive, ...others];
+  if (!hasPosition) {
+    return { atRest: [trackFromHere, setActive, ...pages], more: isActive ? [] : [addToRoute] };
+  }
+  return pages.length > 0
+    ? { atRest: [setActive, ...others], more: [trackFromHere] }
+    : { atRest: [setActive, ...others, trackFromHere], more: [] };
 }

@@ -41,7 +41,7 @@ export interface LabelOf<Art> {
   /** What the symbol keeps clear, if not its own box. Without one, what its layer draws there. */
   room?: Box;
   text?: Art;
-  /** The identifier, if the text says little more. What the route has named is not named again. */
+  /** The identifier, if the text says little more. A lower priority does not write it again. */
   ident?: string;
   /** Where the text may go, the best first. Without any, it is on the point. */
   spots?: LabelSpot[];

@@ -68,7 +68,7 @@ export function placeLabels<Art extends { box: Box }>(
   type Label = LabelOf<Art>;
   const taken = createBoxIndex<{ box: Box; rank: number; label: Label; symbol?: PlacedArt<Art> }>();
   const placement: Placement<Art> = { symbols: [], texts: [], spots: new Map() };
-  const routeIdents = new Set<string>();
+  const rankThatNamed = new Map<string, number>();
 
   const isHidden = (box: Box): boolean =>
     !holds(sight, box) || controls.some((control) => boxesOverlap(control, box));
@@ -104,7 +104,7 @@ export function placeLabels<Art extends { box: Box }>(
 
   function placeText(label: Label, rank: number): void {
     const { text: art, spots = ON_THE_POINT, ident } = label;
-    if (!art || (ident && label.priority !== 'route' && routeIdents.has(ident))) return;
+    if (!art || (ident && (rankThatNamed.get(ident) ?? rank) < rank)) return;
     const last = Math.min(lastSpots.get(label.id) ?? 0, spots.length - 1);
     let best: { index: number; box: Box } | null = null;
     let lowest = label.isVital ? Infinity : OVER_ANOTHER;
@@ -124,7 +124,7 @@ export function placeLabels<Art extends { box: Box }>(
     const { x, y, at = label.at } = spots[best.index];
     placement.texts.push({ label, art, at, x, y });
     placement.spots.set(label.id, best.index);
-    if (ident && label.priority === 'route') routeIdents.add(ident);
+    if (ident) rankThatNamed.set(ident, rank);
     taken.add({ box: best.box, rank, label });
   }
 

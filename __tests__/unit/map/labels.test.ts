@@ -146,6 +146,6 @@ test('a place keeps its symbol but not its name where the route has named it', (
   const field = label('field', 'place', 100, 100, { ident: 'TIW' });
   const onRoute = label('route', 'route', 100, 100, { ident: 'TIW' });
   const { symbols, texts } = place([field, onRoute]);
-  expect([ids(symbols), ids(texts)]).toEqual([['route', 'field'], ['route']]);
+  expect([ids(symbols), ids(texts)]).toEqual([['field', 'route'], ['route']]);
   expect(ids(place([field, { ...onRoute, text: undefined }]).texts)).toEqual(['field']);
 });

@@ -20,6 +20,7 @@ import { PlacedChip } from '../tools/PlacedChip';
 import { DatabaseFailure, ExpiredDatabase } from '../downloads/DatabaseLapse';
 import { BestFieldCard } from './BestFieldCard';
 import { NearestRow } from './NearestRow';
+import { NearLastPosition } from './NearLastPosition';
 
 const FIRST_SCREENFUL = 9;
 const RUNWAY_LENGTHS_FT = [2000, 3000, 5000];
@@ -81,7 +82,13 @@ function NearestList({ filter }: { filter: AirportFilter }): ReactNode {
   useEffect(() => watch.start(), [watch]);
   useEffect(() => landing.start(), [landing]);
 
-  if (!hasPosition) return <NoPosition />;
+  if (!hasPosition)
+    return (
+      <>
+        <NearLastPosition />
+        <NoPosition />
+      </>
+    );
   if (failure) return <DatabaseFailure message={failure} />;
   if (status === 'loading') return <LoadingView label="Finding the nearest airports" />;
   if (options.size === 0)

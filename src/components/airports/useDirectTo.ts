@@ -11,7 +11,7 @@ export function useDirectTo(): (airport: Airport) => void {
     activePoint.set(pointOfAirport(airport));
     map.closeCard();
     map.setDrawing(false);
-    map.focusOn({ place: airport, withAirplane: true });
+    map.focusOn({ place: airport, withAirplane: true, closeUp: true });
     showMap();
   };
 }

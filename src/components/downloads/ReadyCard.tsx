@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { TARGET } from '@/constants/layout';
 import { space, type ColorName } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/units';
@@ -13,7 +15,9 @@ import type { LatLon } from '@/models/geo';
 import type { PackageEntry } from '@/services/packages/overview';
 import type { Verdict } from '@/services/readiness/trip';
 import { isCurrent } from '@/services/weather/coverage';
+import { clamp } from '@/utils/clamp';
 import { formatBytes } from '@/utils/format';
+import { joinKnown } from '@/utils/legs';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -67,6 +71,20 @@ function VerdictRow({
   );
 }
 
+/** The departure chosen in the nav log or the briefing, in days from today. */
+function useDepartureDay(): number {
+  const now = useNow(MINUTE_MS);
+  return useStore(useServices().navLog.store, (log) =>
+    clamp(differenceInCalendarDays(log?.departAt ?? now, now), 0, MOST_DAYS_AHEAD),
+  );
+}
+
+function useDayName(days: number): string {
+  const date = format(addDays(useNow(MINUTE_MS), days), 'EEE d MMM');
+  const name = ['Today', 'Tomorrow'][days];
+  return name ? `${name}, ${date}` : date;
+}
+
 function DayStepper({
   days,
   onChange,
@@ -74,8 +92,7 @@ function DayStepper({
   days: number;
   onChange: (days: number) => void;
 }): ReactNode {
-  const date = format(addDays(useNow(MINUTE_MS), days), 'EEE d MMM');
-  const name = ['Today', 'Tomorrow'][days];
+  const name = useDayName(days);
   return (
     <View style={styles.row}>
       <RoundButton
@@ -85,7 +102,7 @@ function DayStepper({
         onPress={() => onChange(days - 1)}
       />
       <Text variant="detail" weight="semibold" centered aria-live="polite" style={styles.fill}>
-        {name ? `${name}, ${date}` : date}
+        {name}
       </Text>
       <RoundButton
         icon="chevron-forward"
@@ -129,8 +146,11 @@ interface ReadyCardProps {
 
 export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): ReactNode {
   const [isOpen, setIsOpen] = useState(startsOpen);
-  const [daysAhead, setDaysAhead] = useState(0);
-  const { subject, path, packages, tfrs, tfrCount } = useReadiness(entries, isOpen ? daysAhead : 0);
+  const departureDay = useDepartureDay();
+  const [steppedTo, setSteppedTo] = useState<number | null>(null);
+  const daysAhead = isOpen ? (steppedTo ?? departureDay) : departureDay;
+  const dayName = useDayName(daysAhead);
+  const { subject, path, packages, tfrs, tfrCount } = useReadiness(entries, daysAhead);
   const { openPage } = useNavigator();
   const { bytesToFetch } = useServices().packages;
   const { request, prompt } = useDownloadRequest();
@@ -164,7 +184,7 @@ export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): R
         <View style={styles.fill}>
           <Text variant="subheading">Ready to fly?</Text>
           <Text variant="caption" color="secondary">
-            {subject}
+            {!isOpen && daysAhead > 0 ? joinKnown(subject, dayName) : subject}
           </Text>
         </View>
         <Answer verdicts={[...packages, tfrs]} />
@@ -198,7 +218,7 @@ export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): R
             )}
           </VerdictRow>
           <Hairline inset={0} />
-          <DayStepper days={daysAhead} onChange={setDaysAhead} />
+          <DayStepper days={daysAhead} onChange={setSteppedTo} />
         </>
       )}
       <BriefingLink />

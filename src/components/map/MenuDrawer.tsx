@@ -13,26 +13,27 @@ import { Touchable } from '../common/Touchable';
 
 type Destination = keyof Pages | 'Plates';
 
+/** Upright, each colour is a row: in flight, before it, the airplane, and the app. */
 const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[] = [
   { to: 'Search', label: 'Search', icon: 'search', tone: 'accent' },
-  { to: 'Route', label: 'Route', icon: 'git-commit', tone: 'accent' },
   { to: 'Nearest', label: 'Nearest', icon: 'navigate', tone: 'accent' },
   { to: 'Plates', label: 'Plates', icon: 'document-text', tone: 'accent' },
   { to: 'AirportInfo', label: 'Airport Info', icon: 'information-circle', tone: 'accent' },
+  { to: 'Route', label: 'Route', icon: 'git-commit', tone: 'caution' },
   { to: 'Briefing', label: 'Briefing', icon: 'reader', tone: 'caution' },
   { to: 'Weather', label: 'Weather', icon: 'partly-sunny', tone: 'caution' },
-  { to: 'Downloads', label: 'Downloads', icon: 'cloud-download', tone: 'good' },
+  { to: 'Downloads', label: 'Downloads', icon: 'cloud-download', tone: 'caution' },
+  { to: 'Aircraft', label: 'Aircraft', icon: 'airplane', tone: 'good' },
+  { to: 'Flights', label: 'Flights', icon: 'footsteps', tone: 'good' },
   { to: 'Devices', label: 'Devices', icon: 'radio', tone: 'good' },
   { to: 'GpsStatus', label: 'GPS Status', icon: 'cellular', tone: 'good' },
-  { to: 'Flights', label: 'Flights', icon: 'footsteps', tone: 'neutral' },
-  { to: 'Aircraft', label: 'Aircraft', icon: 'airplane', tone: 'neutral' },
   { to: 'Settings', label: 'Settings', icon: 'settings-sharp', tone: 'neutral' },
   { to: 'Help', label: 'Help', icon: 'help-buoy', tone: 'neutral' },
 ];
 
 export function MenuDrawer({ onClose }: { onClose: () => void }): ReactNode {
   const { openPage, showPlates } = useNavigator();
-  const width = usePanelLayout().form === 'upright' ? '25%' : '20%';
+  const width = usePanelLayout().form === 'sideways' ? '14.28%' : '25%';
 
   function go(to: Destination): void {
     onClose();

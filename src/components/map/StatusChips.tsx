@@ -18,7 +18,8 @@ import { DownloadsChip } from '../downloads/DownloadsChip';
 import { TrackChip } from '../flights/TrackChip';
 import { GlideChip } from '../glide/GlideChip';
 import { ObstacleChip } from '../obstacles/ObstacleChip';
-import { ExpiredPlateChip, PlateChips } from '../plates/PlateChips';
+import { ExpiredPlateChip, PlateOnMapChip } from '../plates/PlateChips';
+import { TaxiChip } from '../plates/TaxiChip';
 import { RadarChip } from '../radar/RadarChip';
 import { RouteChips } from '../route/RouteNotices';
 import type { SurfaceHandle } from '../surface/createSurface';
@@ -86,6 +87,9 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
           onPress={retry}
         />
       ))}
+      <MapPart name="Taxi diagram">
+        <TaxiChip />
+      </MapPart>
       <MapPart name="TFR status">
         <TfrChip surface={surface} />
       </MapPart>
@@ -95,7 +99,7 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
       <ObstacleChip />
       <AirspaceChip />
       <MapPart name="Plate shortcuts">
-        <PlateChips />
+        <PlateOnMapChip />
       </MapPart>
       <AlertsOffChip />
       <GlideChip />

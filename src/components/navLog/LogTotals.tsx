@@ -12,11 +12,14 @@ import { Card } from '../common/Card';
 import { Figures } from '../common/Figures';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useAirspaceNotice } from './useAirspaceNotice';
 
 /** The whole trip's figures, which never show without what they lack. */
 export function LogTotals({ log, children }: { log: NavLog; children?: ReactNode }): ReactNode {
   const { openPage } = useNavigator();
   const notices = logNotices(log, useStore(useServices().aircraft.store));
+  const airspace = useAirspaceNotice(log);
+  if (airspace) notices.unshift({ message: airspace });
   return (
     <Card role="group" aria-label="Totals">
       {children}

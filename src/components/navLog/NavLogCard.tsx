@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@/constants/units';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
+import type { NavLog } from '@/models/navLog';
 import { logName } from '@/services/navLog/logWords';
 import { formatFeet } from '@/utils/format';
 import { joinKnown } from '@/utils/legs';
@@ -17,6 +18,30 @@ import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { LogTotals } from './LogTotals';
+import { useAirspaceNotice } from './useAirspaceNotice';
+
+function UntimedLog({ log, onOpen }: { log: NavLog; onOpen: () => void }): ReactNode {
+  const airspace = useAirspaceNotice(log);
+  return (
+    <ListGroup>
+      <ListRow
+        icon="list"
+        title="Nav log"
+        detail="Headings, time, fuel and the profile"
+        onPress={onOpen}
+      />
+      {airspace !== null && (
+        <ListRow
+          icon="warning"
+          iconTone="caution"
+          title="Airspace"
+          detail={airspace}
+          onPress={onOpen}
+        />
+      )}
+    </ListGroup>
+  );
+}
 
 /** The way to the whole log, with its totals once there are any. */
 export function NavLogCard(): ReactNode {
@@ -26,18 +51,7 @@ export function NavLogCard(): ReactNode {
   if (!log) return null;
   const leaving = log.departAt > now + MINUTE_MS ? formatWhen(log.departAt, now) : 'now';
   const open = (): void => openPage('NavLog');
-  if (log.ms === null) {
-    return (
-      <ListGroup>
-        <ListRow
-          icon="list"
-          title="Nav log"
-          detail="Headings, time, fuel and the profile"
-          onPress={open}
-        />
-      </ListGroup>
-    );
-  }
+  if (log.ms === null) return <UntimedLog log={log} onOpen={open} />;
   return (
     <LogTotals log={log}>
       <Touchable aria-label="Nav log" style={styles.link} onPress={open}>

@@ -8,6 +8,7 @@ import type { NavLog } from '@/models/navLog';
 import {
   CORRIDOR_NM,
   obstaclesBeside,
+  pathOf,
   piecesOf,
   tfrsCrossed,
   type TfrStretch,
@@ -30,10 +31,7 @@ export function TripProfile({ log }: { log: NavLog }): ReactNode {
   const unit = useSetting('distanceUnit');
   const hasObstacles = useStore(obstacles.store, ({ status }) => status === 'ready');
   const { tfrs } = useStore(weather.tfrStore);
-  const path = useMemo(
-    () => [log.legs[0].line[0], ...log.legs.flatMap(({ line }) => line.slice(1))],
-    [log],
-  );
+  const path = useMemo(() => pathOf(log), [log]);
   const pieces = useMemo(() => piecesOf(path), [path]);
   const beside = useMemo(
     () => (hasObstacles ? obstaclesBeside(pieces, obstacles) : []),

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
 import { useNavigator } from '@/hooks/useNavigator';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -18,6 +19,9 @@ import { Touchable } from '../common/Touchable';
 import { AltitudeLimits } from './AltitudeLimits';
 import { CourseIndicator } from './CourseIndicator';
 
+// On the side of a phone shorter than this, the time would take a line of its own.
+const SIDEWAYS_ROOM_FOR_TIME_PT = 620;
+
 /** The strip's row for the active point. On the map, a tap opens that point's card. */
 export function ActivePointRow({ onPlate }: { onPlate?: boolean }): ReactNode {
   const { activePoint, press, clock, route } = useServices();
@@ -27,6 +31,8 @@ export function ActivePointRow({ onPlate }: { onPlate?: boolean }): ReactNode {
   const unit = useSetting('distanceUnit');
   const stage = useStore(route.store, approachStage);
   const points = useStore(route.store, (state) => state.route?.points);
+  const { width } = useWindowDimensions();
+  const showsTime = usePanelLayout().form !== 'sideways' || width >= SIDEWAYS_ROOM_FOR_TIME_PT;
   const { point } = course;
   if (!point) return null;
 
@@ -72,9 +78,11 @@ export function ActivePointRow({ onPlate }: { onPlate?: boolean }): ReactNode {
           {onApproach ? (
             <AltitudeLimits point={onApproach} />
           ) : (
-            <Text variant="detail" weight="semibold" color="stripLabel" numeric>
-              {timeToGo(position, point)}
-            </Text>
+            showsTime && (
+              <Text variant="detail" weight="semibold" color="stripLabel" numeric>
+                {timeToGo(position, point)}
+              </Text>
+            )
           )}
         </View>
         <CourseIndicator

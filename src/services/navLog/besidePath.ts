@@ -42,6 +42,11 @@ export interface TfrStretch extends Pick<TfrArea['properties'], 'floor' | 'ceili
   isActive: boolean;
 }
 
+export const pathOf = ({ legs }: NavLog): LatLon[] => [
+  legs[0].line[0],
+  ...legs.flatMap(({ line }) => line.slice(1)),
+];
+
 export function piecesOf(path: LatLon[]): PathPiece[] {
   let endNm = 0;
   return consecutivePairs(pointsAlong(path, PIECE_NM)).map(([from, to]) => {

@@ -4,6 +4,7 @@ import { formatCount, formatUtcDay, formatZulu } from '@/utils/format';
 import { pathEntersRing } from '@/utils/pathEntersRing';
 import { pointsAlong } from '@/utils/pointsAlong';
 import { nextAreaSpan } from '@/utils/weather/schedule';
+import { isForDronesOnly } from '@/utils/weather/tfrKinds';
 import type { TfrCheck } from '../weather/weatherService';
 import { hoursOf, NO_POSITION, verdict, type Trip, type Verdict } from './trip';
 
@@ -14,14 +15,16 @@ const STRAIGHT_NM = 10;
 function tfrsEntered(tfrs: Notam[], trip: Trip): { id: string; from: number }[] {
   const [first, last] = hoursOf(trip);
   const line = pointsAlong(trip.path, STRAIGHT_NM);
-  const areas = tfrs.flatMap((tfr) =>
-    (tfr.shape?.features ?? []).flatMap((area) => {
-      const span = nextAreaSpan(tfr, area, first);
-      const ring = area.geometry?.coordinates[0];
-      const isEntered = span && span.from <= last && ring && pathEntersRing(line, ring);
-      return isEntered ? { id: tfr.id, from: span.from } : [];
-    }),
-  );
+  const areas = tfrs
+    .filter((tfr) => !isForDronesOnly(tfr))
+    .flatMap((tfr) =>
+      (tfr.shape?.features ?? []).flatMap((area) => {
+        const span = nextAreaSpan(tfr, area, first);
+        const ring = area.geometry?.coordinates[0];
+        const isEntered = span && span.from <= last && ring && pathEntersRing(line, ring);
+        return isEntered ? { id: tfr.id, from: span.from } : [];
+      }),
+    );
   return areas.sort((a, b) => a.from - b.from);
 }
 

@@ -20,7 +20,7 @@ export const NAV_LOG: HelpTopic = {
     },
     {
       title: 'Choose an altitude',
-      text: 'Each leg of the nav log gives its MEA and the highest ground within 2 nm, and says when you are too low. Under the legs, the profile shows your altitude against ground, airspace, TFRs and obstacles over 500 ft.',
+      text: 'The totals name the airspace that your altitude enters. Each leg gives its MEA and the highest ground within 2 nm, and says when you are too low. Under the legs, the profile shows your altitude against ground, airspace, TFRs and obstacles over 500 ft.',
       keywords: 'terrain cruise minimum',
     },
     {

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAirport } from '@/hooks/useAirport';
 import { useFieldCall } from '@/hooks/useFieldCall';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -39,8 +40,8 @@ import { FigureLine } from './FigureLine';
 import { RadioCall } from './RadioCall';
 import { usePointActions } from './usePointActions';
 
-// Below this the time en route would take a line of its own, so only the pin carries it.
-const NARROW_PT = 360;
+// On a narrower screen the time en route would take a line of its own, so only the pin carries it.
+const NARROW_PT = { upright: 360, sideways: 620, large: 0 };
 
 function AirportBadge({ airport }: { airport: AirportDetails }): ReactNode {
   if (!airport.isOpen) return <Badge filled tone="danger" label="Closed" />;
@@ -69,7 +70,8 @@ function Readings({ point, position, airport, call }: ReadingsProps): ReactNode 
   const radial = waypoint && radialDeg(waypoint, position);
   const frequency = call && { label: call.type, value: formatMhz(call.mhz) };
   const name = airport ? radioName(airport) : waypoint && spokenName(waypoint);
-  const isNarrow = useWindowDimensions().width < NARROW_PT;
+  const { form } = usePanelLayout();
+  const isNarrow = useWindowDimensions().width < NARROW_PT[form];
   const altitudeTag = position.altitudeFtMsl === null ? null : 'GPS';
   return (
     <>

@@ -41,7 +41,16 @@ export function pinLabel(
   const text = words ? pillArt(font, [words], BOLD_INKS) : undefined;
   const spots = text && spotsBeside(PIN_ROOM, text, ['above', 'right', 'left', 'below']);
   const at = ground.toPlane(place);
-  return { id: 'pin', priority: 'measure', at, isVital: true, room: PIN_ROOM, text, spots };
+  return {
+    id: 'pin',
+    priority: 'measure',
+    at,
+    isVital: true,
+    room: PIN_ROOM,
+    text,
+    ident: name,
+    spots,
+  };
 }
 
 /** Along as much of a line as is in sight, from the middle outward, and then beside the middle. */

@@ -12,7 +12,7 @@ export interface Town extends LatLon {
   words: string;
   label: string;
   state: string;
-  /** Of a circle with its area. */
+  /** The radius of a circle with the town's area. */
   radiusNm: number;
 }
 
@@ -24,7 +24,7 @@ export interface AddressRange extends Street, LatLon {
   zip: string;
   low: number;
   high: number;
-  /** The remainder of its numbers when halved, or null where it has odd and even ones. */
+  /** 1 for odd house numbers, 0 for even, or null where it has both. */
   parity: number | null;
   /** JSON of [lon, lat] pairs, from the low number to the high. */
   line: string;

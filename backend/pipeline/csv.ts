@@ -13,7 +13,7 @@ const DELIMITERS = [',', '|', ';', '\t'];
 const NO_BREAK_SPACE = '\u00A0';
 const MOST_UNJOINED_SHARE = 0.01;
 
-/** What `take` returns for a row that belongs to nothing in the table that it refers to. */
+/** What a reader's `take` returns for a row that matches nothing in the table that it refers to. */
 export const UNJOINED = Symbol('unjoined');
 
 export type CsvRow<Column extends string> = Record<Column, string>;

@@ -47,7 +47,7 @@ export function withDraft<Outcome>(
 
 function hasEnded(pid: number): boolean {
   try {
-    // Signal 0 only asks.
+    // Signal 0 only tests whether the process exists.
     return !process.kill(pid, 0);
   } catch (error) {
     return (error as NodeJS.ErrnoException).code === 'ESRCH';
@@ -62,7 +62,7 @@ export async function removeLeftovers(
 ): Promise<void> {
   for (const name of await readdir(folder, options)) {
     const pid = pattern.exec(name)?.[1];
-    // Another user's cannot be removed, and is no reason to stop.
+    // Another user's files cannot be removed, which is no reason to stop.
     if (pid && hasEnded(Number(pid)))
       await rm(join(folder, name), { recursive: true }).catch(() => {});
   }

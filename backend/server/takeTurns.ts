@@ -17,7 +17,7 @@ export function takeTurns(listener: EventEmitter): onRequestHookHandler {
   listener.on('connection', () => (hasNewcomer = true));
 
   function startNext(): void {
-    // More may be waiting to be accepted, and they would otherwise wait out the line twice.
+    // After a new connection a turn starts no request, so that others behind it are accepted sooner.
     const skips = isTurnTaken && hasNewcomer && turnsSkipped < MOST_NEWCOMERS_IN_A_ROW;
     hasNewcomer = false;
     turnsSkipped = skips ? turnsSkipped + 1 : 0;

@@ -21,7 +21,7 @@ export const AIRSPACE_LAYER_NAMES: Record<AirspaceLayer, string> = {
   specialRules: 'special rules areas',
 };
 
-/** These ask no call and hold no danger, so they raise no alert and stay out of summaries. */
+/** These need no radio call and are no hazard, so they raise no alert and stay out of summaries. */
 export const BACKGROUND_KINDS: AirspaceKind[] = ['classE', 'modeC'];
 
 /** The sectional's two inks. Each has a contrast of 4.5 on a card. */

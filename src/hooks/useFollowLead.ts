@@ -2,7 +2,7 @@ import type { AlertLead } from '@/services/alerts/rule';
 import { useNavigator } from './useNavigator';
 import { useServices } from './useServices';
 
-/** Opens a lead's page, or shows its place on the map. */
+/** Opens the page that an alert leads to, or shows its place on the map. */
 export function useFollowLead(): (lead: AlertLead, options?: { closeUp: boolean }) => void {
   const { map } = useServices();
   const { openPage, showMap } = useNavigator();

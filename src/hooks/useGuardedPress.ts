@@ -2,10 +2,10 @@ import { useId } from 'react';
 import type { GestureResponderEvent, PressableProps } from 'react-native';
 import { tapGuard } from '@/utils/tapGuard';
 
-/** What a screen reader is told of a control also tells when its meaning has changed. */
+/** A control whose accessibility state has changed is no longer the one that was first tapped. */
 const STATES = ['aria-checked', 'aria-expanded', 'aria-selected'] as const;
 
-/** A control's `onPress`, deaf to the second half of a double tap that was meant for another. */
+/** A control's `onPress`, which ignores the second half of a double tap on another control. */
 export function useGuardedPress(control: PressableProps): (event: GestureResponderEvent) => void {
   const id = useId();
   const label = control['aria-label'];

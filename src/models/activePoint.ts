@@ -12,7 +12,7 @@ export const activePointSchema = latLonSchema.extend({
 export type ActivePoint = z.infer<typeof activePointSchema>;
 
 const routeLegSchema = z.object({
-  /** Of the point, in the route. */
+  /** The point's index in the route. */
   index: z.number().int().nonnegative(),
   /** The straight piece being flown. `from` is null when going direct. */
   from: latLonSchema.nullable(),

@@ -16,7 +16,7 @@ function figure(name: AircraftFigure) {
   return z.number().min(least).max(most).nullable();
 }
 
-/** Null is what the pilot has not told. */
+/** A figure that the pilot has not entered is null. */
 export const aircraftSchema = z.object({
   name: z.string().max(MAX_AIRCRAFT_NAME).nullable(),
   /** True airspeed. */

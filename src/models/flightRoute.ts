@@ -29,7 +29,7 @@ const routePointSchema = activePointSchema.extend({
   path: z.enum(['arc', 'hold', 'procedureTurn', 'direct', 'vectors']).optional(),
   /** The turn to the next leg may not begin before it. */
   isFlyOver: z.boolean().optional(),
-  /** It is no fix, but where a climb, a heading or a turn is thought to end. */
+  /** True for an estimated place, such as where a climb, a heading or a turn ends, and false for a fix. */
   isEstimate: z.boolean().optional(),
 });
 export type RoutePoint = z.infer<typeof routePointSchema>;

@@ -38,7 +38,10 @@ export interface LabelOf<Art> {
   symbol?: Art;
   /** Takes the symbol's place when it has crowded out others. */
   groupSymbol?: Art;
-  /** What the symbol keeps clear, if not its own box. Without one, what its layer draws there. */
+  /**
+   * The box that other labels keep clear of, if not the symbol's own, or round what a layer draws
+   * itself.
+   */
   room?: Box;
   text?: Art;
   /** The identifier, if the text says little more. A lower priority does not write it again. */

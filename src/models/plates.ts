@@ -81,9 +81,9 @@ export interface Plate {
   openAt: number | null;
   /** How many of the procedure's files the package lacks. A pilot must be told of any. */
   missingFiles: number;
-  /** That of the page shown first. */
+  /** The image of the page that is shown first. */
   imagePath: string;
-  /** That of the page shown first. The app draws by `placement`, which is exact. */
+  /** For the page that is shown first. The app draws by `placement`, which is exact. */
   geoRef: GeoRef | null;
 }
 

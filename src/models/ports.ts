@@ -37,8 +37,9 @@ export interface LocationSource {
   /** Rejects, or later calls `onEnd`, when the phone cannot give fixes, as with location off. */
   watch(onFix: (fix: Fix) => void, onEnd: () => void): Promise<Cancel>;
   /**
-   * One at a time, beside `watch`, and a fix comes by either. It never pauses, and keeps the app
-   * running out of sight. It may reject unless the app is in sight and location is on.
+   * A second watch that never pauses, and keeps the app running in the background. Hold one at a
+   * time. A fix may come by either watch. It may reject unless the app is in front and location is
+   * on.
    */
   watchInFlight(onFix: (fix: Fix) => void): Promise<Cancel>;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAP_LAYERS } from './packages';
 import { instantSchema } from './time';
 
-/** Each field falls back by itself, so one damaged value costs no other. */
+/** Each field has its own fallback, so one damaged value does not reset the others. */
 export const settingsSchema = z.object({
   distanceUnit: z.enum(['nm', 'sm']).catch('nm'),
   orientation: z.enum(['northUp', 'trackUp']).catch('northUp'),

@@ -9,11 +9,11 @@ const EARLY_SHARE = 0.25;
 const REST_AFTER_MS = MINUTE_MS;
 
 export interface PhoneClock extends Clock {
-  /** Says that the app may run out of sight, until this is cancelled. */
+  /** Lets the app run in the background, until this is cancelled. */
   keepRunning(): Cancel;
   /** Adapters call this after they pass data on. It runs the timers that Android is holding back. */
   catchUp(): void;
-  /** The app has been out of sight for a while with no leave to run. */
+  /** The app has been in the background for a while, and nothing has called `keepRunning`. */
   isResting(): boolean;
 }
 
@@ -25,8 +25,9 @@ interface Timer {
 }
 
 /**
- * The runtime's clock has two faults on a phone: it stands still while the phone sleeps, and Android
- * fires no timers for an app that is out of sight. This one counts sleep, and runs on arriving data.
+ * The runtime's clock has two faults on a phone: it stands still while the phone sleeps, and
+ * Android fires no timers in the background. This one counts sleep, and runs due timers when data
+ * arrives.
  */
 export function createPhoneClock(handset: Pick<Handset, 'onForegroundChange'>): PhoneClock {
   const timers = new Set<Timer>();
@@ -36,7 +37,7 @@ export function createPhoneClock(handset: Pick<Handset, 'onForegroundChange'>): 
   let sleptMs = 0;
   let wallLeadMs = Date.now() - performance.now();
 
-  /** In sight the phone cannot sleep, so there a leap of the wall clock is only a clock change. */
+  /** In the foreground the phone cannot sleep, so a leap of the wall clock is only a clock change. */
   function elapsed(mayHaveSlept = isAway): number {
     const awakeMs = performance.now();
     const leapMs = Date.now() - awakeMs - wallLeadMs;
@@ -81,7 +82,8 @@ export function createPhoneClock(handset: Pick<Handset, 'onForegroundChange'>): 
   }
 
   handset.onForegroundChange((inForeground) => {
-    // iOS can suspend an app before it has heard that it left, so either change may follow a sleep.
+    // iOS can suspend an app before telling it that it is in the background, so either change may
+    // follow a sleep.
     activeAt = elapsed(true);
     isAway = !inForeground;
     // What has expired meanwhile must be gone before the first frame.

@@ -19,13 +19,13 @@ const HAPTICS: Record<HapticKind, () => Promise<void>> = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-// A device may refuse any of these comforts, as a tablet in split view does the rotation lock.
+// A device may refuse any of these requests, as a tablet in split view does the rotation lock.
 const attempt = (request: Promise<unknown>): void => void request.catch(console.warn);
 
 let wakeLocks = 0;
 const unreleased: string[] = [];
 
-/** Android refuses once its window is gone, and keeps no new window awake while the tag is held. */
+/** Android refuses a release once its window is gone, and keeps no new window awake under a held tag. */
 const release = (tag: string): void =>
   void deactivateKeepAwake(tag).catch(() => unreleased.push(tag));
 

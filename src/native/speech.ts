@@ -21,7 +21,7 @@ export function createPhoneSpeech(): Speech {
   let speaking: { end(error?: unknown): void } | null = null;
   let lastStep: Promise<unknown> = Promise.resolve();
 
-  // One at a time, so that letting go of the speaker cannot overtake taking it.
+  // One step at a time, so that releasing the audio cannot overtake acquiring it.
   const inTurn = (step: () => Promise<unknown>): void =>
     void (lastStep = lastStep.then(step).catch(console.warn));
 

@@ -3,7 +3,7 @@ interface Fault {
   path: PropertyKey[];
 }
 
-// An item goes whole: one with a part missing, such as an outline short of a corner, would be wrong.
+// A damaged item is dropped whole, since part of one, such as an outline less a corner, would be wrong.
 function soundItems(list: unknown[], faults: Fault[], depth: number): unknown[] {
   const damaged = new Set(faults.map(({ path }) => path[depth]));
   return list.filter((_, index) => !damaged.has(index));

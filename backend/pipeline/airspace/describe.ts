@@ -60,7 +60,7 @@ export function describe({ kind, properties: fields }: AirspaceFeature): VolumeF
     title,
     floor: limitOf(fields, 'LOWER'),
     ceiling: limitOf(fields, 'UPPER'),
-    // In a class, the same mark is on ordinary shelves.
+    // Class airspace has EXCLUSION on ordinary shelves too, so that alone makes no pocket.
     isPocket: EXCLUSION === 1 && TIMESOFUSE !== null,
     hours: hoursOf(fields),
     remarks: REMARKS,

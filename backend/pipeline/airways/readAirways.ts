@@ -18,7 +18,7 @@ const COLUMNS = [
 interface Segment extends Pick<AirwayPoint, 'onward'> {
   row: Record<(typeof COLUMNS)[number], string>;
   order: number;
-  /** The first is for the way that `bound` names, such as "SW BND", which may be either. */
+  /** Minimum en route altitudes. The first is for the direction that `bound` names, such as "SW BND". */
   measFt: [number | null, number | null];
   bound: string;
 }

@@ -19,7 +19,7 @@ function pathOf(steps: Step[], find: FindPoint): PublishedPoint[] | null {
   return path.every((point) => point !== null) ? path : null;
 }
 
-/** One that is not whole is left out, since the rest of it could pass for the whole. */
+/** A procedure with a point missing is left out, since a pilot would take the rest for all of it. */
 export async function readTerminalRoutes(
   nasr: NasrTables,
   kind: TerminalRoute['kind'],

@@ -39,7 +39,7 @@ export function databaseStep({ out, now, edition, sources, nationalCounts, fail 
       await discard([nasr]);
     }
 
-    // Pilots keep the database that they have unless this one adds to it and takes nothing away.
+    // A published database is replaced only by one that has all of its parts, and more.
     if (gapsBefore) {
       const gaps = gapsIn(contents.counts);
       const losesNothing = gaps.every((part) => gapsBefore.includes(part));

@@ -52,7 +52,7 @@ function regionStep(
   const { out, edition, sources, say, fail } = run;
   const facts = { kind: 'plates', region, cycle: edition.cycle } as const;
   const name = `Plates ${region}`;
-  // It exists until the packages are built from every file, and says how many the last build had.
+  // This file marks packages that were built with PDFs missing, and says how many that build had.
   const mark = join(out, `.incomplete-${packageId(facts)}`);
 
   async function work(): ReturnType<Step['work']> {

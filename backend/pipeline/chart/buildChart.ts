@@ -42,7 +42,7 @@ function editionOf({ kind, effective, now }: ChartRequest, name: string, metadat
   throw new Error(`${name} has no .htm with its dates: give --effective YYYY-MM-DD`);
 }
 
-/** A sheet may take any name but another sheet's, or that of a charted place where it does not lie. */
+/** Refuses the name of another sheet of its kind, or of a charted place that it does not overlap. */
 function mayBeNamed(sheet: CatalogSheet, region: string): boolean {
   const namesakes = sheetsNamed(region);
   if (namesakes.some(({ kind }) => kind === sheet.kind)) return namesakes.includes(sheet);

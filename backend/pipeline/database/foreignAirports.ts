@@ -20,8 +20,8 @@ function isSameField(known: AirportRecord, foreign: AirportRecord): boolean {
 }
 
 /**
- * NASR lists some fields abroad too. Its record stands, and takes from the other source only what
- * it lacks altogether. No identifier is given to two fields.
+ * NASR lists some fields abroad too. Its record is kept, and the other source only fills what it
+ * lacks altogether. No identifier is given to two fields.
  */
 export function addForeignAirports(
   domestic: AirportRecord[],

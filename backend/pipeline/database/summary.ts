@@ -18,7 +18,7 @@ const SPELLINGS = [
 ];
 const SPELLINGS_OF = new Map(SPELLINGS.flatMap((all) => all.map((word) => [word, all])));
 
-/** The words that find a field. One that begins another is left out, as search is by prefix. */
+/** The words that find a field. Search is by prefix, so a word that starts another is left out. */
 export function indexedWords(airport: AirportRecord): string[] {
   const { ident, icaoId, weatherStationId, aliases, name, city, state } = airport;
   const text = [ident, icaoId, weatherStationId, ...aliases, name, city, state].join(' ');

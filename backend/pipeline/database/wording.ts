@@ -1,6 +1,6 @@
 const wordsIn = (list: string): string[] => list.trim().split(/\s+/);
 
-// A word with no vowel is taken for initials, so only the exceptions are listed here.
+// Any word with no vowel is taken for initials. These are the initials that have one.
 const INITIALS_WITH_VOWELS = wordsIn(`
   AAF AAP AF AFB AFS AHP ANG ANGB ARB ARNG ARTCC CGAS CWA EAF EMS ER FAA FBI GCA HCA II III IV LSU MCAF
   MCALF MCAS MCOLF NAF NALF NAS NASA NAWS NE NOLF OLF OSF RLA SE UAB UNC US USA USAF USC USCG USFS USMC VA`);

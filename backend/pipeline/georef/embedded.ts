@@ -7,7 +7,7 @@ import { fitAffine, miss, type Pair } from './leastSquares';
 export type Transform = Pick<Placement, 'lambert' | 'toPage'>;
 
 const MOST_MISS_PT = 0.1;
-// By its radius and flattening, since it goes by several names. WGS 84 differs by 0.1 mm.
+// Known by its radius and flattening, since it goes by several names. WGS 84 differs by 0.1 mm.
 const GRS_80 = /,\s*6378137(\.0*)?\s*,\s*298\.25722/;
 
 function numbersAt(dictionary: PDFDict, key: string): number[] {

@@ -6,7 +6,7 @@ import { fitAffine, type Pair } from './leastSquares';
 
 const FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
-/** The six numbers that come closest to a placement over its plan view. */
+/** The affine transform that comes closest to a placement over its plan view. */
 export function geoRefOf(placement: Placement, heightPt: number): GeoRef {
   const { toGround } = pageProjection(placement);
   const { originLon } = placement.lambert;

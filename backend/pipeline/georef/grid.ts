@@ -10,7 +10,7 @@ export interface GridPiece {
   lengthPt: number;
   axis: 'lat' | 'lon';
   degrees: number;
-  /** At the worse of its two ends. */
+  /** How far it is from that line, at the worse of its two ends. */
   missPt: number;
 }
 

@@ -21,7 +21,7 @@ const LEAST_GRID_SHARE = 0.6;
 const EXACT_RUNWAY_M = 5;
 const SQUARE_TO_PAGE_DEG = 1;
 const SAME_FIT_PT = 3;
-// Of the frame. An approach's airport sketch would fit too, but at a scale of its own.
+// A share of the frame. It rules out an approach's airport sketch, which has a scale of its own.
 const LEAST_RUNWAY_SPAN = 0.42;
 
 export const lambertAt = ({ lat, lon }: LatLon): Lambert => ({
@@ -50,7 +50,10 @@ function gridAgrees({ metresPerPt }: RunwayFit, pieces: GridPiece[], limitM: num
   return Math.min(...lines) > 0 && lines[0] + lines[1] >= LEAST_GRID_LINES;
 }
 
-/** For a misprinted grid. Equal parallels also fit upside down, but the FAA prints north up or left. */
+/**
+ * Confirms a fit whose grid is misprinted. Equal parallel runways also fit upside down, so north
+ * must be up or to the left, as the FAA prints it.
+ */
 function runwaysSuffice({ toPage, wholeRunways }: RunwayFit): boolean {
   const northDeg = Math.atan2(toPage.b, -toPage.e) / RADIANS_PER_DEGREE;
   return (
@@ -80,7 +83,7 @@ export function placeDiagram(linework: Linework, frame: Box, airport: SurveyedAi
   const confirmed = fits.flatMap((fit) => {
     const pieces = measureGrid(grid, pageProjection({ ...fit, lambert }));
     const close = gridAgrees(fit, pieces, GRID_LIMIT_M.close);
-    // Two ends fit whatever they are, so then the grid alone must show that neither has moved.
+    // Any two ends can be made to fit, so a fit on only two needs the grid to agree closely.
     const loose =
       fit.ends > 2 &&
       (gridAgrees(fit, pieces, Math.min(GRID_LIMIT_M.loose, LOOSEST_GRID_PT * fit.metresPerPt)) ||

@@ -17,7 +17,7 @@ const METRES_PER_PT = { least: 1.5, most: 40 };
 const SAME_END_M = 25;
 const SAME_LINE_M = 40;
 const REFITS = 3;
-// Of the drawn runways' length. The rest may be long sheds, or runways that have since closed.
+// The share of the drawn runways' length that must match. The rest may be sheds or closed runways.
 const LEAST_EXPLAINED = 0.55;
 
 const scaleOf = ({ a, d }: Affine): number => 1 / Math.hypot(a, d);

@@ -11,7 +11,7 @@ interface Shade {
   /** Counted from 0, in the order that the page first shows them. */
   id: number;
   colour: number;
-  /** How many pixels of it lie in flat areas, as opposed to the edges of things. */
+  /** How many pixels of this color lie in flat areas, as opposed to the edges of things. */
   flatPixels: number;
   paletteIndex: number;
 }

@@ -68,7 +68,7 @@ export async function publishRegion(
         category: procedure.category,
         airport,
       });
-      // A continuation page is text, so its having no position is no news.
+      // A continuation page is only text, so it is not reported for having no position.
       const reason = file === files[0] ? pages[0].reason : undefined;
       outcomes.set(file, {
         pages: pages.length,
@@ -93,7 +93,7 @@ export async function publishRegion(
         page: { ...page, imagePath: addImage(png) },
         headings,
       });
-      // A book of minimums takes as long as dozens of plates, which go on meanwhile.
+      // A file of minimums takes as long to draw as dozens of plates, so others are drawn meanwhile.
       for await (const [file, pages] of inOrder(users, 32 * workers.threads, render)) {
         if (pages) stored.set(file, pages.map(store));
         advance();

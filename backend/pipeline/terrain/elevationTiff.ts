@@ -37,7 +37,7 @@ async function readPosts(image: GeoTIFFImage): Promise<Int16Array> {
   const posts = new Int16Array(values.length).fill(VOID_POST);
   for (let at = 0; at < posts.length; at++) {
     const metres = Math.round(values[at]);
-    // Not a number, or too large for 16 bits, is how a file with no stated marker marks a void.
+    // A file that states no no-data value marks a void with NaN, or a height too large for 16 bits.
     if (Math.fround(values[at]) !== noData && Math.abs(metres) < 2 ** 15) posts[at] = metres;
   }
   return posts;

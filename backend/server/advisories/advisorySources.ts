@@ -16,13 +16,13 @@ const SIGMET_PERIOD_MS = 2 * MINUTE_MS;
 const GAIRMET_PERIOD_MS = 5 * MINUTE_MS;
 /** Each product is issued every 6 hours. */
 const GAIRMET_QUIET_MS = 7 * HOUR_MS;
-/** A working list drops an advisory at its end. */
+/** A source that is working drops each advisory soon after it ends. */
 const LINGER_MS = 30 * MINUTE_MS;
 
 const newestIssue = (advisories: Advisory[]): number =>
   Math.max(...advisories.map(({ issuedAt }) => Date.parse(issuedAt)));
 
-/** A record that cannot be read could be anywhere, so the rest are served but not confirmed. */
+/** An unreadable record could be anywhere, so the rest are served but the list is not confirmed. */
 function pullOf(
   items: Advisory[],
   unread: number,

@@ -14,8 +14,8 @@ export interface Confirmation {
 }
 
 /**
- * Judges a source by the age of what it holds, since a frozen one goes on answering. After a
- * longer silence than `quietMs` it vouches for nothing later than its newest record.
+ * Judges a source by the age of its records, since a frozen one goes on answering. If the newest is
+ * older than `quietMs`, the source counts as confirmed only at that record's time.
  */
 export function confirmByAge(recordTimes: number[], quietMs: number, now: number): Confirmation {
   const past = Float64Array.from(recordTimes.filter((at) => at <= now + CLOCK_SKEW_MS)).sort();

@@ -26,7 +26,7 @@ export type Feeds = {
   notams: Feed<NmsNotice>;
 };
 
-/** An answer that trickles in is given up after this many of the silences allowed. */
+/** A whole request may take this many times as long as its host may stay silent. */
 const SILENCES_PER_REQUEST = 10;
 
 export function createFeeds(server: ServerContext, signal: AbortSignal): Feeds {

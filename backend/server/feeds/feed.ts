@@ -30,7 +30,7 @@ export type FeedSource<Item> = (held: Snapshot<Item>) => Promise<Pull<Item>>;
 export interface Feed<Item> {
   name: FeedName;
   snapshot(): Snapshot<Item>;
-  /** It is down when its problem kept the last pull from confirming it. One unread row does not. */
+  /** A feed is down when its last pull confirmed nothing. One unreadable row is only a problem. */
   status(): { pulling: boolean; problem: string | null; isDown: boolean };
   /** Starts pulling, if it has not. Resolves when the first pull has ended, well or badly. */
   start(): Promise<void>;

@@ -10,7 +10,7 @@ import type { Feed } from './feed';
 
 export interface FeedAnswer<Item = unknown> {
   items: Item[];
-  /** For a feed that is less certain about this query than about its whole list. */
+  /** Overrides a feed's confirmation time, where this query's part is less up to date than the rest. */
   confirmedAt?: Partial<Record<FeedName, number | null>>;
 }
 
@@ -70,7 +70,7 @@ export function feedRoute(
     const { items, confirmedAt } = answer(query);
     const json = Buffer.from(JSON.stringify(items));
     const states = stateHeaders(feeds, confirmedAt);
-    // The tag covers these too, since not every cache renews headers on a 304.
+    // The ETag covers these headers too, since not every cache renews headers on a 304.
     const digest = createHash('sha1')
       .update(JSON.stringify(states))
       .update(json)

@@ -7,7 +7,7 @@ import { z, type ZodType } from 'zod';
 
 export interface Snapshot<Item> {
   items: Item[];
-  /** When the source last vouched for the whole list, in epoch milliseconds. */
+  /** When the source last confirmed the whole list, in epoch milliseconds. */
   confirmedAt: number | null;
   /** Set while the list is known to lack items: when the part that is held was up to date. */
   partialAt?: number;

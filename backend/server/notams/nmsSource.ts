@@ -27,7 +27,7 @@ export function nmsSource(context: FeedContext): FeedSource<NmsNotice> {
     try {
       return await ledger.save({ ...pulls, link: await api.bulkLink() });
     } catch (error) {
-      // A request that plainly failed has not used up the day's one.
+      // A request that plainly failed does not count as the day's one bulk pull.
       const failed = error instanceof UpstreamError && error.status && error.status !== 429;
       const waitMs = held.confirmedAt === null ? 0 : BULK_RETRY_MS;
       if (failed) await ledger.save({ ...pulls, bulkAt: now - BULK_PERIOD_MS + waitMs });

@@ -12,7 +12,7 @@ import { tfrListSchema, type TfrRow, unreadNotam } from './tfrList';
 import { readTfrXml } from './tfrXml';
 
 export const listedTfrSchema = z.object({
-  /** Its row of the list. Under a changed row its details are unread again. */
+  /** Its row of the list. When that changes, its details must be read again. */
   row: z.string(),
   state: z.string().default(''),
   /** Null until its details have been read. */
@@ -42,7 +42,7 @@ function isCutShort(rows: number, held: Snapshot<ListedTfr>, now: number): boole
   return rows <= 1 || rows < held.items.length / (isRecent ? 2 : 5);
 }
 
-/** A reworded notice keeps its outline meanwhile, but no longer a certain end. */
+/** Until its details are read again, a reworded notice keeps its outline, and its end is an estimate. */
 function unreadTfr(row: TfrRow, held: Snapshot<ListedTfr>, now: number): ListedTfr {
   const known = held.items.find(({ notam }) => notam.id === row.notam_id);
   return {

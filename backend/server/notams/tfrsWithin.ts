@@ -13,7 +13,7 @@ function mayLieIn({ state, notam }: ListedTfr, bounds: Bounds): boolean {
   return !region || boundsOverlap(region, bounds);
 }
 
-/** The listed TFRs that may touch a box. An unread one holds back the confirmation only here. */
+/** The listed TFRs that may touch a box. An unread one leaves only such boxes unconfirmed. */
 export function tfrsWithin(
   { items, confirmedAt }: Snapshot<ListedTfr>,
   bounds: Bounds,

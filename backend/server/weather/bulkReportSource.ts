@@ -93,7 +93,7 @@ export function bulkReportSource(
     },
     toItems(records, confirmedAt, held) {
       const [fetchedAt, keepFrom] = [confirmedAt, confirmedAt - keepMs].map(toInstant);
-      // A file proves to be frozen only after it has been confirmed for a while.
+      // A file is found to be frozen only later, so confirmations given since it froze are taken back.
       const kept = held
         .filter((report) => report.fetchedAt > keepFrom)
         .map((report) =>

@@ -57,7 +57,7 @@ function citiesOnce(fields: ChartedField[]): ChartedField[] {
   );
 }
 
-/** The most important first. Over a printed chart there are only airports, once it is illegible. */
+/** The most important first. Over a printed chart only airports show, once its print is too small. */
 export async function chartLabels(
   reader: ChartReader,
   print: Print,

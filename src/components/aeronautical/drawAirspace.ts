@@ -78,7 +78,7 @@ export function drawAirspace(
       canvas.save();
       for (const area of areas) {
         canvas.drawPath(area, tint);
-        // Or overlapping shelves would add up until land looked like water.
+        // Each spot is tinted once, or overlapping shelves would add up until land looked like water.
         canvas.clipPath(area, ClipOp.Difference, false);
       }
       canvas.restore();

@@ -4,13 +4,13 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { createChartReader, type ChartReader } from '@/services/aeronautical/chartReader';
 
-/** A new one whenever all must be drawn again. While one of its reads has failed, a chip says so. */
+/** The reader is replaced whenever everything must be redrawn. A chip shows while a read has failed. */
 export function useChartReader(): ChartReader {
   const services = useServices();
   const edition = useDatabaseEdition();
   const showsAirways = useSetting('showAirways');
   const [failed, setFailed] = useState<ChartReader | null>(null);
-  // A copy is a new dependency, which is all that a retry needs.
+  // A retry copies `services`, and the new identity makes a new reader.
   const [sources, setSources] = useState(services);
 
   const reader = useMemo(() => {

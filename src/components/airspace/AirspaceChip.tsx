@@ -4,7 +4,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { Chip } from '../common/Chip';
 
-/** Without it, the silence of the airspace alerts would pass for a clear sky. */
+/** Says when airspace is not being checked, since the pilot would take silence for a clear way. */
 export function AirspaceChip(): ReactNode {
   const { airspace, airspaceWatch, motion } = useServices();
   const { openPage } = useNavigator();

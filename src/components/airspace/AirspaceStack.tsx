@@ -14,7 +14,7 @@ import { useAirspaceAt } from './useAirspaceAt';
 
 interface AirspaceStackProps {
   place: LatLon;
-  /** An airport's, which needs no terrain. */
+  /** Given for an airport, so that no terrain is needed. */
   elevationFt?: number | null;
   isOnMap: boolean;
 }
@@ -42,7 +42,7 @@ export function AirspaceStack({ place, elevationFt, isOnMap }: AirspaceStackProp
 
   const { main, background } = partStack(stack);
   const cautions = cautionsFor(stack, here.isAbroad, state.missing);
-  // Against a height above unknown ground, the airplane could be drawn on the wrong side of it.
+  // With AGL limits over unknown ground, the airplane could be drawn on the wrong side of one.
   const isComparable = groundFt !== null || !main.some(needsGround);
   return (
     <View role="group" aria-label="Airspace" style={styles.stack}>

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import type { Alert } from '@/services/alerts/rule';
 
-/** One that has words of its own is left to them, so that two voices never talk at once. */
+/** An alert that the app speaks is not announced too, so that two voices never talk at once. */
 function announce(news: Alert[], voiceFails: boolean): void {
   const messages = news.filter(({ spoken }) => voiceFails || !spoken).map(({ message }) => message);
   if (messages.length > 0) AccessibilityInfo.announceForAccessibility(messages.join('. '));

@@ -7,7 +7,7 @@ import { approachStage } from '@/services/approaches/approachStage';
 import { Button } from '../common/Button';
 import { Glass } from '../common/Glass';
 
-/** From the final approach fix until the airplane lands or the pilot goes around. */
+/** True from the final approach fix until the airplane lands or the pilot goes around. */
 export function useCanMiss(): boolean {
   const { motion, route } = useServices();
   const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');

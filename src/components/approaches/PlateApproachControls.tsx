@@ -88,7 +88,7 @@ function ApproachButton({ plate, airport, field }: PlateAtAirport): ReactNode {
   );
 }
 
-/** On any other plate there is only what is already under way: the timer, or a final to break off. */
+/** A plate that is no approach shows only a running timer, and Go missed during a final. */
 export function PlateApproachControls(props: PlateAtAirport): ReactNode {
   const isTiming = useStore(useServices().timer.store, ({ seconds }) => seconds !== null);
   const canMiss = useCanMiss();

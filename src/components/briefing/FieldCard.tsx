@@ -20,7 +20,7 @@ import { OutlookBadge, OutlookWords } from './outlookParts';
 interface FieldCardProps {
   title?: string;
   field: FieldBriefing;
-  /** From the destination. */
+  /** Its distance and direction from the destination. */
   away?: string;
 }
 

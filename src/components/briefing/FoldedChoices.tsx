@@ -8,7 +8,7 @@ import type { Trip } from '@/services/briefing/trip';
 import { Button } from '../common/Button';
 import { TripChoices } from '../navLog/TripChoices';
 
-/** One line until it is tapped, so that the findings have the first screen. */
+/** Folded to one line until it is tapped, so that the findings fit on the first screen. */
 export function FoldedChoices({ trip }: { trip: Trip }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { altitudeFt } = useStore(useServices().navLog.choices);

@@ -6,7 +6,7 @@ import { describeAsOf, headlineOf } from '@/services/briefing/headline';
 import { RefreshButton } from '../weather/page/RefreshButton';
 import { SummaryCard } from '../weather/page/SummaryCard';
 
-/** Never green, since no briefing clears a flight. */
+/** Never green, since a briefing cannot say that a flight is safe. */
 export function Headline({ briefing }: { briefing: Briefing }): ReactNode {
   const { attention, unknowns } = briefing;
   const isFetching = useIsFetching('stations');

@@ -21,7 +21,7 @@ export const AlertsBesideContext = createContext(false);
 
 const openOverlays = createStore(() => 0);
 
-/** For an overlay, which shows the alerts itself. The slots beneath it then only hold their room. */
+/** For an overlay, which shows the alerts itself. The slots beneath it go blank, but keep their size. */
 export function useAlertsOnTop(): void {
   useEffect(() => {
     openOverlays.setState((count) => count + 1);

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  /** What a screen reader says, where the label leans on what is beside it. */
+  /** What a screen reader says, where the label makes sense only with what is beside it. */
   spokenLabel?: string;
   look?: 'filled' | 'tinted' | 'outlined' | 'plain';
   tone?: Tone;

@@ -26,7 +26,7 @@ export function Chip({ label, icon, tone, selected, overChart, onPress }: ChipPr
   const filled = selected ? TONES.accent : tone && TONES[tone];
   const color = filled?.onFill ?? 'text';
   const backgroundColor = colors[filled?.fill ?? (overChart ? 'glass' : 'neutralWash')];
-  // Over the chart, one that says all is well takes little of it.
+  // Over the chart, a chip that is neither a warning nor a choice is drawn smaller.
   const isQuiet = overChart && !tone && selected === undefined;
   const pill = (
     <View

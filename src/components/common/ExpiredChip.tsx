@@ -8,7 +8,7 @@ import { formatUtcDay } from '@/utils/format';
 import { Chip } from './Chip';
 
 interface ExpiredChipProps {
-  /** "Chart", "Plate" or "Database". */
+  /** Rows that are folded away under a title and a count. With no rows, nothing shows. */
   subject: string;
   /** Everything of that subject that is on show. */
   editions: Validity[];

@@ -29,7 +29,7 @@ function Frost({ borderRadius, tint }: { borderRadius: number; tint: string }): 
   );
 }
 
-/** A part that floats over the chart. It is opaque, but on iOS, whose frost blurs the print away. */
+/** A part that floats over the chart. It is frosted on iOS, and opaque elsewhere. */
 export function Glass({
   corner = 'panel',
   fill = 'glass',

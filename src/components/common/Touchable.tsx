@@ -32,7 +32,7 @@ export function Touchable({ style, role = 'button', ...rest }: TouchableProps): 
 }
 
 const styles = StyleSheet.create({
-  // On Android, a touch on a view with no backing goes to the chart's gestures. Any radius makes one.
+  // On Android, a touch on a view with no background goes to the chart. Any radius gives it one.
   target: { minWidth: TARGET, minHeight: TARGET, borderRadius: 0 },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },

@@ -57,7 +57,7 @@ export function DeviceCard({ kind, footer, children, ...label }: DeviceCardProps
   const [refusal, setRefusal] = useState<string | null>(null);
   const { endpoint, enabled, state, error } = device;
   const hint = refusal ?? deviceHint(device);
-  // Nothing answers an autopilot's feed, so "connected" would claim more than is known.
+  // An autopilot never answers, so "connected" would claim more than is known.
   const isSending = kind === 'autopilot' && state === 'connected';
 
   function choose(chosen: Endpoint): void {

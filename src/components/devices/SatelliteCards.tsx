@@ -41,7 +41,7 @@ function Legend(): ReactNode {
 
 export function SatelliteCards({ origin }: { origin: FixOrigin | null }): ReactNode {
   const { openPage } = useNavigator();
-  // A GPS that is still searching gives no position, and its sky is what the pilot wants to see.
+  // A GPS that is still searching gives no position, so the pilot wants to see its satellites.
   const device = useStore(useServices().devices.store, ({ gps, adsb }) =>
     [gps, adsb].find(({ satellites }) => satellites !== null),
   );

@@ -9,7 +9,7 @@ import { Hairline } from '../common/ListGroup';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-/** Closes "Ready to fly?", which says nothing of the weather. */
+/** The last row of "Ready to fly?", which itself says nothing of the weather. */
 export function BriefingLink(): ReactNode {
   const { openPage } = useNavigator();
   const { destination } = useStore(useServices().wayAhead);

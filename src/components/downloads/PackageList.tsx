@@ -27,7 +27,7 @@ interface GroupRowProps {
 interface PackageListProps {
   entries: PackageEntry[];
   query: string;
-  /** Both give way to a search. */
+  /** The header and the footer are hidden during a search. */
   header: ReactElement;
   footer: ReactElement;
 }
@@ -56,7 +56,7 @@ export function PackageList({ entries, query, header, footer }: PackageListProps
   const styles = useStyles();
   const place = useRoughPlace();
   const [openKinds, setOpenKinds] = useState<Partial<Record<PackageKind, boolean>>>({});
-  // A card whose Download was tapped stays under the finger for the rest of the visit.
+  // A card whose Download was tapped keeps its place in the list until the page closes.
   const [stayingPut, setStayingPut] = useState<string[]>([]);
   const holdInPlace = useCallback(
     (series: string) => setStayingPut((held) => [...held, series]),

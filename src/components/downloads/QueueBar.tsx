@@ -25,7 +25,7 @@ function QueueSummary({ downloads, onResume }: QueueSummaryProps): ReactNode {
   const listings = downloads.map(({ listing }) => listing);
   const isRunning = stage === 'active' || stage === 'queued';
   const isStopped = stage === 'failed' || RESUMABLE.includes(stage);
-  // Its own card may be far out of sight.
+  // The bar repeats a failure, since that package's card may be scrolled out of sight.
   const failed = downloads.find(({ problem }) => problem);
   const note = isRunning ? 'Keep Isogon open' : formatCount(downloads.length, 'package');
   return (

@@ -140,7 +140,7 @@ function TfrFix({ path }: { path: LatLon[] }): ReactNode {
 interface ReadyCardProps {
   entries: PackageEntry[];
   startsOpen: boolean;
-  /** Even while it is closed. */
+  /** Shows the button that gets all that is missing, even while the card is closed. */
   offersAll?: boolean;
 }
 

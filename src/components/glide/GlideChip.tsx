@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { Chip } from '../common/Chip';
 
-/** Says why a glide ring that is switched on is missing, or short. */
+/** Says why the glide ring is missing or cut short, while it is switched on. */
 export function GlideChip(): ReactNode {
   const { glide } = useServices();
   const { openPage } = useNavigator();

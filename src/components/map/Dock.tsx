@@ -5,7 +5,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { BarButton } from '../common/BarButton';
 import { Glass } from '../common/Glass';
 
-/** While a card has its place, the dock is down to what an emergency needs. */
+/** While a card has taken its place, the dock shows only Nearest. */
 export function Dock({ nearestOnly }: { nearestOnly?: boolean }): ReactNode {
   const { openPage, showPlates } = useNavigator();
   const { sideBySide } = useFlightView();

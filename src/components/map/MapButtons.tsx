@@ -8,7 +8,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { ChartButton } from '../common/RoundButton';
 import { Through } from '../common/Through';
 
-/** On the narrowest phones the five buttons close ranks, down to this length. */
+/** On the narrowest phones the five buttons move closer together, down to this length. */
 export const BUTTONS_MIN_LENGTH = 5 * TARGET + 4 * 3;
 const BUTTONS_LENGTH = 5 * TARGET + 4 * space.sm;
 

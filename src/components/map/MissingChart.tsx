@@ -30,7 +30,7 @@ export function MissingChart({ surface, hidden }: MissingChartProps): ReactNode 
   const charts = usePackagesInUse(layer);
   const middle = mercator.toGround(useRestingView(surface));
   const following = useStore(map.view, (view) => view.following);
-  // The card can push the followed airplane aside, and the middle of the screen with it.
+  // While following, it goes by the airplane, since the card itself can shift the middle of the screen.
   const place = useStore(
     ownship.store,
     useShallow(({ position }) => {

@@ -14,7 +14,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useAirspaceNotice } from './useAirspaceNotice';
 
-/** The whole trip's figures, which never show without what they lack. */
+/** The whole trip's figures, always with the notices that say what they lack. */
 export function LogTotals({ log, children }: { log: NavLog; children?: ReactNode }): ReactNode {
   const { openPage } = useNavigator();
   const notices = logNotices(log, useStore(useServices().aircraft.store));

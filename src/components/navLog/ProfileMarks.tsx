@@ -22,7 +22,7 @@ export function ProfileMarks({ scale, obstacles, tfrs }: ProfileMarksProps): Rea
   const shareOf = (nm: number): number => clamp(nm / (lengthNm || 1), 0, 1);
   const yOf = (feet: number): number => clamp(scale.yOf(feet), -2, height + 2);
 
-  /** A limit above the ground is drawn as far out as it gets, and one that is unknown has no end. */
+  /** An AGL limit is drawn at its most cautious, and an unknown limit as unbounded. */
   function spanOf({ floor, ceiling, fromNm, toNm }: TfrStretch): number[] {
     const [first, last] = [fromNm, toNm].map((nm) =>
       Math.min(columnsFt.length - 1, Math.floor(shareOf(nm) * columnsFt.length)),

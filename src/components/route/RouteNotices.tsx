@@ -44,7 +44,7 @@ export function RouteChips(): ReactNode {
   );
 }
 
-/** The same two, in full, for the Route page. */
+/** The same notices as `RouteChips`, in full, for the Route page. */
 export function RouteNotices({ text }: { text: string }): ReactNode {
   const { activePoint, route, savedRoutes } = useServices();
   const { openPage } = useNavigator();

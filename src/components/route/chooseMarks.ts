@@ -5,7 +5,7 @@ import { pointGap } from '@/utils/camera';
 const NAME_GAP_PT = 44;
 const DOT_GAP_PT = 18;
 
-/** By index. Each that is named has its dot, so that no name stands by a neighbour's. */
+/** Indices of the route's points. Each that is named also has a dot, so no name seems a neighbor's. */
 export interface Marks {
   dotted: number[];
   named: Set<number>;

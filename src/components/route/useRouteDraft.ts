@@ -11,7 +11,8 @@ export function useRouteDraft(text: string): RouteReading | null {
   const reading = useLoaded(
     useCallback(async () => {
       if (splitWords(text).length < 2) return null;
-      // Only the pilot's own points are lent, so that an identifier means the same whatever is being flown.
+      // The flown route passes on only the pilot's own points, so that an identifier always reads
+      // the same.
       const flown = route.store.getState().route;
       return routeReader.read(
         text,

@@ -53,7 +53,7 @@ export function OwnshipLayer({
     () => ({ size, isLive, isNight, trackMinutes, within }),
     [size, isLive, isNight, trackMinutes, within],
   );
-  // A plate is sparse, and every figure on it matters.
+  // A plate gets no disc, since it would fade print that matters.
   const hasDisc = isLive && !isPlaced && !within;
   usePainter(
     'clearing',

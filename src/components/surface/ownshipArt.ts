@@ -20,7 +20,7 @@ const CROSSHAIR = [strokePaint(ink.casing, 6), strokePaint(ink.placed, 3)];
 
 export interface OwnshipSprites {
   airplane: Sprite;
-  /** With no track, an airplane would point somewhere that nobody measured. */
+  /** Drawn when there is no track, since an airplane symbol would show a direction that is unknown. */
   dot: Sprite;
 }
 

@@ -26,7 +26,7 @@ export interface Scene {
 export function frameShift(from: Frame, to: Frame): number {
   'worklet';
   const resized = from.width !== to.width || from.height !== to.height;
-  // No symbol, a dot with no track, or an airplane.
+  // The type tells the symbol: undefined for none, null for a dot, and a number for the airplane.
   const reshaped = typeof from.ownship?.angleDeg !== typeof to.ownship?.angleDeg;
   const recoloured = from.ownship?.isOverdue !== to.ownship?.isOverdue;
   if (resized || reshaped || recoloured) return Infinity;

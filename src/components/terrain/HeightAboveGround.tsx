@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { formatWhole } from '@/utils/format';
 import { Text } from '../common/Text';
 
-// Neither GPS nor the survey is good for more, and rounding down never flatters.
+// Neither GPS nor the survey is more exact. Rounding down never overstates the clearance.
 const STEP_FT = 10;
 
 export function HeightAboveGround(): ReactNode {

@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { Chip } from '../common/Chip';
 
-/** Without it, silence over ground that is not installed would pass for clearance. */
+/** Says when terrain is not being checked, since the pilot would take silence for clearance. */
 export function TerrainChip(): ReactNode {
   const { motion, ownship, terrain } = useServices();
   const { openPage } = useNavigator();

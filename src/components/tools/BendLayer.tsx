@@ -33,7 +33,7 @@ export function BendLayer(): null {
         surface.carry();
     },
     onCarry(touch, released) {
-      // The hold also opened a card, which the drag shows was not wanted.
+      // The long-press also opened a card. A drag shows that it was not wanted, so it closes.
       if (session.store.getState().points.length > 0) session.clear();
       if (touch.ground) void legBend[released ? 'drop' : 'drag'](touch.ground, reachNm(touch));
     },

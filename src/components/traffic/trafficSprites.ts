@@ -29,7 +29,7 @@ const LINE_WIDTH = 4;
 const LINE_START = 7;
 export const LONGEST_LINE_PT = 240;
 
-// Four corners that hug each shape's ink. Blending the clear rest of its cell would cost as much again.
+// Four corners that fit each shape closely. Drawing its whole cell would cost twice as much.
 const ARROWHEAD_HULL = [
   { x: -1.6, y: -13.8 },
   { x: 1.6, y: -13.8 },

@@ -10,7 +10,7 @@ import { CardFrame } from '../common/CardFrame';
 import { AgeLine } from './AgeLine';
 import { TfrAreas, TfrBadge, TfrText } from './notices/tfrParts';
 
-/** More areas than this would crowd the chart, so they wait under the drag. */
+/** With more areas than this, they show only once the card is dragged up. */
 const AREAS_AT_REST = 2;
 
 export function TfrCard({ id }: { id: string }): ReactNode {

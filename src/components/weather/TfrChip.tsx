@@ -18,10 +18,10 @@ import { Chip } from '../common/Chip';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 
-/** The flight's own area is kept fresher than this, so a view within it costs no request. */
+/** The flight's own area is refreshed more often than this, so a view within it costs no request. */
 const ASK_AFTER_MS = 10 * MINUTE_MS;
 
-/** The reach goes in doublings, so that neither the view's size nor its turning shows in a request. */
+/** The reach is rounded up to a doubling, so a request gives away neither the view's size nor its turn. */
 function boxAroundView(view: Viewport): string {
   const radiusNm = Math.hypot(view.width, view.height) / pointsPerNm(view, mercator);
   const doublings = Math.max(0, Math.ceil(Math.log2(radiusNm / TFR_RADIUS_NM)));

@@ -11,7 +11,7 @@ interface Body {
   /** Where in the file its next byte belongs. */
   offset: number;
   end: number;
-  /** Only says what to blame if it ends early. The checksums judge the bytes. */
+  /** Only chooses the error message if the answer ends early. The checksums judge the bytes. */
   isWebPage: boolean;
 }
 

@@ -16,7 +16,7 @@ export interface Lifetime {
 
 type Write = LinkConnection['write'];
 
-/** Gives every transport the same promises: nothing after the end, one drop, and LinkErrors only. */
+/** Gives every transport the same guarantees: no bytes after the end, one drop, and only LinkErrors. */
 export async function connect(
   listener: LinkListener,
   failure: LinkFailure,
@@ -27,7 +27,7 @@ export async function connect(
 
   function close(): void {
     phase = 'ended';
-    // Letting go of what the system has already taken away fails, and changes nothing.
+    // Releasing what the system has already closed fails, which is harmless.
     void Promise.allSettled(releases.splice(0).map(async (release) => release()));
   }
 

@@ -20,9 +20,9 @@ interface TcpOptions {
 }
 
 export function createTcpLink(createConnection: (options: TcpOptions) => TcpSocket): DeviceLink {
-  // Android passes over a Wi-Fi that has no internet unless it is named, and fails if it is named
-  // while the phone is the hotspot. So each failure switches to the other way.
-  // Naming it affects only this socket, thanks to our patch of the library.
+  // Android skips a Wi-Fi with no internet unless the socket asks for that interface, and asking
+  // fails while the phone is the hotspot. So each failure switches to the other way. Our patch of
+  // the library keeps the choice to this one socket.
   let namesWifi = true;
 
   return {

@@ -21,7 +21,7 @@ export interface ActivePointService {
   set(point: ActivePoint | null): void;
   /** Runs the course to the same point from the present fix. */
   restartCourse(): void;
-  /** These two are for the route, which has its own Undo. */
+  /** `followLeg` and `restore` show no toast. They are for the route, which has its own Undo. */
   followLeg(point: ActivePoint, leg: RouteLeg): void;
   restore(course: ActiveCourse): void;
 }
@@ -52,7 +52,7 @@ export function createActivePointService({
     const { point, origin } = store.getState();
     const here = originAt(fix);
     if (!point || !here) return;
-    // Noted first, so that a clock that jumps in flight cannot move the course.
+    // Recorded first, so that a clock that jumps in flight cannot restart the course.
     if (before.fix && (fix?.groundSpeedKt ?? 0) >= FLYING_KT) usage.note();
     // A course begun in a simulator means nothing to the real airplane, nor the other way round.
     if (here.simulated !== origin?.simulated || usage.hasLapsed()) store.setState({ origin: here });

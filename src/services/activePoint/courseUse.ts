@@ -10,7 +10,7 @@ const FORMAT = { key: 'activePoint.usedAt', version: 1, schema: z.number() };
 export interface CourseUse {
   /** Records that the course has just been set, or is being flown. */
   note(): void;
-  /** Whether it has been left for so long that it belongs to an earlier flight. */
+  /** Whether it has been unused for so long that it belongs to an earlier flight. */
   hasLapsed(): boolean;
 }
 

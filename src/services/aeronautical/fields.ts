@@ -31,11 +31,11 @@ export const MINOR_FIELD_ZOOM = 8.5;
 
 const serves = (airspace: string): string =>
   `EXISTS (SELECT 1 FROM frequencies WHERE airportId = airports.id AND type = '${airspace}')`;
-// Atlanta lists no Class B frequency.
+// A very long runway also marks a hub, since Atlanta lists no Class B frequency.
 const LONG_RUNWAYS =
   '(SELECT count(*) FROM runways WHERE airportId = airports.id AND lengthFt >= 9000)';
 
-// Abroad, the source calls every strip public, so there only pavement earns an early place.
+// Abroad, the source calls every strip public, so there only paved ones show from far out.
 const FROM_ZOOM = `CASE
   WHEN type = 'heliport' THEN CASE WHEN NOT isOpen THEN 99 WHEN isPublic THEN 10 ELSE 11 END
   WHEN NOT isOpen THEN 10
@@ -66,7 +66,7 @@ const select = (
     [...values, zoom],
   );
 
-/** For one edition. Gives the fields that have earned a place at a zoom, the most important first. */
+/** For one edition. Gives the fields that show at a zoom, the most important first. */
 export function createFieldReader(
   query: Query,
 ): (bounds: Bounds, zoom: number) => Promise<ChartedField[]> {

@@ -18,7 +18,7 @@ export const FIGURE_FIELDS: Record<AircraftFigure, FigureField> = {
   glideKt: { label: 'Best glide speed', unit: 'kt', suffix: KNOTS },
 };
 
-/** Round figures for a kind of airplane. They are only ever offered. */
+/** Round figures for a kind of airplane. They are offered to the pilot, and never assumed. */
 export const TYPICAL_FIGURES: Record<string, Record<AircraftFigure, number>> = {
   'Light sport': { cruiseKt: 100, fuelGalPerHour: 5, glideRatio: 9, glideKt: 60 },
   'Two-seat trainer': { cruiseKt: 95, fuelGalPerHour: 6, glideRatio: 8, glideKt: 60 },
@@ -26,7 +26,7 @@ export const TYPICAL_FIGURES: Record<string, Record<AircraftFigure, number>> = {
   'High-performance single': { cruiseKt: 160, fuelGalPerHour: 16, glideRatio: 8.5, glideKt: 90 },
 };
 
-/** An empty field is a figure that is not told. */
+/** An empty field reads as null. */
 export function readFigure(name: AircraftFigure, typed: string): Reading<number | null> {
   const text = typed.trim().toLowerCase();
   if (text === '') return { value: null };

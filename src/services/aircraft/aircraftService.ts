@@ -3,7 +3,7 @@ import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { createStoredStore } from '@/stores/storedStore';
 
-/** What the pilot has told of the airplane. Nothing about it is assumed. */
+/** What the pilot has entered about the airplane. Nothing about it is assumed. */
 export interface AircraftService {
   store: Readable<Aircraft>;
   change(changes: Partial<Aircraft>): void;

@@ -5,7 +5,7 @@ import { isComFrequency } from '@/utils/airband';
 import { measureLeg } from '@/utils/legs';
 import { holdsAtAltitude, sectorMisfit } from './sectors';
 
-// Nearer than this to its middle, the airplane is on no side of a field.
+// Nearer than this to a field's middle, the airplane's side of it does not count.
 const ON_THE_FIELD_NM = 0.5;
 // The usual radius of a Class C surface area, inside which the tower has the airplane.
 const TOWER_AREA_NM = 5;
@@ -51,7 +51,7 @@ function firstCalls(airport: AirportDetails, types: FrequencyType[]): Call[] {
   );
 }
 
-/** Each cost breaks the ties that those before it leave. The only choice needs no qualifier. */
+/** The costs apply in order, each breaking the ties of those before. A lone call loses its qualifier. */
 function choose(calls: Call[], costs: ((call: Call) => number | boolean)[]): Call | null {
   if (calls.length <= 1) return calls.length === 0 ? null : { ...calls[0], qualifier: '' };
   return costs.reduce((left, costOf) => {

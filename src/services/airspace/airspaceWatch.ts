@@ -20,7 +20,7 @@ import {
 } from './survey';
 
 const AIRPORTS_KEPT = 16;
-// Further than this from where it was made, as after a gap in the fixes, a survey says nothing.
+// A survey is not used further than this from where it was made, as after a gap in the fixes.
 const STALE_NM = 1;
 const COUNTRY_CHECK_NM = 3;
 
@@ -46,7 +46,7 @@ export interface AirspaceWatch {
 
 type Needs = SurveyNeeds & DepartureNeeds & { airspace: AirspaceService };
 
-/** Shelves that differ only in their floors are one surface from above. */
+/** Whether the airplane is already over this top. Shelves that share a ceiling count as one. */
 const isOverTop = ({ stretches }: Survey, { shelf }: SurveyedStretch, alongNm: number): boolean =>
   stretches.some(
     (under) =>

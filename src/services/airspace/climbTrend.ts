@@ -9,8 +9,9 @@ const bothExceed = (fpm: number, a: number, b: number): boolean =>
   Math.min(a, b) >= fpm || Math.max(a, b) <= -fpm;
 
 /**
- * The climb that is worth carrying two minutes ahead. A bump of 30 ft would reach a shelf 400 ft up,
- * so a brisk climb counts once it has gained 150 ft in 25 s, and a gentle one 120 ft in a minute.
+ * The rate of climb to project two minutes ahead. A 30 ft bump would project into a shelf 400 ft
+ * up, so a brisk climb counts once it has gained 150 ft in 25 s, and a gentle one 120 ft in a
+ * minute.
  */
 export function createClimbTrend(): (
   gauge: string,
@@ -25,7 +26,7 @@ export function createClimbTrend(): (
       [sampledAt, shortFpm, longFpm] = [now, short(gauge, feet, now), long(gauge, feet, now)];
     }
     if (bothExceed(BRISK_FPM, latestFpm, shortFpm)) {
-      // A zoom of a few hundred feet is not yet a climb of a thousand.
+      // Capped, so that a short pull-up is not projected as a long, steep climb.
       const mostFpm = Math.max(BRISK_FPM, 1.5 * Math.abs(longFpm));
       return clamp(shortFpm, -mostFpm, mostFpm);
     }

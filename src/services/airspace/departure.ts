@@ -30,7 +30,7 @@ export function watchDeparture({ airspace, motion, ownship }: DepartureNeeds): D
   let onGround: Position | null = null;
   let known = Promise.resolve();
 
-  // An app that is opened in the air sees no such fix, and so excuses nothing.
+  // An app that is opened in the air has no fix on the ground, so no airspace counts as the departure's.
   ownship.store.subscribe(({ fix }) => {
     if (motion.store.getState().phase === 'airborne') return;
     if (fix && fix.groundSpeedKt !== null && !isFlying(fix, null)) onGround = fix;

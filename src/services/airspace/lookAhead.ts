@@ -17,8 +17,9 @@ const OVER_RUNWAY_NM = 0.2;
 type Outlook = Pick<Motion, 'forMinutes' | 'climbFpm'>;
 
 /**
- * How far to carry a track and a climb. A pattern soon turns and levels off, and a descent to a field
- * ends there, so neither is bound for the airspace next door. One who only passes low over it still is.
+ * How far ahead to project the track and the climb. It is short in a pattern, which soon turns and
+ * levels off, and in a descent, which ends at the field, so that neither alerts for the airspace
+ * next door. An airplane that only passes low over the field still gets its alerts.
  */
 export function createLookAhead(): (flight: Flight, trendFpm: number, now: number) => Outlook {
   let held: { trackDeg: number; since: number } | null = null;

@@ -60,8 +60,8 @@ function joinOverlapping(volumes: OutlinedVolume[]): Shelf[] {
 }
 
 /**
- * What the volumes over one place come to, lowest first. A pocket's limits replace its area's. One
- * of no height yields to another area only while that is active, so it takes nothing away.
+ * Joins the volumes over one place into shelves, lowest first. A pocket's limits replace its
+ * area's. A pocket of no height is ignored: it applies only while another area there is active.
  */
 export function stackOf(volumes: OutlinedVolume[], groundFt: number | null = null): Shelf[] {
   const solid = volumes.filter(({ ceiling }) => ceiling.feet !== 0);
@@ -71,8 +71,8 @@ export function stackOf(volumes: OutlinedVolume[], groundFt: number | null = nul
 }
 
 /**
- * Parts a stack into what matters and its background. That has one veil, however many overlap, and no
- * Class E that only stands in for a tower's airspace, whose hours say so.
+ * Splits a stack into main and background airspace. The background has one veil however many
+ * overlap, and leaves out Class E that only replaces a tower's airspace while the tower is closed.
  */
 export function partStack(stack: Shelf[]): { main: Shelf[]; background: Shelf[] } {
   const main = stack.filter(({ kind }) => !BACKGROUND_KINDS.includes(kind));

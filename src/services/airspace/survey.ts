@@ -34,7 +34,7 @@ export interface SurveyNeeds extends Pick<Ports, 'clock'> {
   terrain: Pick<TerrainService, 'elevationFt'>;
 }
 
-/** A crawl stands in for no track or no speed, so that what is overhead is still found. */
+/** Never zero, so that with no track or no speed the airspace overhead is still found. */
 export const nmPerMinuteOf = ({ groundSpeedKt, trackDeg }: Position): number =>
   Math.max(trackDeg === null ? 0 : (groundSpeedKt ?? 0), 0.01) / 60;
 

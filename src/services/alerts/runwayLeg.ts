@@ -17,7 +17,7 @@ export interface RunwayLeg {
 }
 
 export interface Strip {
-  /** From its middle. */
+  /** Measures from the runway's middle. */
   frame: TrackFrame;
   headingDeg: number | null;
   lengthFt: number;

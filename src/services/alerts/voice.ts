@@ -22,7 +22,7 @@ interface Needs extends Pick<Ports, 'clock' | 'handset' | 'speech'> {
   settings: Pick<SettingsService, 'store'>;
 }
 
-/** Speaks and vibrates for each alert that is news, one at a time and the most urgent first. */
+/** Speaks and vibrates for each new or worsened alert, one at a time and the most urgent first. */
 export function createAlertVoice({ alerts, clock, handset, settings, speech }: Needs): AlertVoice {
   const store = createStore(() => ({ failing: false }));
   const waiting = new Set<string>();
@@ -71,7 +71,7 @@ export function createAlertVoice({ alerts, clock, handset, settings, speech }: N
   });
   alerts.store.subscribe((state) => {
     if (state.alerts.some(({ key, acknowledged }) => acknowledged && key === speaking?.key)) hush();
-    // One that came and went before its turn is still owed, should it come back.
+    // An alert that ended before its turn to be spoken is spoken if it comes back.
     if (waiting.size > 0) sayNext();
   });
 

@@ -44,7 +44,7 @@ interface Needs {
   route: Pick<RouteService, 'store' | 'loadApproach' | 'removeApproach'>;
 }
 
-/** Vectors chosen further out than this are only expected, so the route goes on meanwhile. */
+/** Further out than this, vectors are only expected, so the route is flown meanwhile. */
 const TERMINAL_NM = 30;
 const STILL_KT = 3;
 

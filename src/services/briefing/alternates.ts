@@ -3,14 +3,14 @@ import { hardWind } from './fieldWinds';
 import { dangersOf, lownessOf, worstReading } from './outlook';
 
 export interface Alternates {
-  /** False where the destination leaves nothing to better, so that these only match it. */
+  /** False where the destination has no trouble, so that these are only as good. */
   areBetter: boolean;
   fields: FieldBriefing[];
 }
 
 const MOST_SHOWN = 3;
 
-/** The category, dangerous weather and wind. Zero is the best of each. */
+/** Scores for the category, dangerous weather and wind. Zero is the best of each. */
 const troublesOf = ({ outlook, winds }: FieldBriefing): number[] => [
   lownessOf(worstReading(outlook)),
   Number(outlook.flatMap(dangersOf).length > 0),

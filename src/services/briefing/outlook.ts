@@ -67,7 +67,7 @@ export function categoryAtBest({ category, conditions }: Reading): FlightCategor
   return flightCategory(whole) ?? 'VFR';
 }
 
-/** Fair weather counts until its report would be stale, and bad weather for as long from now. */
+/** A fair METAR counts until it would be stale. A bad one counts for that same span from now. */
 function observedFor(metar: WeatherReport | undefined, at: number, now: number): Outlook {
   if (!metar || isReportStale(metar, now) || at - now > STALE_AFTER_MS) return [];
   const { flightCategory: category, raw, stationId } = metar;

@@ -7,7 +7,7 @@ import { dangersOf, lownessOf, type Outlook, outlookAt, worstReading } from './o
 import type { Abeam } from './survey';
 import { timeAlong, type Trip } from './trip';
 
-/** An airport's weather for when it is passed. */
+/** An airport's weather at the time that it is passed. */
 export interface Passing {
   airport: Airport;
   at: number;

@@ -8,7 +8,7 @@ export interface Sheet extends TileSource {
   edition: InstalledPackage;
 }
 
-// A package keeps its sheet, so that its tiles stay loaded while other packages come and go.
+// Each package always maps to one `Sheet`, so its tiles stay cached while other packages come and go.
 const sheets = new WeakMap<InstalledPackage, Sheet>();
 
 function sheetOf(edition: InstalledPackage): Sheet | null {

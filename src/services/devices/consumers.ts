@@ -13,7 +13,7 @@ export interface ConsumingServices {
   weather: WeatherIntake;
 }
 
-/** What each kind of device is believed about. A simulator's weather is never taken for real. */
+/** Which data is accepted from each kind of device. A simulator's weather is never taken for real. */
 export function consumersOf(
   kind: DeviceKind,
   { ownship, radar, traffic, weather }: ConsumingServices,

@@ -36,7 +36,7 @@ export function createReceiverCalls({ clock, links, devices, toasts }: Needs): R
       const call = { App: 'Isogon', GDL90: { port: parseSocketAddress(address).ports[0] } };
       await broadcast(DISCOVERY_PORT, new TextEncoder().encode(JSON.stringify(call)));
     } catch {
-      // Most receivers need no call, and the card already says when nothing arrives.
+      // Ignored: most receivers need no call, and the card already says when nothing arrives.
     }
   }
 

@@ -16,7 +16,7 @@ export interface StreamDecoder {
 export function createStreamDecoder(listener: DecoderListener): StreamDecoder {
   const lines = createLineDecoder(listener);
   const readXPlaneData = createXPlaneDataReader(listener);
-  /** The one that last made sense comes first. */
+  /** The format that last decoded a message comes first. */
   const formats: FormatDecoder[] = [createGdl90Decoder(listener), lines];
 
   function makesSense(format: FormatDecoder, bytes: Uint8Array): boolean {

@@ -59,7 +59,7 @@ export function createRecorder(
   function close(): void {
     if (!open) return;
     if (open.hasFlown) keep(finished(open));
-    // A file that will not go is never listed, and takes little room.
+    // A file that cannot be removed is never listed, and takes little room.
     else tracks.remove(open.flight.id).catch(() => undefined);
     keyValues.remove(RECORDING_FORMAT.key);
     open = null;

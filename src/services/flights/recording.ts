@@ -20,9 +20,9 @@ export const RECORDING_FORMAT = {
 };
 
 export interface Recording extends TrackedFlight {
-  /** Until then it may be a drive, and is neither listed nor kept. */
+  /** Until this is true it may be a drive, and is neither listed nor kept. */
   hasFlown: boolean;
-  /** A takeoff that has yet to prove itself, and since when it has looked like one. */
+  /** A takeoff that is not yet confirmed, and since when it has looked like one. */
   run: (Run & { signsSince: number | null }) | null;
 }
 

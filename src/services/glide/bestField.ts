@@ -2,11 +2,11 @@ import type { LandingOption } from './landingOption';
 
 /** Enough to fly a pattern. Only with this much to spare does anything count for more than height. */
 export const PATTERN_HEIGHT_FT = 1000;
-// A runway longer than this is worth no more of the glide: 3,060 ft at 68 kt.
+// Runway beyond this length does not make a field better: 3,060 ft at 68 kt.
 const AMPLE_RUNWAY_FT_PER_KT = 45;
 const RUNWAY_STEP_FT = 500;
 
-/** What counts, the weightiest first. */
+/** The scores that fields are compared by, the most important first. */
 function merits(option: LandingOption, glideKt: number): number[] {
   const { state, verdict, isUnlitAtNight, runwayFt, airport } = option;
   const aboveFieldFt = option.aboveFieldFt ?? 0;

@@ -16,7 +16,7 @@ import { gridSpanning, type ReadHeights } from './groundGrid';
 const SPOKES = 72;
 const SPOKES_PER_RADIAN = SPOKES / (2 * Math.PI);
 const GRID = { mostPixels: 44, finestZoom: 10 };
-/** Of the farthest reach. Near ground is read finely, or a valley's sides would close it. */
+/** A share of the farthest reach. Ground this near is read finely, or a valley's sides would close it. */
 const NEAR_SHARE = 0.25;
 const GLANCE_GRID = { ...GRID, mostPixels: NEAR_SHARE * GRID.mostPixels };
 const HEIGHT_STEP_FT = 250;

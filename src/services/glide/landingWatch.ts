@@ -18,7 +18,7 @@ export interface LandingOptions {
   options: ReadonlyMap<string, LandingOption>;
   /** The best within a glide, else the nearest that is not closed. */
   choice: LandingOption | null;
-  /** Of the glide by which they were judged. */
+  /** The status of the glide by which the fields were judged. */
   status: GlideState['status'] | 'loading';
 }
 

@@ -38,7 +38,7 @@ export interface Subject {
   kind: 'touched' | 'sought' | 'destination';
   /** On the Mercator square. The first is the one that is placed. */
   points: Point[];
-  /** The view to depart from as little as may be. */
+  /** The present view, which changes as little as it can. */
   view: Viewport;
 }
 
@@ -67,7 +67,7 @@ export function subjectOfFocus(focus: MapFocus, view: Viewport): Subject {
   return { kind: 'sought', points: [boxCentre(box), ...corners], view: closest };
 }
 
-/** A card may be about a place far off the screen, such as the active point. That one is let be. */
+/** A card may be about a place far off the screen, such as the active point. The map does not go there. */
 export function subjectOfTouch(places: LatLon[], view: Viewport): Subject | null {
   const points = places.map(mercator.toPlane).filter((point) => {
     const { x, y } = planeToScreen(view, point);

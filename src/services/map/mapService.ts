@@ -47,7 +47,7 @@ export interface MapService {
   reportBroken(part: BrokenPart): Cancel;
   /** Shows a place or an area clear of every control and card, until the pilot moves the map. */
   focusOn(focus: MapFocus): void;
-  /** Null says that the pilot wants only the airplane again. */
+  /** A null focus means that the pilot wants to see only the airplane again. */
   onFocus(listener: (focus: MapFocus | null) => void): Cancel;
 }
 

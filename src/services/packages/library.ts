@@ -46,7 +46,7 @@ const FORMAT = {
   migrations: { 1: (record: unknown) => ({ ...(record as object), damaged: [] }) },
   schema: z.object({
     editions: z.array(installedPackageSchema),
-    /** Files still to delete. No other file ever is, so a damaged record costs no chart. */
+    /** Files still to delete. No other file is ever deleted, so a damaged record loses no chart. */
     discarded: z.array(z.string()),
     damaged: z.array(z.string()),
   }),

@@ -139,7 +139,7 @@ export function createPackageService(parts: PackageParts): PackageService {
       const { editions } = library.installed.getState();
       const whole = editions.filter((edition) => seriesOf(edition) === series);
       await library.discard(whole.map(({ localPath }) => localPath));
-      // It may have been deleted to make room.
+      // The package may have been deleted to make room for a failed download.
       queue.retryFailed();
     },
   };

@@ -41,7 +41,7 @@ export async function readAirportPlates(
   );
   const block: { slot: number; slots: number; airports: Record<string, Plate[] | undefined> } =
     JSON.parse(new TextDecoder().decode(await readBlock(file, [offset, length])));
-  // A damaged header or table could lead to another slot's sound block, and so to "no plates".
+  // A damaged header or table could lead to another slot's valid block, and so to "no plates".
   if (block.slot !== slot || block.slots !== slots) throw new Error('its index is damaged');
   return block.airports[faaId] ?? null;
 }

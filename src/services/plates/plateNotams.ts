@@ -4,7 +4,7 @@ import { notamBody, PROCEDURE_NOTICE } from '@/utils/weather/notamGroups';
 
 type NamedPlate = Pick<Plate, 'name' | 'category'>;
 
-/** "ILS OR LOC RWY 9, AMDT 10B". Only a title has an amendment, so a procedure merely mentioned is none. */
+/** "ILS OR LOC RWY 9, AMDT 10B". The amendment tells a title from a mere mention of a procedure. */
 const APPROACH_TITLE = /[.,:]([^.,:]+?)[,.]? ?\b(?:AMD?T|ORIG)/g;
 const NUMBER = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE|[1-9])';
 const ROUTE_STEM = new RegExp(`^(.+) ${NUMBER}\\b`);
@@ -37,7 +37,7 @@ interface ProcedureNotice {
   approachKeys: string[];
 }
 
-// Each is held against every plate of its airport.
+// Cached, since each notice is compared with every plate of its airport.
 const readNotices = new WeakMap<Notam, ProcedureNotice | null>();
 
 function readNotice(notam: Notam): ProcedureNotice | null {

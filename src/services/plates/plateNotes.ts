@@ -39,7 +39,7 @@ export function createPlateNotes({ keyValues, drawings }: NoteNeeds): PlateNotes
   const store = createStoredStore<CheckedStrokes>(keyValues, FORMAT, {});
 
   function on(plate: Plate, pageIndex: number): PageNotes {
-    // Counted from the airport's own page, which moves within a shared file from cycle to cycle.
+    // The page is counted from the airport's own, which moves within a shared file from cycle to cycle.
     const key = `${plate.id}/${pageIndex - (plate.openAt ?? 0)}`;
     const { revision } = plate.pages[pageIndex];
     const drawing = drawings.onPage(key);

@@ -13,7 +13,7 @@ export interface Fact {
 
 const WEATHER_RADIOS: FrequencyType[] = ['ATIS', 'ASOS', 'AWOS'];
 
-/** Each of the tower's frequencies with whom it is for. The one to call leads, with the hours. */
+/** Each of the tower's frequencies, with whom it is for. The one to call is first, with the hours. */
 function towerFacts(airport: AirportDetails, first: Call): Fact[] {
   const uses = callsOf(airport, ['Tower']);
   return [...new Set([first, ...uses].map(({ mhz }) => mhz))].map((mhz, index) => {

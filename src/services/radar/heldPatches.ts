@@ -22,7 +22,7 @@ export const isDrawable = (observedAt: number, now: number): boolean =>
 export const placeKey = ({ north, west }: Bounds): string =>
   `${Math.round(north * 60)},${Math.round(west * 60)}`;
 
-/** Returns whether it was news. Those for its place that can no longer be drawn are let go. */
+/** Returns whether the patch was new. Older ones for its place that can no longer be drawn are dropped. */
 export function addPatch(byPlace: PatchesByPlace, patch: RadarPatch, now: number): boolean {
   const key = placeKey(patch.bounds);
   const held = byPlace.get(key) ?? [];

@@ -42,7 +42,7 @@ const LOOP_STEP_MS = 600;
 /** A ground station sends dozens of blocks a second. */
 const BATCH_MS = 2 * SECOND_MS;
 
-/** A patch that reaches another stage may give way to one beneath it. */
+/** When a patch turns old or too old, another beneath it may have to be drawn instead. */
 const stageOf = (observedAt: number, now: number): string =>
   !isDrawable(observedAt, now) ? 'gone' : now - observedAt >= RADAR_OLD_MS ? 'old' : 'fresh';
 

@@ -45,7 +45,7 @@ export function rasterize(patches: RadarPatch[], box: Box): Uint8Array {
     }
   }
 
-  // Patches side by side have the same rows.
+  // Cached, since patches side by side have the same rows.
   const edgesByBand = new Map<string, number[]>();
   function rowEdges({ bounds: { north, south }, rows }: RadarPatch): number[] {
     const band = `${north},${south},${rows}`;

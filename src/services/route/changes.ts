@@ -3,7 +3,7 @@ import { distanceNm } from '@/utils/geodesy';
 import { pointName } from '../activePoint/pointName';
 import { enRoutePoints } from './routePoints';
 
-/** Less is only a better survey. */
+/** A smaller move is only a better survey of the same point. */
 const MOVED_NM = 0.1;
 const MOST_NAMED = 4;
 

@@ -81,7 +81,7 @@ export function progressAfterEdit(
   const next = movedTo(before.next);
   const gainedPoint = typeof order[next - 1] === 'object';
   const keepsStart = next > 0 && movedTo(before.next - 1) === next - 1;
-  // Until its first point is passed, a route is flown from its start, whichever that now is.
+  // Until its first point is passed, a route is flown from its start, even if the edit changed that.
   const isUnbegun = before.next <= 1 && !before.pick;
   const isSameLine =
     next >= 0 &&

@@ -39,7 +39,7 @@ export interface Follower {
   store: StoreApi<RouteState>;
   /** Flies a line that the pilot has just chosen. With no progress, from where the airplane is. */
   choose(route: Route, progress?: Progress): void;
-  /** Goes on with the same choice, about which the autopilot does not ask again. */
+  /** Goes on along the line that was chosen before, so the autopilot does not ask again. */
   carryOn(route: Route, progress: Progress): void;
 }
 

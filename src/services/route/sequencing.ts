@@ -15,7 +15,7 @@ const NEAR_NM = 4;
 const JOINS_AFTER_NM = 1;
 /** A downwind departure must not be taken for the way home. */
 const PATTERN_NM = 5;
-/** A sharper turn is started no sooner than this one. */
+/** A sharper turn gets no more lead than one of this angle. */
 const SHARPEST_LEAD_DEG = 90;
 
 /** The legs that may be joined: an approach is only ever flown in order. */

@@ -72,7 +72,7 @@ export function junctionAfter(
     shared.filter((point) => !from || !isPublishedAs(from, point)),
   ].filter(({ length }) => length > 0);
   const goal = meanings.slice(index + 2).find(({ candidates }) => candidates)?.candidates?.[0];
-  // The way there counts double, so that airways which run together are changed where they first meet.
+  // The distance to the junction counts double, so that airways which run together are changed at once.
   const junction = least(
     best,
     (point) => 2 * distanceNm(from ?? here, point) + (goal ? distanceNm(point, goal) : 0),

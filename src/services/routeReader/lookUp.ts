@@ -40,7 +40,7 @@ export function waypointPoint({
 
 export function airportPoint(airport: Omit<AirportRow, 'isOpen'>): RoutePoint {
   const { ident, icaoId } = airport;
-  // Three letters alone could be read back as a navaid.
+  // An airport's three letters alone could be read back as a navaid.
   const word = icaoId ?? (/^[A-Z]{3}$/.test(ident) ? `K${ident}` : ident);
   return { ...waypointPoint({ ...airport, kind: 'airport' }), word };
 }

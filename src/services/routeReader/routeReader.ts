@@ -22,7 +22,7 @@ export interface RouteReading {
   words: RouteWord[];
   /** Null if there is a problem. */
   route: Route | null;
-  /** The first word's that has one, or else that of the whole. */
+  /** The first problem of any word, or else that of the whole route. */
   problem: string | null;
 }
 

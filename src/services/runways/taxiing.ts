@@ -9,7 +9,7 @@ import { usableRunways } from '@/utils/usableRunways';
 export interface SurveyedRunway {
   runway: Runway;
   ends: [LatLon, LatLon];
-  /** These three are from its first end. */
+  /** The frame, and the two fields after it, are measured from the runway's first end. */
   frame: TrackFrame;
   headingDeg: number;
   lengthFt: number;

@@ -134,7 +134,7 @@ export async function findNamedPlaces(
     ...waypoints.map(waypointResult),
     ...rest.map(airportResult),
   ];
-  // A map keeps a repeated key in its first place.
+  // Drops duplicates. Each result keeps the place where it first came.
   return [...new Map(results.map((result) => [result.title + result.detail, result])).values()];
 }
 

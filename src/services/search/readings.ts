@@ -91,7 +91,7 @@ function cutsOf(reading: Reading): Reading[] {
   }));
 }
 
-/** Longer shots, for when the readings find little: of any kind, with no loose words, and cut up. */
+/** Fallbacks for when the readings find little: any kind of place, no loose words, and words split up. */
 export function guessesOf({ words: typed, regions, kind }: Reading): Reading[] {
   const plain = { words: typed.filter((word) => !LOOSE_WORDS.test(word)), regions };
   if (plain.words.length === 0) return [];

@@ -10,7 +10,7 @@ export interface SettingsService {
   change(changes: Partial<Settings>): void;
 }
 
-// A key each, so that one damaged value costs only itself.
+// Each setting has its own key, so one damaged value does not reset the others.
 const formatOf = (name: string): StoredFormat<unknown> => ({
   key: `settings.${name}`,
   version: 1,

@@ -9,14 +9,14 @@ import { planeDirection } from '@/utils/planeDirection';
 import { pointsAlong } from '@/utils/pointsAlong';
 import { highestFeet } from './profile';
 
-// A pixel holds the highest ground in it, and a grid of half its size misses none at any angle.
+// Each pixel holds the highest ground in it, so samples half a pixel apart miss none at any angle.
 const LEAST_PIXEL_NM = 0.5;
 const STEP_NM = LEAST_PIXEL_NM / 2;
 const STRAIGHT_NM = 10;
 const READ_AT_ONCE_NM = 100;
 
 export interface HighestGround {
-  /** Of what is known. */
+  /** The highest of the ground that is known. */
   elevationFt: number | null;
   isWhole: boolean;
 }

@@ -42,7 +42,7 @@ export function groundFrom(from: LatLon, pixels: number[]): GroundAhead {
 
 const SAME_GROUND_NM = 0.5;
 
-/** The ground is read a moment after its fix, so after a leap of position it is another place's. */
+/** The ground is read a moment after its fix, so after a jump in position it belongs to another place. */
 export const groundAheadOf = (place: LatLon, ahead: GroundAhead | null): GroundAhead | null =>
   ahead && distanceNm(ahead.from, place) <= SAME_GROUND_NM ? ahead : null;
 

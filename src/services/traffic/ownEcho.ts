@@ -3,8 +3,8 @@ import type { Target } from '@/models/traffic';
 import { wrap180 } from '@/utils/angles';
 
 /**
- * Ground radar sees us too, and TIS-B sends that track back with no identity. `following` holds
- * the time at which a track began to keep station. `apart` is final: it has been somewhere else.
+ * Ground radar sees us too, and TIS-B sends that track back with no identity. `following` holds the
+ * time at which a track began to fly with us. `apart` is final: it has been somewhere else.
  */
 export type EchoVerdict = 'unjudged' | 'near' | { following: number } | 'echo' | 'apart';
 
@@ -44,7 +44,7 @@ export function judgeEcho(
     Math.abs((report.speedKt ?? NaN) - (groundSpeedKt ?? NaN)) <= MATCH.kt &&
     Math.abs(wrap180((report.trackDeg ?? NaN) - (trackDeg ?? NaN))) <= MATCH.deg;
   if (!matches) return 'near';
-  // Another airplane has to come from somewhere. A track that is born flying with us is us.
+  // A real airplane would have approached from somewhere. A track that first appears on us is our echo.
   if (before === 'unjudged') return 'echo';
   if (typeof before === 'string') return { following: now };
   return now - before.following >= FOLLOWING_MS ? 'echo' : before;

@@ -104,7 +104,7 @@ export function createTrafficService({ aircraft, clock, ownship }: Needs): Traff
       if (track.report.source === 'simulator' && own.fix?.source !== 'simulator') return;
       const judge = track.report.address === ownAddress ? judgeClaimed : judgeEcho;
       const target = toTarget(id, track, own, now);
-      // Once a report: an echo that falls silent would otherwise come to light as we fly on.
+      // Judged once for each report, or an echo that fell silent would reappear behind us as we fly on.
       if (!track.isJudged && own.fix) track.echo = judge(track.echo, target, own.fix, now);
       track.isJudged = true;
       if (track.echo !== 'echo' && id !== ownReport?.icaoAddress) targets.push(target);

@@ -79,7 +79,7 @@ export function createFetcher<Result>(
         if (outcome.status === 'fulfilled') answers.push([batch[index], outcome.value]);
         else problem ??= errorMessage(outcome.reason);
       });
-      // A server that answers none of these is not waited for again for each of the rest.
+      // If none of these was answered, the server is down, so the rest are not tried.
       if (answers.length === 0) break;
       keep(answers);
       for (const [key, result] of answers) if (isWhole(result)) whole.add(key);

@@ -64,7 +64,7 @@ function answered(lists: NotamLists, { locations, answer }: AnsweredLists, now: 
   const byLocation = groupBy(answer.items, ({ location }) => location);
   return locations.flatMap((location): Entry[] => {
     const held = lists.get(location) ?? UNKNOWN_LIST;
-    // The same answer again would bring back what ADS-B has cancelled since.
+    // An answer that was applied before is skipped, or it would restore what ADS-B has cancelled since.
     if (!failing && !held.failing && held.checkedAt === confirmedAt) return [];
     const listed = (byLocation.get(location) ?? []).map((notam) => hold(notam, confirmedAt));
     const standing = held.notams.filter((notam) => !isWithdrawn(notam, listed, feed, now));

@@ -46,7 +46,7 @@ export async function airportsAlong(
   return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
 }
 
-/** Keeps wanting reports for where the airplane is and the way ahead. */
+/** Keeps reports fetched for where the airplane is, and for the way ahead. */
 export function followFlight(
   { airports, database, ownship, wayAhead }: PrefetchNeeds,
   want: (route: LatLon[], airports: Airport[]) => Cancel,

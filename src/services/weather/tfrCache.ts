@@ -43,7 +43,7 @@ function bounded({ tfrs, areas }: TfrState): TfrState {
   if (tfrs.length <= MAX_TFRS) return { tfrs, areas };
   const newestFirst = [...tfrs].sort((a, b) => b.confirmedAt - a.confirmedAt);
   const dropped = newestFirst.splice(MAX_TFRS);
-  // An area that has lost one of its TFRs is no longer known.
+  // An area is no longer known once one of its TFRs has been dropped for room.
   const whole = areas.filter(({ bounds }) => !dropped.some((tfr) => mayTouch(tfr, bounds)));
   return { tfrs: newestFirst, areas: whole };
 }

@@ -7,7 +7,7 @@ const stepOf = (at: number): number => Math.floor(at / STEP_MS);
 
 /**
  * The frames of a loop, oldest first: the first of each five minutes on the clock, and the newest.
- * A new frame so leaves the earlier ones as they were, and none has to be fetched again.
+ * That way a new frame changes none of the earlier ones, and none has to be fetched again.
  */
 export function loopTimes(times: number[]): number[] {
   return [...new Set(times)]

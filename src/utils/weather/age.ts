@@ -14,7 +14,10 @@ export function agesFrom({ kind, observedAt, fetchedAt }: WeatherReport): number
 export const isStale = (at: number, now: number): boolean =>
   now - at > STALE_AFTER_MS || isAheadOfClock(at, now);
 
-/** The later of two confirmations, unless both clocks now show that the held one is yet to come. */
+/**
+ * The later of two confirmations, unless the phone and the server agree that the held one is in the
+ * future.
+ */
 export function laterOf(heldAt: number, newAt: number, now: number): number {
   const wasMisdated = isAheadOfClock(heldAt, now) && Math.abs(newAt - now) < CLOCKS_AGREE_MS;
   return wasMisdated ? newAt : Math.max(heldAt, newAt);

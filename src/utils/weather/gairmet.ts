@@ -35,7 +35,7 @@ export function gairmet(fields: GairmetFields): Advisory {
   const [floor, ceiling] = [fields.floorFt, fields.ceilingFt].map((feet) =>
     LAYERED.includes(hazard) ? limitMsl(feet) : null,
   );
-  // The sources share no name for one, and the file's tags repeat. Its extent tells it apart.
+  // The sources share no id for a G-AIRMET, and the file's tags repeat, so its extent identifies it.
   const extent = shape ? Object.values(ringBounds(pointsOf(fields))) : [];
   return {
     id: [

@@ -33,7 +33,7 @@ function supersedes(report: WeatherReport, held: WeatherReport): boolean {
   return report.fetchedAt >= held.fetchedAt;
 }
 
-/** What was heard while the phone's clock ran ahead is compared by its own day and time alone. */
+/** A report heard while the phone's clock ran ahead has the wrong month. This dates it near the other. */
 function redated(held: WeatherReport, { observedAt, fetchedAt }: WeatherReport): WeatherReport {
   const at = resolveDayTime(toDayTime(Date.parse(held.observedAt)), Date.parse(observedAt));
   return { ...held, observedAt: at === null ? held.observedAt : toInstant(at), fetchedAt };

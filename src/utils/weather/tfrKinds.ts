@@ -31,14 +31,14 @@ function statesOf({ state, text }: Notam): string[] {
 
 type Nearness = 'onTheWay' | 'nationwide' | 'elsewhere';
 
-/** `states` are those on the way. While they are not known, no state's notice is set aside. */
+/** `states` are those on the way. While they are unknown, every state's notices count as on it. */
 export function groupByWay<Tfr extends Notam>(
   tfrs: Tfr[],
   states: string[],
 ): Record<Nearness, Tfr[]> {
   function nearnessOf(tfr: Tfr): Nearness {
     const own = statesOf(tfr);
-    // One that names no place and is not listed as national could be right here.
+    // A notice that names no place, and is not listed as national, could be on the way.
     if (own.length === 0) return tfr.state === 'USA' ? 'nationwide' : 'onTheWay';
     return states.length === 0 || own.some((state) => states.includes(state))
       ? 'onTheWay'

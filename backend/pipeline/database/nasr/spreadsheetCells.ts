@@ -18,7 +18,7 @@ const runwayEnd: Restore = (text, { RWY_ID = '' }) =>
     .split('/')
     .find((id) => Number(id) === Number(text)) ?? text.toUpperCase();
 
-/** No identifier is all digits. 0E0 and 0E8 both become 0, so this one cannot be undone. */
+/** No identifier is all digits. A spreadsheet saves both 0E0 and 0E8 as 0, so it cannot be restored. */
 const identifier: Restore = (text, _, column) => {
   if (/^[\d.,]+(E\+\d+)?$/i.test(text)) {
     throw new Error(

@@ -16,7 +16,7 @@ export interface NasrTables {
   ): Promise<void>;
 }
 
-/** What has been read so far, and what was asked for in vain. */
+/** The tables that have been read so far, and those that were asked for and are missing. */
 interface Tally {
   rowCounts: RowCounts;
   absent: Set<string>;

@@ -28,8 +28,8 @@ export interface PartSource {
 }
 
 /**
- * Something that a database can be published without. `packages build` leaves out a part that cannot
- * be fetched or read or is cut short, says so, exits with 1, and adds it on a later run.
+ * Something that a database can be published without. If a part cannot be fetched or read, or is
+ * cut short, `packages build` leaves it out, says so and exits with 1. A later run adds it.
  */
 export interface DatabasePart {
   name: string;

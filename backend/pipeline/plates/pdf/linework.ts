@@ -57,11 +57,11 @@ export function readLinework(page: PdfPage, withShapes: boolean): Linework {
   const { pdfium, handle, widthPt, heightPt } = page;
   const linework: Linework = { widthPt, heightPt, strokes: [], shapes: [], circles: [] };
 
-  // PDFium answers through pointers, into these six words.
+  // PDFium returns values through pointers. This is room for six of 32 bits.
   withMemory(pdfium, 24, (out) => {
     let floats: Float32Array = new Float32Array(0);
     const float = (index: number): number => {
-      // A view is emptied when PDFium's memory grows.
+      // A typed array is detached, and its length becomes 0, when PDFium's memory grows.
       if (floats.length === 0) floats = new Float32Array(pdfium.HEAPU8.buffer, out, 6);
       return floats[index];
     };

@@ -105,7 +105,7 @@ export async function readPages<Result>(
       }
     });
   } catch (error) {
-    // After a trap its memory cannot be trusted with the next file.
+    // After a WebAssembly trap, PDFium's memory cannot be trusted with the next file.
     if (error instanceof WebAssembly.RuntimeError) loaded = undefined;
     throw error;
   }

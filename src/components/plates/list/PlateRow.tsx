@@ -19,7 +19,7 @@ import { describePlate } from '../plateWords';
 interface PlateRowProps {
   plate: Plate;
   mark: PlateMark;
-  /** Of those that name it. */
+  /** How many NOTAMs name this plate. */
   notamCount?: number;
   closed?: ClosedRunway[];
   onOpen: (mark: PlateMark) => void;

@@ -105,7 +105,7 @@ export function createGestures(surface: SurfaceHandle, dispatch: Dispatch): Comp
     .onTouchesMove(fingersMoved)
     .onTouchesUp(fingersUp)
     .onBegin(({ x, y }) => begin({ x, y }))
-    // The handler counts its changes from where it woke, and so leaves out the first step.
+    // The pan counts its changes from where it was recognized, so the first step is made up here.
     .onStart(({ x, y, numberOfPointers }) => {
       const { start } = drag.get();
       if (numberOfPointers === 1) move({ x, y }, { x: x - start.x, y: y - start.y }, 1);

@@ -83,7 +83,7 @@ export function createDispatch(
     stroked(points, view, lift) {
       const isStrayDot = points.length === 1 && tapGuard.followsControl(lift, lift.at);
       if (!isStrayDot) topFirst().forEach((layer) => layer.onStroke?.(points, view));
-      // The wet stroke stays until its layer has had a frame to draw the stored one.
+      // The live stroke stays on screen for a frame, until its layer has drawn the stored one.
       requestAnimationFrame(() => scheduleOnUI(dryStroke, points[0]));
     },
     panned: () => topFirst().forEach((layer) => layer.onPan?.()),

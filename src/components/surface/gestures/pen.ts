@@ -29,7 +29,7 @@ export interface Pen {
   fingersUp(event: GestureTouchEvent): void;
   /** Every finger is up, or the system took them. */
   putDown(): void;
-  /** While it is, other fingers are a resting hand, and move nothing. */
+  /** True during a stroke, when other fingers are taken for a resting hand and move nothing. */
   isInHand(): boolean;
 }
 

@@ -13,7 +13,7 @@ export interface ArtCache {
   text(art: Art): SkPicture;
   /** Holds an image, since many share it and a moving path is rasterised again for each frame. */
   symbol(art: Art): SkPicture;
-  /** Call after each placing. Frees what it did not use, once that is a lot or it used nothing. */
+  /** Call after each placing. Frees the unused drawings, once there are many or none was used. */
   sweep(): void;
 }
 

@@ -24,7 +24,7 @@ import { uprightMarks, type UprightMark } from './uprightMarks';
 /** Labels are placed again when the airplane has flown this far, so they keep this far from edges. */
 const FLIGHT_STEP_PT = 4;
 
-/** A layer with labels, known by where its failures are reported. */
+/** A layer that has labels, identified by the function that reports its failures. */
 type Owner = (failure: string) => void;
 
 /** Places and draws the labels of all a surface's layers together. */

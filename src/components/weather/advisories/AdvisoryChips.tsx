@@ -15,7 +15,7 @@ import { Chip } from '../../common/Chip';
 import type { SurfaceHandle } from '../../surface/createSurface';
 import { useRestingView } from '../../surface/surfaceHooks';
 
-/** A layer that is on but not current would pass for a clear sky. While all is well nothing shows. */
+/** Says when a layer is on but not current, since it would look like a clear sky. */
 export function AdvisoryChips({ surface }: { surface: SurfaceHandle }): ReactNode {
   const { openPage } = useNavigator();
   const view = useRestingView(surface);

@@ -111,7 +111,7 @@ export function destinationWeatherRule(needs: Needs): AlertRule {
       sample: 'Destination is now I F R',
     },
     watches: [weather.reportStore],
-    // One report is news once.
+    // Long enough that one report is announced only once.
     rearmsAfterMs: 3 * HOUR_MS,
     check({ flight, now }) {
       const destination = currentDestination();
@@ -127,7 +127,7 @@ export function destinationWeatherRule(needs: Needs): AlertRule {
       if (metar.raw !== outlook?.metar.raw || field !== outlook.field) {
         outlook = nextOutlook(outlook, field, metar);
       }
-      // News that comes while taxiing or in the pattern waits until the pilot has time for it.
+      // A change that comes while taxiing or in the pattern waits until the pilot has time for it.
       return flight && flight.leg?.name !== 'pattern' && outlook.hazard ? [outlook.hazard] : [];
     },
   };

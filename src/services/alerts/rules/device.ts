@@ -7,7 +7,7 @@ export function deviceRule({ devices }: { devices: Pick<DeviceService, 'store'> 
   return {
     kind: 'device',
     watches: [devices.store],
-    // A pilot who has seen it come back trusts it again.
+    // Every loss is announced, since a pilot who has seen the device come back relies on it again.
     rearmsAfterMs: 0,
     check: ({ isAirborne }) =>
       DEVICE_KINDS.filter((kind) => devices.store.getState()[kind].state === 'lost').map(

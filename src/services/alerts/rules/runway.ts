@@ -21,9 +21,9 @@ import type { AlertRule, Hazard } from '../rule';
 
 // Under half the way from a small runway's edge to the taxiway beside it.
 const GOOD_FIX_M = 15;
-// Any faster, it is taking off or landing, and the runways that it crosses are no news.
+// Any faster, the airplane is taking off or landing, and crossing runways are not called.
 const FASTEST_TAXI_KT = 30;
-// This far from where a runway was last called, the next call is news.
+// A runway is called again once the airplane is this far from where it was last called.
 const MOVED_ON_FT = 200;
 const SIDES: Record<string, string> = { L: 'left', C: 'center', R: 'right' };
 

@@ -25,7 +25,7 @@ export function sigmetRule({
       if (!flight) return [];
       return (
         sigmetsAhead(weather.advisoryStore.getState().advisories, flight, now)
-          // A storm is given a new number each hour, and is no news for that.
+          // A storm's SIGMET gets a new number each hour, which must not raise the alert again.
           .filter(
             (one, _, all) =>
               one === all.find(({ advisory }) => advisory.hazard === one.advisory.hazard),

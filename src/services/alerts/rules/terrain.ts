@@ -66,7 +66,7 @@ function terrainAhead(flight: Flight, { elevationsFt }: GroundAhead): Hazard[] {
 }
 
 export function terrainRule({ terrain }: { terrain: Pick<TerrainService, 'store'> }): AlertRule {
-  // Speed alone makes a flight of a takeoff roll, and of the drive to the airport.
+  // By speed alone, a takeoff roll and the drive to the airport would both count as flight.
   let hasLiftedOff = false;
   return {
     kind: 'terrain',

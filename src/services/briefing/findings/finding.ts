@@ -30,7 +30,7 @@ export interface Finding extends Note {
   kind: FindingKind;
 }
 
-/** An aside is on the way, but not at that altitude or time, or not for airplanes. */
+/** An `aside` is on the way, but not at that altitude or time, or not for airplanes. */
 export const levelOf = ({ kind }: Finding) => KINDS[kind];
 
 const ORDER = Object.keys(KINDS);

@@ -71,7 +71,7 @@ export function createListChecker(listener: DecoderListener): ListChecker {
         // An airport's NOTAMs travel with the TFRs, and are on no list.
         if (!feed || (feed === 'tfrs' && record.location)) continue;
         const key = `${feed} ${record.year}/${record.number}`;
-        // A cancellation leaves nothing to wait for. A renewal is no use without the text.
+        // A cancellation counts as both parts. A renewal with no text counts as neither.
         const parts =
           'overlay' in record ? SHAPE : !record.active ? TEXT | SHAPE : record.text ? TEXT : 0;
         const before = arrived.get(key) ?? 0;

@@ -24,7 +24,7 @@ export function frameCrc(bytes: Uint8Array, length: number): number {
 
 /** In place. Gives the new length. */
 function unescape(frame: Uint8Array, length: number): number {
-  // The marker stops the engine's own search, which is far quicker than a loop of ours.
+  // A sentinel, so that `indexOf` always finds a match. It is far quicker than a loop of ours.
   frame[length] = ESCAPE;
   let kept = frame.indexOf(ESCAPE);
   for (let at = kept; at < length; at++) {

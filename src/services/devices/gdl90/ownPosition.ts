@@ -8,7 +8,7 @@ import { accuracyOf, readPositionReport } from './positionReport';
 // The ends of the field's range are over 160,000 ft from the ground, so can only mean "unknown".
 const NO_ALTITUDE_STEPS = [0x7fff, -0x8000];
 
-// A fix waits for the altitude that follows it, until that has failed to come this often in a row.
+// A fix waits for the altitude message after it, until that has been missing this many times in a row.
 const PATIENCE = 3;
 
 interface Heard<Value> {

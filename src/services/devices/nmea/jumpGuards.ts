@@ -8,7 +8,7 @@ export const FASTEST_KT = 1000;
 /** Whether to believe a value. */
 type Guard<Value> = (value: Value, at: number) => boolean;
 
-/** A value out of reach of the last is believed only once the next sentence bears it out. */
+/** A value too far from the last is believed only once the next sentence confirms it. */
 function guard<Value>(canReach: (from: Value, to: Value, ms: number) => boolean): Guard<Value> {
   type Reading = { value: Value; at: number } | null;
   let believed: Reading = null;

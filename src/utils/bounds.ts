@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_NM, RADIANS_PER_DEGREE as RAD } from '@/constants/units';
 import type { Bounds, LatLon, LonLatRing } from '@/models/geo';
 import { wrap180, wrap360 } from './angles';
-import { flatRing } from './flatRing';
+import { unwrapRing } from './unwrapRing';
 import { polygonContains } from './polygon';
 
 export function lonSpan({ west, east }: Bounds): number {
@@ -39,7 +39,7 @@ export function boundsAround({ lat, lon }: LatLon, radiusNm: number): Bounds {
 /** For rings less than 180° wide, which may cross 180°. */
 export function ringContains(ring: LonLatRing, { lat, lon }: LatLon): boolean {
   if (ring.length < 3) return false;
-  const { originLon, corners } = flatRing(ring);
+  const { originLon, corners } = unwrapRing(ring);
   return polygonContains(corners, { x: wrap180(lon - originLon), y: lat });
 }
 

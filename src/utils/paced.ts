@@ -24,3 +24,13 @@ export async function paced<Result>(piece: () => Result | Promise<Result>): Prom
   };
   return piece();
 }
+
+/** A long job that yields wherever it may be put off. */
+export type Steps<Result> = Generator<void, Result>;
+
+export async function pacedSteps<Result>(steps: Steps<Result>): Promise<Result> {
+  for (;;) {
+    const step = await paced(() => steps.next());
+    if (step.done) return step.value;
+  }
+}

@@ -1,6 +1,6 @@
 import type { LatLon, LonLatRing, Point } from '@/models/geo';
 import { wrap180 } from './angles';
-import { flatRing } from './flatRing';
+import { unwrapRing } from './unwrapRing';
 import { polygonContains } from './polygon';
 
 const sideOf = (a: Point, b: Point, { x, y }: Point): number =>
@@ -11,7 +11,7 @@ const segmentsCross = (a: Point, b: Point, c: Point, d: Point): boolean =>
 
 /** Whether any part of a line of short straight legs is in a ring. Either may cross 180°. */
 export function pathEntersRing(path: LatLon[], ring: LonLatRing): boolean {
-  const { originLon, corners, box } = flatRing(ring);
+  const { originLon, corners, box } = unwrapRing(ring);
   const [south, north] = [box.y, box.y + box.height];
   return path.some((place, index) => {
     const next = path[index + 1] ?? place;

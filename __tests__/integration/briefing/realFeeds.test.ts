@@ -80,6 +80,7 @@ describeOnRealData('a briefing from the real feeds, through the real backend', (
       sql: phone.sql,
       packagesDir: undefined,
     });
+    later.clock.advance(0);
     const offline = await look(later);
     expect(offline).toEqual(online);
     const [alternate] = offline.alternates.fields;

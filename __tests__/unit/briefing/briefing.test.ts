@@ -61,7 +61,7 @@ function brief({
     ),
   });
   const whole = [{ bounds: WORLD, confirmedAt: time(12) }];
-  return composeBriefing(
+  const steps = composeBriefing(
     { points: tripPoints(inStillAir([DEP, DST], time(leave), 60.04)), altitudeFt, now: time(now) },
     {
       departure: { airport: DEP, neighbours: [] },
@@ -81,6 +81,10 @@ function brief({
     },
     'nm',
   );
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
 }
 const titles = (notes) => notes.map(({ title }) => title);
 const attention = (scene) => titles(brief(scene).attention);

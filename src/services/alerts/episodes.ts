@@ -28,6 +28,7 @@ export function createEpisodes(
   const episodes = new Map<string, Episode>();
   return {
     follow(hazards, now) {
+      if (hazards.length === 0 && episodes.size === 0) return hazards;
       episodes.forEach((episode, id) => {
         const present = hazards.find((hazard) => hazard.id === id);
         const isHeld = episode.acknowledged && staysAcknowledged?.(id);

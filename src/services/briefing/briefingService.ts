@@ -50,6 +50,7 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
   function watch(listener: (state: BriefingState) => void): Cancel {
     let surveyed: Surveyed | null = null;
     let wishes: Cancel[] = [];
+    let updates = 0;
     const timers = new Map<number, Cancel>();
 
     async function resurvey(key: unknown[], trip: Trip): Promise<void> {
@@ -64,7 +65,15 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
       update();
     }
 
+    /** A long briefing takes several tasks, and is dropped if a later update has overtaken it. */
+    async function show(trip: Trip, survey: Survey, problem: string | null): Promise<void> {
+      const turn = updates;
+      const briefing = await readBriefing(needs, trip, survey, problem);
+      if (surveyed && turn === updates) listener(briefing);
+    }
+
     function update(): void {
+      updates++;
       timers.forEach((cancel) => cancel());
       timers.clear();
       const way = wayAhead.getState();
@@ -73,8 +82,7 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
       const lengthNm = Math.round(trip.points[trip.points.length - 1].nm);
       const key = [way, database.store.getState(), trip.isAirborne, lengthNm];
       if (!surveyed?.key.every((part, index) => part === key[index])) void resurvey(key, trip);
-      else if (surveyed.survey)
-        listener(readBriefing(needs, trip, surveyed.survey, surveyed.problem));
+      else if (surveyed.survey) void show(trip, surveyed.survey, surveyed.problem);
     }
 
     const updateAfter = (ms: number) => (): void => {

@@ -2,6 +2,7 @@ import { FEED_LABELS } from '@/constants/weather';
 import type { DistanceUnit } from '@/models/settings';
 import type { Notam } from '@/models/weather';
 import { boundsAround } from '@/utils/bounds';
+import type { Steps } from '@/utils/paced';
 import type { AdvisoryState } from '../weather/advisories/advisoryCache';
 import { checkAreas, type SourceCheck } from '../weather/coverage';
 import type { NotamLists } from '../weather/notamCache';
@@ -50,12 +51,12 @@ const once = <Item extends Note>(notes: Item[]): Item[] => [
   ...new Map(notes.map((note) => [note.title + note.detail, note])).values(),
 ];
 
-export function composeBriefing(
+export function* composeBriefing(
   trip: Trip,
   survey: Survey,
   held: HeldWeather,
   unit: DistanceUnit,
-): Briefing {
+): Steps<Briefing> {
   const { points, now } = trip;
   const [first, last] = [points[0], points[points.length - 1]];
   const departure = survey.departure && briefField(survey.departure, held, first.at, now);
@@ -64,7 +65,9 @@ export function composeBriefing(
   const stations = passStations(survey.stations, held.reports, trip).filter(({ airport }) =>
     ends.every((end) => end.airport.ident !== airport.ident),
   );
-  const advisories = briefAdvisories(held.advisories, trip);
+  yield;
+  const advisories = yield* briefAdvisories(held.advisories, trip);
+  yield;
   const unplaced = unplacedTfrs(held.tfrs, survey, trip);
   const findings = once([
     ...tfrFindings(held.tfrs, trip),
@@ -76,6 +79,7 @@ export function composeBriefing(
     ...unplaced.asides,
   ]).sort(worstFirst);
 
+  yield;
   const spots = points.map((point) => boundsAround(point, 0));
   const lists: [string, SourceCheck][] = [
     [FEED_LABELS.tfrs, held.tfrCheck],

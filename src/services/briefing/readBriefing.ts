@@ -2,6 +2,7 @@ import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { formatAge } from '@/utils/age';
 import { formatDistance } from '@/utils/format';
+import { pacedSteps } from '@/utils/paced';
 import { pointName } from '../activePoint/pointName';
 import type { AircraftService } from '../aircraft/aircraftService';
 import type { MotionService } from '../motion/motionService';
@@ -61,12 +62,12 @@ export function planTrip(needs: BriefingSources): Trip | null {
 }
 
 /** `problem` is why the database gave no survey. */
-export function readBriefing(
+export async function readBriefing(
   needs: BriefingSources,
   trip: Trip,
   survey: Survey,
   problem: string | null,
-): TripBriefing {
+): Promise<TripBriefing> {
   const { aircraft, navLog, ownship, settings, wayAhead, weather } = needs;
   const way = wayAhead.getState();
   const held = {
@@ -78,10 +79,10 @@ export function readBriefing(
     tfrCheck: weather.tfrsAlong(pathAhead(way, trip.points[0])),
   };
   const unit = settings.store.getState().distanceUnit;
-  const briefing = composeBriefing(trip, survey, held, unit);
   const log = navLog.store.getState();
   const { cruiseKt } = aircraft.store.getState();
   const { lastKnown } = ownship.store.getState();
+  const briefing = await pacedSteps(composeBriefing(trip, survey, held, unit));
   const lacks: Note[] = [];
   if (problem)
     lacks.push({ title: 'Airports and stations', detail: problem, leadsTo: { page: 'Downloads' } });

@@ -13,7 +13,7 @@ import type { AircraftService } from '../aircraft/aircraftService';
 import type { MotionService } from '../motion/motionService';
 import type { OwnshipService } from '../ownship/ownshipService';
 import type { WayAhead } from '../route/wayAhead';
-import { forecastWind } from '../weather/forecastWind';
+import { forecastWind, indexWinds } from '../weather/forecastWind';
 import type { WeatherService } from '../weather/weatherService';
 import { planLeg, type LegConditions } from './planLeg';
 
@@ -61,13 +61,13 @@ export function createNavLogService(needs: Needs): NavLogService {
   let worked: { log: NavLog | null; here: LatLon | null } | null = null;
 
   function conditionsAt(altitudeFt: number | null, now: number): LegConditions {
-    const reports = [...weather.reportStore.getState()];
-    const winds = new Map(reports.filter(([, { kind }]) => kind === 'winds'));
+    const windsNear = indexWinds(weather.reportStore.getState());
     return {
       ...aircraft.store.getState(),
       now,
       windAt(place, at) {
-        const wind = altitudeFt === null ? null : forecastWind(winds, place, altitudeFt, at);
+        const wind =
+          altitudeFt === null ? null : forecastWind(windsNear(place), place, altitudeFt, at);
         return wind && { ...wind, isStale: isReportStale(wind.report, now) };
       },
     };

@@ -38,8 +38,12 @@ export function createObstacleService({ database, ownship, settings }: Needs): O
 
   function within(bounds: Bounds, wanted: (obstacle: Obstacle) => boolean): Obstacle[] {
     const found: Obstacle[] = [];
+    const { west, east } = bounds;
+    const isUnbroken = -180 < west && west <= east && east < 180;
     for (let band = latitudeBand(bounds.south); band <= latitudeBand(bounds.north); band++) {
       for (const obstacle of byBand.get(band) ?? []) {
+        // A band runs from coast to coast, and is searched at every fix.
+        if (isUnbroken && (obstacle.lon < west || obstacle.lon > east)) continue;
         if (boundsContain(bounds, obstacle) && wanted(obstacle)) found.push(obstacle);
       }
     }

@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE as RAD } from '@/constants/units';
 import type { LatLon, TrueDeg } from '@/models/geo';
 import type { WeatherReport } from '@/models/weather';
 import { trueDeg } from '@/utils/angles';
+import { boundsAround, boundsContain } from '@/utils/bounds';
 import { distanceNm } from '@/utils/geodesy';
 import { decodeWinds, type WindAloft } from '@/utils/weather/windsAloft';
 import type { Reports } from './reportCache';
@@ -33,6 +34,25 @@ export function windsForecastAt(reports: Reports, place: LatLon, at: number): We
     [best, bestNm] = [report, nm];
   }
   return best;
+}
+
+const CELL_DEG = 2;
+/** From a cell's middle to its corner, at the most. */
+const CELL_REACH_NM = 86;
+
+/** For many places in a row: gives the few reports among which each one's forecast must be. */
+export function indexWinds(reports: Reports): (place: LatLon) => Reports {
+  const winds = [...reports].filter(([, { kind, place }]) => kind === 'winds' && place);
+  const cells = new Map<string, Reports>();
+  return (place) => {
+    const [lat, lon] = [place.lat, place.lon].map((deg) => Math.round(deg / CELL_DEG) * CELL_DEG);
+    const key = `${lat} ${lon}`;
+    const reach = boundsAround({ lat, lon }, WINDS_REACH_NM + CELL_REACH_NM);
+    const near =
+      cells.get(key) ?? new Map(winds.filter((entry) => boundsContain(reach, entry[1].place!)));
+    cells.set(key, near);
+    return near;
+  };
 }
 
 /**

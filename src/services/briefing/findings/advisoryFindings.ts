@@ -1,6 +1,7 @@
 import type { Advisory, AdvisoryKind } from '@/models/advisories';
 import { groupBy } from '@/utils/groupBy';
 import { consecutivePairs } from '@/utils/legs';
+import type { Steps } from '@/utils/paced';
 import { pointsOf } from '@/utils/weather/advisoryShape';
 import { advisoryName, formatHeights, hazardName } from '@/utils/weather/advisoryWording';
 import { ringBounds } from '@/utils/weather/tfrAreas';
@@ -67,19 +68,22 @@ function findingOf(crossings: Crossing[], now: number): Finding {
 }
 
 /** What the way crosses when flown early, on time or late, and how well that is known. */
-export function briefAdvisories(
+export function* briefAdvisories(
   state: AdvisoryState,
   trip: Trip,
-): Omit<AdvisoriesAlong, 'crossed'> & { findings: Finding[] } {
+): Steps<Omit<AdvisoriesAlong, 'crossed'> & { findings: Finding[] }> {
   const { points, now } = trip;
   const { crossed, ...known } = advisoriesAlong(state, points, null, now);
-  const offTime = (['from', 'to'] as const).flatMap((edge) => {
+  for (const edge of ['from', 'to'] as const) {
+    yield;
     const path = points.map((point) => ({ ...point, at: spanAround(point.at, now)[edge] }));
-    return advisoriesMet(state, path, null).crossed;
-  });
-  const crossings = [...new Set([...crossed, ...offTime])]
-    .sort(gravestFirst)
-    .map((advisory) => cross(advisory, trip));
+    crossed.push(...advisoriesMet(state, path, null).crossed);
+  }
+  const crossings: Crossing[] = [];
+  for (const advisory of [...new Set(crossed)].sort(gravestFirst)) {
+    yield;
+    crossings.push(cross(advisory, trip));
+  }
   const stories = [...groupBy(crossings, storyOf).values()];
   return { ...known, findings: stories.map((story) => findingOf(story, now)) };
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/constants/units';
 import { type Advisory, KIND_FEEDS } from '@/models/advisories';
 import type { LatLon } from '@/models/geo';
 import type { Position } from '@/models/position';
+import { wrap180 } from '@/utils/angles';
 import { placeAfter } from '@/utils/deadReckoning';
 import { entersAdvisory, gravestFirst, phaseOf, reachesAltitude } from './advisorySelectors';
 
@@ -15,6 +16,7 @@ export interface SigmetAhead {
 
 /** At 120 kt, the 20 nm by which a thunderstorm should be avoided. */
 const LOOK_AHEAD_MINUTES = 10;
+const SHARES = Array.from({ length: LOOK_AHEAD_MINUTES + 1 }, (_, at) => at / LOOK_AHEAD_MINUTES);
 
 /** The SIGMETs that the airplane is in or is flying into, the soonest first. */
 export function sigmetsAhead(
@@ -29,14 +31,21 @@ export function sigmetsAhead(
       phaseOf(advisory, now) === 'now',
   );
   if (sigmets.length === 0) return [];
-  const path = Array.from({ length: LOOK_AHEAD_MINUTES + 1 }, (_, minute) =>
-    placeAfter(position, 60 * minute),
-  );
-  return sigmets
-    .filter((advisory) => entersAdvisory(path, advisory))
+  // Over these few miles the track is straight in degrees, as a SIGMET's edges are.
+  const end = placeAfter(position, 60 * LOOK_AHEAD_MINUTES);
+  const met = sigmets.filter((advisory) => entersAdvisory([position, end], advisory));
+  if (met.length === 0) return [];
+  const [north, east] = [end.lat - position.lat, wrap180(end.lon - position.lon)];
+  const path = SHARES.map((share) => ({
+    lat: position.lat + share * north,
+    lon: wrap180(position.lon + share * east),
+  }));
+  return met
     .map((advisory) => {
-      const minutes = path.findIndex((_, minute) =>
-        entersAdvisory(path.slice(0, minute + 1), advisory),
+      const minutes = path.findIndex(
+        (place, minute) =>
+          minute === LOOK_AHEAD_MINUTES ||
+          entersAdvisory([path[minute - 1] ?? place, place], advisory),
       );
       return { advisory, minutes, place: path[minutes] };
     })

@@ -20,6 +20,7 @@ import { LABEL_FONT_SIZE, LabelFontContext } from '@/components/surface/labels/f
 import { DAY_THEME, NIGHT_THEME } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
 import { ThemeContext } from '@/hooks/useTheme';
+import { openChartAhead } from '@/services/charts/openChartAhead';
 import type { Services } from '@/services/createServices';
 import { RootNavigator } from './RootNavigator';
 
@@ -45,6 +46,7 @@ export function AppRoot({ services, decodeImage }: AppRootProps): ReactNode {
   const isNight = appearance === 'system' ? systemIsDark : appearance === 'night';
   const theme = isNight ? NIGHT_THEME : DAY_THEME;
 
+  useEffect(() => void openChartAhead(services), [services]);
   useEffect(() => services.handset.keepAwake(), [services]);
   // On Android the services can outlive an app that was swiped away, and must not go on steering.
   useEffect(() => () => void services.devices.setEnabled('autopilot', false), [services]);

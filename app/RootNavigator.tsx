@@ -56,8 +56,8 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Flight">{() => <FlightNavigator lastTab={lastTab} />}</Stack.Screen>
         <Stack.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
-          {Object.entries(PAGES).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {Object.entries(PAGES).map(([name, load]) => (
+            <Stack.Screen key={name} name={name} getComponent={load} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -1,41 +1,25 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- React Navigation's way to load a screen late */
 import type { ComponentType } from 'react';
-import { AircraftPage } from '@/components/aircraft/AircraftPage';
-import { AirportInfoPage } from '@/components/airports/AirportInfoPage';
-import { NearestPage } from '@/components/airports/NearestPage';
-import { SearchPage } from '@/components/airports/SearchPage';
-import { AlertsPage } from '@/components/alerts/AlertsPage';
-import { BriefingPage } from '@/components/briefing/BriefingPage';
-import { DevicesPage } from '@/components/devices/DevicesPage';
-import { GpsStatusPage } from '@/components/devices/GpsStatusPage';
-import { CoveragePage } from '@/components/downloads/CoveragePage';
-import { DownloadsPage } from '@/components/downloads/DownloadsPage';
-import { FlightPage } from '@/components/flights/FlightPage';
-import { FlightsPage } from '@/components/flights/FlightsPage';
-import { HelpPage } from '@/components/help/HelpPage';
-import { HelpTopicPage } from '@/components/help/HelpTopicPage';
-import { NavLogPage } from '@/components/navLog/NavLogPage';
-import { RoutePage } from '@/components/route/RoutePage';
-import { SettingsPage } from '@/components/settings/SettingsPage';
-import { WeatherPage } from '@/components/weather/WeatherPage';
 import type { Pages } from '@/models/routes';
 
-export const PAGES: Record<keyof Pages, ComponentType> = {
-  Search: SearchPage,
-  Route: RoutePage,
-  NavLog: NavLogPage,
-  Nearest: NearestPage,
-  AirportInfo: AirportInfoPage,
-  Briefing: BriefingPage,
-  Weather: WeatherPage,
-  Downloads: DownloadsPage,
-  Coverage: CoveragePage,
-  Devices: DevicesPage,
-  GpsStatus: GpsStatusPage,
-  Flights: FlightsPage,
-  FlightTrack: FlightPage,
-  Aircraft: AircraftPage,
-  Settings: SettingsPage,
-  Alerts: AlertsPage,
-  Help: HelpPage,
-  HelpTopic: HelpTopicPage,
+/** Each page's code is run when it is first opened, and not at launch. */
+export const PAGES: Record<keyof Pages, () => ComponentType> = {
+  Search: () => require('@/components/airports/SearchPage').SearchPage,
+  Route: () => require('@/components/route/RoutePage').RoutePage,
+  NavLog: () => require('@/components/navLog/NavLogPage').NavLogPage,
+  Nearest: () => require('@/components/airports/NearestPage').NearestPage,
+  AirportInfo: () => require('@/components/airports/AirportInfoPage').AirportInfoPage,
+  Briefing: () => require('@/components/briefing/BriefingPage').BriefingPage,
+  Weather: () => require('@/components/weather/WeatherPage').WeatherPage,
+  Downloads: () => require('@/components/downloads/DownloadsPage').DownloadsPage,
+  Coverage: () => require('@/components/downloads/CoveragePage').CoveragePage,
+  Devices: () => require('@/components/devices/DevicesPage').DevicesPage,
+  GpsStatus: () => require('@/components/devices/GpsStatusPage').GpsStatusPage,
+  Flights: () => require('@/components/flights/FlightsPage').FlightsPage,
+  FlightTrack: () => require('@/components/flights/FlightPage').FlightPage,
+  Aircraft: () => require('@/components/aircraft/AircraftPage').AircraftPage,
+  Settings: () => require('@/components/settings/SettingsPage').SettingsPage,
+  Alerts: () => require('@/components/alerts/AlertsPage').AlertsPage,
+  Help: () => require('@/components/help/HelpPage').HelpPage,
+  HelpTopic: () => require('@/components/help/HelpTopicPage').HelpTopicPage,
 };

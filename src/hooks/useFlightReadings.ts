@@ -1,6 +1,7 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { formatBearing, formatWhole, nmToUnit } from '@/utils/format';
 import { toMagnetic } from '@/utils/magnetic';
-import { usePosition } from './usePosition';
 import { useServices } from './useServices';
 import { useSetting } from './useSetting';
 
@@ -13,30 +14,30 @@ export interface Reading {
 }
 
 export function useFlightReadings(): Record<'speed' | 'track' | 'altitude', Reading> {
-  const { clock } = useServices();
-  const position = usePosition();
+  const { clock, ownship } = useServices();
   const unit = useSetting('distanceUnit');
-  const { groundSpeedKt = null, trackDeg = null, altitudeFtMsl = null } = position ?? {};
+  // Selected as text, so that a fix which changes no figure renders nothing.
+  const [speed, track, altitude] = useStore(
+    ownship.store,
+    useShallow(({ position }) => {
+      const { groundSpeedKt = null, trackDeg = null, altitudeFtMsl = null } = position ?? {};
+      return [
+        formatWhole(groundSpeedKt === null ? null : nmToUnit(groundSpeedKt, unit)),
+        formatBearing(
+          position && trackDeg !== null ? toMagnetic(trackDeg, position, clock.now()) : null,
+        ),
+        formatWhole(altitudeFtMsl),
+      ];
+    }),
+  );
   return {
     speed: {
       label: 'GS',
       spokenLabel: 'Ground speed',
-      value: formatWhole(groundSpeedKt === null ? null : nmToUnit(groundSpeedKt, unit)),
+      value: speed,
       unit: unit === 'nm' ? 'kt' : 'mph',
     },
-    track: {
-      label: 'TRACK',
-      spokenLabel: 'Magnetic track',
-      value: formatBearing(
-        position && trackDeg !== null ? toMagnetic(trackDeg, position, clock.now()) : null,
-      ),
-      unit: 'M',
-    },
-    altitude: {
-      label: 'GPS ALT',
-      spokenLabel: 'GPS altitude',
-      value: formatWhole(altitudeFtMsl),
-      unit: 'ft',
-    },
+    track: { label: 'TRACK', spokenLabel: 'Magnetic track', value: track, unit: 'M' },
+    altitude: { label: 'GPS ALT', spokenLabel: 'GPS altitude', value: altitude, unit: 'ft' },
   };
 }

@@ -8,12 +8,17 @@ export function chance(x: number, y: number): number {
 }
 
 const PERIOD = 128;
-const angles = Float32Array.from({ length: PERIOD ** 2 }, (_, at) => chance(at, 7) * 2 * Math.PI);
-const [slopesX, slopesY] = [angles.map(Math.cos), angles.map(Math.sin)];
+let slopes: Record<'x' | 'y', Float32Array> | undefined;
+
+function makeSlopes(): Record<'x' | 'y', Float32Array> {
+  const angles = Float32Array.from({ length: PERIOD ** 2 }, (_, at) => chance(at, 7) * 2 * Math.PI);
+  return { x: angles.map(Math.cos), y: angles.map(Math.sin) };
+}
 
 function slopeAt(column: number, row: number, dx: number, dy: number): number {
   const at = (row & (PERIOD - 1)) * PERIOD + (column & (PERIOD - 1));
-  return slopesX[at] * dx + slopesY[at] * dy;
+  slopes ??= makeSlopes();
+  return slopes.x[at] * dx + slopes.y[at] * dy;
 }
 
 /** Gradient noise, from about -1 to 1, with one swell to a unit. */

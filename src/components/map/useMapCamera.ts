@@ -80,8 +80,8 @@ export function useMapCamera(surface: SurfaceHandle, layout: ControlLayout | nul
   useEffect(() => {
     let saved = surface.viewStore.getState().view;
     return clock.every(SAVE_EVERY_MS, () => {
-      const { view } = surface.viewStore.getState();
-      if (view !== saved) map.saveCamera((saved = view));
+      const { view, atRest } = surface.viewStore.getState();
+      if (atRest && view !== saved) map.saveCamera((saved = view));
     });
   }, [map, clock, surface]);
 }

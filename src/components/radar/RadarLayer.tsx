@@ -18,7 +18,7 @@ function Echoes(): null {
     useCallback(
       (show) => {
         let painted: (RadarImage & { patches: RadarPatch[] }) | null = null;
-        let shownView: unknown;
+        let shownScale = 0;
 
         function repaint(): void {
           const { picture } = radar.store.getState();
@@ -26,8 +26,9 @@ function Echoes(): null {
           if (!picture) return;
           const { patches, box } = picture;
           const isSame = painted?.patches === patches && painted?.box === box;
-          if (isSame && view === shownView) return;
-          shownView = view;
+          // Only a zoom would stretch the hatch and the edges.
+          if (isSame && view.scale === shownScale) return;
+          shownScale = view.scale;
           show((own) => {
             if (!painted || !isSame) {
               const image = imageOfLevels(rasterize(patches, box));

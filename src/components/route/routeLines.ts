@@ -8,10 +8,12 @@ import { lineThrough } from '@/services/route/routePoints';
 import { planeToScreen, pointGap } from '@/utils/camera';
 import { consecutivePairs } from '@/utils/legs';
 import { greatCircleOnPlane, segmentsOnScreen } from '@/utils/planeLine';
+import { squareBox } from '../surface/labels/art';
 import { drawSolidLine, traceSegments } from '../surface/longLines';
 import type { Own, Painter } from '../surface/painter';
 import { fillPaint, strokePaint } from '../surface/paints';
 import { recordForView } from '../surface/recording';
+import { makeSprite, stampSprite, type Sprite } from '../surface/sprite';
 import { mayShow } from '../surface/wideView';
 
 export const DOT_RADIUS = 4.5;
@@ -34,6 +36,11 @@ export const LEG_PAINTS = {
 export type LegLook = keyof typeof LEG_PAINTS;
 
 const DOT_PAINTS = [fillPaint(ink.light), strokePaint(ink.dark, 2)];
+const makeDot = (): Sprite =>
+  makeSprite(squareBox(DOT_RADIUS + 2), (canvas) =>
+    DOT_PAINTS.forEach((paint) => canvas.drawCircle(0, 0, DOT_RADIUS, paint)),
+  );
+let dotSprite: Sprite | undefined;
 
 /** A point on the plane, with the line that leads to it and how far from it that line strays. */
 export interface PlaneLeg {
@@ -78,8 +85,7 @@ export function routePainter(
         for (const paint of paints) canvas.drawPath(path, paint);
       }
     }
-    for (const { at } of near.filter(({ index }) => dots.includes(index))) {
-      for (const paint of DOT_PAINTS) canvas.drawCircle(at.x, at.y, DOT_RADIUS, paint);
-    }
+    const dotted = near.flatMap(({ index, at }) => (dots.includes(index) ? at : []));
+    stampSprite(canvas, (dotSprite ??= makeDot()), dotted);
   });
 }

@@ -11,6 +11,7 @@ import {
 import { PixelRatio } from 'react-native';
 import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
+import { shiftBox } from '@/utils/boxes';
 import { imagePaint } from './paints';
 
 export const SPRITE_PIXELS_PER_PT = Math.max(2, Math.ceil(PixelRatio.get()));
@@ -68,4 +69,22 @@ export function drawQuads(
   paint.setShader(shader);
   canvas.drawVertices(mesh, BlendMode.Src, paint);
   for (const spent of [mesh, shader, paint]) spent.dispose();
+}
+
+const cornersOf = ({ x, y, width, height }: Box): Point[] => [
+  { x, y },
+  { x: x + width, y },
+  { x: x + width, y: y + height },
+  { x, y: y + height },
+];
+
+/** One sprite at any number of points, in one draw. */
+export function stampSprite(
+  canvas: SkCanvas,
+  { image, pixels, box }: Sprite,
+  points: Point[],
+): void {
+  const onScreen = points.flatMap((point) => cornersOf(shiftBox(box, point)));
+  const onImage = points.flatMap(() => cornersOf(pixels));
+  drawQuads(canvas, image, onScreen, onImage);
 }

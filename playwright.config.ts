@@ -10,8 +10,8 @@ export default defineConfig({
   testDir: '__tests__/e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  // Without a GPU each browser keeps two cores busy.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // Without a GPU a browser keeps two cores busy while the map moves, and none while a test waits.
+  workers: Math.max(3, Math.floor(availableParallelism() / 2)),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
@@ -21,7 +21,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    // No test lasts long enough to repay optimising Skia's and SQLite's WebAssembly.
+    launchOptions: chromiumOptions('--js-flags=--liftoff-only'),
   },
   webServer: runningApp
     ? undefined

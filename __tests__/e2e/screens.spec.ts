@@ -61,6 +61,7 @@ for (const [size, appearance] of [
     await page.setViewportSize(SIZES[size]);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await app.launch({
+      unpainted: true,
       firstRun: true,
       settings: { appearance },
       controls: { held: fixAt(47.56, -122.335) },

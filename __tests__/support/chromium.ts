@@ -10,7 +10,7 @@ const NAMES = [
   'chrome.exe',
 ];
 
-export function chromiumOptions() {
+export function chromiumOptions(...flags: string[]) {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH || onPath.find((path) => existsSync(path));
@@ -23,6 +23,7 @@ export function chromiumOptions() {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      ...flags,
     ],
   };
 }

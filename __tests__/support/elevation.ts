@@ -1,11 +1,8 @@
 import { mkdtempSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import sharp from 'sharp';
-import { createChartService } from '@/services/charts/chartService';
-import { createOwnshipService } from '@/services/ownship/ownshipService';
-import { createTerrainService } from '@/services/terrain/terrainService';
 import { buildTerrain } from '../../backend/pipeline/terrain/buildTerrain';
-import { installedPackages } from './installedPackages';
+import { nodeImageReader } from '../../dev/node/images';
+import { openPhone } from '../../dev/node/phone';
 import { realData } from './realData';
 import { chartPixels } from './tileArchives';
 
@@ -49,21 +46,14 @@ export async function cutTerrain(out: string, inputs: string[], more = {}) {
   return { listing, zooms, groundAt, metresAt };
 }
 
-/** The terrain service of a phone that has installed a built folder. */
+/** A phone that has installed a built folder, and counts the tiles that it decodes. */
 export async function openTerrain(builtFolder: string) {
-  const phone = await installedPackages(builtFolder);
   const images = {
     decodes: 0,
     pixels(encoded: Uint8Array) {
       images.decodes++;
-      return sharp(encoded).ensureAlpha().raw().toBuffer();
+      return nodeImageReader.pixels(encoded);
     },
   };
-  const parts = {
-    ...phone,
-    images,
-    charts: createChartService(phone),
-    ownship: createOwnshipService(phone),
-  };
-  return { ...parts, terrain: createTerrainService(parts) };
+  return { ...(await openPhone({ packagesDir: builtFolder, images })), images };
 }

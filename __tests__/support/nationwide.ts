@@ -1,4 +1,5 @@
 import { cpSync } from 'node:fs';
+import { openPhone, type PhoneOptions } from '../../dev/node/phone';
 import { builtOnce } from './builtOnce';
 import { realData } from './realData';
 
@@ -12,6 +13,10 @@ export const nationwideDatabase = () =>
     ...['--airspace', realData('airspace')],
     ...['--cifp', realData('procedures/cifp/FAACIFP18-2611.gz')],
   ]);
+
+/** A phone that has installed that database. Call `remove` when done. */
+export const openNationwide = async (options?: PhoneOptions) =>
+  openPhone({ packagesDir: await nationwideDatabase(), ...options });
 
 /** Puts that database in an empty folder, to which more packages can then be added. */
 export const copyNationwideDatabase = async (folder: string) =>

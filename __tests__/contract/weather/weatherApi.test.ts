@@ -2,8 +2,6 @@ import { createStore } from 'zustand/vanilla';
 import { advisorySchema } from '@/models/advisories';
 import { notamSchema, weatherReportSchema } from '@/models/weather';
 import { createDataApi } from '@/native/api/dataApi';
-import { createAirportService } from '@/services/airports/airportService';
-import { createDatabaseService } from '@/services/database/databaseService';
 import { keyBounds } from '@/services/weather/coarseAreas';
 import { pirepsAlong, stationReport, windsNear } from '@/services/weather/selectors';
 import { boundsContain } from '@/utils/bounds';
@@ -14,10 +12,10 @@ import { readReport } from '@/utils/weather/readReport';
 import { createFakeWeatherApi } from '../../../dev/fakes/weatherApi';
 import { publishSampleDatabase } from '../../../dev/samples/database/maker';
 import { readSquawkAirports } from '../../../dev/samples/database/squawkTables';
+import { openPhone } from '../../../dev/node/phone';
 import { feedBackend } from '../../support/feedBackend';
 import { bulkFile } from '../../support/feedFiles';
 import { madeFeeds, metarRecord, PATHS } from '../../support/feedMirror';
-import { installedPackages } from '../../support/installedPackages';
 import { weatherRig } from '../../support/weatherRig';
 
 const NOW = '2027-01-07T18:00:00.000Z';
@@ -42,9 +40,8 @@ beforeAll(async () => {
     ({ state, faaId }) => state === 'WA' || ['LIH', 'ANC', '42J'].includes(faaId),
   );
   await publishSampleDatabase(backend.cache.path, Date.parse(NOW), wanted);
-  phone = await installedPackages(backend.cache.path);
-  database = createDatabaseService(phone);
-  airports = createAirportService({ database });
+  phone = await openPhone({ packagesDir: backend.cache.path });
+  ({ database, airports } = phone);
 
   const send = (...request) =>
     controls.getState().online

@@ -4,8 +4,7 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import { groupFrequencies } from '@/services/airports/frequencyGroups';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData, realData } from '../../support/realData';
 import { between, SEEDED } from '../../unit/map/views';
 
@@ -15,7 +14,7 @@ const LAX = { lat: 33.9425, lon: -118.408 };
 
 describeOnRealData('the nationwide directory', () => {
   let phone;
-  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  beforeAll(async () => (phone = await openNationwide()));
   afterAll(() => phone.remove());
 
   async function found(text, from = SEATTLE) {

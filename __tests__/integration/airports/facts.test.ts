@@ -2,15 +2,17 @@ import { approachCall, fieldCall } from '@/services/airports/calling';
 import { radioName } from '@/services/airports/radioName';
 import { arrivalFacts } from '@/services/press/arrivalFacts';
 import { runScript } from '../../support/commands';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { nationwideDatabase, openNationwide } from '../../support/nationwide';
 import { describeOnRealData } from '../../support/realData';
 import { travel } from '../../support/sphere';
 
 // Expected values are read from the FAA's FRQ and APT_RMK tables of 2026-02-19.
 describeOnRealData('an airport’s facts', () => {
   let phone, folder;
-  beforeAll(async () => (phone = await openDirectory((folder = await nationwideDatabase()))));
+  beforeAll(async () => {
+    folder = await nationwideDatabase();
+    phone = await openNationwide();
+  });
   afterAll(() => phone.remove());
 
   const now = Date.parse('2026-03-01T18:00:00Z');

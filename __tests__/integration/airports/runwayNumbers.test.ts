@@ -1,8 +1,7 @@
 import { placeRunwayNumbers } from '@/services/airports/runwayNumbers';
 import { sketchRunways } from '@/services/airports/runwaySketch';
 import { pointGap } from '@/utils/camera';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData } from '../../support/realData';
 
 /** The corners of a number as it is printed: Inter Bold at 12 pt has figures 7.8 wide and 8.7 high. */
@@ -27,7 +26,7 @@ const hasEdgeBetween = (a, b) =>
 
 describeOnRealData('the sketch of every airport with three runways or more', () => {
   test('on a 375 pt phone no number overprints another, leaves the sketch or strays to the wrong end', async () => {
-    const { airports, database } = await openDirectory(await nationwideDatabase());
+    const { airports, database } = await openNationwide();
     const faults = [];
     const fields = await database.all(
       'SELECT ident FROM airports WHERE id IN (SELECT airportId FROM runways GROUP BY airportId HAVING count(*) > 2)',

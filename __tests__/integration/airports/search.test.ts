@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { PLATE_REGIONS } from '@/constants/plateRegions';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData } from '../../support/realData';
 import { SEEDED } from '../../unit/map/views';
 
@@ -11,7 +10,7 @@ const AURORA = { lat: 41.77, lon: -88.48 };
 
 describeOnRealData('search, as people type', () => {
   let phone;
-  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  beforeAll(async () => (phone = await openNationwide()));
   afterAll(() => phone.remove());
 
   async function found(text, from = SEATTLE) {

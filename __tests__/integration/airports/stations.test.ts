@@ -1,11 +1,10 @@
 import { BORROW_WITHIN_NM, reportingField } from '@/services/weather/fieldStation';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData } from '../../support/realData';
 
 describeOnRealData('whose weather a field shows', () => {
   let phone;
-  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  beforeAll(async () => (phone = await openNationwide()));
   afterAll(() => phone.remove());
 
   const now = Date.parse('2026-03-01T18:00:00Z');

@@ -10,8 +10,7 @@ import { pageText, readPages } from '../../../backend/pipeline/plates/pdf/pdfium
 import { proceduresOf } from '../../../backend/pipeline/plates/procedures';
 import { approach as askApproach } from '../../../dev/tools/ask/approach';
 import { needlePilot } from '../../support/approachPilot';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData, realData } from '../../support/realData';
 import { routeRig } from '../../support/routeRig';
 import { angleBetween, between, travel } from '../../support/sphere';
@@ -19,7 +18,7 @@ import { angleBetween, between, travel } from '../../support/sphere';
 describeOnRealData('the coded approaches of cycle 2611', () => {
   let phone, rows, coded;
   beforeAll(async () => {
-    phone = await openDirectory(await nationwideDatabase());
+    phone = await openNationwide();
     rows = await phone.database.all('SELECT * FROM approaches');
     coded = rows
       .filter(({ legs }) => legs)

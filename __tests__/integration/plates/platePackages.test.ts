@@ -7,9 +7,9 @@ import { createPlateLibrary } from '@/services/plateLibrary/plateLibrary';
 import { plateRegion } from '@/utils/plateRegion';
 import { readManifest } from '../../../backend/formats/manifestFile';
 import { buildPlates } from '../../../backend/pipeline/plates/buildPlates';
+import { openPhone } from '../../../dev/node/phone';
 import { buildPackages, scratchFolder } from '../../support/commands';
 import { manualClock } from '../../support/fakePorts';
-import { installedPackages } from '../../support/installedPackages';
 import {
   approachPage,
   diagramPage,
@@ -142,7 +142,10 @@ test('a build reports its counts and names each bad PDF', () => {
 });
 
 test('a phone lists both packages as one, with continuations joined and deletions gone', async () => {
-  const phone = await installedPackages(at('out'), { clock: manualClock('2027-01-07T12:00:00Z') });
+  const phone = await openPhone({
+    packagesDir: at('out'),
+    clock: manualClock('2027-01-07T12:00:00Z'),
+  });
   const onPhone = createPlateLibrary(phone);
   const found = await onPhone.platesOf(AUBURN);
   expect(found).toMatchObject({
@@ -189,7 +192,10 @@ test('the new cycle lists exactly Y and Z, and a renumbered SID keeps its id', a
   );
   cpSync(at('out'), at('both'), { recursive: true });
   await buildPlates({ ...sources, metafile: at('next.xml'), out: at('both') });
-  const phone = await installedPackages(at('both'), { clock: manualClock('2027-01-21T09:02:00Z') });
+  const phone = await openPhone({
+    packagesDir: at('both'),
+    clock: manualClock('2027-01-21T09:02:00Z'),
+  });
   const next = createPlateLibrary(phone);
 
   const approaches = (await next.platesOf(AUBURN)).plates.filter(

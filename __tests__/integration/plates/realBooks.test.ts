@@ -4,9 +4,9 @@ import { createPlateLibrary } from '@/services/plateLibrary/plateLibrary';
 import { airportHeadings } from '../../../backend/pipeline/plates/airportHeadings';
 import { buildPlates } from '../../../backend/pipeline/plates/buildPlates';
 import { pageText, readPages } from '../../../backend/pipeline/plates/pdf/pdfium';
+import { openPhone } from '../../../dev/node/phone';
 import { scratchFolder } from '../../support/commands';
 import { writeInputs } from '../../support/elevation';
-import { installedPackages } from '../../support/installedPackages';
 import { latin1Csv, nasrCut, realText, saveTables } from '../../support/nasrTables';
 import { describeOnRealData, realData } from '../../support/realData';
 
@@ -48,7 +48,7 @@ describeOnRealData("the FAA's books of many airports", () => {
     });
     expect(failures).toEqual([]);
 
-    const phone = await installedPackages(out);
+    const phone = await openPhone({ packagesDir: out });
     const library = createPlateLibrary(phone);
     const plateOf = async (airport, category) =>
       (await library.platesOf(airport)).plates.find((plate) => plate.category === category);

@@ -4,9 +4,8 @@ import { routeText } from '@/services/route/routeText';
 import { looksLikeRoute } from '@/services/routeReader/looksLikeRoute';
 import { distanceNm } from '@/utils/geodesy';
 import { pathLengthNm } from '@/utils/legs';
-import { openDirectory } from '../../support/directory';
 import { realText } from '../../support/nasrTables';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData } from '../../support/realData';
 
 const table = (name) => parse(realText(`feeds/nasr/2026-02-19/${name}.csv.gz`), { columns: true });
@@ -14,7 +13,7 @@ const words = ({ points }) => points.map(({ word }) => word).join(' ');
 
 describeOnRealData('a clearance, read against the nation', () => {
   let phone;
-  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  beforeAll(async () => (phone = await openNationwide()));
   afterAll(() => phone.remove());
   const read = (text) => phone.routeReader.read(text);
   const routeOf = async (text) => (await read(text)).route;

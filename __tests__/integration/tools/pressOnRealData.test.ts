@@ -4,8 +4,7 @@ import { arrivalFacts } from '@/services/press/arrivalFacts';
 import { createPressSession } from '@/services/press/pressSession';
 import { positionCall, radialDeg } from '@/services/press/radioCall';
 import { DASH } from '@/utils/format';
-import { openDirectory } from '../../support/directory';
-import { nationwideDatabase } from '../../support/nationwide';
+import { openNationwide } from '../../support/nationwide';
 import { describeOnRealData } from '../../support/realData';
 import { travel } from '../../support/sphere';
 
@@ -14,7 +13,7 @@ const FORISTELL_VOR = { lat: 38.69433369, lon: -90.97126933 };
 
 describeOnRealData('a press on the FAA’s tables', () => {
   let phone;
-  beforeAll(async () => (phone = await openDirectory(await nationwideDatabase())));
+  beforeAll(async () => (phone = await openNationwide()));
   afterAll(() => phone?.remove());
 
   async function pressNear(place) {

@@ -23,7 +23,7 @@ test('a NOTAM shows on the plate that it names, and a closed runway is crossed o
 
   await app.button(/Choose another plate/).click();
   await app.button(/^AIRPORT DIAGRAM/).click();
-  await expect(app.button('Runway 14L/32R closed')).toBeVisible();
+  await expect(app.button('14L/32R closed')).toBeVisible();
   await expect(app.button('1 plate NOTAM')).toBeHidden();
   await expect.poll(async () => (await app.pixels()).where(isCrossRed).length).toBeGreaterThan(300);
 });

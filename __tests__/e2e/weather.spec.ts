@@ -31,7 +31,7 @@ test('acceptance 9: a METAR shows with its category and age, and again from the 
   async function expectReport() {
     await app.openFromMenu('Weather');
     await expect(card).toContainText(/METAR KSEA \d{6}Z 19011G18KT 10SM FEW025 BKN055/);
-    await expect(card).toContainText(/Observed (1 h )?\d+ min ago · Internet/);
+    await expect(card).toContainText(/Observed (1 h )?\d+ min ago\s·\sInternet/);
     await expect(card.getByRole('img', { name: 'VFR', exact: true })).toHaveCSS(
       'background-color',
       GREEN,

@@ -1,6 +1,11 @@
 import { landingOption } from '@/services/glide/landingOption';
 import { changeOf, notamsOfPlate } from '@/services/plates/plateNotams';
-import { closedRunways, closuresOnPlate, describeClosures } from '@/services/runways/closures';
+import {
+  closedRunways,
+  closuresOnPlate,
+  describeClosures,
+  summarizeClosures,
+} from '@/services/runways/closures';
 import { favoredEnds } from '@/services/runways/favoredEnds';
 import { finalsOf } from '@/services/runways/finals';
 import { readNotam } from '@/utils/weather/readNotam';
@@ -155,4 +160,14 @@ describe('a procedure NOTAM', () => {
       'IAP XYZ, TOWN, MO. VOR-A, ORIG-B... LOC RWY 9, AMDT 2 ... MDA 980. THENCE... HOLD.';
     expect(changeOf(notam(body))).toBe('MDA 980. THENCE... HOLD.');
   });
+});
+
+test.each([
+  [[true], '16L/34R closed'],
+  [[false], '16L/34R may be closed'],
+  [[true, true], '2 runways closed'],
+  [[true, false], '2 runway closures'],
+])('a chip calls runways closed only when all surely are: %j', (certainties, words) => {
+  const closed = certainties.map((isCertain) => ({ name: '16L/34R', isCertain }));
+  expect(summarizeClosures(closed)).toBe(words);
 });

@@ -62,6 +62,14 @@ export function describeClosures(closed: ClosedRunway[]): string {
   return each.length > 0 ? `Runway ${each.join(', ')}` : '';
 }
 
+/** Short enough for a chip: "16C/34C closed", "2 runways closed" or "2 runway closures". */
+export function summarizeClosures(closed: ClosedRunway[]): string {
+  const [{ name, isCertain }] = closed;
+  if (closed.length === 1) return `${name} ${closureWords(isCertain)}`;
+  const areCertain = closed.every((closure) => closure.isCertain);
+  return `${closed.length} ${areCertain ? 'runways closed' : 'runway closures'}`;
+}
+
 /** An approach meets those of its runway, such as "16L/R". One that circles, and a diagram, meet all. */
 export function closuresOnPlate(
   closed: ClosedRunway[],

@@ -26,8 +26,8 @@ export function standingNotams(list: NotamList, now: number): FieldNotams {
 }
 
 /** "3 NOTAMs", or "3+ NOTAMs" for a list that may not be whole. */
-export function formatNotamCount({ notams, check }: FieldNotams): string {
+export function formatNotamCount({ notams, check }: FieldNotams, noun = 'NOTAM'): string {
   if (check.confirmedAt === null || check.failing)
-    return notams.length > 0 ? `${notams.length}+ NOTAMs` : 'NOTAMs unknown';
-  return `${formatCount(notams.length, 'NOTAM')}${check.stale ? ', stale' : ''}`;
+    return notams.length > 0 ? `${notams.length}+ ${noun}s` : 'NOTAMs unknown';
+  return `${formatCount(notams.length, noun)}${check.stale ? ', stale' : ''}`;
 }

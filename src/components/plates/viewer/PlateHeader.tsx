@@ -68,9 +68,12 @@ function DistanceToField({ airport }: { airport: AirportMark }): ReactNode {
 
 export function PlateHeader({ mark, plate, inOneRow }: PlateHeaderProps): ReactNode {
   const styles = useStyles();
-  const { activePoint, drawings, plates, route } = useServices();
+  const { activePoint, drawings, motion, plates, route } = useServices();
   const hasApproach = useStore(route.store, (state) => state.route?.approach !== undefined);
-  const isGuided = useStore(activePoint.store, ({ point }) => hasApproach && point !== null);
+  const hasPoint = useStore(activePoint.store, ({ point }) => point !== null);
+  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const isTaxiing = plate?.category === 'diagram' && !isAirborne;
+  const isGuided = hasApproach && hasPoint && !isTaxiing;
   const title = `${mark.airport.ident} · ${plate?.name ?? mark.name}`;
   return (
     <Glass fill="strip">

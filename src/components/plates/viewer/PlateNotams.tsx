@@ -3,17 +3,18 @@ import { StyleSheet } from 'react-native';
 import { PANEL } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useClosedRunways } from '@/hooks/useClosedRunways';
-import { useNavigator } from '@/hooks/useNavigator';
 import { useAirportNotams, useWeatherNow } from '@/hooks/useWeather';
 import type { AirportDetails } from '@/models/airports';
 import type { Plate } from '@/models/plates';
 import { changeOf, notamsOfPlate } from '@/services/plates/plateNotams';
-import { closuresOnPlate, describeClosures } from '@/services/runways/closures';
-import { formatCount } from '@/utils/format';
+import { closuresOnPlate, summarizeClosures } from '@/services/runways/closures';
+import { formatNotamCount } from '@/services/weather/airportNotams';
+import { isCurrent } from '@/services/weather/coverage';
 import { Chip } from '../../common/Chip';
 import { Glass } from '../../common/Glass';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
+import type { Tone } from '../../common/tones';
 import { Touchable } from '../../common/Touchable';
 import { PlateNotamDrawer } from './PlateNotamDrawer';
 
@@ -22,33 +23,52 @@ interface PlateAtField {
   field: AirportDetails;
 }
 
-/** The closures that a plate meets, and the count of the notices that name it. */
-export function PlateNotamChips({ plate, field }: PlateAtField): ReactNode {
-  const { openPage } = useNavigator();
+function DrawerChip({
+  plate,
+  field,
+  ...chip
+}: PlateAtField & { label: string; tone?: Tone }): ReactNode {
   const [reading, setReading] = useState(false);
-  const { closed, notams } = useClosedRunways(field);
-  const own = notamsOfPlate(notams, plate);
   return (
     <>
-      {closuresOnPlate(closed, plate).map((closure) => (
-        <Chip
-          key={closure.name}
-          overChart
-          tone={closure.isCertain ? 'danger' : 'caution'}
-          label={describeClosures([closure])}
-          onPress={() => openPage('AirportInfo', { airportIdent: field.ident, tab: 'notams' })}
-        />
-      ))}
-      {own.length > 0 && (
-        <Chip
-          overChart
-          tone="caution"
-          label={formatCount(own.length, 'plate NOTAM')}
-          onPress={() => setReading(true)}
-        />
+      <Chip overChart {...chip} onPress={() => setReading(true)} />
+      {reading && (
+        <PlateNotamDrawer plate={plate} field={field} onClose={() => setReading(false)} />
       )}
-      {reading && <PlateNotamDrawer field={field} own={own} onClose={() => setReading(false)} />}
     </>
+  );
+}
+
+/** One chip for the closures that a plate meets. */
+export function PlateClosureChip({ plate, field }: PlateAtField): ReactNode {
+  const closed = closuresOnPlate(useClosedRunways(field).closed, plate);
+  if (closed.length === 0) return null;
+  return (
+    <DrawerChip
+      plate={plate}
+      field={field}
+      tone={closed.some(({ isCertain }) => isCertain) ? 'danger' : 'caution'}
+      label={summarizeClosures(closed)}
+    />
+  );
+}
+
+/** Counts the notices that name the plate or, with none, all of the airport's. */
+export function PlateNotamChip({ plate, field }: PlateAtField): ReactNode {
+  const { notams, check } = useAirportNotams(field);
+  const own = notamsOfPlate(notams, plate);
+  const isNamed = own.length > 0;
+  return (
+    <DrawerChip
+      plate={plate}
+      field={field}
+      tone={isNamed || !isCurrent(check) ? 'caution' : undefined}
+      label={
+        isNamed
+          ? formatNotamCount({ notams: own, check }, 'plate NOTAM')
+          : formatNotamCount({ notams, check })
+      }
+    />
   );
 }
 
@@ -88,7 +108,7 @@ export function PlateNotamBanner({ plate, field }: PlateAtField): ReactNode {
       <Touchable aria-label="Put the NOTAM away" style={styles.close} onPress={putAway}>
         <Icon name="close" color="onCaution" />
       </Touchable>
-      {reading && <PlateNotamDrawer field={field} own={own} onClose={putAway} />}
+      {reading && <PlateNotamDrawer plate={plate} field={field} onClose={putAway} />}
     </Glass>
   );
 }

@@ -4,6 +4,7 @@ import { useAirport } from '@/hooks/useAirport';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
+import { useShownAlerts } from '@/hooks/useShownAlerts';
 import type { AirportMark, PlateMark } from '@/models/plateBookmarks';
 import type { Placement } from '@/models/plates';
 import type { PageNotes } from '@/services/plates/plateNotes';
@@ -17,9 +18,8 @@ import { ExpiredChip } from '../../common/ExpiredChip';
 import { SimulatedChip } from '../../common/SimulatedChip';
 import { StatusRow } from '../../common/StatusRow';
 import { PlacedChip } from '../../tools/PlacedChip';
-import { NotamCountChip } from '../../weather/NotamCountChip';
 import { TaxiChip } from '../TaxiChip';
-import { PlateNotamChips } from './PlateNotams';
+import { PlateClosureChip, PlateNotamChip } from './PlateNotams';
 import type { ShownPage } from './shownPage';
 
 function PositionChip({
@@ -31,7 +31,9 @@ function PositionChip({
 }): ReactNode {
   const position = usePosition();
   const unit = useSetting('distanceUnit');
+  const isLossShown = useShownAlerts(false).some(({ kind }) => kind === 'position');
   if (!placement) return <Chip overChart label="No position on this plate" />;
+  if (isLossShown) return null;
   if (!position) return <Chip overChart tone="caution" icon="warning" label="No GPS position" />;
   if (showsPlace(placement, position)) return null;
   const distance = nmToUnit(distanceNm(airport, position), unit);
@@ -67,19 +69,6 @@ function AmendedChip({ notes }: { notes: PageNotes }): ReactNode {
   );
 }
 
-function Notams({ plate }: Pick<ShownPage, 'plate'>): ReactNode {
-  const airport = useAirport(plate.airportIdent);
-  if (airport.status === 'ready' && airport.value) {
-    return (
-      <>
-        <PlateNotamChips plate={plate} field={airport.value} />
-        <NotamCountChip airport={airport.value} />
-      </>
-    );
-  }
-  return airport.status !== 'loading' && <Chip overChart label="NOTAMs unknown" />;
-}
-
 /** All that a pilot must know before trusting the page. */
 export function PlateStatus({
   mark,
@@ -90,6 +79,8 @@ export function PlateStatus({
 }): ReactNode {
   const { plates } = useServices();
   const superseded = useStore(plates.opened, (held) => held.superseded);
+  const airport = useAirport(mark.airport.ident);
+  const field = airport.status === 'ready' ? airport.value : null;
   const warning = (label: string): ReactNode => (
     <Chip overChart tone="caution" icon="warning" label={label} />
   );
@@ -113,9 +104,11 @@ export function PlateStatus({
           <AmendedChip notes={shown.notes} />
         </>
       )}
-      {shown && <Notams plate={shown.plate} />}
+      {shown && field && <PlateClosureChip plate={shown.plate} field={field} />}
       <TaxiChip shownPlateId={mark.plateId} />
       {shown && <PositionChip placement={shown.page.placement} airport={mark.airport} />}
+      {shown && field && <PlateNotamChip plate={shown.plate} field={field} />}
+      {shown && !field && airport.status !== 'loading' && <Chip overChart label="NOTAMs unknown" />}
     </StatusRow>
   );
 }

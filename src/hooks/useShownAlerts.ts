@@ -3,8 +3,11 @@ import { useShallow } from 'zustand/shallow';
 import type { Alert } from '@/services/alerts/rule';
 import { useServices } from './useServices';
 
-const isShown = ({ level, acknowledged, staysInSight }: Alert, withNotices: boolean): boolean =>
-  (withNotices || level !== 'notice') && (staysInSight === true || !acknowledged);
+function isShown(alert: Alert, withNotices: boolean): boolean {
+  const { level, isMapOnly, acknowledged, staysInSight = false } = alert;
+  const showsEverywhere = level !== 'notice' && !isMapOnly;
+  return (withNotices || showsEverywhere) && (staysInSight || !acknowledged);
+}
 
 /** The alerts that a screen shows, the most urgent first. */
 export const useShownAlerts = (withNotices: boolean): Alert[] =>

@@ -116,6 +116,21 @@ describeOnRealData('airspace alerts', () => {
     expect(await fly(60, along(back, 5500))).toHaveLength(1);
   });
 
+  test('on an approach a Class B is spoken as ever, and leaves the plate only once inside', async () => {
+    const flight = along(SEATTLE, 3500);
+    const course = rig.activePoint.store.getState();
+    const onApproach = jest
+      .spyOn(rig.activePoint.store, 'getState')
+      .mockReturnValue({ ...course, leg: { isApproach: true } });
+    expect(await fly(400, flight)).toHaveLength(1);
+    expect(raised()).toMatchObject([{ isMapOnly: false }]);
+    expect(await fly(600, flight, 400)).toEqual([]);
+    expect(raised()).toMatchObject([{ isMapOnly: true }]);
+    onApproach.mockRestore();
+    expect(await fly(610, flight, 600)).toEqual([]);
+    expect(raised()).toMatchObject([{ isMapOnly: false }]);
+  });
+
   test('an unknown altitude counts as inside, and says so', async () => {
     expect(await fly(150, straight(SEATTLE.from, { trackDeg: 90, altitudeFt: null }))).toEqual([
       [about(102), expect.stringContaining('floor 6,000, your altitude unknown')],

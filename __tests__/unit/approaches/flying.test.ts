@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { autopilotRule } from '@/services/alerts/rules/autopilot';
 import { approachStage } from '@/services/approaches/approachStage';
 import { entriesOf } from '@/services/approaches/entries';
@@ -197,14 +198,20 @@ test('the autopilot says that it will stop at a loaded approach, and aloud when 
   expect(told()).toEqual([['warning', 'Autopilot steering ended']]);
 });
 
-test('the timer counts up, starts again from zero, and stops', () => {
+test('the timer counts up, starts again from zero, and stops at a tap or a landing', () => {
   const clock = manualClock();
-  const timer = createTimerService({ clock });
+  const motion = { store: createStore(() => ({ phase: 'taxiing' })) };
+  const timer = createTimerService({ clock, motion });
   const after = (ms) => (clock.advance(ms), timer.store.getState().seconds);
   timer.start();
   expect(after(75_400)).toBe(75);
   timer.start();
   expect(after(2000)).toBe(2);
   timer.stop();
+  expect(after(2000)).toBeNull();
+  timer.start();
+  motion.store.setState({ phase: 'airborne' });
+  expect(after(2000)).toBe(2);
+  motion.store.setState({ phase: 'taxiing' });
   expect(after(2000)).toBeNull();
 });

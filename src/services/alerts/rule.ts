@@ -30,6 +30,8 @@ export interface Hazard {
   tower?: Obstacle;
   /** Acknowledging it stops the voice, but leaves it on the screen. */
   staysInSight?: boolean;
+  /** Shows on the map alone, as a notice does. */
+  isMapOnly?: boolean;
 }
 
 /** The live fix of an airplane in the air. */

@@ -4,6 +4,7 @@ import type { DistanceUnit } from '@/models/settings';
 import { formatMhz } from '@/utils/format';
 import { destination } from '@/utils/geodesy';
 import { spelledOut, spokenDistance } from '@/utils/spoken';
+import type { ActivePointService } from '../../activePoint/activePointService';
 import type { AirspaceWatch, Encounter } from '../../airspace/airspaceWatch';
 import { LEFT_AFTER_MS } from '../../airspace/departure';
 import { isSurface } from '../../airspace/stack';
@@ -11,6 +12,14 @@ import { limitsWords, limitWords, shortName } from '../../airspace/words';
 import type { AlertLevel, AlertRule, AlertSwitch, Flight, Hazard } from '../rule';
 
 type Levels = Partial<Record<AirspaceKind, AlertLevel>>;
+
+interface Needs {
+  activePoint: Pick<ActivePointService, 'store'>;
+  airspaceWatch: AirspaceWatch;
+}
+
+/** An approach leads into these, so being inside one is no reason to cover its plate. */
+const ENTERED_ON_APPROACH: AirspaceKind[] = ['classB', 'classC', 'classD'];
 
 /** The limit that keeps the airplane out, or both where there is no way under. */
 function heightWords({ stretch: { shelf }, where, isFromAbove }: Encounter): string {
@@ -63,7 +72,7 @@ function hazardOf(
 
 const airspaceRule =
   (kind: string, levels: Levels, alertSwitch: AlertSwitch) =>
-  ({ airspaceWatch }: { airspaceWatch: AirspaceWatch }): AlertRule => ({
+  ({ activePoint, airspaceWatch }: Needs): AlertRule => ({
     kind,
     switch: alertSwitch,
     watches: [airspaceWatch.store],
@@ -71,9 +80,13 @@ const airspaceRule =
     staysAcknowledged: airspaceWatch.isSkirting,
     check({ flight, unit }) {
       if (!flight) return [];
+      const isOnApproach = activePoint.store.getState().leg?.isApproach ?? false;
       return airspaceWatch.encounters(flight).flatMap((encounter) => {
-        const level = levels[encounter.stretch.shelf.kind];
-        return level ? hazardOf(encounter, level, flight, unit) : [];
+        const { shelf } = encounter.stretch;
+        const level = levels[shelf.kind];
+        const isMapOnly =
+          isOnApproach && encounter.where === 'inside' && ENTERED_ON_APPROACH.includes(shelf.kind);
+        return level ? { ...hazardOf(encounter, level, flight, unit), isMapOnly } : [];
       });
     },
   });

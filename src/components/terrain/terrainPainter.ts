@@ -19,7 +19,7 @@ import type { Own, Painter } from '../surface/painter';
 import { effectOf, shade, texelMatrix, texelPt } from '../surface/tiles/tileShading';
 import { clearanceSource, HATCH_PITCH_PT, RELIEF } from './shaders';
 
-const NIGHT_BRIGHTNESS = 0.7;
+const NIGHT_BRIGHTNESS = 0.55;
 // Further than a fling or a pinch goes before JavaScript paints again.
 const COVERED_SCREENS = 3;
 // Slopes flatten as texels grow, so they are steepened more the further a texel is past this size.

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useWeatherNow } from '@/hooks/useWeather';
 import type { ReportSource } from '@/models/weather';
+import { withDotsTied } from '@/services/airports/airportWords';
 import { formatAge } from '@/utils/age';
 import { isStale } from '@/utils/weather/age';
 import { Badge } from '../common/Badge';
@@ -26,7 +27,7 @@ export function AgeLine({ event, at, source, expired }: AgeLineProps): ReactNode
         <Badge filled tone="caution" label={expired ? 'Expired' : 'Stale'} />
       )}
       <Text variant="caption" color="secondary" style={styles.words}>
-        {`${event} ${formatAge(at, now)} · ${SOURCE_NAMES[source]}`}
+        {withDotsTied(`${event} ${formatAge(at, now)} · ${SOURCE_NAMES[source]}`)}
       </Text>
     </View>
   );

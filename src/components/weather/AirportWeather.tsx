@@ -17,9 +17,9 @@ import { ReportsNotice } from './ReportsNotice';
 import { useFieldStation } from './useFieldStation';
 
 export function AirportWeather({ airport }: { airport: Airport }): ReactNode {
-  const { stationId, isLoading, borrowedFrom } = useFieldStation(airport);
+  const { stationId, tafStationId, isLoading, borrowedFrom } = useFieldStation(airport);
   const metar = useStationReport(stationId, 'metar');
-  const taf = useStationReport(stationId, 'taf');
+  const taf = useStationReport(tafStationId, 'taf');
   const winds = windsNear(useStore(useServices().weather.reportStore), airport, useWeatherNow());
   if (isLoading) return null;
   return (

@@ -17,9 +17,9 @@ import { useFieldStation } from './useFieldStation';
 function FieldCard({ airport }: { airport: Airport }): ReactNode {
   const { map } = useServices();
   const { openPage } = useNavigator();
-  const { stationId, isLoading, borrowedFrom } = useFieldStation(airport);
+  const { stationId, tafStationId, isLoading, borrowedFrom } = useFieldStation(airport);
   const metar = useStationReport(stationId, 'metar');
-  const taf = useStationReport(stationId, 'taf');
+  const taf = useStationReport(tafStationId, 'taf');
   const open = (tab: AirportTab) => () =>
     openPage('AirportInfo', { airportIdent: airport.ident, tab });
 

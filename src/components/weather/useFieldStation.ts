@@ -12,10 +12,19 @@ import { formatAway } from '@/utils/weather/wording';
 export interface FieldStation {
   /** Null while neighbours are looked up, and when there is none. */
   stationId: string | null;
+  /** Whose TAF to show: a field keeps its own while it borrows a METAR. */
+  tafStationId: string | null;
   isLoading: boolean;
   /** Says whose weather it is, when it is not the field's own. */
   borrowedFrom: string | null;
 }
+
+export const ownStation = ({ weatherStationId }: Airport): FieldStation => ({
+  stationId: weatherStationId,
+  tafStationId: weatherStationId,
+  isLoading: false,
+  borrowedFrom: null,
+});
 
 export function useFieldStation(airport: Airport): FieldStation {
   const { airports, weather } = useServices();
@@ -30,9 +39,18 @@ export function useFieldStation(airport: Airport): FieldStation {
   const reporter = useStore(weather.reportStore, (reports) =>
     reportingField(airport, neighbours, (id) => stationReport(reports, id, 'metar'), now),
   );
+  const forecaster = useStore(weather.reportStore, (reports) =>
+    reportingField(
+      airport,
+      reporter ? [reporter] : [],
+      (id) => stationReport(reports, id, 'taf'),
+      now,
+    ),
+  );
 
   if (!reporter || reporter === airport)
-    return { stationId: own, isLoading: !own && lookup.status === 'loading', borrowedFrom: null };
+    return { ...ownStation(airport), isLoading: !own && lookup.status === 'loading' };
   const borrowedFrom = `${reporter.weatherStationId} ${reporter.name}, ${formatAway(airport, reporter, unit)}`;
-  return { stationId: reporter.weatherStationId, isLoading: false, borrowedFrom };
+  const tafStationId = (forecaster ?? reporter).weatherStationId;
+  return { stationId: reporter.weatherStationId, tafStationId, isLoading: false, borrowedFrom };
 }

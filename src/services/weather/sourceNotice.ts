@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/constants/units';
 import { FEED_LABELS } from '@/constants/weather';
 import type { FeedName } from '@/models/weather';
 import { formatAge } from '@/utils/age';
+import { groupBy } from '@/utils/groupBy';
 import { formatWhen } from '@/utils/weather/wording';
 import type { SourceCheck } from './coverage';
 import type { FetchStatus } from './fetcher';
@@ -17,10 +18,18 @@ export interface SourceNotice {
 /** A ground station repeats its METARs every 5 minutes. */
 const ADSB_SILENCE_MS = 6 * MINUTE_MS;
 
-function outageOf(feed: FeedName, { confirmedAt }: SourceCheck, now: number): string {
-  return confirmedAt === null
-    ? `${FEED_LABELS[feed]} are unavailable from the server.`
-    : `${FEED_LABELS[feed]} have not been updated since ${formatWhen(confirmedAt, now)}: their source is failing.`;
+const outageOf = ({ confirmedAt }: SourceCheck, now: number): string =>
+  confirmedAt === null
+    ? 'are unavailable from the server.'
+    : `have not been updated since ${formatWhen(confirmedAt, now)}: their source is failing.`;
+
+/** Feeds that fail alike share a sentence. */
+function describeOutages(checks: SourceChecks, now: number): string[] {
+  const failing = Object.entries(checks).filter(([, check]) => check.failing);
+  return [...groupBy(failing, ([, check]) => outageOf(check, now))].map(
+    ([outage, feeds]) =>
+      `${feeds.map(([feed]) => FEED_LABELS[feed as FeedName]).join(' and ')} ${outage}`,
+  );
 }
 
 /** Why these kinds of report are not being kept up to date by the internet. Null when they are. */
@@ -37,10 +46,7 @@ export function sourceNotice(
       ? { kind: 'adsb', message: adsb }
       : { kind: 'offline', message: 'Offline. Showing what was last received.' };
 
-  const outages = Object.entries(checks).flatMap(([feed, check]) =>
-    check.failing ? outageOf(feed as FeedName, check, now) : [],
-  );
-  const faults = problem ? [`${problem}.`] : outages;
+  const faults = problem ? [`${problem}.`] : describeOutages(checks, now);
   if (faults.length === 0) return null;
   return { kind: 'failed', message: [...faults, adsb].filter(Boolean).join(' ') };
 }

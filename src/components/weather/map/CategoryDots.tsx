@@ -2,10 +2,11 @@ import type { SkFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { ink } from '@/constants/chartInks';
+import { ink, ringInk } from '@/constants/chartInks';
 import { DAY_THEME } from '@/constants/theme';
 import { CATEGORY_FILLS } from '@/constants/weather';
 import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
 import { useWeatherAt, useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import { FLIGHT_CATEGORIES } from '@/models/weather';
@@ -26,6 +27,7 @@ const BESIDE = [-17, 17].flatMap((y) => [-17, 17].map((x) => ({ x, y })));
 
 const CASING = fillPaint(ink.casing);
 const LIGHT = fillPaint(ink.light);
+const NIGHT_RIM = fillPaint(ringInk.night.line);
 const UNKNOWN = fillPaint(DAY_THEME.colors.neutralFill);
 const FILLS = new Map<string, typeof UNKNOWN>(
   FLIGHT_CATEGORIES.map((category) => [
@@ -34,12 +36,12 @@ const FILLS = new Map<string, typeof UNKNOWN>(
   ]),
 );
 
-const dotArt = (font: SkFont, mark: string): Art => ({
-  key: `category ${mark}`,
+const dotArt = (font: SkFont, mark: string, isNight: boolean): Art => ({
+  key: `category ${mark} ${isNight}`,
   box: squareBox(DOT_RADIUS_PT + 2),
   draw(canvas) {
     canvas.drawCircle(0, 0, DOT_RADIUS_PT + 2.5, CASING);
-    canvas.drawCircle(0, 0, DOT_RADIUS_PT + 1.5, LIGHT);
+    canvas.drawCircle(0, 0, DOT_RADIUS_PT + 1.5, isNight ? NIGHT_RIM : LIGHT);
     canvas.drawCircle(0, 0, DOT_RADIUS_PT, FILLS.get(mark) ?? UNKNOWN);
     drawLines(canvas, font, [mark[0]], LIGHT);
   },
@@ -54,6 +56,7 @@ interface CategoryDotsProps {
 /** A stale report and one with no category both show a gray question mark. */
 export function CategoryDots({ airports, onTap }: CategoryDotsProps): null {
   const font = useLabelFont();
+  const { isNight } = useTheme();
   const now = useWeatherNow();
   const isClose = pointsPerNm(useRestingView(useSurface().surface), mercator) >= CLOSE_PT_PER_NM;
   useWeatherAt(airports.filter(({ weatherStationId }) => weatherStationId));
@@ -77,12 +80,12 @@ export function CategoryDots({ airports, onTap }: CategoryDotsProps): null {
             id: `station ${airport.ident}`,
             priority: 'station',
             at: mercator.toPlane(airport),
-            text: dotArt(font, mark),
+            text: dotArt(font, mark, isNight),
             spots: isClose ? BESIDE : undefined,
             onTap: () => onTap(airport),
           };
         }),
-      [airports, marks, font, isClose, onTap],
+      [airports, marks, font, isClose, isNight, onTap],
     ),
   );
   return null;

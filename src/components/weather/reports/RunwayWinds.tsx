@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useAirport } from '@/hooks/useAirport';
+import { useClosedRunways } from '@/hooks/useClosedRunways';
 import { useWeatherNow } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import type { WeatherReport } from '@/models/weather';
+import { closureOf, endIdsOf } from '@/services/runways/closures';
+import { plainEndId } from '@/services/runways/readClosure';
 import { variationDeg } from '@/utils/magnetic';
 import { isReportStale } from '@/utils/weather/age';
 import type { Wind } from '@/utils/weather/conditions';
@@ -14,10 +17,12 @@ import { formatWind } from '@/utils/weather/wording';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
+import { ClosureBadge } from '../../runways/ClosureBadge';
 
-function WindRow({ endId, headKt, crossKt, gustCrossKt, isApproximate }: RunwayWind): ReactNode {
+function WindRow({ wind, mayBeClosed }: { wind: RunwayWind; mayBeClosed: boolean }): ReactNode {
+  const { endId, headKt, crossKt, gustCrossKt, isApproximate } = wind;
   const [head, cross, gust] = [headKt, Math.abs(crossKt), gustCrossKt ?? 0].map(Math.round);
-  const color = head < 0 ? 'danger' : head > 0 ? 'good' : 'text';
+  const color = head < 0 ? 'danger' : head > 0 && !mayBeClosed ? 'good' : 'text';
   const side = cross === 0 ? 'cross' : crossKt > 0 ? 'right' : 'left';
   return (
     <View accessible style={styles.row}>
@@ -57,7 +62,10 @@ export function RunwayWinds({
 }): ReactNode {
   const now = useWeatherNow();
   const details = useAirport(airport.ident);
-  const runways = (details.status === 'ready' && details.value?.runways) || [];
+  const field = details.status === 'ready' ? details.value : null;
+  const { closed } = useClosedRunways(field);
+  const runways = field?.runways.filter((runway) => !closureOf(closed, runway)?.isCertain) ?? [];
+  const doubtfulEndIds = closed.flatMap(({ runway }) => endIdsOf(runway));
   const { wind } = decodeMetar(metar.raw);
   const blowing = { speedKt: 0, gustKt: null, ...wind, fromDeg: wind?.fromDeg ?? 0 };
   const winds = runwayWinds(runways, blowing, variationDeg(airport, now));
@@ -72,7 +80,18 @@ export function RunwayWinds({
       {!excuse &&
         winds
           .sort((a, b) => Math.round(b.headKt) - Math.round(a.headKt))
-          .map((one) => <WindRow key={one.endId} {...one} />)}
+          .map((one) => (
+            <WindRow
+              key={one.endId}
+              wind={one}
+              mayBeClosed={doubtfulEndIds.includes(plainEndId(one.endId))}
+            />
+          ))}
+      {closed.map((closure) => (
+        <View key={closure.name} style={styles.row}>
+          <ClosureBadge closure={closure} />
+        </View>
+      ))}
       <Text variant={excuse ? 'detail' : 'caption'} color="secondary">
         {excuse ??
           `From ${metar.stationId}, ${formatWind(wind)}, true. Left and right are where it blows from.${footnote}`}

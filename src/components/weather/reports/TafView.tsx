@@ -38,7 +38,7 @@ export function TafView({ report, startsOpen = false }: TafViewProps): ReactNode
         onPress={() => setOpen(!open)}
       >
         <Text variant="detail" weight="semibold">
-          TAF
+          {`${stationId} TAF`}
         </Text>
         <Text variant="caption" color="secondary" style={styles.fill}>
           {valid ? `${issued}, valid to ${formatWhen(Date.parse(valid.to), now)}` : issued}

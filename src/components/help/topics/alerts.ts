@@ -20,7 +20,7 @@ export const ALERTS: HelpTopic = {
     },
     {
       title: 'Terrain ahead',
-      text: 'You get a caution for under 300 ft of clearance in the next minute, and “pull up” for under 100 ft in 30 seconds. Isogon looks straight along your track, not round a turn. “Terrain not checked” means that it lacks the ground ahead, or your altitude.',
+      text: 'You get a caution for under 300 ft of clearance in the next minute, and “pull up” for under 100 ft in 30 seconds. Isogon looks straight along your track, not around a turn. “Terrain not checked” means that it lacks the ground ahead, or your altitude.',
       keywords: 'mountain taws',
     },
     {

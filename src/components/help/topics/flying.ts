@@ -106,7 +106,7 @@ export const WEATHER: HelpTopic = {
     {
       legend: 'advisory',
       title: 'SIGMETs and AIRMETs',
-      text: 'Each is a labelled edge with a band on its inside. Tap it for its heights, times and text. Deep inside one no edge is in view, so check Advisories in Weather, which lists those on the way first.',
+      text: 'Each is a labeled edge with a band on its inside. Tap it for its heights, times and text. Deep inside one no edge is in view, so check Advisories in Weather, which lists those on the way first.',
       keywords:
         'convective g-airmet center advisory cwa thunderstorm icing turbulence freezing level',
     },

@@ -44,7 +44,7 @@ function Reason({ mark, failure }: PlateTroubleProps): ReactNode {
       message={
         isLeftOut
           ? `The FAA lists ${mark.name}, but its file could not be read.`
-          : `This edition has no ${mark.name}. It was cancelled or renamed.`
+          : `This edition has no ${mark.name}. It was canceled or renamed.`
       }
       action={{
         label: `List the plates of ${mark.airport.ident}`,

@@ -68,7 +68,7 @@ export function PirepsTab({ here, hereName, route }: Focus): ReactNode {
           icon={isCurrent(check) ? 'chatbubble-ellipses' : 'help-circle'}
           tone={isCurrent(check) ? 'neutral' : 'caution'}
           title={isCurrent(check) ? 'No pilot reports' : 'Pilot reports unknown'}
-          message={`${isCurrent(check) ? 'None has come in' : 'No current list is held'} for the area round ${hereName}. That does not mean that the air is smooth or free of ice.`}
+          message={`${isCurrent(check) ? 'None has come in' : 'No current list is held'} for the area around ${hereName}. That does not mean that the air is smooth or free of ice.`}
         />
       </>
     );

@@ -18,8 +18,6 @@ export interface UpstreamRequest {
   /** The longest that one attempt may take. A large download sets none. */
   timeoutMs?: number;
   retries?: number;
-  /** A web page counts as an outage unless this is set. */
-  allowHtml?: boolean;
   headers?: Record<string, string>;
   /** Sent as a POST. */
   form?: Record<string, string>;
@@ -65,7 +63,7 @@ async function followRedirects(
   throw new UpstreamError(url, 'redirects too many times');
 }
 
-function checkAnswer(url: string, { status, headers }: Response, request: UpstreamRequest): void {
+function checkAnswer(url: string, { status, headers }: Response): void {
   if (status !== 200) {
     throw new UpstreamError(url, `answered with status ${status}`, {
       status,
@@ -73,7 +71,7 @@ function checkAnswer(url: string, { status, headers }: Response, request: Upstre
       retryAfterMs: Math.min((Number(headers.get('retry-after')) || 0) * SECOND_MS, HOUR_MS),
     });
   }
-  if (!request.allowHtml && headers.get('content-type')?.includes('text/html'))
+  if (headers.get('content-type')?.includes('text/html'))
     throw new UpstreamError(url, 'sent a web page instead of data');
 }
 
@@ -118,7 +116,7 @@ export async function requestOnce<Result>(
   try {
     const connection = { mirror, signal: attempt.signal };
     const response = await followRedirects(url, request, connection).catch(fail);
-    checkAnswer(url, response, request);
+    checkAnswer(url, response);
     return await reader(chunksOf(response));
   } finally {
     clearTimeout(stall);

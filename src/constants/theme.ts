@@ -85,7 +85,7 @@ export interface Theme {
 export const DAY_THEME: Theme = { isNight: false, colors: day };
 export const NIGHT_THEME: Theme = { isNight: true, colors: night };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = {
   tile: 6,

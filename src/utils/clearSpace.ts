@@ -1,5 +1,6 @@
 import type { Box } from '@/models/camera';
 import type { Point } from '@/models/geo';
+import { growBox } from './boxes';
 import { pointGap } from './camera';
 import { clamp } from './clamp';
 import { boxAround } from './polygon';
@@ -20,13 +21,6 @@ export interface Framing {
 /** Room from a control, in points: for a pin's head, then less on a screen that has no more. */
 const CLEARANCES = [38, 28, 20, 10, 0];
 const ZOOM_STEP = 0.9;
-
-const grown = ({ x, y, width, height }: Box, by: number): Box => ({
-  x: x - by,
-  y: y - by,
-  width: width + 2 * by,
-  height: height + 2 * by,
-});
 
 // Rounding must not put a point that was placed on a box's edge inside it.
 const holds = (box: Box, { x, y }: Point): boolean =>
@@ -65,8 +59,8 @@ export function hasClearSquare(layout: ControlLayout, side: number): boolean {
 function roomyBoxes({ area, controls }: ControlLayout): Box[] {
   for (const clearance of CLEARANCES) {
     const boxes = clearBoxes({
-      area: grown(area, -clearance / 2),
-      controls: controls.map((box) => grown(box, clearance)),
+      area: growBox(area, -clearance / 2),
+      controls: controls.map((box) => growBox(box, clearance)),
     }).filter(({ width, height }) => Math.min(width, height) >= clearance);
     if (boxes.length > 0) return boxes;
   }
@@ -81,7 +75,7 @@ export function showsAll(
 ): boolean {
   return offsets.every(({ x, y }) => {
     const at = { x: spot.x + x * scale, y: spot.y + y * scale };
-    return holds(area, at) && !controls.some((box) => holds(grown(box, CLEARANCES[0]), at));
+    return holds(area, at) && !controls.some((box) => holds(growBox(box, CLEARANCES[0]), at));
   });
 }
 

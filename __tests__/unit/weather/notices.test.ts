@@ -6,10 +6,10 @@ import { wrap180 } from '@/utils/angles';
 import { ringContains } from '@/utils/bounds';
 import { mergeNotam } from '@/utils/weather/merge';
 import { groupNotams } from '@/utils/weather/notamGroups';
+import { formatStatus } from '@/utils/weather/noticeWording';
 import { readNotam } from '@/utils/weather/readNotam';
 import { nextSpan } from '@/utils/weather/schedule';
 import { circleRing, tfrArea } from '@/utils/weather/tfrAreas';
-import { formatStatus } from '@/utils/weather/wording';
 
 const SEEDED = { seed: 6, numRuns: 200 };
 const RECEIPT = { source: 'adsb', receivedAt: Date.parse('2027-01-07T12:00Z') } as const;

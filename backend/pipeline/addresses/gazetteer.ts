@@ -1,9 +1,10 @@
 import { METRES_PER_NM } from '@/constants/units';
 import type { LatLon } from '@/models/geo';
-import { idIn, numberIn, placeIn, readCsv } from '../csv';
+import { readCsv } from '../csv';
 import { findInput, withInputs } from '../inputs';
 import type { Town } from '../../formats/addressIndex';
 import { wordsOf } from '../../formats/addressWords';
+import { idIn, numberIn, placeIn } from '../csvCells';
 
 const COLUMNS = ['USPS', 'GEOID', 'NAME', 'ALAND', 'AWATER', 'INTPTLAT', 'INTPTLONG'] as const;
 const CLASS_OF_PLACE = /( (CDP|[a-z]+|\(balance\)))+$/;

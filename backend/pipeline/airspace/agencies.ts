@@ -1,7 +1,7 @@
 import type { LatLon } from '@/models/geo';
 import { isComFrequency } from '@/utils/airband';
 import { distanceNm } from '@/utils/geodesy';
-import { decimalIn, placeIn } from '../csv';
+import { decimalIn, placeIn } from '../csvCells';
 import { PLACE, type NasrTables } from '../database/nasr/tables';
 import type { AirportRecord } from '../database/records';
 import { titleCase } from '../database/wording';

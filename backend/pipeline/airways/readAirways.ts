@@ -4,7 +4,7 @@ import { wrap180 } from '@/utils/angles';
 import { compassPoint } from '@/utils/compassPoint';
 import { initialBearing } from '@/utils/geodesy';
 import { groupBy } from '@/utils/groupBy';
-import { numberIn } from '../csv';
+import { numberIn } from '../csvCells';
 import type { NasrTables } from '../database/nasr/tables';
 import type { FindPoint } from './pointFinder';
 

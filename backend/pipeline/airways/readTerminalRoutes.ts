@@ -1,6 +1,6 @@
 import type { PublishedPoint, TerminalRoute } from '@/models/airways';
 import { groupBy } from '@/utils/groupBy';
-import { numberIn } from '../csv';
+import { numberIn } from '../csvCells';
 import type { NasrTables } from '../database/nasr/tables';
 import type { FindPoint } from './pointFinder';
 

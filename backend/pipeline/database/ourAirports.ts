@@ -1,6 +1,7 @@
 import { FACILITY_NAMES } from '@/constants/facilityTypes';
 import type { FacilityType, FrequencyType, RunwayEnd } from '@/models/airports';
-import { decimalIn, idIn, numberIn, placeIn, readCsv, UNJOINED, type CsvRow } from '../csv';
+import { readCsv, UNJOINED, type CsvRow } from '../csv';
+import { decimalIn, idIn, numberIn, placeIn } from '../csvCells';
 import { findInput, withInputs } from '../inputs';
 import type { AirportRecord, FrequencyRecord, RunwayRecord } from './records';
 import { surfaceInWords } from './surfaces';

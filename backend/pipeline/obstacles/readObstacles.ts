@@ -1,6 +1,7 @@
 import { latLonSchema } from '@/models/geo';
 import { isTall, type Obstacle } from '@/models/obstacles';
-import { numberIn, placeIn, readCsv } from '../csv';
+import { readCsv } from '../csv';
+import { numberIn, placeIn } from '../csvCells';
 import { readInput, withInputs, type InputFile } from '../inputs';
 
 type Take = (obstacle: Obstacle) => void;

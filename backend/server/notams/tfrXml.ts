@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import type { LonLatRing } from '@/models/geo';
 import type { AltitudeLimit, Notam, TfrArea, TfrPeriod } from '@/models/weather';
 import { readValidity } from '@/utils/weather/readNotam';
-import { toInstant } from '@/utils/weather/reportTime';
+import { instantOrNull, toInstant } from '@/utils/weather/reportTime';
 import { circleRing, shapeOf, tfrArea } from '@/utils/weather/tfrAreas';
 
 type Fields = Record<string, string | undefined>;
@@ -27,7 +27,6 @@ const parser = new XMLParser({
 
 /** Times have no suffix, and are UTC whatever zone the notice names. */
 const readTime = (text: string | undefined): number | null => Date.parse(`${text}Z`) || null;
-const instantOrNull = (at: number | null): string | null => (at === null ? null : toInstant(at));
 
 /** "081.435W". */
 function readDegrees(text = ''): number {

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { Chip } from '../common/Chip';
 
 /** Says when airspace is not being checked, since the pilot would take silence for a clear way. */
 export function AirspaceChip(): ReactNode {
-  const { airspace, airspaceWatch, motion } = useServices();
+  const { airspace, airspaceWatch } = useServices();
   const { openPage } = useNavigator();
   const { status, missing } = useStore(airspace.store);
-  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const isAirborne = useIsAirborne();
   const isAbroad = useStore(airspaceWatch.store, (state) => state.isAbroad);
   const isUnknown =
     status === 'absent' || status === 'unreadable' || (status === 'noDatabase' && isAirborne);

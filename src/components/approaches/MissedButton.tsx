@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { CHART_TARGET, TARGET } from '@/constants/layout';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { useServices } from '@/hooks/useServices';
 import { approachStage } from '@/services/approaches/approachStage';
 import { Button } from '../common/Button';
@@ -9,8 +10,8 @@ import { Glass } from '../common/Glass';
 
 /** True from the final approach fix until the airplane lands or the pilot goes around. */
 export function useCanMiss(): boolean {
-  const { motion, route } = useServices();
-  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const { route } = useServices();
+  const isAirborne = useIsAirborne();
   return useStore(route.store, approachStage) === 'final' && isAirborne;
 }
 

@@ -1,21 +1,14 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { TARGET } from '@/constants/layout';
 import { space, type ColorName } from '@/constants/theme';
-import { MINUTE_MS } from '@/constants/units';
 import { useConnection } from '@/hooks/useConnection';
 import { useNavigator } from '@/hooks/useNavigator';
-import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { LatLon } from '@/models/geo';
 import type { PackageEntry } from '@/services/packages/overview';
 import type { Verdict } from '@/services/readiness/trip';
 import { isCurrent } from '@/services/weather/coverage';
-import { clamp } from '@/utils/clamp';
 import { formatBytes } from '@/utils/format';
 import { joinKnown } from '@/utils/legs';
 import { Badge } from '../common/Badge';
@@ -23,15 +16,12 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
 import { Hairline } from '../common/ListGroup';
-import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { BriefingLink } from './BriefingLink';
+import { DayStepper, useDayName, useDepartureDay } from './DayStepper';
 import { useDownloadRequest } from './useDownloadRequest';
 import { useReadiness } from './useReadiness';
-
-// The FAA publishes a cycle about 20 days early, and nothing further ahead can be put right.
-const MOST_DAYS_AHEAD = 28;
 
 const MARKS: Record<Verdict['state'], { name: IconName; color: ColorName }> = {
   ready: { name: 'checkmark-circle', color: 'good' },
@@ -67,49 +57,6 @@ function VerdictRow({
         </Text>
       </View>
       {children}
-    </View>
-  );
-}
-
-/** The departure chosen in the nav log or the briefing, in days from today. */
-function useDepartureDay(): number {
-  const now = useNow(MINUTE_MS);
-  return useStore(useServices().navLog.store, (log) =>
-    clamp(differenceInCalendarDays(log?.departAt ?? now, now), 0, MOST_DAYS_AHEAD),
-  );
-}
-
-function useDayName(days: number): string {
-  const date = format(addDays(useNow(MINUTE_MS), days), 'EEE d MMM');
-  const name = ['Today', 'Tomorrow'][days];
-  return name ? `${name}, ${date}` : date;
-}
-
-function DayStepper({
-  days,
-  onChange,
-}: {
-  days: number;
-  onChange: (days: number) => void;
-}): ReactNode {
-  const name = useDayName(days);
-  return (
-    <View style={styles.row}>
-      <RoundButton
-        icon="chevron-back"
-        label="Day before"
-        disabled={days === 0}
-        onPress={() => onChange(days - 1)}
-      />
-      <Text variant="detail" weight="semibold" centered aria-live="polite" style={styles.fill}>
-        {name}
-      </Text>
-      <RoundButton
-        icon="chevron-forward"
-        label="Day after"
-        disabled={days === MOST_DAYS_AHEAD}
-        onPress={() => onChange(days + 1)}
-      />
     </View>
   );
 }

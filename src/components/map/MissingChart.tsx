@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { KIND_NAMES } from '@/constants/packageKinds';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { usePackagesInUse } from '@/hooks/usePackagesInUse';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -25,7 +26,7 @@ interface MissingChartProps {
  * card waits as a chip until the pilot asks for it.
  */
 export function MissingChart({ surface, hidden }: MissingChartProps): ReactNode {
-  const { map, ownship, motion, traffic } = useServices();
+  const { map, ownship, traffic } = useServices();
   const layer = useSetting('layer');
   const charts = usePackagesInUse(layer);
   const middle = mercator.toGround(useRestingView(surface));
@@ -38,7 +39,7 @@ export function MissingChart({ surface, hidden }: MissingChartProps): ReactNode 
       return charts.some((chart) => covers(chart, { lat, lon })) ? null : { lat, lon };
     }),
   );
-  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const isAirborne = useIsAirborne();
   const hasTraffic = useStore(traffic.store, ({ targets }) => targets.length > 0);
   const [chosen, setChosen] = useState<Partial<Record<ChartLayer, boolean>>>({});
   const box = useControlBox();

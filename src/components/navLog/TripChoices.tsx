@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/units';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { useNow } from '@/hooks/useNow';
 import { useSavedField } from '@/hooks/useSavedField';
 import { useServices } from '@/hooks/useServices';
@@ -41,8 +42,8 @@ function Stepper({
 
 /** The cruise altitude and, on the ground, the departure time. */
 export function TripChoices(): ReactNode {
-  const { motion, navLog } = useServices();
-  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const { navLog } = useServices();
+  const isAirborne = useIsAirborne();
   const now = useNow(MINUTE_MS);
   const { altitudeFt, departAt: chosenAt } = useStore(navLog.choices);
   const departAt = chosenAt !== null && chosenAt >= now ? chosenAt : null;

@@ -15,7 +15,7 @@ import {
 } from '@/services/navLog/besidePath';
 import { isCurrent } from '@/services/weather/coverage';
 import { formatDistance, formatFeet } from '@/utils/format';
-import { formatLimits } from '@/utils/weather/wording';
+import { formatLimits } from '@/utils/weather/noticeWording';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { TerrainFact } from '../terrain/TerrainFact';

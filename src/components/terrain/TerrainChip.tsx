@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useIsAirborne } from '@/hooks/useIsAirborne';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -7,10 +8,10 @@ import { Chip } from '../common/Chip';
 
 /** Says when terrain is not being checked, since the pilot would take silence for clearance. */
 export function TerrainChip(): ReactNode {
-  const { motion, ownship, terrain } = useServices();
+  const { ownship, terrain } = useServices();
   const { openPage } = useNavigator();
   const isWanted = useSetting('terrainAlerts');
-  const isAirborne = useStore(motion.store, ({ phase }) => phase === 'airborne');
+  const isAirborne = useIsAirborne();
   const lacksGround = useStore(terrain.store, ({ ahead }) => ahead?.isKnown === false);
   const lacksAltitude = useStore(ownship.store, ({ fix }) => fix?.altitudeFtMsl === null);
   if (!isWanted || !isAirborne || !(lacksGround || lacksAltitude)) return null;

@@ -1,8 +1,8 @@
 import type { Notam } from '@/models/weather';
 import { formatCount } from '@/utils/format';
+import { tfrTitle } from '@/utils/weather/noticeWording';
 import { nextSpan } from '@/utils/weather/schedule';
 import { groupByWay, isForDronesOnly } from '@/utils/weather/tfrKinds';
-import { tfrTitle } from '@/utils/weather/wording';
 import type { AlertLead } from '../alerts/rule';
 import type { Finding, Note } from './findings/finding';
 import type { Survey } from './survey';

@@ -9,7 +9,7 @@ import { usableRunways } from '@/utils/usableRunways';
 export interface SurveyedRunway {
   runway: Runway;
   ends: [LatLon, LatLon];
-  /** The frame, and the two fields after it, are measured from the runway's first end. */
+  /** Measures from the runway's first end, as do the heading and the length. */
   frame: TrackFrame;
   headingDeg: number;
   lengthFt: number;

@@ -1,6 +1,7 @@
 import { advisoryInk } from '@/constants/chartInks';
 import type { Advisory, AdvisoryKind, Hazard } from '@/models/advisories';
-import { formatLimit, formatLimits, formatWhen } from './wording';
+import { formatLimit, formatLimits } from './noticeWording';
+import { formatWhen } from './wording';
 
 const KIND_NAMES: Record<AdvisoryKind, [name: string, code: string]> = {
   convective: ['Convective SIGMET', 'SIGMET'],

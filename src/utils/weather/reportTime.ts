@@ -3,6 +3,9 @@ import type { Instant } from '@/models/time';
 
 export const toInstant = (at: number): Instant => new Date(at).toISOString();
 
+export const instantOrNull = (at: number | null): Instant | null =>
+  at === null ? null : toInstant(at);
+
 /** Reads DDHH or DDHHMM in whichever month puts it closest to `near`. Hour 24 ends the day. */
 export function resolveDayTime(digits: string, near: number): number | null {
   const day = Number(digits.slice(0, 2));

@@ -1,4 +1,5 @@
 import type { FlightCategory, WeatherReport } from '@/models/weather';
+import { clamp } from '../clamp';
 import {
   bodyWords,
   type Conditions,
@@ -46,7 +47,7 @@ export function decodeTaf({ raw, valid }: WeatherReport): TafPeriod[] {
   if (!valid) return [];
   const [start, end] = [valid.from, valid.to].map(Date.parse);
   const timeOf = (digits: string | undefined, otherwise: number): number =>
-    Math.min(Math.max((digits && resolveDayTime(digits, start)) || otherwise, start), end);
+    clamp((digits && resolveDayTime(digits, start)) || otherwise, start, end);
 
   const prevailing: TafPeriod[] = [];
   const texts = bodyWords(raw).join(' ').split(GROUP_START);

@@ -1,6 +1,7 @@
 import type { FacilityType } from '@/models/airports';
 import { formatFeet } from '@/utils/format';
-import { numberIn, type CsvRow } from '../../csv';
+import type { CsvRow } from '../../csv';
+import { numberIn } from '../../csvCells';
 import { addNote, type AirportRecord } from '../records';
 import { titleCase } from '../wording';
 import { describeFacility, DIRECTORY_COLUMNS, noteAmenities } from './directory';

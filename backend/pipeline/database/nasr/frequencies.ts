@@ -1,6 +1,7 @@
 import type { FrequencyType } from '@/models/airports';
 import { distanceNm } from '@/utils/geodesy';
-import { placeIn, type CsvRow } from '../../csv';
+import type { CsvRow } from '../../csv';
+import { placeIn } from '../../csvCells';
 import { addNote, type AirportRecord, type FrequencyRecord } from '../records';
 import { joinPresent, titleCase } from '../wording';
 import { PLACE, type NasrTables } from './tables';

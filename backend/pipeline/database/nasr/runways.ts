@@ -1,4 +1,4 @@
-import { numberIn, placeIn } from '../../csv';
+import { numberIn, placeIn } from '../../csvCells';
 import type { RunwayRecord } from '../records';
 import { surfaceInWords } from '../surfaces';
 import { joinPresent } from '../wording';

@@ -1,5 +1,5 @@
 import type { LatLon } from '@/models/geo';
-import { numberIn, placeIn } from '../../csv';
+import { numberIn, placeIn } from '../../csvCells';
 import { PLACE, placeOf, SITE, siteOf, withNasr } from './tables';
 
 export interface SurveyedRunway {

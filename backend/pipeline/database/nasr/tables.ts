@@ -1,5 +1,6 @@
 import type { LatLon } from '@/models/geo';
-import { placeIn, readCsv, UNJOINED, type CsvRow } from '../../csv';
+import { readCsv, UNJOINED, type CsvRow } from '../../csv';
+import { placeIn } from '../../csvCells';
 import { findInput, withInputs } from '../../inputs';
 import type { RowCounts } from '../rowCounts';
 import { oneCycle } from './effectiveDays';

@@ -1,5 +1,5 @@
 import { FIX_CHARTS } from '@/constants/fixCharts';
-import { decimalIn, numberIn } from '../../csv';
+import { decimalIn, numberIn } from '../../csvCells';
 import type { WaypointRecord } from '../records';
 import { titleCase } from '../wording';
 import { PLACE, placeOf, type NasrTables } from './tables';

@@ -4,7 +4,7 @@ import { space } from '@/constants/theme';
 import { useWeatherNow } from '@/hooks/useWeather';
 import type { HeldNotam } from '@/services/weather/heldNotam';
 import { notamBody } from '@/utils/weather/notamGroups';
-import { formatValidity } from '@/utils/weather/wording';
+import { formatValidity } from '@/utils/weather/noticeWording';
 import { Badge } from '../../common/Badge';
 import { Text } from '../../common/Text';
 import { AgeLine } from '../AgeLine';

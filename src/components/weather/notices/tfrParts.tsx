@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWeatherNow } from '@/hooks/useWeather';
 import type { Notam, TfrArea } from '@/models/weather';
+import {
+  formatLimits,
+  formatPeriod,
+  formatStatus,
+  formatValidity,
+} from '@/utils/weather/noticeWording';
 import { isCutOff } from '@/utils/weather/readReport';
 import { nextAreaSpan, nextSpan } from '@/utils/weather/schedule';
 import { isForDronesOnly } from '@/utils/weather/tfrKinds';
-import { formatLimits, formatPeriod, formatStatus, formatValidity } from '@/utils/weather/wording';
 import { Badge } from '../../common/Badge';
 import { Text } from '../../common/Text';
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/constants/units';
 import type { LonLatRing } from '@/models/geo';
 import type { AltitudeLimit, TfrArea, TfrPeriod } from '@/models/weather';
-import { toInstant } from '@/utils/weather/reportTime';
+import { instantOrNull } from '@/utils/weather/reportTime';
 import { circleRing, tfrArea } from '@/utils/weather/tfrAreas';
 import { isRealPlace } from '@/utils/isRealPlace';
 import type { Overlay, Vertex } from './overlays';
@@ -35,8 +35,7 @@ function scheduleOf({ startAt, endAt }: Overlay, now: number): TfrPeriod[] {
     if (end <= now) end = yearsOn(end, 1);
     else start = yearsOn(start, -1);
   }
-  const instant = (at: number | null): string | null => (at === null ? null : toInstant(at));
-  return [{ startAt: instant(start), endAt: instant(end), daily: null }];
+  return [{ startAt: instantOrNull(start), endAt: instantOrNull(end), daily: null }];
 }
 
 /** A ring is sent once for its top and may be sent again for its floor, in one record or two. */

@@ -2,7 +2,7 @@ import type { Ports } from '@/models/ports';
 import type { Readable } from '@/stores/readable';
 import { formatAge } from '@/utils/age';
 import { formatDistance } from '@/utils/format';
-import { pacedSteps } from '@/utils/paced';
+import { paced, pacedSteps } from '@/utils/paced';
 import { pointName } from '../activePoint/pointName';
 import type { AircraftService } from '../aircraft/aircraftService';
 import type { MotionService } from '../motion/motionService';
@@ -70,14 +70,14 @@ export async function readBriefing(
 ): Promise<TripBriefing> {
   const { aircraft, navLog, ownship, settings, wayAhead, weather } = needs;
   const way = wayAhead.getState();
-  const held = {
+  const held = await paced(() => ({
     reports: weather.reportStore.getState(),
     sources: weather.sourceStore.getState(),
     notams: weather.notamStore.getState(),
     advisories: weather.advisoryStore.getState(),
     tfrs: weather.tfrStore.getState().tfrs,
     tfrCheck: weather.tfrsAlong(pathAhead(way, trip.points[0])),
-  };
+  }));
   const unit = settings.store.getState().distanceUnit;
   const log = navLog.store.getState();
   const { cruiseKt } = aircraft.store.getState();

@@ -42,18 +42,23 @@ export function planLeg(
 
   const [{ wind, triangle }] = stretches;
   const nm = pathLengthNm(line);
-  const course = to.shape ? null : measureLeg(from, to, now).course;
+  const courseOf = (): MagneticDeg | null => (to.shape ? null : measureLeg(from, to, now).course);
   const ms = stretches.every((stretch) => stretch.triangle) ? flownMs : null;
   const lacksWind = stretches.some((stretch) => !stretch.wind);
   return {
     to,
     line,
     nm,
-    course,
-    heading:
-      course !== null && wind && triangle
+    // The variation is half a leg's cost, so it is found only for the legs that are shown.
+    get course() {
+      return courseOf();
+    },
+    get heading() {
+      const course = wind && courseOf();
+      return course !== null && triangle
         ? (wrap360(course + triangle.correctionDeg) as MagneticDeg)
-        : null,
+        : null;
+    },
     wind: wind && { fromDeg: wind.fromDeg, speedKt: wind.speedKt },
     groundSpeedKt: ms && !lacksWind ? (nm * HOUR_MS) / ms : null,
     ms,

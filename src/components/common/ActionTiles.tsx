@@ -18,13 +18,12 @@ interface ActionTilesProps {
   actions: TileAction[];
   /** Leaves out the icons, where height is short. */
   slim?: boolean;
+  /** Shares the width by the length of the labels, and not equally. */
+  fitted?: boolean;
 }
 
-// With more tiles than this, each is as wide as its label needs, so that none wraps.
-const MOST_EQUAL = 3;
-
 /** A place's actions in a row of tiles. The first is the main one. */
-export function ActionTiles({ actions, slim }: ActionTilesProps): ReactNode {
+export function ActionTiles({ actions, slim, fitted }: ActionTilesProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -37,7 +36,7 @@ export function ActionTiles({ actions, slim }: ActionTilesProps): ReactNode {
             hitSlop={4}
             style={[
               styles.tile,
-              actions.length > MOST_EQUAL ? styles.fitted : styles.equal,
+              fitted ? styles.fitted : styles.equal,
               slim && styles.slim,
               index === 0 && styles.main,
             ]}

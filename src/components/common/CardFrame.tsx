@@ -16,6 +16,7 @@ import { Text } from './Text';
 import { useReveal } from './useReveal';
 
 const EXPANDED_SHARE = 0.6;
+const MOST_EQUAL_TILES = 3;
 
 interface CardFrameProps {
   label: string;
@@ -102,7 +103,11 @@ export function CardFrame({
             </Animated.View>
           </ScrollView>
           <View style={styles.actions}>
-            <ActionTiles actions={tappedOnly} slim={isShort} />
+            <ActionTiles
+              actions={tappedOnly}
+              slim={isShort}
+              fitted={actions.length > MOST_EQUAL_TILES}
+            />
           </View>
         </View>
       </GestureDetector>

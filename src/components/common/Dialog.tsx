@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radius, shadow, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/makeStyles';
+import { usePanelLayout } from '@/hooks/usePanelLayout';
 import { Button } from './Button';
 import { NearestButton } from './NearestButton';
 import { Overlay } from './Overlay';
@@ -27,19 +28,26 @@ export function Dialog({
   onClose,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+  // Stacked on a phone's side, Cancel would be below the edge.
+  const sideways = usePanelLayout().form === 'sideways';
   return (
     <Overlay label={title} onClose={onClose} style={styles.anchor}>
-      <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+      <ScrollView
+        style={[styles.card, sideways && styles.wideCard]}
+        contentContainerStyle={styles.content}
+      >
         <Text variant="subheading" role="heading" centered>
           {title}
         </Text>
         <Text color="secondary" centered style={styles.message}>
           {message}
         </Text>
-        {confirm && <Button large {...confirm} />}
-        {alternative && <Button large look="tinted" {...alternative} />}
-        <Button large look="tinted" label={closeLabel} onPress={onClose} />
-        <NearestButton onLeave={onClose} />
+        <View style={[styles.answers, sideways && styles.inRow]}>
+          {confirm && <Button large {...confirm} />}
+          {alternative && <Button large look="tinted" {...alternative} />}
+          <Button large look="tinted" label={closeLabel} onPress={onClose} />
+          <NearestButton onLeave={onClose} />
+        </View>
       </ScrollView>
     </Overlay>
   );
@@ -55,6 +63,9 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow.high,
   },
+  wideCard: { maxWidth: 520 },
+  answers: { gap: space.sm },
+  inRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
   content: { gap: space.sm, padding: space.xl },
   message: { marginBottom: space.sm },
 }));

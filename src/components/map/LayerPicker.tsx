@@ -49,12 +49,12 @@ export function LayerPicker({ onClose }: { onClose: () => void }): ReactNode {
                   <DimmerChoice style={styles.choice} />
                 </Section>
               </View>
-              <View style={half}>
+              <View style={[half, sideways && styles.tiles]}>
                 <Section title="Chart">
                   <ChartChoices onChosen={onClose} />
                 </Section>
               </View>
-              <View style={half}>
+              <View style={[half, sideways && styles.tiles]}>
                 {Object.entries(OVERLAYS).map(([title, group]) => (
                   <Section key={title} title={title}>
                     <OverlaySwitches group={group} />
@@ -85,5 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
   firstRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   half: { width: '50%' },
+  // Where half is too narrow for a row of tiles, each takes the whole width.
+  tiles: { flexGrow: 1, minWidth: 280 },
   choice: { padding: 2, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
 }));

@@ -13,7 +13,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import type { OverlayGroup, OverlayLabel } from './overlays';
 
-const HALF_GAP = 3;
+const HALF_GAP = 2.5;
 
 function ChartTile({ layer, onChosen }: { layer: MapLayer; onChosen: () => void }): ReactNode {
   const styles = useStyles();
@@ -68,7 +68,7 @@ function OverlayTile({ name, title, icon }: OverlayLabel & { name: SwitchSetting
         onPress={() => settings.change({ [name]: !on })}
       >
         <Icon name={icon} size={18} color={color} />
-        <Text variant="label" color={color} centered>
+        <Text variant="label" color={color} centered style={styles.tight}>
           {title}
         </Text>
       </Touchable>
@@ -106,6 +106,7 @@ const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   third: { width: '33.33%', padding: HALF_GAP },
   cell: { flexGrow: 1, padding: HALF_GAP },
+  tight: { letterSpacing: -0.2 },
   credit: { justifyContent: 'center' },
   tile: {
     flexGrow: 1,

@@ -21,7 +21,7 @@ import { ObstacleChip } from '../obstacles/ObstacleChip';
 import { ExpiredPlateChip, PlateOnMapChip } from '../plates/PlateChips';
 import { TaxiChip } from '../plates/TaxiChip';
 import { RadarChip } from '../radar/RadarChip';
-import { RouteChips } from '../route/RouteNotices';
+import { ResumeRouteChip, RouteChangedChip } from '../route/RouteNotices';
 import type { SurfaceHandle } from '../surface/createSurface';
 import { useRestingView } from '../surface/surfaceHooks';
 import { TerrainChip } from '../terrain/TerrainChip';
@@ -87,13 +87,14 @@ export function StatusChips({ surface, unreadable }: StatusChipsProps): ReactNod
           onPress={retry}
         />
       ))}
+      <RouteChangedChip />
       <MapPart name="Taxi diagram">
         <TaxiChip />
       </MapPart>
       <MapPart name="TFR status">
         <TfrChip surface={surface} />
       </MapPart>
-      <RouteChips />
+      <ResumeRouteChip />
       <TrackChip />
       <TrafficChip />
       <ObstacleChip />

@@ -15,36 +15,32 @@ function useIsPaused(): boolean {
   );
 }
 
-/** Over the map, only while the route needs the pilot. */
-export function RouteChips(): ReactNode {
-  const { route, savedRoutes } = useServices();
+export function RouteChangedChip(): ReactNode {
   const { openPage } = useNavigator();
-  const { rereading } = useStore(savedRoutes.outdated);
+  const { rereading } = useStore(useServices().savedRoutes.outdated);
   return (
-    <>
-      {rereading && (
-        <Chip
-          overChart
-          tone="caution"
-          icon="warning"
-          label="Route changed"
-          onPress={() => openPage('Route')}
-        />
-      )}
-      {useIsPaused() && (
-        <Chip
-          overChart
-          tone="accent"
-          icon="git-commit"
-          label="Resume route"
-          onPress={route.resume}
-        />
-      )}
-    </>
+    rereading && (
+      <Chip
+        overChart
+        tone="caution"
+        icon="warning"
+        label="Route changed"
+        onPress={() => openPage('Route')}
+      />
+    )
   );
 }
 
-/** The same notices as `RouteChips`, in full, for the Route page. */
+export function ResumeRouteChip(): ReactNode {
+  const { route } = useServices();
+  return (
+    useIsPaused() && (
+      <Chip overChart tone="accent" icon="git-commit" label="Resume route" onPress={route.resume} />
+    )
+  );
+}
+
+/** What the two chips say, in full, for the Route page. */
 export function RouteNotices({ text }: { text: string }): ReactNode {
   const { activePoint, route, savedRoutes } = useServices();
   const { openPage } = useNavigator();

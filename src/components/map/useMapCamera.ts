@@ -53,7 +53,7 @@ export function useMapCamera(surface: SurfaceHandle, layout: ControlLayout | nul
     if (!subject) {
       framed.current = null;
       surface.follow(following ? airplaneSpot({ layout, trackUp }) : null);
-      // A zoom that only made room for a card is taken back with the card.
+      // If the map zoomed out only to make room for a card, it zooms back when the card closes.
       const isLent =
         last?.subject.kind === 'touched' && last.framing.scale < last.subject.view.scale;
       if (isLent && following && !map.store.getState().card)

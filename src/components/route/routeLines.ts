@@ -60,7 +60,7 @@ export function planeLegs(ground: GroundProjection, points: RoutePoint[]): Plane
   });
 }
 
-/** A leg with no look is left to the course line. */
+/** A leg whose look is null is not drawn, since the course line already shows it. */
 export function routePainter(
   own: Own,
   wide: Viewport,

@@ -11,8 +11,7 @@ import type { InstalledPackage } from '@/models/packages';
 import { shelvesAlong, type ShelfStretch } from '@/services/airspace/stack';
 import type { GroundProfile } from '@/services/terrain/profile';
 import { DASH, formatDistance, formatFeet } from '@/utils/format';
-import { distanceNm } from '@/utils/geodesy';
-import { consecutivePairs } from '@/utils/legs';
+import { pathLengthNm } from '@/utils/legs';
 import { Text } from '../common/Text';
 import { ProfileGraph, type ProfilePlan } from './ProfileGraph';
 import { TerrainFact, whyUnknown } from './TerrainFact';
@@ -25,7 +24,7 @@ interface Profile {
 }
 
 const unknownGround = (path: LatLon[]): GroundProfile => ({
-  lengthNm: consecutivePairs(path).reduce((sum, [from, to]) => sum + distanceNm(from, to), 0),
+  lengthNm: pathLengthNm(path),
   columnsFt: [null],
   highest: null,
 });

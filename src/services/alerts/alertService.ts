@@ -72,7 +72,7 @@ export function createAlertService(needs: Needs): AlertService {
     };
   }
 
-  /** A rule that throws costs no other rule, and its silence is never taken for safety. */
+  /** A rule that throws does not stop the others, and its failure is itself shown. */
   function hazardsOf(rule: AlertRule, present: Situation): Hazard[] {
     if (rule.switch && !settings.store.getState()[rule.switch.setting]) return [];
     try {

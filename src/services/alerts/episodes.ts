@@ -12,7 +12,7 @@ interface Episode {
 
 /** What the pilot knows of one rule's hazards, kept until each has been left behind. */
 export interface Episodes {
-  /** Gives the hazards that are news: new, or worse than they have lately been. */
+  /** Gives the hazards to announce: the new ones, and those that are worse than they have lately been. */
   follow(hazards: Hazard[], now: number): Hazard[];
   acknowledge(hazard: Hazard): void;
   isAcknowledged(hazard: Hazard): boolean;

@@ -68,9 +68,9 @@ export interface AlertRule {
   switch?: AlertSwitch;
   /** It is checked at each fix, once a second, and when one of these stores changes. */
   watches?: { subscribe(listener: () => void): unknown }[];
-  /** How long a hazard must be gone before its return is news. The default is 30 s. */
+  /** How long a hazard must be gone before it is announced again. The default is 30 s. */
   rearmsAfterMs?: number;
-  /** While this holds, an acknowledged hazard that has gone is not yet left behind. */
+  /** While this is true, a hazard that has gone stays acknowledged. */
   staysAcknowledged?(id: string): boolean;
   /** The hazards there are now, the most urgent first. */
   check(situation: Situation): Hazard[];

@@ -49,7 +49,7 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
 
   function watch(listener: (state: BriefingState) => void): Cancel {
     let surveyed: Surveyed | null = null;
-    let wishes: Cancel[] = [];
+    let notamSubscriptions: Cancel[] = [];
     let updates = 0;
     const timers = new Map<number, Cancel>();
 
@@ -60,8 +60,8 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
         return NOTHING;
       });
       if (surveyed !== asked) return;
-      wishes.forEach((letGo) => letGo());
-      wishes = wantNotams(asked.survey);
+      notamSubscriptions.forEach((cancel) => cancel());
+      notamSubscriptions = wantNotams(asked.survey);
       update();
     }
 
@@ -95,7 +95,7 @@ export function createBriefingService(needs: BriefingSources & SurveyNeeds): Bri
     update();
     return () => {
       surveyed = null;
-      [...subscriptions, ...wishes, ...timers.values()].forEach((cancel) => cancel());
+      [...subscriptions, ...notamSubscriptions, ...timers.values()].forEach((cancel) => cancel());
     };
   }
 

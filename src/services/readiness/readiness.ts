@@ -3,7 +3,7 @@ import type { ChartLayer, MapLayer, PackageKind } from '@/models/packages';
 import { PLATE_PACKAGE_KINDS } from '@/models/plates';
 import { formatCount } from '@/utils/format';
 import { covers } from '@/utils/bounds';
-import { distanceNm } from '@/utils/geodesy';
+import { pathLengthNm } from '@/utils/legs';
 import { pointsAlong } from '@/utils/pointsAlong';
 import { isValidAt, seriesOf } from '../packages/editions';
 import type { PackageEntry } from '../packages/overview';
@@ -25,7 +25,7 @@ export const enRouteLayer = (layer: MapLayer): ChartLayer =>
   EN_ROUTE_LAYERS.find((enRoute) => enRoute === layer) ?? 'sectional';
 
 function spotsAlong(path: LatLon[]): LatLon[] {
-  const lengthNm = path.slice(1).reduce((sum, to, index) => sum + distanceNm(path[index], to), 0);
+  const lengthNm = pathLengthNm(path);
   return pointsAlong(path, Math.max(STEP_NM, lengthNm / MOST_STEPS));
 }
 

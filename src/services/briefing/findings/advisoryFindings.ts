@@ -45,7 +45,7 @@ function cross(advisory: Advisory, trip: Trip): Crossing {
 }
 
 /** A G-AIRMET comes as a snapshot for each three hours, which are told as one. */
-const storyOf = ({ advisory, kind }: Crossing): string =>
+const findingKey = ({ advisory, kind }: Crossing): string =>
   advisory.kind === 'gairmet' ? `${kind} ${advisory.hazard}` : advisory.id;
 
 function findingOf(crossings: Crossing[], now: number): Finding {
@@ -84,6 +84,6 @@ export function* briefAdvisories(
     yield;
     crossings.push(cross(advisory, trip));
   }
-  const stories = [...groupBy(crossings, storyOf).values()];
-  return { ...known, findings: stories.map((story) => findingOf(story, now)) };
+  const groups = [...groupBy(crossings, findingKey).values()];
+  return { ...known, findings: groups.map((group) => findingOf(group, now)) };
 }

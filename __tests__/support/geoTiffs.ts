@@ -33,11 +33,11 @@ function keyTags(keys) {
  * An uncompressed RGB GeoTIFF, written from the TIFF specification with no library of the
  * pipeline's. `geoTransform` is in GDAL's order.
  */
-export function geoTiff({ size: [width, height], geoTransform, keys, colourAt }) {
+export function geoTiff({ size: [width, height], geoTransform, keys, colorAt }) {
   const pixels = Buffer.alloc(width * height * 3 + ((width * height) % 2));
   for (let at = 0; at < width * height; at++) {
-    const colour = colourAt((at % width) + 0.5, Math.floor(at / width) + 0.5);
-    for (let band = 0; band < 3; band++) pixels[at * 3 + band] = colour[band];
+    const color = colorAt((at % width) + 0.5, Math.floor(at / width) + 0.5);
+    for (let band = 0; band < 3; band++) pixels[at * 3 + band] = color[band];
   }
   const [c, a, b, f, d, e] = geoTransform;
   const tags = [

@@ -19,7 +19,7 @@ export const REAL_MOSAIC = {
 
 const word = (value: number) => Buffer.from(new Uint32Array([value]).buffer).reverse();
 
-function greyPng(side: number, valueAt: (column: number, row: number) => number) {
+function grayPng(side: number, valueAt: (column: number, row: number) => number) {
   const lines = Buffer.alloc(side * (1 + 2 * side));
   for (let row = 0; row < side; row++) {
     for (let column = 0; column < side; column++)
@@ -47,7 +47,7 @@ function section(number: number, length: number, fill: (bytes: Buffer) => unknow
 
 /** An MRMS file of the degree west of Seattle, with one cell of rain at 47.495 N 122.495 W. */
 export function mosaicFile(at: string, { dbz = 47, category = 10, rows = 100 } = {}) {
-  const png = greyPng(100, (column, row) => 9990 + 10 * (column === 50 && row === 50 ? dbz : -99));
+  const png = grayPng(100, (column, row) => 9990 + 10 * (column === 50 && row === 50 ? dbz : -99));
   const [year, ...clock] = at.match(/\d+/g)!.slice(0, 6).map(Number);
   const body = Buffer.concat([
     section(1, 21, (origin) => origin.set([year >> 8, year, ...clock], 12)),

@@ -14,7 +14,7 @@ interface PlainChart {
   color: string;
 }
 
-/** A chart of one colour, so that a test can tell from the screen which edition is drawn. */
+/** A chart of one color, so that a test can tell from the screen which edition is drawn. */
 export async function publishPlainChart(
   folder: string,
   { kind = 'sectional', region, bounds, at, color }: PlainChart,

@@ -14,15 +14,15 @@ export const ST_LOUIS_LAMBERT = lambertKeys({
   lon: -87.5,
 });
 
-/** Which of the test colours a pixel is, allowing for lossy compression. */
-export function colourName([red, green, blue, alpha]: number[]) {
+/** Which of the test colors a pixel is, allowing for lossy compression. */
+export function colorName([red, green, blue, alpha]: number[]) {
   if (alpha === 0) return 'clear';
-  const near = (colour) => Math.hypot(red - colour[0], green - colour[1], blue - colour[2]) < 40;
-  const known = Object.entries({ WHITE, GREEN, RED, BLACK }).find(([, colour]) => near(colour));
+  const near = (color) => Math.hypot(red - color[0], green - color[1], blue - color[2]) < 40;
+  const known = Object.entries({ WHITE, GREEN, RED, BLACK }).find(([, color]) => near(color));
   return alpha === 255 && known ? known[0].toLowerCase() : String([red, green, blue, alpha]);
 }
 
-/** A square sheet centred on projected coordinates, green unless it is given `colourAt`. */
+/** A square sheet centred on projected coordinates, green unless it is given `colorAt`. */
 export function sheetAround(
   [east, north],
   keys,
@@ -35,7 +35,7 @@ export function sheetAround(
     size: [side, side],
     geoTransform: [east - half * (cos + sin), cos, sin, north - half * (sin - cos), sin, -cos],
     keys,
-    colourAt: () => GREEN,
+    colorAt: () => GREEN,
     ...rest,
   };
 }

@@ -1,7 +1,7 @@
 // The other end of dev/fakes/imageDecoder.ts.
 
 async function decode(bytes) {
-  // Terrain tiles hold heights, which colour management would change.
+  // Terrain tiles hold heights, which color management would change.
   const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
   const { width, height } = bitmap;
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });

@@ -10,7 +10,7 @@ import { runExpo } from './runExpo';
 const SAMPLES_FOLDER = resolve('node_modules/.cache/isogon/samples');
 const SAMPLES_AT = Date.parse('2027-01-07T18:00:00Z');
 
-// The browser tests and benchmarks run on an optimised build, which loads several times faster.
+// The browser tests and benchmarks run on an optimized build, which loads several times faster.
 runCommand(async () => {
   copySkia();
   await Promise.all([

@@ -1,4 +1,4 @@
-/** The picture behind the first-run card, in the colours of the app's icon. */
+/** The picture behind the first-run card, in the colors of the app's icon. */
 export const setupInk = {
   sky: { day: ['#0A62D6', '#12294A'], night: ['#10305C', '#0B1020'] },
   line: '#FFFFFF',

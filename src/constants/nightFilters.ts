@@ -2,7 +2,7 @@
 const LUMA = [0.2126, 0.7152, 0.0722];
 
 /**
- * A 4 by 5 colour matrix that sets where black and white land, and scales colour apart from
+ * A 4 by 5 color matrix that sets where black and white land, and scales color apart from
  * brightness. Hues stay as they are, so blue airspace is still blue and magenta still magenta.
  */
 function relight(black: number, white: number, chroma: number): number[] {

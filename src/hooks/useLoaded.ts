@@ -7,7 +7,7 @@ export type Loaded<Value> =
 const LOADING = { status: 'loading' } as const;
 
 /**
- * Runs a memoised read, and again when the `source` that it reads changes. The answer to an earlier
+ * Runs a memoized read, and again when the `source` that it reads changes. The answer to an earlier
  * `load` is never shown for a later one.
  */
 export function useLoaded<Value>(load: () => Promise<Value>, source?: unknown): Loaded<Value> {

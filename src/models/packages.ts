@@ -52,7 +52,7 @@ const packageListingSchema = z.object({
   zooms: z.object({ min: z.int(), max: z.int() }).optional(),
   /** The ground under one pixel of the printed sheet. A finer sheet is drawn over a coarser. */
   metresPerPixel: z.number().positive().optional(),
-  /** A sheet that still has its collar, and so is drawn under its neighbours. */
+  /** A sheet that still has its collar, and so is drawn under its neighbors. */
   beneath: z.boolean().optional(),
   credit: z.string().optional(),
 });

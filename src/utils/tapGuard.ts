@@ -3,7 +3,7 @@ import { pointGap } from './camera';
 
 /** From one lift of the finger to the next: too soon to have read what the first tap brought up. */
 const STRAY_MS = 450;
-/** Less than the smallest control, so that a quick tap on its neighbour counts. */
+/** Less than the smallest control, so that a quick tap on its neighbor counts. */
 const STRAY_PT = 32;
 
 /** On the whole screen. `at` is when the finger lifted, since a busy app hears of it late. */

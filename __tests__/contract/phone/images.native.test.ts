@@ -11,7 +11,7 @@ describe.each([
   ['Skia', skiaImageReader],
   ['the tests’ reader', nodeImageReader],
 ])('%s', (_, images) => {
-  // A terrain tile's colours are heights, so one step out is a wrong answer.
+  // A terrain tile's colors are heights, so one step out is a wrong answer.
   test.each(['webp', 'png'])('gives a lossless %s’s exact pixels, row by row', async (format) => {
     const encoded = await picture().toFormat(format, { lossless: true }).toBuffer();
     expect([...(await images.pixels(encoded))]).toEqual(PIXELS);

@@ -19,13 +19,13 @@ describeOnRealData('whose weather a field shows', () => {
     ['the nearest, when it has no station', 'S43', { KPAE: 20, KAWO: 5 }, 'KPAE'],
   ])('%s (%s)', async (_, ident, minutesOld, stationId) => {
     const field = await phone.airports.details(ident);
-    const neighbours = await phone.airports.stationsNear(field, BORROW_WITHIN_NM);
+    const neighbors = await phone.airports.stationsNear(field, BORROW_WITHIN_NM);
     const metarOf = (id) =>
       minutesOld[id] && {
         kind: 'metar',
         valid: null,
         observedAt: new Date(now - minutesOld[id] * 60_000).toISOString(),
       };
-    expect(reportingField(field, neighbours, metarOf, now).weatherStationId).toBe(stationId);
+    expect(reportingField(field, neighbors, metarOf, now).weatherStationId).toBe(stationId);
   });
 });

@@ -10,7 +10,7 @@ import { publishDatabase } from '../../../backend/pipeline/database/writeDatabas
 import { runPackages } from '../../support/commands';
 import { epsgKeys, faaMetadata, geoTiff } from '../../support/geoTiffs';
 import { governmentMirror } from '../../support/governmentMirror';
-import { colourName, GREEN, IFR_LAMBERT, RED, sheetAround, steps } from '../../support/testSheets';
+import { colorName, GREEN, IFR_LAMBERT, RED, sheetAround, steps } from '../../support/testSheets';
 import { chartPixels } from '../../support/tileArchives';
 
 const WICHITA = { region: 'wichita' };
@@ -155,10 +155,10 @@ test('--all asks for every kind of sheet, and goes on past those that fail', asy
 });
 
 test('Canadian sheets that meet edge to edge make one package with no gap', async () => {
-  const sheetZip = (east, colour) => {
+  const sheetZip = (east, color) => {
     const picture = sheetAround([east, 5195000], epsgKeys(26916), {
       metres: 250,
-      colourAt: () => colour,
+      colorAt: () => color,
     });
     return zipSync({ 'sheet.tif': geoTiff(picture) });
   };
@@ -170,7 +170,7 @@ test('Canadian sheets that meet edge to edge make one package with no gap', asyn
 
   const chart = chartPixels(mirror.out, published[0]);
   const sides = await Promise.all([-84.52, -84.48].map((lon) => chart.at({ lat: 46.9, lon })));
-  expect(sides.map(colourName)).toEqual(['red', 'green']);
+  expect(sides.map(colorName)).toEqual(['red', 'green']);
   for (const lat of steps(46.77, 46.98, 40)) {
     const drawn = steps(-84.51, -84.49, 20).map((lon) => chart.isDrawn({ lat, lon }));
     expect(await Promise.all(drawn)).not.toContain(false);

@@ -10,7 +10,7 @@ import { epsgKeys, lambertKeys, LAT_LON_KEYS, writeGeoTiff } from '../../support
 import { describeOnRealData, realData } from '../../support/realData';
 import {
   BLACK,
-  colourName,
+  colorName,
   GREEN,
   IFR_LAMBERT,
   RED,
@@ -43,17 +43,17 @@ async function cut(input, kind = 'sectional', region = 'Test') {
 const cutDrawn = (name, picture, kind?) =>
   cut(writeGeoTiff(join(folder.path, name), picture), kind);
 
-async function coloursOver(chart, lons, lats, zoom?) {
+async function colorsOver(chart, lons, lats, zoom?) {
   const seen = new Set();
   for (const lon of lons)
-    for (const lat of lats) seen.add(colourName(await chart.at({ lat, lon }, zoom)));
+    for (const lat of lats) seen.add(colorName(await chart.at({ lat, lon }, zoom)));
   return [...seen].sort();
 }
 
 /** Draws a dot in the middle of a sheet, and gives how many tile pixels it ends up from a place. */
 async function dotError(picture, place) {
-  const colourAt = (x, y) => (Math.hypot(x - 100, y - 100) < 4 ? BLACK : WHITE);
-  const chart = await cutDrawn('dot.tif', { ...picture, colourAt });
+  const colorAt = (x, y) => (Math.hypot(x - 100, y - 100) < 4 ? BLACK : WHITE);
+  const chart = await cutDrawn('dot.tif', { ...picture, colorAt });
   const expected = worldPixel(place, chart.listing.zooms.max);
   const sum = { x: 0, y: 0, ink: 0 };
   for (const x of steps(Math.floor(expected.x) - 12, Math.floor(expected.x) + 12, 24)) {
@@ -160,7 +160,7 @@ test('the sheet that crosses 180° is drawn on both sides and nowhere else', asy
   expect(beneath).toBeUndefined();
   expect([bounds.west, bounds.east].map(Math.round)).toEqual([179, -179]);
   for (const zoom of [2, 5, chart.listing.zooms.max]) {
-    expect(await coloursOver(chart, [179.6, 179.9999, -179.9999, -179.6], [52], zoom)).toEqual([
+    expect(await colorsOver(chart, [179.6, 179.9999, -179.9999, -179.6], [52], zoom)).toEqual([
       'green',
     ]);
   }
@@ -175,7 +175,7 @@ test('an inset is not drawn as the ground that it is printed over', async () => 
     size: [1662, 1235],
     geoTransform: [-369014, 423.37, 0, 255650, 0, -423.36],
     keys: lambertKeys({ parallels: [30.6667, 25.3333], lat: 30, lon: -82 }),
-    colourAt: (x, y) => (x < 170 || y > 1131 ? WHITE : isInset(x, y) ? RED : GREEN),
+    colorAt: (x, y) => (x < 170 || y > 1131 ? WHITE : isInset(x, y) ? RED : GREEN),
   });
   const overTheGulf = { lat: 28.75, lon: -84.25 };
   const overTheAtlantic = { lat: 31.6, lon: -79.1 };
@@ -183,7 +183,7 @@ test('an inset is not drawn as the ground that it is printed over', async () => 
   const drawn = [overTheGulf, overTheAtlantic, daytona].map((place) => chart.isDrawn(place));
   expect(await Promise.all(drawn)).toEqual([false, false, true]);
   for (const zoom of [5, chart.listing.zooms.max]) {
-    expect(await coloursOver(chart, steps(-86, -78, 130), steps(27.5, 32.5, 110), zoom)).toEqual([
+    expect(await colorsOver(chart, steps(-86, -78, 130), steps(27.5, 32.5, 110), zoom)).toEqual([
       'clear',
       'green',
     ]);
@@ -196,11 +196,11 @@ test('the Pribilof inset is drawn at St. Paul and St. George, with nothing of th
     size: [830, 617],
     geoTransform: [-365400.6, 846.717, 0, 232527.8, 0, -846.711],
     keys: lambertKeys({ parallels: [54.66667, 49.33333], lat: 54.16667, lon: -168.5 }),
-    colourAt: (x, y) => (x > 256 && x < 368 && y > 21 && y < 198 ? RED : GREEN),
+    colorAt: (x, y) => (x > 256 && x < 368 && y > 21 && y < 198 ? RED : GREEN),
   });
   const chart = await cut(input, 'sectional', 'Pribilof Islands');
-  expect(await coloursOver(chart, [-170.2226, -169.6637], [57.1663, 56.5774])).toEqual(['red']);
-  expect(await coloursOver(chart, steps(-172, -168, 60), steps(54, 58, 60))).toEqual([
+  expect(await colorsOver(chart, [-170.2226, -169.6637], [57.1663, 56.5774])).toEqual(['red']);
+  expect(await colorsOver(chart, steps(-172, -168, 60), steps(54, 58, 60))).toEqual([
     'clear',
     'red',
   ]);
@@ -210,9 +210,9 @@ test('a Canadian sheet is cut on its own meridians and parallels, and credited',
   // Sheet 041K16 has its south-west corner at 46°45'N 84°30'W.
   const picture = sheetAround([690945 + 3500, 5180418.3 + 3600], epsgKeys(26916));
   const chart = await cutDrawn('toporama_041k16_utm.tif', picture, 'canadaTopo');
-  expect(await coloursOver(chart, [-84.4992], [46.7506, 46.78])).toEqual(['green']);
-  expect(await coloursOver(chart, [-84.5008], [46.78])).toEqual(['clear']);
-  expect(await coloursOver(chart, [-84.45], [46.7494])).toEqual(['clear']);
+  expect(await colorsOver(chart, [-84.4992], [46.7506, 46.78])).toEqual(['green']);
+  expect(await colorsOver(chart, [-84.5008], [46.78])).toEqual(['clear']);
+  expect(await colorsOver(chart, [-84.45], [46.7494])).toEqual(['clear']);
   expect(chart.listing.expiresAt).toBeNull();
   expect(chart.listing.credit).toContain(
     'Contains information licensed under the Open Government Licence – Canada',
@@ -285,8 +285,8 @@ describeOnRealData('real sectionals', () => {
   test('the collar of the St. Louis sheet is gone south of 36°N', async () => {
     const chart = await cutReal(CORNER);
     const lons = steps(-90.85, -89.96, 200);
-    expect(await coloursOver(chart, lons, steps(35.96, 36, 20))).toEqual(['clear']);
-    expect(await coloursOver(chart, lons, [36.002, 36.3])).not.toContain('clear');
+    expect(await colorsOver(chart, lons, steps(35.96, 36, 20))).toEqual(['clear']);
+    expect(await colorsOver(chart, lons, [36.002, 36.3])).not.toContain('clear');
     expect(chart.listing.bounds.south).toBeCloseTo(36, 2);
   });
 
@@ -298,10 +298,10 @@ describeOnRealData('real sectionals', () => {
     );
     for (const zoom of [11, 9, 7]) {
       const lons = steps(-90.6, -90.2, 60);
-      expect(await coloursOver(memphis, lons, steps(35.95, 36.05, 20), Math.min(zoom, 9))).toEqual([
+      expect(await colorsOver(memphis, lons, steps(35.95, 36.05, 20), Math.min(zoom, 9))).toEqual([
         'green',
       ]);
-      expect(await coloursOver(stLouis, lons, steps(35.95, 35.9995, 20), zoom)).not.toContain(
+      expect(await colorsOver(stLouis, lons, steps(35.95, 35.9995, 20), zoom)).not.toContain(
         'white',
       );
     }

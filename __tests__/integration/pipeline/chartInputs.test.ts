@@ -7,7 +7,7 @@ import { readManifest } from '../../../backend/formats/manifestFile';
 import { runPackages, scratchFolder } from '../../support/commands';
 import { epsgKeys, faaMetadata, geoTiff } from '../../support/geoTiffs';
 import { describeOnRealData, realData } from '../../support/realData';
-import { colourName, GREEN, IFR_LAMBERT, RED, sheetAround } from '../../support/testSheets';
+import { colorName, GREEN, IFR_LAMBERT, RED, sheetAround } from '../../support/testSheets';
 import { chartPixels, openArchive } from '../../support/tileArchives';
 
 const SEATTLE = geoTiff(sheetAround([-2040344, 1245966], IFR_LAMBERT, { side: 20, metres: 900 }));
@@ -149,7 +149,7 @@ test('256 px tiles are joined in fours and given overviews', async () => {
   ];
   for (const zoom of [5, 2]) {
     const pixels = await Promise.all(places.map((place) => chart.at(place, zoom)));
-    expect(pixels.map(colourName)).toEqual(['red', 'green', 'clear']);
+    expect(pixels.map(colorName)).toEqual(['red', 'green', 'clear']);
   }
 });
 

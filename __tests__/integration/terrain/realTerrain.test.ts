@@ -64,7 +64,7 @@ describeOnRealData('the real Cascades', () => {
     const wrong = [];
     for (let index = 0; index < posts.length; index += 211) {
       const excess = (await atPost(south, west, index)) - posts[index];
-      // Neighbouring cells share an edge, on which they can disagree. The higher counts.
+      // Neighboring cells share an edge, on which they can disagree. The higher counts.
       const isShared = [index % 1201, Math.floor(index / 1201)].some((at) => at % 1200 === 0);
       if (isShared ? excess < 0 : excess !== 0) wrong.push(index);
     }

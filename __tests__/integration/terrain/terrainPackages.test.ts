@@ -152,7 +152,7 @@ const PICTURE = geoTiff({
   size: [8, 8],
   geoTransform: [7, 0.1, 0, 47, 0, -0.1],
   keys: LAT_LON_KEYS,
-  colourAt: () => [1, 2, 3],
+  colorAt: () => [1, 2, 3],
 });
 const IN_FEET = elevationTiff([47, 11], () => 1, { VerticalUnitsGeoKey: 9002 });
 

@@ -81,7 +81,7 @@ describe('height above ground', () => {
   });
 });
 
-describe('the colouring', () => {
+describe('the coloring', () => {
   test('is red from exactly 100 ft below, and amber from exactly 1,000', () => {
     // 381 m is exactly 1,250 ft, so whole-number arithmetic gives the answer.
     const lowestWithin = (altitudeFt, feet) => Math.ceil(((altitudeFt - feet) * 381) / 1250);

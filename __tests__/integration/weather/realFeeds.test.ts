@@ -29,11 +29,11 @@ describeOnRealData('real reports', () => {
     const records = unzipped('weather/cache-2027-01-02/metars.cache.xml.gz')
       .split('<METAR>')
       .slice(1);
-    const categorised = records.filter(
+    const categorized = records.filter(
       (xml) => isUs(field(xml, 'raw_text')) && field(xml, 'flight_category'),
     );
-    expect(categorised.length).toBeGreaterThan(2400);
-    const wrong = categorised.filter((xml) => {
+    expect(categorized.length).toBeGreaterThan(2400);
+    const wrong = categorized.filter((xml) => {
       const raw = field(xml, 'raw_text');
       const { wind, altimeterInHg, temperatureC } = decodeMetar(raw);
       const differs = (ours, name, by) =>

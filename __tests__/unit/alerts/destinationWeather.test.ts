@@ -59,7 +59,7 @@ test('a fall is seen across a report of unknown category', async () => {
   ]);
 });
 
-test('a field with no station goes by its neighbour, and says so', async () => {
+test('a field with no station goes by its neighbor, and says so', async () => {
   const { hear } = await boundFor('2S1');
   hear('10SM CLR');
   expect(hear('2SM OVC008')).toBe('KBFI, near 2S1, is now IFR');

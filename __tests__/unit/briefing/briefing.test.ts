@@ -64,9 +64,9 @@ function brief({
   const steps = composeBriefing(
     { points: tripPoints(inStillAir([DEP, DST], time(leave), 60.04)), altitudeFt, now: time(now) },
     {
-      departure: { airport: DEP, neighbours: [] },
-      destination: { airport: DST, neighbours: ALTERNATES },
-      alternates: ALTERNATES.map((one) => ({ airport: one, neighbours: [] })),
+      departure: { airport: DEP, neighbors: [] },
+      destination: { airport: DST, neighbors: ALTERNATES },
+      alternates: ALTERNATES.map((one) => ({ airport: one, neighbors: [] })),
       stations: [MID, OFF].map((station, index) => ({ station, alongNm: 60, offNm: 14 * index })),
       stadiums: [],
     },

@@ -110,7 +110,7 @@ describe('by place', () => {
     expect(found).toEqual([true, true, false]);
   });
 
-  test('an area takes the database, and a neighbouring sheet only when its edge is near', () => {
+  test('an area takes the database, and a neighboring sheet only when its edge is near', () => {
     expect(packagesAround(entriesOf(), SEA).map(({ edition }) => edition)).toEqual(HOME);
     const salem = { lat: 44.91, lon: -123 };
     expect(names(packagesAround(entriesOf(), salem))).toContain('Klamath Falls Sectional');

@@ -161,11 +161,11 @@ describe('a page image', () => {
       'other',
     );
     const { data, info } = await sharp(png).raw().toBuffer({ resolveWithObject: true });
-    const colourAt = (x, y) => [...data.subarray(3 * (y * 1614 + x)).subarray(0, 3)];
+    const colorAt = (x, y) => [...data.subarray(3 * (y * 1614 + x)).subarray(0, 3)];
     expect(info).toMatchObject({ width: 1614, height: 2475 });
     for (const x of [0, 1613])
-      expect(tints.map((_, index) => colourAt(x, 25 + 50 * index))).toEqual(tints);
-    expect(colourAt(800, 2400)).toEqual([255, 255, 255]);
+      expect(tints.map((_, index) => colorAt(x, 25 + 50 * index))).toEqual(tints);
+    expect(colorAt(800, 2400)).toEqual([255, 255, 255]);
   });
 
   test('has a revision that follows the drawing and not the dates in the margin', async () => {

@@ -190,7 +190,7 @@ describe('notes', () => {
   });
 });
 
-test('the diagram is offered on its field at taxi speed only, even nearer to a neighbour', async () => {
+test('the diagram is offered on its field at taxi speed only, even nearer to a neighbor', async () => {
   const pages = [{ placement: placementAt(SUS, 12) }];
   const { launch, ownship } = phoneWith(
     plateNamed('AIRPORT DIAGRAM', { category: 'diagram', pages }),

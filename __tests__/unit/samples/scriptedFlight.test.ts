@@ -51,7 +51,7 @@ test('it passes marked obstacles', () => {
   expect(new Set(passed.map(({ type }) => type))).toEqual(new Set(['TOWER', 'WINDMILL', 'BLDG']));
 });
 
-test('it flies runway 14R’s centreline, and a 3° path over the last 4.5 nm', () => {
+test('it flies runway 14R’s centerline, and a 3° path over the last 4.5 nm', () => {
   const approach = FLIGHT.slice(phaseStartMs('Approach') / 1000 + 1)
     .map((fix) => ({ ...fix, ...fromThreshold(fix) }))
     .filter(({ pastFt }) => pastFt < 0);

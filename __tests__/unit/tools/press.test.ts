@@ -177,7 +177,7 @@ describe('a session', () => {
     expect([points(), map.store.getState().card.kind]).toEqual([[], 'tfr']);
   });
 
-  test('shows the active point as what it is, not as its neighbour', async () => {
+  test('shows the active point as what it is, not as its neighbor', async () => {
     const vor = waypoint('A0', 'navaid', 'VOR', 0.2);
     const { session, points } = setUp([...FIELDS, vor]);
     await session.show({ ...vor, label: 'A0', waypoint: { kind: 'navaid', ident: 'A0' } });

@@ -4,7 +4,7 @@ import type { Atlas, Territory } from './atlas';
 
 const BLOCK_DEG = 5;
 
-/** Terrain is cut on one fixed grid, so that neighbouring regions share packages and never overlap. */
+/** Terrain is cut on one fixed grid, so that neighboring regions share packages and never overlap. */
 export interface TerrainBlock {
   /** As in "Missouri and Arkansas, 35°N 95°W". */
   region: string;

@@ -34,7 +34,7 @@ export interface SheetLayout {
   insetOf?: { sheet: SheetLayout; ties: InsetTie[] };
   /** Printed over the face, but not a picture of the ground there. */
   insets: Shape[];
-  /** Its neighbours do not overlap it, so any trim would leave a gap. */
+  /** Its neighbors do not overlap it, so any trim would leave a gap. */
   meetsEdgeToEdge?: boolean;
 }
 

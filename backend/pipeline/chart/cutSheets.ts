@@ -16,12 +16,12 @@ const ZOOM_SLACK = 0.001;
 /** The first zoom whose pixels are nowhere larger than the sheet's own. */
 function fullDetailZoom({ image, face }: Sheet): number {
   const sizes = face.edge.flatMap(({ x, y }) => {
-    const [here, ...neighbours] = [
+    const [here, ...neighbors] = [
       { x, y },
       { x: x + 1, y },
       { x, y: y + 1 },
     ].map((point) => mercator.toPlane(image.toGround(point)));
-    return neighbours.map((next) => Math.hypot(next.x - here.x, next.y - here.y));
+    return neighbors.map((next) => Math.hypot(next.x - here.x, next.y - here.y));
   });
   return Math.ceil(-Math.log2(Math.min(...sizes) * TILE_PIXELS) - ZOOM_SLACK);
 }

@@ -18,7 +18,7 @@ const ONE = 0x10000;
 const mix = (from: number, to: number, share: number): number =>
   (from + ((Math.imul(to - from, share) + 0x800080) >> 8)) & 0xff00ff;
 
-/** The colour between four pixels, of which `first` is the top left. 0 unless all are opaque. */
+/** The color between four pixels, of which `first` is the top left. 0 unless all are opaque. */
 function blend(
   pixels: Int32Array,
   first: number,
@@ -62,9 +62,9 @@ function paintSpan(tile: Int32Array, start: number, patch: Patch, from: Point, t
     const row = y >> 16;
     const isInside = (column | row | (width - 2 - column) | (height - 2 - row)) >= 0;
     const first = (Math.imul(row, width) + column) | 0;
-    let colour = isInside ? blend(pixels, first, width, (x >> 8) & 255, (y >> 8) & 255) : 0;
-    if (colour === 0) colour = pixelAt(patch, (x + ONE / 2) >> 16, (y + ONE / 2) >> 16) | 0;
-    if (colour < 0) tile[at] = colour | 0xff000000;
+    let color = isInside ? blend(pixels, first, width, (x >> 8) & 255, (y >> 8) & 255) : 0;
+    if (color === 0) color = pixelAt(patch, (x + ONE / 2) >> 16, (y + ONE / 2) >> 16) | 0;
+    if (color < 0) tile[at] = color | 0xff000000;
     x = (x + stepX) | 0;
     y = (y + stepY) | 0;
   }

@@ -14,7 +14,7 @@ function isSameField(known: AirportRecord, foreign: AirportRecord): boolean {
   if (nm > SAME_CODE_NM) return false;
   const codes = [...codesOf(foreign), ...foreign.aliases];
   if (codesOf(known).some((code) => codes.includes(code))) return true;
-  // Within one source, two helipads on neighbouring roofs are two fields.
+  // Within one source, two helipads on neighboring roofs are two fields.
   const mayRepeat = known.faaId !== null || known.name === foreign.name;
   return mayRepeat && known.type === foreign.type && nm <= SAME_SPOT_NM;
 }

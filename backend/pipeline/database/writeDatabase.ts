@@ -39,7 +39,7 @@ function writeAirports(database: Database, airports: AirportRecord[]): void {
   const addRunwayEnd = inserter(database, 'runwayEnds');
   const addFrequency = inserter(database, 'frequencies');
 
-  // Neighbours share pages of the file, so a Nearest list reads few of them.
+  // Neighbors share pages of the file, so a Nearest list reads few of them.
   const byPlace = [...airports].sort(
     (a, b) => latitudeBand(a.lat) - latitudeBand(b.lat) || a.lon - b.lon,
   );

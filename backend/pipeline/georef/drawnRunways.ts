@@ -3,7 +3,7 @@ import { clamp } from '@/utils/clamp';
 import { boxAround } from '@/utils/polygon';
 import { apart } from './leastSquares';
 
-/** A centreline from end to end: on the ground in metres, on a page in points. */
+/** A centerline from end to end: on the ground in metres, on a page in points. */
 export interface Strip {
   ends: [Point, Point];
   length: number;
@@ -20,7 +20,7 @@ export const stripBetween = (from: Point, to: Point): Strip => ({
   length: apart(from, to),
 });
 
-/** How far a point lies from the nearest part of a centreline. */
+/** How far a point lies from the nearest part of a centerline. */
 export function offStrip({ ends: [from, to], length }: Strip, point: Point): number {
   const [right, down] = [to.x - from.x, to.y - from.y];
   const share = clamp(((point.x - from.x) * right + (point.y - from.y) * down) / length ** 2, 0, 1);

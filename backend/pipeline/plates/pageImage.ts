@@ -10,14 +10,14 @@ export interface PageImage {
 interface Shade {
   /** Counted from 0, in the order that the page first shows them. */
   id: number;
-  colour: number;
+  color: number;
   /** How many pixels of this color lie in flat areas, as opposed to the edges of things. */
   flatPixels: number;
   paletteIndex: number;
 }
 
-// Smooth edges need no more greys than these at 300 dpi.
-const GREYS = [255, 0, 51, 102, 153, 204];
+// Smooth edges need no more grays than these at 300 dpi.
+const GRAYS = [255, 0, 51, 102, 153, 204];
 // The most that a channel may change, in a flat tint and on an edge.
 const FLAT_TOLERANCE = 4;
 const EDGE_TOLERANCE = 26;
@@ -35,10 +35,10 @@ const END_MARGIN_PT = 42;
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const PNG_INDEXED = 3;
 
-const channels = (colour: number): number[] => [
-  colour & 255,
-  (colour >> 8) & 255,
-  (colour >> 16) & 255,
+const channels = (color: number): number[] => [
+  color & 255,
+  (color >> 8) & 255,
+  (color >> 16) & 255,
 ];
 
 const difference = (a: number, b: number): number =>
@@ -48,26 +48,26 @@ const difference = (a: number, b: number): number =>
     Math.abs(((a >> 16) & 255) - ((b >> 16) & 255)),
   );
 
-/** All that is not paper, as runs of one colour. */
+/** All that is not paper, as runs of one color. */
 interface Ink {
   shades: Map<number, Shade>;
-  /** By a colour's lowest byte. It spares most look-ups in `shades`. */
+  /** By a color's lowest byte. It spares most look-ups in `shades`. */
   recent: (Shade | undefined)[];
   /** Two words a run, up to `length`: its first column and its end in 16 bits each, then its shade. */
   runs: Int32Array;
   length: number;
 }
 
-function shadeOf({ shades, recent }: Ink, colour: number): Shade {
-  let shade = recent[colour & 255];
-  if (shade !== undefined && shade.colour === colour) return shade;
-  shade = shades.get(colour);
+function shadeOf({ shades, recent }: Ink, color: number): Shade {
+  let shade = recent[color & 255];
+  if (shade !== undefined && shade.color === color) return shade;
+  shade = shades.get(color);
   if (!shade)
-    shades.set(colour, (shade = { id: shades.size, colour, flatPixels: 0, paletteIndex: 0 }));
-  return (recent[colour & 255] = shade);
+    shades.set(color, (shade = { id: shades.size, color, flatPixels: 0, paletteIndex: 0 }));
+  return (recent[color & 255] = shade);
 }
 
-function addRow(ink: Ink, colours: Int32Array, first: number, width: number): void {
+function addRow(ink: Ink, colors: Int32Array, first: number, width: number): void {
   if (ink.runs.length < ink.length + 2 * width) {
     const full = ink.runs;
     (ink.runs = new Int32Array(2 * (full.length + width))).set(full);
@@ -76,19 +76,19 @@ function addRow(ink: Ink, colours: Int32Array, first: number, width: number): vo
   const end = first + width;
   for (let at = first; at < end;) {
     const start = at;
-    const colour = colours[at++];
+    const color = colors[at++];
     // A plate is mostly paper, so that is crossed in strides.
-    if (colour === PAPER) {
+    if (color === PAPER) {
       while (
         at + 4 <= end &&
-        (colours[at] & colours[at + 1] & colours[at + 2] & colours[at + 3]) === PAPER
+        (colors[at] & colors[at + 1] & colors[at + 2] & colors[at + 3]) === PAPER
       )
         at += 4;
-      while (at < end && colours[at] === PAPER) at++;
+      while (at < end && colors[at] === PAPER) at++;
       continue;
     }
-    while (at < end && colours[at] === colour) at++;
-    const shade = shadeOf(ink, colour);
+    while (at < end && colors[at] === color) at++;
+    const shade = shadeOf(ink, color);
     if (at - start >= FLAT_RUN_PIXELS) shade.flatPixels += at - start;
     runs[ink.length++] = ((start - first) << 16) | (at - first);
     runs[ink.length++] = shade.id;
@@ -107,16 +107,16 @@ function writeRow(runs: Int32Array, indices: Uint8Array, bits: number, line: Uin
 }
 
 function choosePalette(shades: Shade[]): number[] {
-  const palette = GREYS.map((grey) => grey * 0x010101);
+  const palette = GRAYS.map((gray) => gray * 0x010101);
   for (const shade of shades.sort((a, b) => b.flatPixels - a.flatPixels)) {
     let least = Infinity;
     palette.forEach((entry, index) => {
-      const away = difference(entry, shade.colour);
+      const away = difference(entry, shade.color);
       if (away < least) [least, shade.paletteIndex] = [away, index];
     });
     const tolerance = shade.flatPixels >= FLAT_AREA_PIXELS ? FLAT_TOLERANCE : EDGE_TOLERANCE;
     if (least > tolerance && palette.length < PALETTE_LIMIT) {
-      shade.paletteIndex = palette.push(shade.colour) - 1;
+      shade.paletteIndex = palette.push(shade.color) - 1;
     }
   }
   return palette;
@@ -133,12 +133,12 @@ function pngChunk(type: string, data: Uint8Array): Buffer {
 
 // sharp takes no ready-made palette, and finding its own costs more than drawing the page.
 function indexedPng({ pixels, width, height }: Raster): Buffer {
-  const colours = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
+  const colors = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
   const recent = Array.from<Shade | undefined>({ length: 256 });
   const ink: Ink = { shades: new Map(), recent, runs: new Int32Array(0), length: 0 };
   const rowStarts = [0];
   for (let y = 0; y < height; y++) {
-    addRow(ink, colours, y * width, width);
+    addRow(ink, colors, y * width, width);
     rowStarts.push(ink.length);
   }
   const palette = choosePalette([...ink.shades.values()]);

@@ -20,7 +20,7 @@ export interface Reading {
   street: string[];
   town: string;
   state: string;
-  /** There are words between the street's comma and the town, such as a neighbourhood. */
+  /** There are words between the street's comma and the town, such as a neighborhood. */
   hasUnknownWords: boolean;
 }
 

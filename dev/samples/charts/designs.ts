@@ -71,7 +71,7 @@ function composeVfr(sheet: Sheet, detail: 'full' | 'reduced'): void {
   addPlaceNames(sheet);
   addAirways(sheet, VICTOR_AIRWAYS, {
     line: { stroke: '#2f84b04d', width: 5 },
-    type: { size: 9.5, colour: BLUE },
+    type: { size: 9.5, color: BLUE },
     radialsAt: roseRadius + 22,
   });
   addWarnings(sheet);
@@ -89,7 +89,7 @@ function composeIfr(sheet: Sheet, level: 'low' | 'high'): void {
   }
   addAirways(sheet, isLow ? VICTOR_AIRWAYS : JET_ROUTES, {
     line: { stroke: BLACK, width: 1.4 },
-    type: { size: 9.5, colour: BLACK, halo: WHITE },
+    type: { size: 9.5, color: BLACK, halo: WHITE },
     plate: { fill: BLACK },
     radialsAt: 72,
   });

@@ -23,7 +23,7 @@ export const CTAF_MARK = '©';
 
 export interface Type {
   size: number;
-  colour: string;
+  color: string;
   face?: keyof typeof FACES;
   spacing?: number;
   halo?: string;
@@ -55,15 +55,15 @@ export function write(pen: Pen, phrase: Phrase, type: Type, x = 0, y = 0): void 
   for (const run of runsOf(phrase, type)) {
     if (run.text === CTAF_MARK) {
       const middle = left + run.width / 2;
-      paint(pen, disc(run.size * 0.52, middle, y), { fill: run.colour });
-      write(pen, 'C', { size: run.size * 0.8, colour: '#fff', face: 'bold' }, middle, y);
+      paint(pen, disc(run.size * 0.52, middle, y), { fill: run.color });
+      write(pen, 'C', { size: run.size * 0.8, color: '#fff', face: 'bold' }, middle, y);
     } else {
       setType(pen, run);
       if (run.halo) {
         Object.assign(pen, { strokeStyle: run.halo, lineWidth: 2.4 }).setLineDash([]);
         pen.strokeText(run.text, left, baseline);
       }
-      pen.fillStyle = run.colour;
+      pen.fillStyle = run.color;
       pen.fillText(run.text, left, baseline);
     }
     left += run.width;
@@ -101,7 +101,7 @@ export function label(
   const height = lines.length * pitch + 2 * pad;
   const box = sheet.room.find(anchor, { width, height }, gaps);
   if (!box) return null;
-  addLeader(sheet, anchor, box, type.colour, leaderFrom);
+  addLeader(sheet, anchor, box, type.color, leaderFrom);
   const middle = { x: box.x + width / 2, y: box.y + height / 2 };
   sheet.stamp('lettering', middle, Math.max(width, height) / 2 + 2, (pen) => {
     if (frame) paint(pen, `M${-width / 2} ${-height / 2}h${width}v${height}h${-width}Z`, frame);

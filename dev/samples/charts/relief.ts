@@ -8,8 +8,8 @@ import type { ReliefStyle } from './sheet';
 const TINT_STEP_FT = 100;
 const HIGHEST_FT = 15000;
 
-const channels = (colour: string): number[] =>
-  [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
+const channels = (color: string): number[] =>
+  [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
 
 /** How bright each cell is under a light from the north-west. Level ground is 1. */
 function lighting(heights: Float32Array, strength: number): Float32Array {

@@ -14,11 +14,11 @@ type Pass = (typeof PASSES)[number];
 
 export interface ReliefStyle {
   /** Each tint, with the elevation in feet at which it starts. */
-  tints: [fromFt: number, colour: string][];
+  tints: [fromFt: number, color: string][];
   /** From 0, for flat tints, to 1. */
   shading: number;
   contourFt: number;
-  contourInk: [colour: string, opacity: number];
+  contourInk: [color: string, opacity: number];
 }
 
 export interface SheetDesign {

@@ -13,7 +13,7 @@ import {
   clipped,
   cornersOf,
   fill,
-  GREY,
+  GRAY,
   line,
   middleOf,
   outline,
@@ -123,7 +123,7 @@ function drawProfile(pen: Pen, { fixes, inbound, outbound, missedTo, isIls }: Ap
   const ground = 484;
   const [start, final, threshold] = [at(200, 444), at(258, 456), at(333, ground)];
   const decision = between(final, threshold, 0.86);
-  fill(pen, [at(330, 482.6), at(246, 446), at(249, 452.5), at(243, 457)], GREY);
+  fill(pen, [at(330, 482.6), at(246, 446), at(249, 452.5), at(243, 457)], GRAY);
   line(pen, [at(156, start.y), start, final, decision], COURSE_PT);
   arrow(
     pen,

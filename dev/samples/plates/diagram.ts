@@ -145,7 +145,7 @@ function letterField(pen: Pen, { field, onPage, metresPerPt }: FieldMap, upright
   line(pen, [towards(spot, angleOf(spot, tag), 7), tag], 0.8, BROWN);
   upright(tag, () => {
     panel(pen, boxAbout(ORIGIN, 19, 10), 1.5, BROWN);
-    text(pen, 'HS 1', ORIGIN, { colour: BROWN });
+    text(pen, 'HS 1', ORIGIN, { color: BROWN });
   });
 }
 

@@ -3,7 +3,7 @@ import type { LatLon } from '@/models/geo';
 import { trueDeg } from '@/utils/angles';
 import { destination, initialBearing } from '@/utils/geodesy';
 
-/** Metres along the main runway from its first end, and metres to the right of its centreline. */
+/** Metres along the main runway from its first end, and metres to the right of its centerline. */
 export type Spot = [along: number, right: number];
 
 /** Runways are the surveyed ones. Everything here is invented, after the manner of the real field. */

@@ -7,7 +7,7 @@ import type { Transform } from '../../../backend/pipeline/georef/embedded';
 import type { Field } from './field';
 import { RAMP_ENTRANCE_M, type Spot } from './layouts';
 import { mapTransform } from './page';
-import { angleOf, at, fill, GREY, line, middleOf, text, towards, turned, type Pen } from './pen';
+import { angleOf, at, fill, GRAY, line, middleOf, text, towards, turned, type Pen } from './pen';
 
 export interface FieldMap extends GroundProjection {
   field: Field;
@@ -40,8 +40,8 @@ export function fieldMap(
 
 export function drawPavement(pen: Pen, { field, onPage, toPlane, metresPerPt }: FieldMap): void {
   const pave = (spots: Spot[]): void =>
-    line(pen, spots.map(onPage), Math.max(1, TAXIWAY_M / metresPerPt), GREY);
-  const patch = (spots: Spot[]): void => fill(pen, spots.map(onPage), GREY);
+    line(pen, spots.map(onPage), Math.max(1, TAXIWAY_M / metresPerPt), GRAY);
+  const patch = (spots: Spot[]): void => fill(pen, spots.map(onPage), GRAY);
 
   pen.lineJoin = 'round';
   for (const { right, linksTo, links } of field.taxiways) {

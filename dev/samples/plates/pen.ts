@@ -7,7 +7,7 @@ export type Pen = SKRSContext2D;
 
 export const BLACK = '#000';
 export const WHITE = '#fff';
-export const GREY = '#ccc';
+export const GRAY = '#ccc';
 export const BROWN = '#964b00';
 
 const FACES = {
@@ -23,7 +23,7 @@ export interface Lettering {
   size?: number;
   align?: 'left' | 'center' | 'right';
   face?: keyof typeof FACES;
-  colour?: string;
+  color?: string;
   underline?: boolean;
   /** Cleared behind the letters. */
   ground?: string;
@@ -66,28 +66,28 @@ export function line(
   pen: Pen,
   points: Point[],
   width = 0.4,
-  colour = BLACK,
+  color = BLACK,
   dashes: number[] = [],
 ): void {
   trace(pen, [points]);
-  Object.assign(pen, { lineWidth: width, strokeStyle: colour });
+  Object.assign(pen, { lineWidth: width, strokeStyle: color });
   pen.setLineDash(dashes);
   pen.stroke();
 }
 
-export function fill(pen: Pen, points: Point[], colour = BLACK): void {
+export function fill(pen: Pen, points: Point[], color = BLACK): void {
   trace(pen, [points]);
-  pen.fillStyle = colour;
+  pen.fillStyle = color;
   pen.fill();
 }
 
-export function outline(pen: Pen, points: Point[], width?: number, colour?: string): void {
-  line(pen, [...points, points[0], points[1]], width, colour);
+export function outline(pen: Pen, points: Point[], width?: number, color?: string): void {
+  line(pen, [...points, points[0], points[1]], width, color);
 }
 
-export function panel(pen: Pen, box: Box, width?: number, colour?: string): void {
+export function panel(pen: Pen, box: Box, width?: number, color?: string): void {
   fill(pen, cornersOf(box), WHITE);
-  outline(pen, cornersOf(box), width, colour);
+  outline(pen, cornersOf(box), width, color);
 }
 
 /** A regular polygon with a corner at the top. With the default number of sides it is a circle. */
@@ -130,7 +130,7 @@ const widthOf = (runs: { width: number }[]): number =>
 
 /** The middle of the rows lies at the point's height. */
 export function text(pen: Pen, words: string, point: Point, lettering: Lettering = {}): void {
-  const { size = 7, align = 'center', colour = BLACK, underline, ground } = lettering;
+  const { size = 7, align = 'center', color = BLACK, underline, ground } = lettering;
   const rows = words.split('\n');
   rows.forEach((row, index) => {
     const runs = runsOf(pen, row, lettering);
@@ -145,7 +145,7 @@ export function text(pen: Pen, words: string, point: Point, lettering: Lettering
       );
     if (underline) line(pen, [at(x, y + 1.2), at(x + width, y + 1.2)], 0.5);
     for (const run of runs) {
-      Object.assign(pen, { font: run.font, fillStyle: colour });
+      Object.assign(pen, { font: run.font, fillStyle: color });
       pen.fillText(run.words, x, y);
       x += run.width;
     }

@@ -16,7 +16,7 @@ import {
   boxAbout,
   clipped,
   cornersOf,
-  GREY,
+  GRAY,
   line,
   middleOf,
   outline,
@@ -187,7 +187,7 @@ export function drawPlanView(pen: Pen, approach: Approach, seas: LatLon[][]): Pl
     insets: [],
   };
   clipped(pen, placement.outline, () => {
-    pen.fillStyle = GREY;
+    pen.fillStyle = GRAY;
     for (const shores of [seas, LAKES]) {
       trace(
         pen,

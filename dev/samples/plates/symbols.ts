@@ -72,7 +72,7 @@ export function mark(pen: Pen, letter: string, centre: Point): void {
   const triangle = (way: number): Point[] =>
     [at(0, -5.2), at(4.6, 3), at(-4.6, 3)].map(({ x, y }) => shifted(centre, x, y * way));
   fill(pen, flip ? triangle(flip) : cornersOf(boxAbout(centre, 7.5, 7.5)));
-  text(pen, `*${letter}*`, centre, { size: flip ? 5.2 : 6.5, colour: WHITE });
+  text(pen, `*${letter}*`, centre, { size: flip ? 5.2 : 6.5, color: WHITE });
 }
 
 export function navaidBox(

@@ -13,7 +13,7 @@ import { useWatchedChip } from './useChipOverflow';
 interface ChipProps {
   label: string;
   icon?: IconName;
-  /** Fills the chip with a status colour. */
+  /** Fills the chip with a status color. */
   tone?: Tone;
   /** Makes it a filter or a choice, filled while selected. */
   selected?: boolean;

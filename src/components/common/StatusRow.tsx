@@ -17,7 +17,7 @@ interface StatusRowProps {
 
 /**
  * Chips over a chart, in one row, with the first always in sight. Those that do not fit fold behind
- * a button in the colour of the gravest.
+ * a button in the color of the gravest.
  */
 export function StatusRow({ lead, children }: StatusRowProps): ReactNode {
   const [unfolded, setUnfolded] = useState(false);

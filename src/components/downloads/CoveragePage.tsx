@@ -35,7 +35,7 @@ const TITLE = 'Coverage';
 const LIMITS = { ...MAP_LIMITS, minScale: 2 ** 10, maxScale: 2 ** 17 };
 const REGION_SCALE = 2 ** 12.8;
 
-/** It opens with the sheet under the pilot this wide, which leaves its neighbours in sight. */
+/** It opens with the sheet under the pilot this wide, which leaves its neighbors in sight. */
 const SHEET_WIDTH_PT = 160;
 
 export function CoveragePage(): ReactNode {

@@ -13,7 +13,7 @@ import { Touchable } from '../common/Touchable';
 
 type Destination = keyof Pages | 'Plates';
 
-/** Upright, each colour is a row: in flight, before it, the airplane, and the app. */
+/** Upright, each color is a row: in flight, before it, the airplane, and the app. */
 const SHORTCUTS: { to: Destination; label: string; icon: IconName; tone: Tone }[] = [
   { to: 'Search', label: 'Search', icon: 'search', tone: 'accent' },
   { to: 'Nearest', label: 'Nearest', icon: 'navigate', tone: 'accent' },

@@ -20,7 +20,7 @@ const HATCH_PITCH_PT = 16;
 /** Further than a fling or a pinch goes before JavaScript paints again. */
 const COVERED_BOXES = 1.5;
 
-// Each level is edged in its full colour, so that a thin fill reads on a busy chart.
+// Each level is edged in its full color, so that a thin fill reads on a busy chart.
 const RADAR = `
 uniform shader levels;
 uniform float2 corner;

@@ -79,7 +79,7 @@ function Finals({ field }: { field: AirportDetails }): null {
   return null;
 }
 
-/** The destination's extended centrelines, with its closed runways crossed out. */
+/** The destination's extended centerlines, with its closed runways crossed out. */
 export function FinalsLayer(): ReactNode {
   const { surface } = useSurface();
   const field = useAirport(useStore(useServices().wayAhead, destinationAirport));

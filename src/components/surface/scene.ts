@@ -28,8 +28,8 @@ export function frameShift(from: Frame, to: Frame): number {
   const resized = from.width !== to.width || from.height !== to.height;
   // The type tells the symbol: undefined for none, null for a dot, and a number for the airplane.
   const reshaped = typeof from.ownship?.angleDeg !== typeof to.ownship?.angleDeg;
-  const recoloured = from.ownship?.isOverdue !== to.ownship?.isOverdue;
-  if (resized || reshaped || recoloured) return Infinity;
+  const recolored = from.ownship?.isOverdue !== to.ownship?.isOverdue;
+  if (resized || reshaped || recolored) return Infinity;
   if (!from.ownship || !to.ownship) return viewShift(from, to);
   return Math.max(
     viewShift(from, to),

@@ -25,7 +25,7 @@ export interface Sprite {
   box: Box;
 }
 
-/** What is drawn within a box of points, as an image. A turning path is rasterised every frame. */
+/** What is drawn within a box of points, as an image. A turning path is rasterized every frame. */
 export function makeSprite(box: Box, draw: (canvas: SkCanvas) => void): Sprite {
   const width = box.width * SPRITE_PIXELS_PER_PT;
   const height = box.height * SPRITE_PIXELS_PER_PT;

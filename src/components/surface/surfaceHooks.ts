@@ -39,7 +39,7 @@ export function watchView({ viewStore }: SurfaceHandle, onView: (view: Viewport)
 }
 
 /**
- * A layer that is fed without React. `start` must be memoised; each call of `show` replaces what
+ * A layer that is fed without React. `start` must be memoized; each call of `show` replaces what
  * the layer draws. A painter that throws fails the component, for the nearest guard to report.
  */
 export function usePainterFeed(
@@ -60,7 +60,7 @@ export function usePainterFeed(
   }, [surface, level, start]);
 }
 
-/** A layer that is prepared again whenever the memoised `make` changes. */
+/** A layer that is prepared again whenever the memoized `make` changes. */
 export function usePainter(level: PaintLevel, make: PainterMaker): void {
   usePainterFeed(
     level,

@@ -14,7 +14,7 @@ float2 decode(half4 color) {
   return float2(bytes.r * 256.0 + bytes.g + NO_HEIGHT, bytes.b);
 }`;
 
-/** Colours the highest ground of so many packages, and hatches where none is sure of it. */
+/** Colors the highest ground of so many packages, and hatches where none is sure of it. */
 export function clearanceSource(tileCount: number): string {
   const tiles = Array.from({ length: tileCount }, (_, index) => `tile${index}`);
   return `${DECODE}

@@ -15,7 +15,7 @@ export function StationCategory({ stationId }: { stationId: string | null }): Re
   return metar ? <CategoryBadge category={metar.flightCategory} stale={stale} /> : null;
 }
 
-/** Only the field's own METAR counts, since a badge has no room to name a neighbour. */
+/** Only the field's own METAR counts, since a badge has no room to name a neighbor. */
 export function AirportCategory({ airport }: { airport: Airport }): ReactNode {
   useWeatherAt([airport]);
   return <StationCategory stationId={airport.weatherStationId} />;

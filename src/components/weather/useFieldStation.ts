@@ -10,7 +10,7 @@ import { stationReport } from '@/services/weather/selectors';
 import { formatAway } from '@/utils/weather/wording';
 
 export interface FieldStation {
-  /** Null while neighbours are looked up, and when there is none. */
+  /** Null while neighbors are looked up, and when there is none. */
   stationId: string | null;
   /** Whose TAF to show: a field keeps its own while it borrows a METAR. */
   tafStationId: string | null;
@@ -34,10 +34,10 @@ export function useFieldStation(airport: Airport): FieldStation {
   const lookup = useLoaded(
     useCallback(() => airports.stationsNear({ lat, lon }, BORROW_WITHIN_NM), [airports, lat, lon]),
   );
-  const neighbours = lookup.status === 'ready' ? lookup.value : [];
-  useWeatherAt([airport, ...neighbours]);
+  const neighbors = lookup.status === 'ready' ? lookup.value : [];
+  useWeatherAt([airport, ...neighbors]);
   const reporter = useStore(weather.reportStore, (reports) =>
-    reportingField(airport, neighbours, (id) => stationReport(reports, id, 'metar'), now),
+    reportingField(airport, neighbors, (id) => stationReport(reports, id, 'metar'), now),
   );
   const forecaster = useStore(weather.reportStore, (reports) =>
     reportingField(

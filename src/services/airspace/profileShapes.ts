@@ -57,15 +57,15 @@ export function profileShapes(stretches: ShelfStretch[], scale: ProfileScale): P
   const labelled: Box[] = [];
 
   /** Only the part that the next shelf of the same airspace leaves bare. */
-  function wall(shelf: Shelf, nm: number, neighbourEnd: 'fromNm' | 'toNm'): string {
+  function wall(shelf: Shelf, nm: number, neighborEnd: 'fromNm' | 'toNm'): string {
     const x = xOf(nm);
     if (x < 0.5 || x > width - 0.5) return '';
     const [top, bottom] = spanAt(shelf, x);
-    const neighbour = stretches.find(
-      (other) => other[neighbourEnd] === nm && other.shelf.airspaceKey === shelf.airspaceKey,
+    const neighbor = stretches.find(
+      (other) => other[neighborEnd] === nm && other.shelf.airspaceKey === shelf.airspaceKey,
     );
-    if (!neighbour) return `M${x} ${top}V${bottom}`;
-    const [from, to] = spanAt(neighbour.shelf, x).map((y) => clamp(y, top, bottom));
+    if (!neighbor) return `M${x} ${top}V${bottom}`;
+    const [from, to] = spanAt(neighbor.shelf, x).map((y) => clamp(y, top, bottom));
     return (
       (from > top ? `M${x} ${top}V${from}` : '') + (to < bottom ? `M${x} ${to}V${bottom}` : '')
     );

@@ -52,15 +52,15 @@ function closuresDuring(
 }
 
 export function briefField(
-  { airport, neighbours }: Field,
+  { airport, neighbors }: Field,
   { reports, notams }: { reports: Reports; notams: NotamLists },
   at: number,
   now: number,
 ): FieldBriefing {
   const metarOf = (id: string | null) => stationReport(reports, id, 'metar');
   const tafOf = ({ weatherStationId }: Airport) => stationReport(reports, weatherStationId, 'taf');
-  const observer = reportingField(airport, neighbours, metarOf, now);
-  const forecaster = [airport, ...neighbours].find(
+  const observer = reportingField(airport, neighbors, metarOf, now);
+  const forecaster = [airport, ...neighbors].find(
     (station) => forecastAt(tafOf(station), at, now).length > 0,
   );
   const metar = observer && metarOf(observer.weatherStationId);

@@ -21,7 +21,7 @@ export interface SurveyNeeds {
 export interface Field {
   airport: AirportDetails;
   /** The stations that it may borrow from, nearest first. */
-  neighbours: Airport[];
+  neighbors: Airport[];
 }
 
 export interface Abeam {
@@ -93,7 +93,7 @@ async function fieldAt(
     (await airports.nearest(place, 1)).find((near) => distanceNm(place, near) <= ON_FIELD_NM);
   const airport = named && (await airports.details(named.ident));
   if (!airport) return null;
-  return { airport, neighbours: await airports.stationsNear(airport, BORROW_WITHIN_NM) };
+  return { airport, neighbors: await airports.stationsNear(airport, BORROW_WITHIN_NM) };
 }
 
 async function alternatesNear(
@@ -112,7 +112,7 @@ async function alternatesNear(
       .filter((airport) => distanceNm(end, airport) <= ALTERNATE_REACH_NM)
       .map(({ ident }) => airports.details(ident)),
   );
-  return found.flatMap((airport) => (airport ? { airport, neighbours: [] } : []));
+  return found.flatMap((airport) => (airport ? { airport, neighbors: [] } : []));
 }
 
 /** Rejects when the database cannot be read. */

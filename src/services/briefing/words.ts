@@ -26,7 +26,7 @@ export const formatLocal = (at: number): string => format(at, 'HH:mm');
 export const formatBothTimes = (at: number): string =>
   `${formatZulu(at)} (${formatLocal(at)} local)`;
 
-/** "Forecast at KNUW (stale)". The station is named when it is a neighbour's. */
+/** "Forecast at KNUW (stale)". The station is named when it is a neighbor's. */
 export function readingName({ kind, stale, stationId }: Reading, { airport }: Passing): string {
   const whose = stationId === airport.weatherStationId ? '' : ` at ${stationId}`;
   return READING_NAMES[kind] + whose + (stale ? ' (stale)' : '');

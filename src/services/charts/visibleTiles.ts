@@ -1,7 +1,7 @@
 import type { Viewport } from '@/models/camera';
 import { planeToScreen, visibleBox } from '@/utils/camera';
 
-/** Near 180°, x runs on below 0 or past the last column, so that neighbours stay neighbours. */
+/** Near 180°, x runs on below 0 or past the last column, so that neighbors stay neighbors. */
 export interface TileAddress {
   z: number;
   x: number;

@@ -66,9 +66,9 @@ export function createPlateLibrary({
         const ofKind = installed.filter((edition) => edition.kind === kind);
         const home = ofKind.find((edition) => edition.region === region);
         // The FAA files a few border airports under the state of the city that they serve.
-        const neighbours = ofKind.filter((edition) => edition !== home && covers(edition, airport));
+        const neighbors = ofKind.filter((edition) => edition !== home && covers(edition, airport));
         let plates: Plate[] | null = null;
-        for (const edition of home ? [home, ...neighbours] : neighbours) {
+        for (const edition of home ? [home, ...neighbors] : neighbors) {
           try {
             plates = await readAirportPlates(archiveOf(edition), faaId);
           } catch (cause) {

@@ -16,8 +16,8 @@ import { waypointPoint } from './lookUp';
 import { runwaysOf, terminalPath } from './terminalPath';
 import { splitRunway } from './words';
 
-/** The FAA's own preferred routes send small airports this near onto a neighbour's departure. */
-const NEIGHBOUR_NM = 60;
+/** The FAA's own preferred routes send small airports this near onto a neighbor's departure. */
+const NEIGHBOR_NM = 60;
 
 function whyNotFor(
   procedure: TerminalRoute,
@@ -26,7 +26,7 @@ function whyNotFor(
   runway: string | null,
 ): string | undefined {
   const { name, airports, bodies } = procedure;
-  const isNear = (point: LatLon): boolean => distanceNm(airport, point) <= NEIGHBOUR_NM;
+  const isNear = (point: LatLon): boolean => distanceNm(airport, point) <= NEIGHBOR_NM;
   if (!airports.includes(ident) && !publishedPoints({ procedure }).some(isNear)) {
     return `${name} serves ${airports.join(', ')}, not ${ident}`;
   }

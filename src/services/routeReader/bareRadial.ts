@@ -9,8 +9,8 @@ import type { RouteWord } from './words';
 export const BARE_RADIAL = /^([A-Z]{3})(\d{3})$/;
 const ON_RADIAL_DEG = 3;
 
-/** Whether the word is a radial on which both of its neighbours lie, and so only names their leg. */
-export function joinsNeighbours(words: RouteWord[], index: number, known: KnownPlaces): boolean {
+/** Whether the word is a radial on which both of its neighbors lie, and so only names their leg. */
+export function joinsNeighbors(words: RouteWord[], index: number, known: KnownPlaces): boolean {
   const match = BARE_RADIAL.exec(words[index].text);
   const station =
     match && known.waypoints(match[1]).find((each) => each.stationVariationDeg !== null);

@@ -3,7 +3,7 @@ import type { LatLon } from '@/models/geo';
 import { distanceNm } from '@/utils/geodesy';
 import { addAirway } from './addAirway';
 import { addProcedure } from './addProcedure';
-import { joinsNeighbours } from './bareRadial';
+import { joinsNeighbors } from './bareRadial';
 import { addNote, addPoint, isAirport, pointOf, type Expansion } from './choosePoint';
 import { meaningOf, type Known } from './meanings';
 import { splitRunway, type RouteWord } from './words';
@@ -55,7 +55,7 @@ function markStrays(points: RoutePoint[], typed: Map<RoutePoint, RouteWord>): vo
 
 /** The points that the words stand for. Each word is given its role, and any problem or note. */
 export function expand(allWords: RouteWord[], known: Known, here: LatLon): RoutePoint[] {
-  const radials = allWords.filter((_, index) => joinsNeighbours(allWords, index, known));
+  const radials = allWords.filter((_, index) => joinsNeighbors(allWords, index, known));
   for (const radial of radials) radial.role = 'airway';
   const words = allWords.filter((word) => !radials.includes(word));
   const meanings = words.map((word, index) =>

@@ -13,7 +13,7 @@ import {
 } from './lookUp';
 import { splitRunway, type RouteWord } from './words';
 
-/** What a word can mean before its neighbours are looked at. At most one field is set. */
+/** What a word can mean before its neighbors are looked at. At most one field is set. */
 export interface Meaning {
   candidates?: RoutePoint[];
   airways?: Airway[];
@@ -72,18 +72,18 @@ function whyUnknown(text: string, known: Known): string {
 /** Also gives the word its role, or its problem. */
 export function meaningOf(
   word: RouteWord,
-  neighbours: (RouteWord | undefined)[],
+  neighbors: (RouteWord | undefined)[],
   known: Known,
 ): Meaning {
   const { text } = word;
-  const isBetween = neighbours.every(Boolean);
+  const isBetween = neighbors.every(Boolean);
   const airways = known.airways?.get(text);
   const editions = known.procedures?.get(PROCEDURE_NAME.exec(text)?.[1] ?? '') ?? [];
   const procedure = editions.find(({ name }) => name === text);
   // A few private strips are named like an airway or a departure.
   const isWay = isBetween || !known.airport(text);
   const touches = ({ points }: Airway): boolean =>
-    points.some(({ ident }) => neighbours.some((other) => other?.text === ident));
+    points.some(({ ident }) => neighbors.some((other) => other?.text === ident));
   if (airways && (!known.airport(text) || (isBetween && airways.some(touches)))) {
     word.role = 'airway';
     return { airways };

@@ -7,7 +7,7 @@ import { closureOf, type ClosedRunway } from './closures';
 import { plainEndId } from './readClosure';
 import { surveyedRunways } from './taxiing';
 
-/** A runway end's extended centreline. */
+/** A runway end's extended centerline. */
 export interface Final {
   endId: string;
   /** From the threshold outward. */

@@ -32,7 +32,7 @@ const PAST_END_FT = 120;
 // A track that meets the runway at less than about 25° runs alongside it.
 const MOST_SLANT = 2.4;
 
-/** Where the hold line usually is, from the centreline. */
+/** Where the hold line usually is, from the centerline. */
 const holdLineFt = (widthFt: number): number => (widthFt >= 150 ? 250 : widthFt >= 75 ? 200 : 125);
 
 export function surveyedRunways(field: AirportDetails): SurveyedRunway[] {

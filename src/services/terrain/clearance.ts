@@ -5,7 +5,7 @@ import type { Position } from '@/models/position';
 // More than GPS and the survey are likely to be out by together.
 const SURELY_ALOFT_FT = 200;
 
-/** The lowest ground, in the tiles' whole metres, that takes each colour. */
+/** The lowest ground, in the tiles' whole metres, that takes each color. */
 export interface ClearanceBands {
   redFromM: number;
   amberFromM: number;

@@ -22,7 +22,7 @@ function intersection(a: Box, b: Box): Box | null {
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
-/** Cuts an area into patches that fill it and do not overlap, so that each pixel is coloured once. */
+/** Cuts an area into patches that fill it and do not overlap, so that each pixel is colored once. */
 export function patchesOf<Image>(area: Box, all: TileCell<Image>[]): Patch<Image>[] {
   function split(address: TileAddress, candidates: TileCell<Image>[]): Patch<Image>[] {
     const square = tileBox(address);

@@ -19,7 +19,7 @@ import { highestFeet, profileOf, traverse, type GroundProfile } from './profile'
 export interface TerrainState {
   /** Of the live fix. Null where its altitude or the ground under it is unknown. */
   aboveGroundFt: number | null;
-  /** Keeps its identity until a colour on the map would change. */
+  /** Keeps its identity until a color on the map would change. */
   clearance: Clearance;
   /** Along the track of the live fix. Null unless it is flying at a known altitude. */
   ahead: GroundAhead | null;

@@ -6,16 +6,16 @@ import { isReportStale } from '@/utils/weather/age';
 export const BORROW_WITHIN_NM = 30;
 
 /**
- * Whose weather a field shows, of itself and then its neighbours, nearest first: the first with a
+ * Whose weather a field shows, of itself and then its neighbors, nearest first: the first with a
  * current METAR, else with any, else the first that has a station at all.
  */
 export function reportingField(
   field: Airport,
-  neighbours: Airport[],
+  neighbors: Airport[],
   metarOf: (stationId: string | null) => WeatherReport | undefined,
   now: number,
 ): Airport | undefined {
-  const stations = [field, ...neighbours].filter(({ weatherStationId }) => weatherStationId);
+  const stations = [field, ...neighbors].filter(({ weatherStationId }) => weatherStationId);
   const metars = stations.map(({ weatherStationId }) => metarOf(weatherStationId));
   const current = metars.findIndex((metar) => metar && !isReportStale(metar, now));
   return stations[current] ?? stations[metars.findIndex(Boolean)] ?? stations[0];

@@ -34,7 +34,7 @@ const GROUND_HAZARDS: Partial<Record<Hazard, string>> = {
 
 export const isAirmet = ({ kind }: Advisory): boolean => kind === 'gairmet' || kind === 'airmet';
 
-/** AIRMETs take the colour of their family: Sierra, Tango or Zulu. */
+/** AIRMETs take the color of their family: Sierra, Tango or Zulu. */
 export function inkOf({ kind, hazard }: Advisory): string {
   if (kind !== 'gairmet' && kind !== 'airmet') return advisoryInk[kind];
   if (hazard === 'icing' || hazard === 'freezingLevel') return advisoryInk.ice;

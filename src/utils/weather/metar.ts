@@ -6,7 +6,7 @@ export interface Metar extends Conditions {
   altimeterInHg: number | null;
 }
 
-/** Where a forecast is appended to the observation. Military colour states are followed by one. */
+/** Where a forecast is appended to the observation. Military color states are followed by one. */
 const TREND = /^(?:TEMPO|BECMG|NOSIG|INTER|FM\d{4}|(?:BLACK)?(?:BLU|WHT|GRN|YLO|AMB|RED)\S*)$/;
 const TEMPERATURES = /^(M?\d\d)\/(M?\d\d)?\/*$/;
 const ALTIMETER = /^([AQ])(\d{4})$/;

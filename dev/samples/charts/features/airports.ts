@@ -54,7 +54,7 @@ function drawVfrSymbol(pen: Pen, field: Airfield): void {
   if (field.beaconColor) paint(pen, BEACON, { fill: ink });
   if (isPrivate(field) || !field.runways.some(isPaved)) {
     paint(pen, disc(7.8), { stroke: ink, width: isPrivate(field) ? 1.3 : 2.4 });
-    if (isPrivate(field)) write(pen, 'R', { size: 11, colour: ink, face: 'bold' });
+    if (isPrivate(field)) write(pen, 'R', { size: 11, color: ink, face: 'bold' });
     return;
   }
   const strips = runwayLines(field, 15 / Math.max(4000, longestRunwayFt(field)));
@@ -114,7 +114,7 @@ export function labelVfrAirports(
     const reach = reachOf(field);
     const size = isPrivate(field) || field.facilityType !== 'AIRPORT' ? 8.5 : 10.5;
     const gaps = (isPrivate(field) ? [3] : [3, 10, 20, 34, 50]).map((gap) => reach + gap);
-    const type = { size, colour: inkOf(field), halo: HALO };
+    const type = { size, color: inkOf(field), halo: HALO };
     label(sheet, sheet.at(field), vfrBlock(field), type, { gaps, leaderFrom: reach + 15 });
   }
 }
@@ -124,16 +124,16 @@ export function addIfrAirports(sheet: Sheet, shortestFt: number): void {
   const fields = publicAirports(sheet).filter((field) => longestRunwayFt(field) >= shortestFt);
   for (const field of fields) sheet.room.take(centredBox(sheet.at(field), 14));
   for (const field of fields) {
-    const colour = longestRunwayFt(field) > 3400 ? GREEN : BROWN;
+    const color = longestRunwayFt(field) > 3400 ? GREEN : BROWN;
     const symbol = `${disc(5)}M-8 0h3M5 0h3M0 -8v3M0 5v3`;
     sheet.stamp('symbols', sheet.at(field), 9, (pen) =>
-      paint(pen, symbol, { stroke: colour, width: 1.4 }),
+      paint(pen, symbol, { stroke: color, width: 1.4 }),
     );
     const name = field.name.toLowerCase().replace(/\b\w/g, (first) => first.toUpperCase());
     const atis = frequency(field, /ATIS/);
     const lines = [...nameLines(`${name} (${field.faaId})`), fieldFacts(field).join('')];
     if (atis) lines.push(`(A) ${atis}`);
     const placing = { gaps: [11, 18, 34, 50], leaderFrom: 24 };
-    label(sheet, sheet.at(field), lines, { size: 9, colour, halo: HALO }, placing);
+    label(sheet, sheet.at(field), lines, { size: 9, color, halo: HALO }, placing);
   }
 }

@@ -27,7 +27,7 @@ const INKS: Partial<Record<AirspaceKind, Ink[]>> = {
   moa: hatched(MAGENTA),
 };
 
-const TYPE = { size: 15, colour: BLUE, face: 'bold', halo: HALO } as const;
+const TYPE = { size: 15, color: BLUE, face: 'bold', halo: HALO } as const;
 
 function addBoundary(sheet: Sheet, ring: Point[], ink: Ink): void {
   sheet.rings('airspace', [ring], ink);
@@ -55,11 +55,11 @@ export function addVfrAirspace(sheet: Sheet): void {
   }
 }
 
-function labelVeil(sheet: Sheet, colour: string): void {
+function labelVeil(sheet: Sheet, color: string): void {
   const veil = VEIL.ring.map(sheet.at);
   for (let at = 5; at < veil.length; at += 12) {
     const heading: [Point, Point] = [veil[at], veil[at + 1]];
-    slantedLabel(sheet, heading, 'MODE C & ADS-B OUT 30 NM', { size: 9, colour }, { lift: 10 });
+    slantedLabel(sheet, heading, 'MODE C & ADS-B OUT 30 NM', { size: 9, color }, { lift: 10 });
   }
 }
 
@@ -78,7 +78,7 @@ function labelShelf(sheet: Sheet, spot: Point, { floorFt, ceilingFt }: SampleVol
 export function labelVfrAirspace(sheet: Sheet): void {
   for (const volume of sampleAirspace(sheet.land.airfields)) {
     const { kind, name, ceilingFt, labelsAt = [] } = volume;
-    const type = { ...TYPE, size: 11, colour: kind === 'moa' ? MAGENTA : BLUE };
+    const type = { ...TYPE, size: 11, color: kind === 'moa' ? MAGENTA : BLUE };
     for (const spot of labelsAt.map(sheet.at)) {
       if (kind === 'classB') labelShelf(sheet, spot, volume);
       else if (kind === 'classD') {

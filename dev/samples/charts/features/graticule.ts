@@ -19,17 +19,17 @@ const multiples = (from: number, to: number, step: number): number[] =>
 const inDegrees = (value: number): string =>
   `${Math.floor(Math.abs(value))}°${value % 1 ? `${(Math.abs(value) % 1) * 60}'` : ''}`;
 
-export function addGraticule(sheet: Sheet, stepDeg: number, colour: string, tickMinutes = 1): void {
+export function addGraticule(sheet: Sheet, stepDeg: number, color: string, tickMinutes = 1): void {
   const { west, south, east, north } = sheet.bounds;
   const ticks = (from: number, to: number, tick: (deg: number, reach: number) => Point[]) =>
     multiples(from * 60, to * 60, tickMinutes).map((minute) =>
       tick(minute / 60, minute % 10 === 0 ? 6 : 0),
     );
   const rule = (line: Point[], marks: Point[][]): void => {
-    sheet.lines('roads', [line, ...marks], { stroke: colour, width: 0.7 });
+    sheet.lines('roads', [line, ...marks], { stroke: color, width: 0.7 });
     sheet.room.discourage(line);
   };
-  const type = { size: 10, colour };
+  const type = { size: 10, color };
 
   for (const lat of multiples(south, north, stepDeg)) {
     const marks = ticks(west, east, (lon, reach) => {
@@ -69,7 +69,7 @@ function highestFt({ land }: Sheet, quadrangle: Bounds): number {
 export function addElevationFigures(
   sheet: Sheet,
   stepDeg: number,
-  colour: string,
+  color: string,
   clearanceFt = 100,
 ): void {
   const { bounds } = sheet;
@@ -82,8 +82,8 @@ export function addElevationFigures(
       const hundreds = String(Math.ceil((highestFt(sheet, quadrangle) + clearanceFt) / 100));
       const thousands = hundreds.slice(0, -1) || '0';
       sheet.stamp('lettering', { x: box.x + 28, y: box.y + 16 }, 44, (pen) => {
-        write(pen, thousands, { size: 32, colour, face: 'bold' }, -9.5 * thousands.length);
-        write(pen, hundreds.slice(-1), { size: 21, colour, face: 'bold' }, 8, -6);
+        write(pen, thousands, { size: 32, color, face: 'bold' }, -9.5 * thousands.length);
+        write(pen, hundreds.slice(-1), { size: 21, color, face: 'bold' }, 8, -6);
       });
     }
   }
@@ -99,7 +99,7 @@ export function addWarnings(sheet: Sheet): void {
   const frame = { fill: '#ffffffd9', stroke: WARNING_RED, width: 0.8 };
   for (let row = 0, y = 90; y < height; row++, y += WARNING_PITCH.y) {
     for (let x = WARNING_PITCH.x * (row % 2 ? 0.7 : 0.2); x < width; x += WARNING_PITCH.x) {
-      const type = { size: 8, colour: WARNING_RED, face: 'bold' } as const;
+      const type = { size: 8, color: WARNING_RED, face: 'bold' } as const;
       label(sheet, { x, y }, lines, type, { gaps: [0, 10, 30, 50, 80, 110], frame });
     }
   }

@@ -87,20 +87,20 @@ export function addPeaks(sheet: Sheet, figure: (feet: number) => string = String
     sheet.room.take(centredBox(spot, 4));
     sheet.stamp('symbols', spot, 3, (pen) => paint(pen, disc(2), { fill: BLACK }));
     const lines = [figure(peak.elevationFt), [{ text: peak.name, size: 8.5 }]];
-    label(sheet, spot, lines, { size: 10, colour: BLACK, face: 'italic' }, { gaps: [6, 10] });
+    label(sheet, spot, lines, { size: 10, color: BLACK, face: 'italic' }, { gaps: [6, 10] });
   }
 }
 
 export function addPlaceNames(sheet: Sheet): void {
   for (const { rank, name, ...place } of SETTLEMENTS) {
     const spot = sheet.at(place);
-    const type = { size: rank === 'city' ? 11 : 10, colour: BLACK, halo: HALO };
+    const type = { size: rank === 'city' ? 11 : 10, color: BLACK, halo: HALO };
     if (rank === 'city') label(sheet, spot, [name.toUpperCase()], type, { gaps: [0, 4, 14, 26] });
     else if (label(sheet, spot, [name], type, { gaps: [5, 11] }) && rank === 'village') {
       sheet.stamp('symbols', spot, 4, (pen) => paint(pen, disc(2.3), { stroke: BLACK }));
     }
   }
-  const type = { size: 9, colour: WATER_LINE, face: 'italic' } as const;
+  const type = { size: 9, color: WATER_LINE, face: 'italic' } as const;
   for (const [name, lat, lon, toLat, toLon] of WATER_NAMES) {
     const [from, to] = [sheet.at({ lat, lon }), sheet.at({ lat: toLat, lon: toLon })];
     const spaced = { ...type, spacing: name === name.toUpperCase() ? 2.5 : 0 };

@@ -16,37 +16,37 @@ const MORSE = `·– –··· –·–· –·· · ··–· ––· ····
 
 const STATIONS = [...SAMPLE_WAYPOINTS, ...DISTANT_NAVAIDS];
 
-export function addNavaids(sheet: Sheet, colour: string, roseRadius: number): void {
+export function addNavaids(sheet: Sheet, color: string, roseRadius: number): void {
   for (const navaid of NAVAIDS) {
     const spot = sheet.at(navaid);
     sheet.room.take(centredBox(spot, 16));
     sheet.stamp('airspace', spot, 10, (pen) => {
-      paint(pen, HEXAGON, { stroke: colour, width: 1.1 });
-      if (navaid.type === 'VOR/DME') paint(pen, DME_BOX, { stroke: colour, width: 1.1 });
-      else paint(pen, TACAN_LOBES, { fill: colour });
+      paint(pen, HEXAGON, { stroke: color, width: 1.1 });
+      if (navaid.type === 'VOR/DME') paint(pen, DME_BOX, { stroke: color, width: 1.1 });
+      else paint(pen, TACAN_LOBES, { fill: color });
     });
     if (navaid.type === 'TACAN') continue;
     sheet.stamp('airspace', spot, roseRadius + 2, (pen) => {
-      const ink = { stroke: colour, width: roseRadius > 60 ? 1 : 0.5 };
+      const ink = { stroke: color, width: roseRadius > 60 ? 1 : 0.5 };
       pen.rotate((navaid.stationVariationDeg ?? 0) * RAD);
       paint(pen, `${disc(roseRadius)}M0 -22V${24 - roseRadius}`, ink);
       for (let radial = 0; radial < 360; radial += 5) {
         paint(pen, `M0 ${-roseRadius}v${radial % 30 ? (radial % 10 ? 3.5 : 6.5) : 10}`, ink);
         const isNumbered = radial % 30 === 0 && roseRadius > 60;
-        if (isNumbered) write(pen, String(radial / 10), { size: 10, colour }, 0, 17 - roseRadius);
+        if (isNumbered) write(pen, String(radial / 10), { size: 10, color }, 0, 17 - roseRadius);
         pen.rotate(5 * RAD);
       }
     });
   }
 }
 
-export function labelNavaids(sheet: Sheet, colour: string): void {
+export function labelNavaids(sheet: Sheet, color: string): void {
   for (const { name, ident, frequency, ...place } of NAVAIDS) {
     const morse = [...ident].map((letter) => MORSE[letter.charCodeAt(0) - 65]).join('  ');
     const lines = [(name ?? ident).toUpperCase(), `${frequency} ${ident}  ${morse}`];
-    const frame = { fill: '#ffffffb3', stroke: colour, width: 1.3 };
+    const frame = { fill: '#ffffffb3', stroke: color, width: 1.3 };
     const placing = { gaps: [34, 50, 70, 95], frame, leaderFrom: 0 };
-    label(sheet, sheet.at(place), lines, { size: 10, colour, face: 'bold' }, placing);
+    label(sheet, sheet.at(place), lines, { size: 10, color, face: 'bold' }, placing);
   }
 }
 
@@ -61,7 +61,7 @@ export function addWaypoints(sheet: Sheet, kind: 'fix' | 'visualWaypoint'): void
     if (!sheet.room.isFree(box)) continue;
     sheet.room.take(box);
     sheet.stamp('symbols', spot, 15, (pen) => paint(pen, symbol, ink));
-    const type = { size: 9, colour: BLACK, halo: HALO };
+    const type = { size: 9, color: BLACK, halo: HALO };
     label(sheet, spot, [waypoint.ident], type, { gaps: [5, 9, 14] });
   }
 }
@@ -84,7 +84,7 @@ export function addAirways(sheet: Sheet, airways: string[], style: AirwayStyle):
       const [from, to] = [sheet.at(start), sheet.at(end)];
       const length = Math.hypot(to.x - from.x, to.y - from.y);
       const set = (along: number, text: string, lift = 0, onPlate?: Ink): boolean => {
-        const inked = onPlate ? { size: type.size, colour: WHITE, face: 'bold' as const } : type;
+        const inked = onPlate ? { size: type.size, color: WHITE, face: 'bold' as const } : type;
         const spot = between(from, to, along / length);
         return slantedLabel(sheet, [spot, to], text, inked, { lift, plate: onPlate });
       };

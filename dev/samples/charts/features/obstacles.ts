@@ -14,7 +14,7 @@ export function addObstacles(sheet: Sheet): void {
     sheet.stamp('symbols', foot, 14, (pen) => paint(pen, TOWER, { fill: BLUE }));
     if (obstacle.type === 'WINDMILL') continue;
     const top = { text: String(obstacle.mslFt), face: 'boldItalic' as const };
-    const type = { size: 9.5, colour: BLUE, halo: HALO };
+    const type = { size: 9.5, color: BLUE, halo: HALO };
     label(sheet, middle, [[top], `(${obstacle.aglFt})`], type, { gaps: [9, 13] });
   }
 }

@@ -26,7 +26,7 @@ function EndNumbers({ sketch, width }: { sketch: RunwaySketch; width: number }):
     () => placeRunwayNumbers(sketch.runways, { width, height: HEIGHT }),
     [sketch, width],
   );
-  // An edge in the card's colour goes down first, for a number that has to lie on a runway.
+  // An edge in the card's color goes down first, for a number that has to lie on a runway.
   return [colors.card, undefined].flatMap((stroke) =>
     numbers.map(({ id, middle: { x, y }, angleDeg }, index) => (
       <G key={`${stroke} ${index}`} transform={`translate(${x} ${y}) rotate(${angleDeg})`}>

@@ -20,7 +20,7 @@ export interface Art {
 
 export type Label = LabelOf<Art>;
 
-/** The colour of some letters, and of the pill or halo behind them. Make each once. */
+/** The color of some letters, and of the pill or halo behind them. Make each once. */
 export interface Inks {
   key: string;
   letters: SkPaint;

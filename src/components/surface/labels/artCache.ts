@@ -11,7 +11,7 @@ const MOST_UNUSED = 256;
 
 export interface ArtCache {
   text(art: Art): SkPicture;
-  /** Holds an image, since many share it and a moving path is rasterised again for each frame. */
+  /** Holds an image, since many share it and a moving path is rasterized again for each frame. */
   symbol(art: Art): SkPicture;
   /** Call after each placing. Frees the unused drawings, once there are many or none was used. */
   sweep(): void;

@@ -4,7 +4,7 @@ import { useSurface } from '../surfaceHooks';
 import type { Label } from './art';
 
 /**
- * Labels that are fed without React. `start` must be memoised; each call of `show` replaces them.
+ * Labels that are fed without React. `start` must be memoized; each call of `show` replaces them.
  * Within a priority, list the most important first. Labels out of sight cost little.
  */
 export function useLabelFeed(start: (show: (labels: Label[]) => void) => Cancel | void): void {
@@ -21,7 +21,7 @@ export function useLabelFeed(start: (show: (labels: Label[]) => void) => Cancel 
   }, [labelBoard, start]);
 }
 
-/** Offers a memoised list of labels to the surface's placer. */
+/** Offers a memoized list of labels to the surface's placer. */
 export function useLabels(labels: Label[]): void {
   useLabelFeed(useCallback((show) => show(labels), [labels]));
 }

@@ -20,7 +20,7 @@ const makePainter: TileDrawing['makePainter'] = (own, view, cells) =>
   tilePainter(own, view, cells, PLAIN);
 
 /**
- * Shows the tiles that the memoised `draw` makes, except where the sheets that they lie `under` hide
+ * Shows the tiles that the memoized `draw` makes, except where the sheets that they lie `under` hide
  * them. Returns whether one in view could not be made.
  */
 export function useDrawnTiles(

@@ -22,16 +22,16 @@ export interface TileDrawing {
   density: number;
   /** The most decoded tiles to hold. */
   capacity: number;
-  /** Memoised. Called whenever the set of tiles to draw changes. A new one loads nothing again. */
+  /** Memoized. Called whenever the set of tiles to draw changes. A new one loads nothing again. */
   makePainter: (own: Own, view: Viewport, cells: TileCell<SkImage>[]) => Painter | null;
-  /** Memoised. Asks for a new painter of the same tiles. */
+  /** Memoized. Asks for a new painter of the same tiles. */
   repaintOn?: (repaint: () => void) => Cancel;
 }
 
 export interface TileSupply<Source extends TileSource> {
-  /** Memoised, and bottom first. */
+  /** Memoized, and bottom first. */
   sources: Source[];
-  /** Memoised. Null where the source has no such tile; a rejection marks it unreadable. */
+  /** Memoized. Null where the source has no such tile; a rejection marks it unreadable. */
   load: (tile: Tile<Source>) => Promise<SkImage | null>;
 }
 

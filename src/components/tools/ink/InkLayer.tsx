@@ -22,7 +22,7 @@ const BORDER_PT = 4;
 
 interface InkLayerProps {
   drawing: Drawing;
-  /** While on, one finger draws, and the surface has a border in the pen's colour. */
+  /** While on, one finger draws, and the surface has a border in the pen's color. */
   inking: boolean;
   onPaper?: boolean;
   /** For a surface that is always drawn on, and so needs no sign of it. */

@@ -7,7 +7,7 @@ import type { Advisory } from '@/models/advisories';
 import { advisoryName, inkOf } from '@/utils/weather/advisoryWording';
 import { AgeLine } from '../AgeLine';
 
-/** The colour of its outline on the map. */
+/** The color of its outline on the map. */
 export function AdvisorySwatch({ advisory }: { advisory: Advisory }): ReactNode {
   return <View style={[styles.swatch, { backgroundColor: inkOf(advisory) }]} />;
 }

@@ -49,7 +49,7 @@ const dotArt = (font: SkFont, mark: string, isNight: boolean): Art => ({
 
 interface CategoryDotsProps {
   airports: Airport[];
-  /** Memoised. */
+  /** Memoized. */
   onTap: (airport: Airport) => void;
 }
 

@@ -22,7 +22,7 @@ const SHARES = [0.5, 0.3, 0.7, 0.12, 0.88];
 /** An edge shorter than this on the screen would be hidden by its own label. */
 const SHORTEST_EDGE_PT = 200;
 
-/** Names each outline once, on its edge. `outlines` must be memoised, the most important last. */
+/** Names each outline once, on its edge. `outlines` must be memoized, the most important last. */
 export function useEdgeLabels(kind: MapCardRef['kind'], outlines: TaggedOutline[]): void {
   const { map } = useServices();
   const font = useLabelFont();

@@ -22,7 +22,7 @@ export function useChosenId(kind: CardKind): string | null {
   return useStore(useServices().map.store, ({ card }) => (card?.kind === kind ? card.id : null));
 }
 
-/** Draws outlines, and opens the card of one that is tapped. `outlines` and `draw` must be memoised. */
+/** Draws outlines, and opens the card of one that is tapped. `outlines` and `draw` must be memoized. */
 export function useOutlineLayer<Item extends Outline>(
   level: PaintLevel,
   kind: CardKind,

@@ -17,7 +17,7 @@ interface TafStripProps {
 const LETTER_PT = 9;
 const TICK_PT = 36;
 
-/** Neighbours of one category become one block, so that its name has room. */
+/** Neighbors of one category become one block, so that its name has room. */
 function joined(periods: TafPeriod[]): TafPeriod[] {
   const blocks: TafPeriod[] = [];
   for (const period of periods) {

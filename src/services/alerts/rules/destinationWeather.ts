@@ -29,7 +29,7 @@ interface Needs {
 
 interface Destination {
   field: Airport;
-  neighbours: Airport[];
+  neighbors: Airport[];
 }
 
 /** The last report, and the alert that it or an earlier one raised. */
@@ -49,7 +49,7 @@ function watchDestination({ activePoint, airports, database }: Needs): () => Des
   async function read(): Promise<Destination | null> {
     const waypoint = activePoint.store.getState().point?.waypoint;
     const field = waypoint?.kind === 'airport' ? await airports.details(waypoint.ident) : null;
-    return field && { field, neighbours: await airports.stationsNear(field, BORROW_WITHIN_NM) };
+    return field && { field, neighbors: await airports.stationsNear(field, BORROW_WITHIN_NM) };
   }
 
   async function follow(): Promise<void> {
@@ -119,9 +119,9 @@ export function destinationWeatherRule(needs: Needs): AlertRule {
         outlook = null;
         return [];
       }
-      const { field, neighbours } = destination;
+      const { field, neighbors } = destination;
       const metar = metarOf(
-        reportingField(field, neighbours, metarOf, now)?.weatherStationId ?? null,
+        reportingField(field, neighbors, metarOf, now)?.weatherStationId ?? null,
       );
       if (!metar || isReportStale(metar, now)) return [];
       if (metar.raw !== outlook?.metar.raw || field !== outlook.field) {

@@ -125,6 +125,21 @@ export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): R
     );
   }
 
+  const tfrRow = (
+    <VerdictRow title="TFRs" {...tfrs}>
+      {tfrs.state === 'lacking' && <TfrFix path={path} />}
+      {tfrs.state !== 'lacking' && tfrCount > 0 && (
+        <Button
+          look="tinted"
+          tone="caution"
+          label="Read"
+          spokenLabel="Read TFRs"
+          onPress={() => openPage('Weather', { tab: 'tfrs' })}
+        />
+      )}
+    </VerdictRow>
+  );
+
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isOpen} style={styles.row} onPress={() => setIsOpen(!isOpen)}>
@@ -152,22 +167,12 @@ export function ReadyCard({ entries, startsOpen, offersAll }: ReadyCardProps): R
               {fixOf(item)}
             </VerdictRow>
           ))}
-          <VerdictRow title="TFRs" {...tfrs}>
-            {tfrs.state === 'lacking' && <TfrFix path={path} />}
-            {tfrs.state !== 'lacking' && tfrCount > 0 && (
-              <Button
-                look="tinted"
-                tone="caution"
-                label="Read"
-                spokenLabel="Read TFRs"
-                onPress={() => openPage('Weather', { tab: 'tfrs' })}
-              />
-            )}
-          </VerdictRow>
+          {tfrRow}
           <Hairline inset={0} />
           <DayStepper days={daysAhead} onChange={setSteppedTo} />
         </>
       )}
+      {!isOpen && tfrs.state === 'warning' && tfrRow}
       <BriefingLink />
       {prompt}
     </Card>

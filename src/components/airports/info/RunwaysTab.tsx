@@ -5,7 +5,7 @@ import { useClosedRunways } from '@/hooks/useClosedRunways';
 import type { AirportDetails, Runway, RunwayEnd } from '@/models/airports';
 import { closureOf, type ClosedRunway } from '@/services/runways/closures';
 import { isCurrent } from '@/services/weather/coverage';
-import { dotted, formatFeet, formatWhole } from '@/utils/format';
+import { formatFeet, formatWhole } from '@/utils/format';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { StateView } from '../../common/StateView';
@@ -14,6 +14,9 @@ import { ClosureBadge, ClosuresUnknown } from '../../runways/ClosureBadge';
 import { useFavoredEnds } from '../../runways/useFavoredEnds';
 import { NotesCard } from './NotesCard';
 import { RunwaySketchCard } from './RunwaySketchCard';
+
+const describeSurface = ({ surface, condition }: Runway): string =>
+  `${surface ?? 'Surface unknown'}${condition ? `, in ${condition} condition` : ''}`;
 
 function describeLights({ lighted, lights }: Runway): string {
   if (lighted === null) return 'Lights unknown';
@@ -29,20 +32,28 @@ function EndLine({ end, favor }: { end: RunwayEnd; favor?: string }): ReactNode 
       : rightTraffic
         ? 'Right traffic'
         : 'Left traffic';
-  const rest = dotted(
+  const facts = [
     aids,
     displacedThresholdFt !== null && `Threshold displaced ${formatFeet(displacedThresholdFt)}`,
-  );
+  ].filter(Boolean);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.end]}>
       <Badge filled label={id} />
-      <Text variant="detail" color="secondary" style={styles.fill}>
+      <View style={styles.fill}>
         <Text variant="detail" weight="semibold" color={rightTraffic ? 'caution' : 'text'}>
           {side}
         </Text>
-        {favor && <Text variant="detail" weight="semibold" color="good">{` · ${favor}`}</Text>}
-        {rest && ` · ${rest}`}
-      </Text>
+        {favor && (
+          <Text variant="detail" weight="semibold" color="good">
+            {favor}
+          </Text>
+        )}
+        {facts.length > 0 && (
+          <Text variant="detail" color="secondary">
+            {facts.join('\n')}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -55,7 +66,7 @@ interface RunwayCardProps {
 }
 
 function RunwayCard({ runway, closure, favors }: RunwayCardProps): ReactNode {
-  const { ids, lengthFt, widthFt, surface, condition, ends } = runway;
+  const { ids, lengthFt, widthFt, ends } = runway;
   return (
     <Card role="group" aria-label={`Runway ${ids}`}>
       <View>
@@ -68,11 +79,7 @@ function RunwayCard({ runway, closure, favors }: RunwayCardProps): ReactNode {
           </Text>
         </View>
         <Text variant="detail" color="secondary">
-          {dotted(
-            surface ?? 'Surface unknown',
-            condition && `In ${condition} condition`,
-            describeLights(runway),
-          )}
+          {`${describeSurface(runway)}\n${describeLights(runway)}`}
         </Text>
       </View>
       {closure && (
@@ -121,6 +128,7 @@ export function RunwaysTab({ airport }: { airport: AirportDetails }): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  end: { alignItems: 'flex-start' },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
   fill: { flex: 1 },
 });

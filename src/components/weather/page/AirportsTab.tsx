@@ -4,7 +4,7 @@ import { space } from '@/constants/theme';
 import { useDatabaseEdition } from '@/hooks/useAirport';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useSetting } from '@/hooks/useSetting';
-import { useStationReport } from '@/hooks/useWeather';
+import { useStationReport, useWeatherAt } from '@/hooks/useWeather';
 import type { Airport } from '@/models/airports';
 import { formatAway } from '@/utils/weather/wording';
 import { Card } from '../../common/Card';
@@ -18,16 +18,15 @@ import { StationCategory } from '../AirportCategory';
 import { MetarEssentials, MetarText, NoReport } from '../reports/MetarView';
 import { TafView } from '../reports/TafView';
 import { ReportsNotice } from '../ReportsNotice';
-import { useFieldStation } from '../useFieldStation';
+import { type FieldStation, ownStation, useFieldStation } from '../useFieldStation';
 import type { Focus } from './useFocus';
 
 const StationReports = memo(function StationReports({
   stationId,
-}: {
-  stationId: string | null;
-}): ReactNode {
+  tafStationId,
+}: Pick<FieldStation, 'stationId' | 'tafStationId'>): ReactNode {
   const metar = useStationReport(stationId, 'metar');
-  const taf = useStationReport(stationId, 'taf');
+  const taf = useStationReport(tafStationId, 'taf');
   return (
     <>
       {metar && <MetarEssentials report={metar} />}
@@ -38,9 +37,19 @@ const StationReports = memo(function StationReports({
   );
 });
 
-function AirportCard({ airport, away }: { airport: Airport; away: string }): ReactNode {
+interface AirportAway {
+  airport: Airport;
+  away: string;
+}
+
+function AirportCard({
+  airport,
+  away,
+  station,
+}: AirportAway & { station: FieldStation }): ReactNode {
   const { openPage } = useNavigator();
-  const { stationId, isLoading, borrowedFrom } = useFieldStation(airport);
+  const { stationId, tafStationId, isLoading, borrowedFrom } = station;
+  useWeatherAt([airport]);
   return (
     <Card role="region" aria-label={`Weather at ${airport.ident}`}>
       <Touchable
@@ -62,9 +71,14 @@ function AirportCard({ airport, away }: { airport: Airport; away: string }): Rea
       {borrowedFrom && (
         <Text variant="detail" weight="medium" color="caution">{`From ${borrowedFrom}`}</Text>
       )}
-      {!isLoading && <StationReports stationId={stationId} />}
+      {!isLoading && <StationReports stationId={stationId} tafStationId={tafStationId} />}
     </Card>
   );
+}
+
+/** Only the destination borrows, since the stations listed under it would repeat each other. */
+function DestinationCard(props: AirportAway): ReactNode {
+  return <AirportCard {...props} station={useFieldStation(props.airport)} />;
 }
 
 export function AirportsTab({ here, hereName, active, route, airports }: Focus): ReactNode {
@@ -83,7 +97,12 @@ export function AirportsTab({ here, hereName, active, route, airports }: Focus):
 
   const { atActive, nearest } = airports.value;
   const card = (airport: Airport): ReactNode => (
-    <AirportCard key={airport.ident} airport={airport} away={formatAway(here, airport, unit)} />
+    <AirportCard
+      key={airport.ident}
+      airport={airport}
+      away={formatAway(here, airport, unit)}
+      station={ownStation(airport)}
+    />
   );
   return (
     <>
@@ -95,7 +114,7 @@ export function AirportsTab({ here, hereName, active, route, airports }: Focus):
               ? 'Active airport'
               : 'Nearest to the active point'}
           </SectionTitle>
-          {card(atActive)}
+          <DestinationCard airport={atActive} away={formatAway(here, atActive, unit)} />
         </View>
       )}
       <View style={styles.section}>

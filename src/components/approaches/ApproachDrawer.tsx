@@ -21,6 +21,7 @@ import { Drawer } from '../common/Drawer';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { SettingSwitch } from '../settings/SettingSwitch';
 import { useIsLoadedFrom } from './useIsLoadedFrom';
 
 interface ApproachDrawerProps {
@@ -100,6 +101,9 @@ export function ApproachDrawer({ plate, airport, coded, onClose }: ApproachDrawe
             )}
           />
         ))}
+      </ListGroup>
+      <ListGroup>
+        <SettingSwitch name="classAirspaceAlerts" />
       </ListGroup>
     </Drawer>
   );

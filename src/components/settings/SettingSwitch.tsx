@@ -30,6 +30,12 @@ const SWITCHES = {
     detail: 'A green line where this flight has been',
     iconTone: 'good',
   },
+  classAirspaceAlerts: {
+    title: 'Class B, C and D alerts',
+    detail: 'Switch off for an IFR flight',
+    icon: 'notifications',
+    iconTone: 'caution',
+  },
   recordsFlights: {
     title: 'Record flights',
     detail: 'From takeoff to parking',

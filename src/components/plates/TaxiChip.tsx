@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useFlightView } from '@/hooks/useFlightView';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useServices } from '@/hooks/useServices';
 import { Chip } from '../common/Chip';
@@ -9,7 +10,9 @@ export function TaxiChip({ shownPlateId }: { shownPlateId?: string }): ReactNode
   const { plates } = useServices();
   const { showPlates } = useNavigator();
   const diagram = useStore(plates.diagramOffer, ({ mark }) => mark);
-  if (!diagram || diagram.plateId === shownPlateId) return null;
+  const { sideBySide } = useFlightView();
+  const openPlateId = useStore(plates.opened, ({ mark }) => mark?.plateId);
+  if (!diagram || diagram.plateId === (sideBySide ? openPlateId : shownPlateId)) return null;
   return (
     <Chip
       overChart

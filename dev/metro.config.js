@@ -7,5 +7,7 @@ config.watchFolders.push(
 );
 // The browser build of expo-sqlite.
 config.resolver.assetExts.push('wasm');
+// app.json is compiled into the browser build of expo-constants, which Metro would keep as it was.
+config.cacheVersion = JSON.stringify(require('../app.json'));
 
 module.exports = config;

@@ -19,7 +19,8 @@ import type { Own, Painter } from '../surface/painter';
 import { effectOf, shade, texelMatrix, texelPt } from '../surface/tiles/tileShading';
 import { clearanceSource, HATCH_PITCH_PT, RELIEF } from './shaders';
 
-const NIGHT_BRIGHTNESS = 0.55;
+// Any dimmer, amber would be the brown of a sectional's towns at night.
+const NIGHT_BRIGHTNESS = { red: 0.55, amber: 0.7 };
 // Further than a fling or a pinch goes before JavaScript paints again.
 const COVERED_SCREENS = 3;
 // Slopes flatten as texels grow, so they are steepened more the further a texel is past this size.
@@ -74,13 +75,12 @@ export function clearancePainter(
   { view, cells, isNight }: TerrainScene,
   { redFromM, amberFromM }: ClearanceBands,
 ): Painter {
-  const brightness = isNight ? NIGHT_BRIGHTNESS : 1;
   const uniforms = [
     redFromM,
     amberFromM,
     ((view.x + view.y) * view.scale) % HATCH_PITCH_PT,
-    ...premultiplied(clearanceInk.red, brightness),
-    ...premultiplied(clearanceInk.amber, brightness),
+    ...premultiplied(clearanceInk.red, isNight ? NIGHT_BRIGHTNESS.red : 1),
+    ...premultiplied(clearanceInk.amber, isNight ? NIGHT_BRIGHTNESS.amber : 1),
     ...premultiplied(hatchInk(isNight), 1),
   ];
   function coloring(layers: TileCell<SkImage>[]): SkShader {

@@ -13,7 +13,7 @@ function nullIfAbsent(error: unknown): null {
 export function createBrowserFileStore({ controls }: DevWorld): FileStore {
   const root = navigator.storage.getDirectory();
 
-  async function joinPieces(name: string): Promise<Blob> {
+  async function piecesOf(name: string): Promise<{ file: File; size: number }[]> {
     const folder = await (await root).getDirectoryHandle(name);
     const pieces: File[] = [];
     for await (const piece of folder.values()) {
@@ -22,19 +22,22 @@ export function createBrowserFileStore({ controls }: DevWorld): FileStore {
     const startOf = (piece?: File): number => Number(piece?.name ?? Number.MAX_SAFE_INTEGER);
     pieces.sort((a, b) => startOf(a) - startOf(b));
     // A resumed download may start inside the piece before it.
-    return new Blob(
-      pieces.map((piece, at) =>
-        piece.slice(0, Math.min(piece.size, startOf(pieces[at + 1]) - startOf(piece))),
-      ),
-    );
+    return pieces.map((file, at) => ({
+      file,
+      size: Math.min(file.size, startOf(pieces[at + 1]) - startOf(file)),
+    }));
   }
 
   return {
     freeBytes: async () => controls.getState().freeBytes,
-    sizeOf: (name) => joinPieces(name).then(({ size }) => size, nullIfAbsent),
+    sizeOf: (name) =>
+      piecesOf(name).then(
+        (pieces) => pieces.reduce((sum, { size }) => sum + size, 0),
+        nullIfAbsent,
+      ),
 
     async openToRead(name) {
-      const whole = await joinPieces(name);
+      const whole = new Blob((await piecesOf(name)).map(({ file, size }) => file.slice(0, size)));
       return {
         read: async (offset, length) =>
           new Uint8Array(await whole.slice(offset, offset + length).arrayBuffer()),

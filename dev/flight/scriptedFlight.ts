@@ -37,7 +37,8 @@ const PATH = ROUTE.flatMap((corner, index) => {
 const TIMES_MS = PATH.slice(1).reduce(
   (times, to, index) => {
     const meanKt = (PATH[index].groundSpeedKt + to.groundSpeedKt) / 2;
-    return [...times, times[index] + (distanceNm(PATH[index], to) / meanKt) * HOUR_MS];
+    times.push(times[index] + (distanceNm(PATH[index], to) / meanKt) * HOUR_MS);
+    return times;
   },
   [0],
 );

@@ -54,7 +54,7 @@ export function OwnshipLayer({
     [size, isLive, isNight, trackMinutes, within],
   );
   // A plate gets no disc, since it would fade print that matters.
-  const hasDisc = isLive && !isPlaced && !within;
+  const hasDisc = position !== null && isLive && !isPlaced && !within;
   usePainter(
     'clearing',
     useCallback((own) => (hasDisc ? clearingPainter(own, isNight) : null), [hasDisc, isNight]),

@@ -1,4 +1,4 @@
-import { BlurStyle, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { ink, ownshipDiscInk } from '@/constants/chartInks';
 import { AIRPLANE_OUTLINE } from '@/constants/symbols';
 import { squareBox } from './labels/art';
@@ -8,12 +8,12 @@ import { makeSprite, type Sprite } from './sprite';
 
 export const WINGSPAN_PT = 40;
 export const DISC_RADIUS_PT = 28;
-const GLOW_BLUR_PT = 4;
+/** Faint rings that add up to a glow, at a fraction of a blur's cost to the launch. */
+const GLOW = { widthsPt: [9, 7.1, 6.1, 5.4, 4.8, 4.4, 4, 3.6], share: 1 / 40 };
 const DOT_RADIUS_PT = 9;
 
 const AIRPLANE = Skia.Path.MakeFromSVGString(AIRPLANE_OUTLINE)!;
 const EDGES = [strokePaint(ink.shadow, 7), strokePaint(ink.light, 4)];
-const GLOW = Skia.MaskFilter.MakeBlur(BlurStyle.Outer, GLOW_BLUR_PT, true);
 const LIVE = fillPaint(ink.ownship);
 const STALE = fillPaint(ink.ownshipStale);
 const CROSSHAIR = [strokePaint(ink.casing, 6), strokePaint(ink.placed, 3)];
@@ -45,12 +45,14 @@ export function makeOwnshipSprites(own: Own, isLive: boolean): OwnshipSprites {
 /** The rim of the disc that the airplane stands on. No chart has the like, so the eye goes to it. */
 export function makeRim(own: Own, isNight: boolean): Sprite {
   const { rim, edge, glow } = ownshipDiscInk[isNight ? 'night' : 'day'];
-  const blurred = own(fillPaint(glow));
-  blurred.setMaskFilter(GLOW);
-  const paints = [blurred, own(strokePaint(edge, 7)), own(strokePaint(rim, 4))];
-  return ownedSprite(own, DISC_RADIUS_PT + 3 * GLOW_BLUR_PT, (canvas) =>
-    paints.forEach((paint) => canvas.drawCircle(0, 0, DISC_RADIUS_PT, paint)),
-  );
+  const glows = GLOW.widthsPt.map((width) => own(strokePaint(glow, width)));
+  for (const paint of glows) paint.setAlphaf(paint.getAlphaf() * GLOW.share);
+  const paints = [own(strokePaint(edge, 7)), own(strokePaint(rim, 4))];
+  return ownedSprite(own, DISC_RADIUS_PT + GLOW.widthsPt[0] + 1, (canvas) => {
+    for (const paint of glows)
+      canvas.drawCircle(0, 0, DISC_RADIUS_PT + paint.getStrokeWidth() / 2, paint);
+    for (const paint of paints) canvas.drawCircle(0, 0, DISC_RADIUS_PT, paint);
+  });
 }
 
 export function drawCrosshair(canvas: SkCanvas): void {

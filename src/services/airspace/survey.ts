@@ -50,12 +50,20 @@ export async function surveyAhead(
   const trackDeg = fix.trackDeg ?? trueDeg(0);
   const lengthNm = nmPerMinuteOf(fix) * LOOK_AHEAD_MINUTES + SERVES_NM;
   const crossings = await airspace.along([fix, destination(fix, trackDeg, lengthNm)]);
+  const contacts = new Map<string, Promise<Contact | null>>();
+  /** The shelves of a Class B share one, which is chosen once. */
+  function contactFor({ shelf }: ShelfStretch): Promise<Contact | null> {
+    const key = [shelf.kind, shelf.airportIdents, shelf.agency, shelf.agencyMhz].join();
+    const contact = contacts.get(key) ?? contactOf(shelf, fix, airports.details, clock.now());
+    contacts.set(key, contact);
+    return contact;
+  }
   const stretches = shelvesAlong(crossings ?? []).map(async (stretch) => ({
     ...stretch,
     groundFt: needsGround(stretch.shelf)
       ? await terrain.elevationFt(destination(fix, trackDeg, stretch.fromNm)).catch(() => null)
       : null,
-    contact: await contactOf(stretch.shelf, fix, airports.details, clock.now()),
+    contact: await contactFor(stretch),
   }));
   return { from: fix, trackDeg, lengthNm, stretches: await Promise.all(stretches) };
 }

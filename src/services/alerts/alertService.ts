@@ -40,6 +40,8 @@ interface Needs extends StripNeeds {
 interface Watch {
   rule: AlertRule;
   episodes: Episodes;
+  /** A rule may give the same list again, which says that nothing has changed. */
+  hazards: Hazard[];
   alerts: Alert[];
 }
 
@@ -51,6 +53,7 @@ export function createAlertService(needs: Needs): AlertService {
     return {
       rule,
       episodes: createEpisodes(rule.rearmsAfterMs ?? REARMS_AFTER_MS, rule.staysAcknowledged),
+      hazards: [],
       alerts: [],
     };
   });
@@ -91,7 +94,13 @@ export function createAlertService(needs: Needs): AlertService {
       const { rule, episodes } = watch;
       const hazards = hazardsOf(rule, present);
       const fresh = episodes.follow(hazards, clock.monotonic());
-      if (hazards.length === 0 && watch.alerts.length === 0) continue;
+      const isAsShown =
+        hazards === watch.hazards &&
+        hazards.every(
+          (hazard, at) => episodes.isAcknowledged(hazard) === watch.alerts[at].acknowledged,
+        );
+      if (fresh.length === 0 && (isAsShown || hazards.length + watch.alerts.length === 0)) continue;
+      watch.hazards = hazards;
       isCalm = false;
       watch.alerts = hazards.map((hazard) => ({
         ...hazard,
@@ -99,10 +108,11 @@ export function createAlertService(needs: Needs): AlertService {
         key: `${rule.kind}:${hazard.id}`,
         acknowledged: episodes.isAcknowledged(hazard),
       }));
-      news.push(...watch.alerts.filter((_, index) => fresh.includes(hazards[index])));
+      if (fresh.length > 0)
+        news.push(...watch.alerts.filter((_, index) => fresh.includes(hazards[index])));
     }
     if (isCalm) return;
-    const alerts = watches.flatMap((watch) => watch.alerts);
+    const alerts = ([] as Alert[]).concat(...watches.map((watch) => watch.alerts));
     store.setState({ alerts: alerts.sort((a, b) => URGENCY[b.level] - URGENCY[a.level]) });
     if (news.length > 0) events.emit('news', news);
   }

@@ -22,9 +22,9 @@ function blend(from: RoutePoint, to: RoutePoint, share: number): RoutePoint {
 
 /** The route with each corner replaced by a curve. */
 const PATH = ROUTE.flatMap((corner, index) => {
-  const neighbours = [ROUTE[index - 1], ROUTE[index + 1]];
-  if (corner.turnNm === 0 || !neighbours.every(Boolean)) return corner;
-  const [entry, exit] = neighbours.map((other) =>
+  const neighbors = [ROUTE[index - 1], ROUTE[index + 1]];
+  if (corner.turnNm === 0 || !neighbors.every(Boolean)) return corner;
+  const [entry, exit] = neighbors.map((other) =>
     blend(corner, other, corner.turnNm / distanceNm(corner, other)),
   );
   return Array.from({ length: STEPS_IN_A_TURN + 1 }, (_, step) => {

@@ -10,8 +10,8 @@ import { NearestButton } from '../common/NearestButton';
 import { Overlay } from '../common/Overlay';
 import { Text, TextScaleLimit } from '../common/Text';
 import { AppearanceChoice, DimmerChoice } from '../settings/NightChoices';
+import { OVERLAYS } from '../settings/overlays';
 import { ChartChoices, OverlaySwitches } from './LayerTiles';
-import { OVERLAYS } from './overlays';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (

@@ -11,7 +11,7 @@ import type { SwitchSetting } from '@/models/settings';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import type { OverlayGroup, OverlayLabel } from './overlays';
+import type { OverlayGroup, OverlayLabel } from '../settings/overlays';
 
 const HALF_GAP = 2.5;
 

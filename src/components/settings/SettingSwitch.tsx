@@ -5,7 +5,7 @@ import type { SwitchSetting } from '@/models/settings';
 import type { IconName } from '../common/Icon';
 import { SwitchRow } from '../common/ListRow';
 import type { Tone } from '../common/tones';
-import { OVERLAYS } from '../map/overlays';
+import { OVERLAYS } from './overlays';
 
 interface SwitchLabel {
   title: string;

@@ -9,10 +9,10 @@ import type { ClosedRunway } from '@/services/runways/closures';
 import { formatCount } from '@/utils/format';
 import { isGeoreferenced } from '@/utils/platePlacement';
 import { Badge } from '../../common/Badge';
+import { ClosureBadge } from '../../common/ClosureBadge';
 import { Emblem } from '../../common/StateView';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
-import { ClosureBadge } from '../../runways/ClosureBadge';
 import { PinButton } from '../PinButton';
 import { describePlate } from '../plateWords';
 

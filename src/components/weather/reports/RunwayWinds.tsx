@@ -15,9 +15,9 @@ import { decodeMetar } from '@/utils/weather/metar';
 import { type RunwayWind, runwayWinds } from '@/utils/weather/runwayWinds';
 import { formatWind } from '@/utils/weather/wording';
 import { Card } from '../../common/Card';
+import { ClosureBadge } from '../../common/ClosureBadge';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
-import { ClosureBadge } from '../../runways/ClosureBadge';
 
 function WindRow({ wind, mayBeClosed }: { wind: RunwayWind; mayBeClosed: boolean }): ReactNode {
   const { endId, headKt, crossKt, gustCrossKt, isApproximate } = wind;

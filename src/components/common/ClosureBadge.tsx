@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { describeClosures, type ClosedRunway } from '@/services/runways/closures';
-import { Badge } from '../common/Badge';
-import { Text } from '../common/Text';
+import { Badge } from './Badge';
+import { Text } from './Text';
 
 export function ClosureBadge({ closure }: { closure: ClosedRunway }): ReactNode {
   return (

@@ -39,4 +39,13 @@ test('with glide figures, the map shows the ring and the best field is 2 taps fr
   await expect(best).toBeVisible();
   await app.button(/^Direct to RNT/).click();
   await expect(strip).toContainText('RNT');
+
+  await test.step('just after the fix is lost, the fields near the last position are offered', async () => {
+    await app.set({ gpsSignal: false });
+    await app.button('Nearest').click();
+    await expect(app.text(/^From where you were \d+ s ago/)).toBeVisible();
+    await expect(app.text('Waiting for position')).toBeVisible();
+    await app.button(/^2S1 · \d+° · /).click();
+    await expect(strip).toContainText('2S1');
+  });
 });

@@ -44,11 +44,15 @@ describeOnRealData('the real TFR 6/4031', () => {
   const INSIDE = { lat: 38.882, lon: -93.13 };
   const [WEST, EAST] = [-93.6, -92.7].map((lon) => ({ ...INSIDE, lon }));
 
-  function judged(path, at, { daysAhead = 0, ...doubts } = {}) {
+  function judged(path, at, { daysAhead = 0, reworded = {}, ...doubts } = {}) {
     const xml = readFileSync(realData('feeds/tfr/2026-11-02/detail_6_4031.xml'), 'utf8');
     const now = Date.parse(at);
     const check = { confirmedAt: now, count: 1, ...doubts };
-    return judgeTfrs(check, [{ id: '6/4031', ...readTfrXml(xml) }], { path, now, daysAhead });
+    return judgeTfrs(check, [{ id: '6/4031', ...readTfrXml(xml), ...reworded }], {
+      path,
+      now,
+      daysAhead,
+    });
   }
 
   test.each([
@@ -66,6 +70,11 @@ describeOnRealData('the real TFR 6/4031', () => {
     const on = (daysAhead) => judged([INSIDE], '2026-10-30T18:00:00Z', { daysAhead });
     expect([on(0).state, on(6).state]).toEqual(['ready', 'ready']);
     expect(on(3).detail).toMatch(/^TFR 6\/4031 is on the way, active from 2 Nov 2026 1400Z/);
+  });
+
+  test('would not count if it bound only drones', () => {
+    const reworded = { text: 'UAS FLIGHT OPERATIONS ARE PROHIBITED WITHIN AN AREA' };
+    expect(judged([INSIDE], '2026-11-02T18:00:00Z', { reworded }).state).toBe('ready');
   });
 
   test('is still named when the list is stale', () => {

@@ -14,6 +14,8 @@ import { Touchable } from '../common/Touchable';
 import type { OverlayGroup, OverlayLabel } from '../settings/overlays';
 
 const HALF_GAP = 2.5;
+// More tiles than this fit the narrowest phone only with their letters set closer.
+const ROOMY_ROW = 4;
 
 function ChartTile({ layer, onChosen }: { layer: MapLayer; onChosen: () => void }): ReactNode {
   const styles = useStyles();
@@ -53,7 +55,12 @@ function ChartTile({ layer, onChosen }: { layer: MapLayer; onChosen: () => void 
   );
 }
 
-function OverlayTile({ name, title, icon }: OverlayLabel & { name: SwitchSetting }): ReactNode {
+interface OverlayTileProps extends OverlayLabel {
+  name: SwitchSetting;
+  isCrowded: boolean;
+}
+
+function OverlayTile({ name, title, icon, isCrowded }: OverlayTileProps): ReactNode {
   const styles = useStyles();
   const { settings } = useServices();
   const on = useSetting(name);
@@ -68,7 +75,7 @@ function OverlayTile({ name, title, icon }: OverlayLabel & { name: SwitchSetting
         onPress={() => settings.change({ [name]: !on })}
       >
         <Icon name={icon} size={18} color={color} />
-        <Text variant="label" color={color} centered style={styles.tight}>
+        <Text variant="label" color={color} centered style={isCrowded && styles.tight}>
           {title}
         </Text>
       </Touchable>
@@ -95,8 +102,13 @@ export function ChartChoices({ onChosen }: { onChosen: () => void }): ReactNode 
 export function OverlaySwitches({ group }: { group: OverlayGroup }): ReactNode {
   return (
     <View style={useStyles().grid}>
-      {Object.entries(group).map(([name, label]) => (
-        <OverlayTile key={name} name={name as SwitchSetting} {...label} />
+      {Object.entries(group).map(([name, label], _, row) => (
+        <OverlayTile
+          key={name}
+          name={name as SwitchSetting}
+          isCrowded={row.length > ROOMY_ROW}
+          {...label}
+        />
       ))}
     </View>
   );

@@ -8,9 +8,9 @@ import { ringBounds } from '@/utils/weather/tfrAreas';
 import { formatWhen } from '@/utils/weather/wording';
 import type { AdvisoryState } from '../../weather/advisories/advisoryCache';
 import {
-  advisoriesAlong,
   type AdvisoriesAlong,
   advisoriesMet,
+  checkAdvisories,
   entersAdvisory,
   gravestFirst,
   reachesAltitude,
@@ -73,7 +73,9 @@ export function* briefAdvisories(
   trip: Trip,
 ): Steps<Omit<AdvisoriesAlong, 'crossed'> & { findings: Finding[] }> {
   const { points, now } = trip;
-  const { crossed, ...known } = advisoriesAlong(state, points, null, now);
+  const checks = checkAdvisories(state, points, now, points[points.length - 1].at);
+  yield;
+  const { crossed, notDrawn } = advisoriesMet(state, points, null);
   for (const edge of ['from', 'to'] as const) {
     yield;
     const path = points.map((point) => ({ ...point, at: spanAround(point.at, now)[edge] }));
@@ -85,5 +87,5 @@ export function* briefAdvisories(
     crossings.push(cross(advisory, trip));
   }
   const groups = [...groupBy(crossings, findingKey).values()];
-  return { ...known, findings: groups.map((group) => findingOf(group, now)) };
+  return { checks, notDrawn, findings: groups.map((group) => findingOf(group, now)) };
 }

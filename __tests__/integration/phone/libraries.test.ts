@@ -20,6 +20,13 @@ test('a UDP sender is tied to the Wi-Fi before its reader takes the socket’s l
   expect(read('UdpSocketClient')).toMatch(/network\.bindSocket\(mSocket\).*new UdpReceiverTask/s);
 });
 
+test('Android’s voice outlives the activity, and is built from the patched source', () => {
+  const speech = source('expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt');
+  expect(speech).not.toContain('OnActivityDestroys');
+  const { expo } = JSON.parse(readFileSync('package.json', 'utf8'));
+  expect(expo.autolinking.android.buildFromSource).toContain('expo-speech');
+});
+
 test('a Bluetooth GPS that talks or drops before it is listened to throws nothing', () => {
   const read = (name) =>
     java('react-native-bluetooth-classic', `kjd/reactnative/bluetooth/${name}`);

@@ -45,7 +45,7 @@ test('an old regional block does not hide a storm in a newer national one', asyn
 test('where the national product has no data, a regional block shows its echoes but never clear sky', async () => {
   send('regional', REGIONAL, 0, 3);
   await rig.look(IN_BOTH);
-  expect(levels()).toEqual([CLEAR, UNKNOWN, UNKNOWN]);
+  expect(levels()).toEqual([UNKNOWN, UNKNOWN, UNKNOWN]);
   send('national', NATIONAL, 0, 1);
   await rig.look(IN_BOTH);
   expect(levels()).toEqual([UNKNOWN, UNKNOWN, UNKNOWN]);

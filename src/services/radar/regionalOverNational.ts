@@ -31,17 +31,20 @@ function split(block: RadarPatch): RadarPatch[] {
   });
 }
 
-const withGapsByBlock = new WeakMap<RadarPatch, { part: RadarPatch; patch: RadarPatch }>();
+const withGapsByBlock = new WeakMap<RadarPatch, { part: RadarPatch | null; patch: RadarPatch }>();
 
-/** The regional product has no level for "no coverage", so it borrows the national one's gaps. */
-function withGapsOf(part: RadarPatch, block: RadarPatch): RadarPatch {
+/**
+ * The regional product has no level for "no coverage", so it borrows the national one's gaps.
+ * With no national part beneath it, only its echoes are known.
+ */
+function withGapsOf(part: RadarPatch | null, block: RadarPatch): RadarPatch {
   const known = withGapsByBlock.get(block);
   if (known?.part === part) return known.patch;
   let patch = block;
-  if (Array.from(part.runs, levelOf).includes(UNKNOWN)) {
-    const beneath = levelsOf(part);
+  if (!part || Array.from(part.runs, levelOf).includes(UNKNOWN)) {
+    const beneath = part && levelsOf(part);
     const levels = levelsOf(block).map((level, at) =>
-      level === CLEAR && beneath[at] === UNKNOWN ? UNKNOWN : level,
+      level === CLEAR && (!beneath || beneath[at] === UNKNOWN) ? UNKNOWN : level,
     );
     patch = { ...block, runs: runsOf(levels) };
   }
@@ -60,10 +63,10 @@ export function regionalOverNational(
 ): RadarPatch[] {
   const shared = new Set(regional.map(nationalKey));
   const fine = new Map(regional.map((patch) => [placeKey(patch.bounds), patch]));
-  const whole: RadarPatch[] = [];
+  const joined: RadarPatch[] = [];
   for (const block of national) {
     if (!shared.has(nationalKey(block))) {
-      whole.push(block);
+      joined.push(block);
       continue;
     }
     if (!partsByBlock.has(block)) partsByBlock.set(block, split(block));
@@ -72,8 +75,9 @@ export function regionalOverNational(
       const over = fine.get(key);
       const stands =
         over && (at - over.observedAt < RADAR_OLD_MS || over.observedAt >= part.observedAt);
-      fine.set(key, stands ? withGapsOf(part, over) : part);
+      joined.push(stands ? withGapsOf(part, over) : part);
+      fine.delete(key);
     }
   }
-  return [...whole, ...fine.values()];
+  return [...joined, ...Array.from(fine.values(), (alone) => withGapsOf(null, alone))];
 }
